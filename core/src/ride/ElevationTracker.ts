@@ -1,0 +1,46 @@
+const MEAN_WINDOW_MS = 30_000;
+const HYSTERESIS_M = 5;
+
+/** Elevation gain: a rolling mean of the altitude, then a hysteresis. */
+export class ElevationTracker {
+  gainM = 0;
+  private readings: { t: number; altitudeM: number }[] = [];
+  private altitudeSumM = 0;
+  private isClimbing = false;
+  /** The highest altitude of the current climb, or the lowest since the last one ended. */
+  private extremeM: number | null = null;
+
+  /** Returns the rolling mean at t. */
+  addAltitude(t: number, altitudeM: number): number {
+    this.readings.push({ t, altitudeM });
+    this.altitudeSumM += altitudeM;
+    while (this.readings[0] && t - this.readings[0].t > MEAN_WINDOW_MS) {
+      this.altitudeSumM -= this.readings[0].altitudeM;
+      this.readings.shift();
+    }
+    const meanM = this.altitudeSumM / this.readings.length;
+    this.applyHysteresis(meanM);
+    return meanM;
+  }
+
+  /** Keeps a change of altitude between two track sections out of the gain. */
+  resetBaseline(): void {
+    this.readings = [];
+    this.altitudeSumM = 0;
+    this.isClimbing = false;
+    this.extremeM = null;
+  }
+
+  private applyHysteresis(meanM: number): void {
+    this.extremeM ??= meanM;
+    const riseM = meanM - this.extremeM;
+    if (Math.abs(riseM) >= HYSTERESIS_M) this.isClimbing = riseM > 0;
+
+    if (this.isClimbing && riseM > 0) {
+      this.gainM += riseM;
+      this.extremeM = meanM;
+    } else if (!this.isClimbing && riseM < 0) {
+      this.extremeM = meanM;
+    }
+  }
+}

@@ -1,0 +1,28 @@
+import { MAX_GAP_MS, MIN_INTERVAL_MS } from "./thresholds";
+
+/** "restart" is the first fix of a ride, and the first after a manual pause or a gap over MAX_GAP_MS. */
+type FixContinuity = "skip" | "continue" | "restart";
+
+/** Relates each fix to the last one used, by time alone. */
+export class FixSequencer {
+  private lastUsedTimeMs = -Infinity;
+  private readonly pauseStartTimesMs: number[] = [];
+
+  /** Pauses are added in time order, each before the first fix that follows it. */
+  addManualPause(startedAtMs: number): void {
+    this.pauseStartTimesMs.push(startedAtMs);
+  }
+
+  classifyFix(timeMs: number): FixContinuity {
+    let isAfterPause = false;
+    while ((this.pauseStartTimesMs[0] ?? Infinity) < timeMs) {
+      this.pauseStartTimesMs.shift();
+      isAfterPause = true;
+    }
+
+    const intervalMs = timeMs - this.lastUsedTimeMs;
+    if (!isAfterPause && intervalMs < MIN_INTERVAL_MS) return "skip";
+    this.lastUsedTimeMs = timeMs;
+    return isAfterPause || intervalMs > MAX_GAP_MS ? "restart" : "continue";
+  }
+}

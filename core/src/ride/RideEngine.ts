@@ -1,0 +1,97 @@
+import type { RejectReason, RideMetrics, RidePoint, Split } from "../schemas/ride";
+import { computeSpeedKmh, roundToDecimals, type Units } from "../units/conversions";
+import { AutoPauseDetector } from "./AutoPauseDetector";
+import { FixSequencer } from "./FixSequencer";
+import { OutlierFilter } from "./OutlierFilter";
+import { SpeedEstimator } from "./SpeedEstimator";
+import { TopSpeedTracker } from "./TopSpeedTracker";
+import { TrackBuilder } from "./TrackBuilder";
+import type { TrackSection } from "./types";
+import { RideVerifier } from "./verification/RideVerifier";
+
+export interface RideResult {
+  /** Null when the ride passes verification. */
+  rejectReason: RejectReason | null;
+  metrics: RideMetrics;
+  /** Kilometre splits, then mile splits. */
+  splits: Split[];
+  sections: TrackSection[];
+}
+
+/** Reduces a ride's stored points to its figures, with constant work per point. Phone and server both run it. */
+export class RideEngine {
+  pointCount = 0;
+  private readonly sequencer = new FixSequencer();
+  private readonly track = new TrackBuilder();
+  private readonly topSpeed = new TopSpeedTracker();
+  private readonly verifier = new RideVerifier();
+  private pipeline = this.createPipeline();
+
+  /** Pauses are added in time order, each before the first point that follows it. */
+  addManualPause(startedAtMs: number): void {
+    this.sequencer.addManualPause(startedAtMs);
+  }
+
+  /** point has passed filterPoints and is later than every point before it. */
+  addPoint(point: RidePoint): void {
+    this.pointCount += 1;
+    const continuity = this.sequencer.classifyFix(point.t);
+    if (continuity === "skip") return;
+    if (continuity === "restart") {
+      this.flushPipeline();
+      this.pipeline = this.createPipeline();
+    }
+    this.pipeline.outlierFilter.addPoint(point);
+  }
+
+  getMetrics(): RideMetrics {
+    const { distanceM, movingSeconds, elevation } = this.track;
+    return {
+      distanceM: roundToDecimals(distanceM, 1),
+      movingSeconds: Math.round(movingSeconds),
+      avgSpeedKmh: roundToDecimals(computeSpeedKmh(distanceM, movingSeconds), 2),
+      topSpeedKmh: roundToDecimals(this.topSpeed.topSpeedKmh, 1),
+      elevGainM: roundToDecimals(elevation.gainM, 1),
+    };
+  }
+
+  getCompletedSplits(units: Units): readonly Split[] {
+    return this.track.splits[units].completedSplits;
+  }
+
+  /** Sections and their points are only ever appended. */
+  getSections(): readonly TrackSection[] {
+    return this.track.sections;
+  }
+
+  /** Counts the buffered points. No point may be added afterwards. */
+  finishRide(): RideResult {
+    this.flushPipeline();
+    return {
+      rejectReason: this.verifier.getRejectReason(this.pointCount),
+      metrics: this.getMetrics(),
+      splits: [...this.track.splits.km.listSplits(), ...this.track.splits.mi.listSplits()],
+      sections: this.track.sections,
+    };
+  }
+
+  /** The stages whose state must not span a manual pause or a long gap. */
+  private createPipeline() {
+    const speedEstimator = new SpeedEstimator();
+    const autoPause = new AutoPauseDetector((sample, isMoving) => {
+      this.track.addSample(sample, isMoving);
+      this.topSpeed.addSample(sample, isMoving);
+    });
+    const outlierFilter = new OutlierFilter((point) => {
+      const sample = speedEstimator.estimateSpeed(point);
+      this.verifier.addSample(sample);
+      autoPause.addSample(sample);
+    });
+    return { outlierFilter, autoPause };
+  }
+
+  private flushPipeline(): void {
+    this.pipeline.outlierFilter.flushCandidate();
+    this.pipeline.autoPause.flushSamples();
+  }
+}

@@ -1,0 +1,78 @@
+import type { RidePoint } from "../schemas/ride";
+import { getReceiverSpeedKmh, measureInterval } from "./interval";
+import { RestDetector } from "./RestDetector";
+import { MAX_SPEED_KMH, MIN_GAP_SECONDS, PAUSE_SPEED_KMH } from "./thresholds";
+import { TimeWindow } from "./TimeWindow";
+import type { Interval, SpeedSample } from "./types";
+
+const DISPLACEMENT_WINDOW_MS = 5000;
+const FALSE_ZERO_DISTANCE_M = 5;
+const MAX_DISAGREEMENT_KMH = 10;
+const MAX_DISAGREEMENT_RATIO = 0.5;
+const MAX_DRIFT_SPEED_KMH = 10;
+
+/** Uses the receiver's speed unsmoothed, and displacement where that is missing or contradicts the positions. */
+export class SpeedEstimator {
+  private readonly recentPoints = new TimeWindow<RidePoint>(DISPLACEMENT_WINDOW_MS);
+  private readonly restDetector = new RestDetector();
+  private previous: SpeedSample | null = null;
+
+  estimateSpeed(point: RidePoint): SpeedSample {
+    const { previous } = this;
+    const interval = previous && measureInterval(previous.point, point);
+    const isJump = previous && interval && interval.speedKmh > MAX_SPEED_KMH;
+
+    if (isJump) {
+      this.recentPoints.clearEntries();
+    } else if (previous?.interval && previous.interval.seconds >= MIN_GAP_SECONDS) {
+      // The mean speed across a gap says nothing about the fixes that follow it.
+      this.recentPoints.clearEntries();
+      this.recentPoints.addEntry(previous.point);
+    }
+    this.recentPoints.addEntry(point);
+    this.restDetector.addReading(point.t, point.accelMag);
+
+    this.previous = isJump ? { ...previous, point, interval, source: "previous" } : this.createSample(point, interval);
+    return this.previous;
+  }
+
+  private createSample(point: RidePoint, interval: Interval | null): SpeedSample {
+    const receiverKmh = getReceiverSpeedKmh(point);
+    const displacementKmh = measureInterval(this.recentPoints.entries[0] ?? point, point).speedKmh;
+
+    if (receiverKmh !== null) {
+      const isContradicted = interval && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
+      if (!isContradicted) {
+        return { point, interval, speedKmh: receiverKmh, source: "receiver", thresholdSpeedKmh: receiverKmh };
+      }
+    }
+
+    const isDrift = !receiverKmh && displacementKmh < MAX_DRIFT_SPEED_KMH && this.restDetector.isAtRest();
+    if (isDrift) return { point, interval, speedKmh: 0, source: "displacement", thresholdSpeedKmh: 0 };
+
+    // The 5 s window would delay a pause by up to 5 s more, so auto-pause reads the last interval.
+    const thresholdSpeedKmh = receiverKmh === null ? (interval?.speedKmh ?? 0) : displacementKmh;
+    return { point, interval, speedKmh: displacementKmh, source: "displacement", thresholdSpeedKmh };
+  }
+
+  /** Android reports an unknown speed as 0. True when the position has advanced since the zeros began. */
+  private isFalseZero(point: RidePoint): boolean {
+    let firstZeroPoint: RidePoint | null = null;
+    for (const recentPoint of this.recentPoints.entries) {
+      firstZeroPoint = recentPoint.speedMs === 0 ? (firstZeroPoint ?? recentPoint) : null;
+    }
+    if (!firstZeroPoint) return false;
+    const { distanceM, speedKmh } = measureInterval(firstZeroPoint, point);
+    return distanceM > FALSE_ZERO_DISTANCE_M && speedKmh > PAUSE_SPEED_KMH;
+  }
+
+  private contradictsPositions(receiverKmh: number, displacementKmh: number): boolean {
+    const toleranceKmh = Math.max(MAX_DISAGREEMENT_KMH, displacementKmh * MAX_DISAGREEMENT_RATIO);
+    if (Math.abs(receiverKmh - displacementKmh) <= toleranceKmh) return false;
+
+    // Under hard acceleration or braking the two differ, but the receiver's mean over the window still agrees.
+    const speedsKmh = this.recentPoints.entries.map(getReceiverSpeedKmh).filter((speedKmh) => speedKmh !== null);
+    const meanKmh = speedsKmh.reduce((sum, speedKmh) => sum + speedKmh, 0) / speedsKmh.length;
+    return Math.abs(meanKmh - displacementKmh) > MAX_DISAGREEMENT_KMH;
+  }
+}

@@ -1,0 +1,39 @@
+import type { RidePoint } from "../schemas/ride";
+import { AutoPauseDetector } from "./AutoPauseDetector";
+import { FixSequencer } from "./FixSequencer";
+import { SpeedEstimator } from "./SpeedEstimator";
+import { PAUSE_DELAY_MS, PAUSE_SPEED_KMH } from "./thresholds";
+import type { SpeedSample } from "./types";
+
+/**
+ * The live readout and auto-pause state. It runs RideEngine's speed and auto-pause stages without the outlier
+ * filter, which can delay a fix until the next one arrives.
+ */
+export class Speedometer {
+  private readonly sequencer = new FixSequencer();
+  private readonly speedEstimator = new SpeedEstimator();
+  private readonly autoPause = new AutoPauseDetector();
+  private lastSample: SpeedSample | null = null;
+
+  addPoint(point: RidePoint): void {
+    if (this.sequencer.classifyFix(point.t) === "skip") return;
+    this.lastSample = this.speedEstimator.estimateSpeed(point);
+    this.autoPause.addSample(this.lastSample);
+  }
+
+  /** The speed at the last fix, or null before the first. */
+  getSpeedKmh(): number | null {
+    return this.lastSample?.speedKmh ?? null;
+  }
+
+  /**
+   * When the current stop began, or null while recording. Lost signal is not a stop: without fixes the ride
+   * pauses only if the last speed was under PAUSE_SPEED_KMH or the accelerometer is at rest.
+   */
+  getStoppedAtMs(nowMs: number, isAccelerometerAtRest: boolean): number | null {
+    if (this.autoPause.stoppedAtMs !== null || !this.lastSample) return this.autoPause.stoppedAtMs;
+    const isStanding = this.lastSample.thresholdSpeedKmh < PAUSE_SPEED_KMH || isAccelerometerAtRest;
+    const standingSinceMs = this.autoPause.crossedAtMs ?? this.lastSample.point.t;
+    return isStanding && nowMs - standingSinceMs >= PAUSE_DELAY_MS ? standingSinceMs : null;
+  }
+}

@@ -1,0 +1,49 @@
+import type { Split } from "../schemas/ride";
+import { computeSpeedKmh, METRES_PER_UNIT, roundToDecimals, type Units } from "../units/conversions";
+
+/** A shorter remainder has no meaningful speed. */
+const MIN_PARTIAL_SPLIT_M = 10;
+
+/** Cuts cumulative distance and moving time at every kilometre or mile. */
+export class SplitTracker {
+  readonly completedSplits: Split[] = [];
+  private readonly splitLengthM: number;
+  private distanceM = 0;
+  private movingSeconds = 0;
+  private splitStartSeconds = 0;
+
+  constructor(private readonly unit: Units) {
+    this.splitLengthM = METRES_PER_UNIT[unit];
+  }
+
+  updateTotals(distanceM: number, movingSeconds: number): void {
+    let boundaryM = (this.completedSplits.length + 1) * this.splitLengthM;
+    while (distanceM >= boundaryM) {
+      const fraction = (boundaryM - this.distanceM) / (distanceM - this.distanceM);
+      const boundarySeconds = this.movingSeconds + (movingSeconds - this.movingSeconds) * fraction;
+      this.completedSplits.push(this.createSplit(this.splitLengthM, boundarySeconds));
+      this.splitStartSeconds = boundarySeconds;
+      boundaryM += this.splitLengthM;
+    }
+    this.distanceM = distanceM;
+    this.movingSeconds = movingSeconds;
+  }
+
+  /** The completed splits, then the partial one. */
+  listSplits(): Split[] {
+    const remainderM = this.distanceM - this.completedSplits.length * this.splitLengthM;
+    if (remainderM < MIN_PARTIAL_SPLIT_M) return [...this.completedSplits];
+    return [...this.completedSplits, this.createSplit(roundToDecimals(remainderM, 1), this.movingSeconds)];
+  }
+
+  private createSplit(distanceM: number, endSeconds: number): Split {
+    return {
+      index: this.completedSplits.length,
+      unit: this.unit,
+      distanceM,
+      // Rounding the boundaries makes the splits add up to the moving time.
+      seconds: Math.round(endSeconds) - Math.round(this.splitStartSeconds),
+      avgSpeedKmh: roundToDecimals(computeSpeedKmh(distanceM, endSeconds - this.splitStartSeconds), 1),
+    };
+  }
+}

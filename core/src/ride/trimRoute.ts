@@ -1,0 +1,83 @@
+import { computeDistanceM, densifyPath, interpolateCoordinate, type Coordinate } from "../geo/coordinates";
+import { encodePolyline, simplifyPath } from "../geo/paths";
+
+const MAX_TRIM_M = 200;
+const MAX_TRIM_FRACTION = 0.1;
+/** A ride that continues this close to where it was paused is shared as one line. */
+const MAX_JOIN_DISTANCE_M = 50;
+const SAMPLE_STEP_M = 10;
+const MIN_TOLERANCE_M = 2;
+/** Scales the simplification with the length, which bounds the size of a long ride's polyline. */
+const TOLERANCE_FRACTION = 1 / 4000;
+
+type Path = readonly Coordinate[];
+
+function computePathLengthM(path: Path): number {
+  return path.reduce((sum, coordinate, index) => sum + computeDistanceM(path[index - 1] ?? coordinate, coordinate), 0);
+}
+
+function joinAdjacentPaths(paths: readonly Path[]): Path[] {
+  const groups: Path[][] = [];
+  for (const path of paths) {
+    const lastGroup = groups.at(-1);
+    const lastEnd = lastGroup?.at(-1)?.at(-1);
+    const isAdjacent = lastEnd && path[0] && computeDistanceM(lastEnd, path[0]) <= MAX_JOIN_DISTANCE_M;
+    if (lastGroup && isAdjacent) lastGroup.push(path);
+    else groups.push([path]);
+  }
+  return groups.map((group) => group.flat());
+}
+
+function reversePaths(paths: readonly Path[]): Path[] {
+  return paths.map((path) => [...path].reverse()).reverse();
+}
+
+/** Removes the first trimM metres along paths, interpolating the cut. */
+function trimStart(paths: readonly Path[], trimM: number): Path[] {
+  let remainingM = trimM;
+  for (const [pathIndex, path] of paths.entries()) {
+    for (const [index, to] of path.entries()) {
+      const from = path[index - 1] ?? to;
+      const segmentM = computeDistanceM(from, to);
+      if (segmentM > remainingM) {
+        const cut = interpolateCoordinate(from, to, remainingM / segmentM);
+        return [[cut, ...path.slice(index)], ...paths.slice(pathIndex + 1)];
+      }
+      remainingM -= segmentM;
+    }
+  }
+  return [];
+}
+
+/** Returns the pieces of path that are farther than radiusM from every centre. */
+function excludeCircles(path: Path, centres: Path, radiusM: number): Path[] {
+  const pieces: Coordinate[][] = [];
+  let isInPiece = false;
+  for (const coordinate of densifyPath(path, SAMPLE_STEP_M)) {
+    const isOutside = centres.every((centre) => computeDistanceM(centre, coordinate) > radiusM);
+    if (isOutside && !isInPiece) pieces.push([]);
+    if (isOutside) pieces.at(-1)?.push(coordinate);
+    isInPiece = isOutside;
+  }
+  return pieces;
+}
+
+/** Returns the encoded part of a route that other riders may see, or null when nothing remains. */
+export function createTrimmedPolyline(sections: readonly Path[]): string | null {
+  const paths = joinAdjacentPaths(sections);
+  const start = paths[0]?.[0];
+  const end = paths.at(-1)?.at(-1);
+  if (!start || !end) return null;
+
+  const routeLengthM = paths.reduce((sum, path) => sum + computePathLengthM(path), 0);
+  const trimM = Math.min(MAX_TRIM_M, routeLengthM * MAX_TRIM_FRACTION);
+  const trimmedPaths = reversePaths(trimStart(reversePaths(trimStart(paths, trimM)), trimM));
+  const [longestPiece] = trimmedPaths
+    .flatMap((path) => excludeCircles(path, [start, end], trimM / 2))
+    .map((path) => ({ path, lengthM: computePathLengthM(path) }))
+    .sort((a, b) => b.lengthM - a.lengthM);
+  if (!longestPiece || longestPiece.lengthM === 0) return null;
+
+  const toleranceM = Math.max(MIN_TOLERANCE_M, longestPiece.lengthM * TOLERANCE_FRACTION);
+  return encodePolyline(simplifyPath(longestPiece.path, toleranceM));
+}

@@ -1,0 +1,27 @@
+import { computeDistanceM } from "../../geo/coordinates";
+import type { RidePoint } from "../../schemas/ride";
+import { MAX_CORRECTION_M, MAX_SPEED_KMH } from "../thresholds";
+import type { Interval } from "../types";
+
+const CONFIRMATION_MS = 10_000;
+
+/** Detects a jump over MAX_CORRECTION_M after which the track goes on without jumping back. */
+export class TeleportDetector {
+  hasDetected = false;
+  private jump: { origin: RidePoint; landedAtMs: number } | null = null;
+
+  addInterval(from: RidePoint, to: RidePoint, interval: Interval): void {
+    const isJump = interval.speedKmh > MAX_SPEED_KMH;
+    if (!this.jump) {
+      if (isJump && interval.distanceM > MAX_CORRECTION_M) this.jump = { origin: from, landedAtMs: to.t };
+    } else if (isJump && computeDistanceM(this.jump.origin, to) < computeDistanceM(this.jump.origin, from)) {
+      this.jump = null;
+    } else if (to.t - this.jump.landedAtMs >= CONFIRMATION_MS) {
+      this.hasDetected = true;
+    }
+  }
+
+  clearHistory(): void {
+    this.jump = null;
+  }
+}

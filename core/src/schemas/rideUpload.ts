@@ -1,0 +1,41 @@
+import { z } from "zod";
+import { MAX_BATCH_POINT_COUNT, MAX_RIDE_DURATION_MS, MAX_RIDE_POINT_COUNT } from "../ride/thresholds";
+import { HOUR_MS } from "../units/conversions";
+import { idSchema, timestampSchema } from "./common";
+import { manualPauseSchema, ridePointSchema } from "./ride";
+
+const MAX_MANUAL_PAUSE_COUNT = 10_000;
+
+function getDurationMs({ startedAt, endedAt }: { startedAt: string; endedAt: string }): number {
+  return Date.parse(endedAt) - Date.parse(startedAt);
+}
+
+const ORDER_ERROR = { path: ["endedAt"], error: "must not precede startedAt" };
+
+export const createRideRequestSchema = z
+  .object({
+    id: idSchema,
+    scooterId: idSchema,
+    startedAt: timestampSchema,
+    endedAt: timestampSchema,
+    pointCount: z.int().min(0).max(MAX_RIDE_POINT_COUNT),
+    manualPauses: z
+      .array(manualPauseSchema.refine((pause) => getDurationMs(pause) >= 0, ORDER_ERROR))
+      .max(MAX_MANUAL_PAUSE_COUNT)
+      .default([]),
+  })
+  .refine((ride) => getDurationMs(ride) >= 0, ORDER_ERROR)
+  .refine((ride) => getDurationMs(ride) <= MAX_RIDE_DURATION_MS, {
+    path: ["endedAt"],
+    error: `must be at most ${MAX_RIDE_DURATION_MS / HOUR_MS} h after startedAt`,
+  });
+export type CreateRideRequest = z.infer<typeof createRideRequestSchema>;
+
+export const pointBatchRequestSchema = z.object({
+  startIndex: z.int().min(0).max(MAX_RIDE_POINT_COUNT),
+  points: z.array(ridePointSchema).max(MAX_BATCH_POINT_COUNT),
+});
+export type PointBatchRequest = z.infer<typeof pointBatchRequestSchema>;
+
+export const pointBatchResponseSchema = z.object({ receivedPointCount: z.int() });
+export type PointBatchResponse = z.infer<typeof pointBatchResponseSchema>;
