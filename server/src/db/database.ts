@@ -1,0 +1,73 @@
+import { DatabaseError, Pool, TypeOverrides, types, type PoolClient, type QueryResultRow } from "pg";
+import type { Logger } from "pino";
+
+/** A pool, or one client inside a transaction. */
+export type Queryable = Pool | PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** Returns rows in the API's representation: numbers, ISO 8601 timestamps and YYYY-MM-DD dates. */
+function createTypeOverrides(): TypeOverrides {
+  const overrides = new TypeOverrides();
+  const parseTimestamp: (text: string) => Date = types.getTypeParser(types.builtins.TIMESTAMPTZ);
+  overrides.setTypeParser(types.builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  overrides.setTypeParser(types.builtins.DATE, String);
+  overrides.setTypeParser(types.builtins.INT8, Number);
+  overrides.setTypeParser(types.builtins.NUMERIC, Number);
+  return overrides;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation takes longer than any query of this server runs.
+    options: "-c jit=off",
+    types: createTypeOverrides(),
+  });
+  // Without these listeners a dropped connection, idle or checked out, ends the process.
+  const logConnectionError = (error: Error) => logger.warn({ err: error }, "PostgreSQL connection failed");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return pool;
+}
+
+export async function runTransaction<Result>(pool: Pool, runQueries: (client: PoolClient) => Promise<Result>): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query("BEGIN");
+    const result = await runQueries(client);
+    await client.query("COMMIT");
+    return result;
+  } catch (error) {
+    await client.query("ROLLBACK");
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+export async function queryRows<Row extends QueryResultRow>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row[]> {
+  return (await db.query<Row>(sql, values)).rows;
+}
+
+export async function queryOptionalRow<Row extends QueryResultRow>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row | null> {
+  const [row] = await queryRows<Row>(db, sql, values);
+  return row ?? null;
+}
+
+/** For a statement that always returns a row. */
+export async function queryRow<Row extends QueryResultRow>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row> {
+  const row = await queryOptionalRow<Row>(db, sql, values);
+  if (!row) throw new Error(`Expected a row from: ${sql}`);
+  return row;
+}
+
+/** True when the SELECT in sql returns a row. */
+export async function queryExists(db: Queryable, sql: string, values: unknown[]): Promise<boolean> {
+  return (await queryRow<{ exists: boolean }>(db, `SELECT EXISTS (${sql})`, values)).exists;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof DatabaseError && error.constraint === constraintName;
+}

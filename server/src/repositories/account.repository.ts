@@ -1,0 +1,30 @@
+import { queryOptionalRow, queryRow, type Queryable } from "../db/database";
+
+interface Credentials {
+  id: string;
+  passwordHash: string | null;
+}
+
+const SELECT_CREDENTIALS = `SELECT id, password_hash AS "passwordHash" FROM accounts`;
+
+/** Returns the id of the account with this email, creating it if none exists. */
+export async function upsertAccount(db: Queryable, email: string): Promise<string> {
+  const account = await queryRow<{ id: string }>(
+    db,
+    "INSERT INTO accounts (email) VALUES ($1) ON CONFLICT (email) DO UPDATE SET email = excluded.email RETURNING id",
+    [email],
+  );
+  return account.id;
+}
+
+export function findCredentialsByEmail(db: Queryable, email: string): Promise<Credentials | null> {
+  return queryOptionalRow(db, `${SELECT_CREDENTIALS} WHERE email = $1`, [email]);
+}
+
+export function findCredentialsById(db: Queryable, accountId: string): Promise<Credentials | null> {
+  return queryOptionalRow(db, `${SELECT_CREDENTIALS} WHERE id = $1`, [accountId]);
+}
+
+export async function updatePasswordHash(db: Queryable, accountId: string, passwordHash: string): Promise<void> {
+  await db.query("UPDATE accounts SET password_hash = $2 WHERE id = $1", [accountId, passwordHash]);
+}

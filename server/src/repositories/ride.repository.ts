@@ -1,0 +1,66 @@
+import type { Ride } from "@kickwatt/core/schemas/ride";
+import { queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import type { TimeKeyset } from "../http/pagination";
+import { CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START, IS_BLOCKED } from "./visibility.sql";
+
+/** Selects the rides that viewer $1 may see, as Ride objects. Append further conditions with AND. */
+export const SELECT_VISIBLE_RIDES = `
+  SELECT rides.id, owner.id AS "ownerId", owner.handle AS "ownerHandle", scooter_id AS "scooterId",
+    (
+      SELECT brand || ' ' || model FROM scooter_models
+      WHERE id = coalesce(rides.model_id, (SELECT model_id FROM scooters WHERE id = rides.scooter_id))
+    ) AS "scooterModelName",
+    started_at AS "startedAt", ended_at AS "endedAt", status, reject_reason AS "rejectReason",
+    distance_m AS "distanceM", moving_seconds AS "movingSeconds", top_speed_kmh AS "topSpeedKmh",
+    avg_speed_kmh AS "avgSpeedKmh", elev_gain_m AS "elevGainM", is_top_speed_ranked AS "isTopSpeedRanked",
+    new_cell_count AS "newCellCount", weather, false AS deleted,
+    CASE WHEN route.is_visible THEN trimmed_polyline END AS "trimmedPolyline",
+    NOT route.is_visible AS "isRouteHidden",
+    (SELECT count(*) FROM volts WHERE ride_id = rides.id) AS "voltCount",
+    EXISTS (SELECT FROM volts WHERE ride_id = rides.id AND profile_id = $1) AS "hasVolted",
+    ARRAY(
+      SELECT json_build_object('id', owner.id, 'handle', owner.handle)
+      FROM volts JOIN profiles AS owner ON owner.id = volts.profile_id
+      WHERE ride_id = rides.id AND owner.id <> $1 AND NOT ${IS_BLOCKED}
+      ORDER BY volts.created_at DESC, volts.profile_id DESC LIMIT 3
+    ) AS "recentVoltGivers"
+  FROM rides
+  JOIN profiles AS owner ON owner.id = rides.owner_id
+  CROSS JOIN LATERAL (SELECT ${CAN_VIEW_ROUTE} AS is_visible) AS route
+  WHERE ${CAN_VIEW_RIDE}`;
+
+export function findVisibleRide(db: Queryable, viewerId: string, rideId: string): Promise<Ride | null> {
+  return queryOptionalRow(db, `${SELECT_VISIBLE_RIDES} AND rides.id = $2`, [viewerId, rideId]);
+}
+
+interface RideListQuery {
+  viewerId: string;
+  ownerId: string;
+  after: TimeKeyset | null;
+  limit: number;
+}
+
+/** One rider's rides inside the history window, and any that await upload, newest first. */
+export function findVisibleRidesByOwner(db: Queryable, { viewerId, ownerId, after, limit }: RideListQuery): Promise<Ride[]> {
+  return queryRows(
+    db,
+    `${SELECT_VISIBLE_RIDES} AND rides.owner_id = $2
+       AND (started_at >= ${HISTORY_START} OR status = 'uploading')
+       AND ($3::timestamptz IS NULL OR (started_at, rides.id) < ($3, $4::uuid))
+     ORDER BY started_at DESC, rides.id DESC LIMIT $5`,
+    [viewerId, ownerId, after?.time, after?.id, limit],
+  );
+}
+
+export async function insertRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<void> {
+  await db.query("INSERT INTO deleted_rides (owner_id, ride_id) VALUES ($1, $2) ON CONFLICT DO NOTHING", [ownerId, rideId]);
+}
+
+export function hasRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<boolean> {
+  return queryExists(db, "SELECT FROM deleted_rides WHERE owner_id = $1 AND ride_id = $2", [ownerId, rideId]);
+}
+
+/** Cascades to the ride's points, splits, cells and volts. */
+export async function deleteRideRow(db: Queryable, rideId: string): Promise<void> {
+  await db.query("DELETE FROM rides WHERE id = $1", [rideId]);
+}

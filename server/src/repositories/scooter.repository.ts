@@ -1,0 +1,40 @@
+import type { CreateScooterRequest, Scooter } from "@kickwatt/core/schemas/scooter";
+import { queryExists, queryRow, queryRows, type Queryable } from "../db/database";
+
+/** Returns a rider's scooters, the most recently used first. Without Pro, only that one is active. */
+export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]> {
+  return queryRows(
+    db,
+    `SELECT scooters.id, owner_id AS "ownerId", model_id AS "modelId", nickname,
+       json_build_object('id', models.id, 'brand', brand, 'model', model, 'ratedTopSpeedKmh', rated_top_speed_kmh) AS model,
+       odometer_start_km AS "odometerStartKm",
+       odometer_start_km::numeric + coalesce(usage.distance_m, 0) / 1000 AS "totalDistanceKm",
+       row_number() OVER by_last_use = 1 OR EXISTS (SELECT FROM pro_profiles WHERE profile_id = $1) AS active,
+       warranty_end AS "warrantyEnd", nfc_tag_id AS "nfcTagId", created_at AS "createdAt"
+     FROM scooters
+     JOIN scooter_models AS models ON models.id = scooters.model_id
+     CROSS JOIN LATERAL (
+       SELECT max(started_at) AS last_used_at, sum(distance_m) FILTER (WHERE status = 'verified') AS distance_m
+       FROM rides WHERE scooter_id = scooters.id
+     ) AS usage
+     WHERE owner_id = $1 AND removed_at IS NULL
+     WINDOW by_last_use AS (ORDER BY usage.last_used_at DESC NULLS LAST, created_at, scooters.id)
+     ORDER BY row_number() OVER by_last_use`,
+    [ownerId],
+  );
+}
+
+/** Returns the new scooter's id. */
+export async function insertScooter(db: Queryable, ownerId: string, scooter: CreateScooterRequest): Promise<string> {
+  const { id } = await queryRow<{ id: string }>(
+    db,
+    "INSERT INTO scooters (owner_id, model_id, nickname, odometer_start_km) VALUES ($1, $2, $3, $4) RETURNING id",
+    [ownerId, scooter.modelId, scooter.nickname, scooter.odometerStartKm],
+  );
+  return id;
+}
+
+/** Also true for a removed scooter. */
+export function isScooterOwner(db: Queryable, scooterId: string, ownerId: string): Promise<boolean> {
+  return queryExists(db, "SELECT FROM scooters WHERE id = $1 AND owner_id = $2", [scooterId, ownerId]);
+}

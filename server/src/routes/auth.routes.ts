@@ -1,0 +1,28 @@
+import { emailLinkRequestSchema, passwordSignInRequestSchema, verifyRequestSchema } from "@kickwatt/core/schemas/auth";
+import { Router } from "express";
+import type { Dependencies } from "../composition/dependencies";
+import { parseInput } from "../http/parseInput";
+import { createAddressRateLimit, createEmailRateLimit } from "../middleware/rateLimits";
+import { sendSignInMail, signInByEmail, signInByPassword } from "../services/auth.service";
+
+export function createAuthRouter(dependencies: Dependencies): Router {
+  const router = Router();
+  const addressRateLimit = createAddressRateLimit(dependencies);
+  const mailRateLimit = createEmailRateLimit(dependencies, "mailByEmail");
+  const passwordRateLimit = createEmailRateLimit(dependencies, "passwordByEmail");
+
+  router.post("/auth/email-link", addressRateLimit, mailRateLimit, async (request, response) => {
+    await sendSignInMail(dependencies, parseInput(emailLinkRequestSchema, request.body));
+    response.status(202).json({});
+  });
+
+  router.post("/auth/verify", addressRateLimit, async (request, response) => {
+    response.json(await signInByEmail(dependencies, parseInput(verifyRequestSchema, request.body)));
+  });
+
+  router.post("/auth/password", addressRateLimit, passwordRateLimit, async (request, response) => {
+    response.json(await signInByPassword(dependencies, parseInput(passwordSignInRequestSchema, request.body)));
+  });
+
+  return router;
+}

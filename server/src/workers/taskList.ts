@@ -1,0 +1,21 @@
+import { idSchema } from "@kickwatt/core/schemas/common";
+import type { CronItem, TaskList } from "graphile-worker";
+import { z } from "zod";
+import type { Dependencies } from "../composition/dependencies";
+import { purgeExpiredCredentials } from "../services/session.service";
+import { requeueStalledRides, verifyUploadedRide } from "../services/verification.service";
+
+const rideJobSchema = z.object({ rideId: idSchema });
+
+export const SCHEDULED_TASKS: CronItem[] = [
+  { task: "requeue_stalled_rides", match: "* * * * *" },
+  { task: "purge_expired_credentials", match: "0 * * * *" },
+];
+
+export function createTaskList(dependencies: Dependencies): TaskList {
+  return {
+    verify_ride: (payload) => verifyUploadedRide(dependencies, rideJobSchema.parse(payload).rideId),
+    requeue_stalled_rides: () => requeueStalledRides(dependencies),
+    purge_expired_credentials: () => purgeExpiredCredentials(dependencies),
+  };
+}
