@@ -21,6 +21,9 @@ export type ProFeature = (typeof PRO_FEATURES)[number];
 export const HISTORY_DAYS = { free: 14, pro: 180 } as const;
 
 /** Also compares proUntil with nowMs, because a profile cached on the phone can outlive its entitlement. */
-export function hasProAccess({ isPro, proUntil }: Pick<Profile, "isPro" | "proUntil">, nowMs: number): boolean {
+export function hasProAccess(
+  { isPro, proUntil }: Pick<Profile, "isPro" | "proUntil">,
+  nowMs: number,
+): boolean {
   return isPro && proUntil !== null && Date.parse(proUntil) > nowMs;
 }

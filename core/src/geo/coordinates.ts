@@ -21,6 +21,13 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+export function computePathLengthM(path: readonly Coordinate[]): number {
+  return path.reduce(
+    (sum, coordinate, index) => sum + computeDistanceM(path[index - 1] ?? coordinate, coordinate),
+    0,
+  );
+}
+
 export function interpolateCoordinate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
@@ -53,7 +60,10 @@ export interface LocalOffset {
 
 export function projectCoordinate(origin: Coordinate, coordinate: Coordinate): LocalOffset {
   return {
-    x: wrapLongitude(coordinate.lon - origin.lon) * METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE),
+    x:
+      wrapLongitude(coordinate.lon - origin.lon) *
+      METRES_PER_DEGREE *
+      Math.cos(origin.lat * RADIANS_PER_DEGREE),
     y: (coordinate.lat - origin.lat) * METRES_PER_DEGREE,
   };
 }
@@ -62,6 +72,8 @@ export function projectCoordinate(origin: Coordinate, coordinate: Coordinate): L
 export function offsetCoordinate(origin: Coordinate, offset: LocalOffset): Coordinate {
   return {
     lat: origin.lat + offset.y / METRES_PER_DEGREE,
-    lon: wrapLongitude(origin.lon + offset.x / (METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE))),
+    lon: wrapLongitude(
+      origin.lon + offset.x / (METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+    ),
   };
 }

@@ -1,4 +1,10 @@
-import { MIN_GAP_SECONDS, PAUSE_DELAY_MS, PAUSE_SPEED_KMH, RESUME_DELAY_MS, RESUME_SPEED_KMH } from "./thresholds";
+import {
+  MIN_GAP_SECONDS,
+  PAUSE_DELAY_MS,
+  PAUSE_SPEED_KMH,
+  RESUME_DELAY_MS,
+  RESUME_SPEED_KMH,
+} from "./thresholds";
 import type { SpeedSample } from "./types";
 
 /** Called once for each sample, in order. isMoving describes the interval that ends at the sample. */

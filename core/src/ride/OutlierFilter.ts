@@ -34,7 +34,9 @@ export class OutlierFilter {
     const outboundLeg = measureInterval(candidate, next);
     if (!this.lastEmitted) return outboundLeg.speedKmh > MAX_SPEED_KMH;
     const detourM = computeDistanceM(this.lastEmitted, candidate) + outboundLeg.distanceM;
-    return outboundLeg.distanceM > MIN_OUTLIER_LEG_M && computeDistanceM(this.lastEmitted, next) < detourM / 2;
+    return (
+      outboundLeg.distanceM > MIN_OUTLIER_LEG_M && computeDistanceM(this.lastEmitted, next) < detourM / 2
+    );
   }
 
   private emitPoint(point: RidePoint): void {

@@ -32,7 +32,9 @@ export class SpeedEstimator {
     this.recentPoints.addEntry(point);
     this.restDetector.addReading(point.t, point.accelMag);
 
-    this.previous = isJump ? { ...previous, point, interval, source: "previous" } : this.createSample(point, interval);
+    this.previous = isJump
+      ? { ...previous, point, interval, source: "previous" }
+      : this.createSample(point, interval);
     return this.previous;
   }
 
@@ -41,7 +43,8 @@ export class SpeedEstimator {
     const displacementKmh = measureInterval(this.recentPoints.entries[0] ?? point, point).speedKmh;
 
     if (receiverKmh !== null) {
-      const isContradicted = interval && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
+      const isContradicted =
+        interval && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
       if (!isContradicted) {
         return { point, interval, speedKmh: receiverKmh, source: "receiver", thresholdSpeedKmh: receiverKmh };
       }
@@ -71,7 +74,9 @@ export class SpeedEstimator {
     if (Math.abs(receiverKmh - displacementKmh) <= toleranceKmh) return false;
 
     // Under hard acceleration or braking the two differ, but the receiver's mean over the window still agrees.
-    const speedsKmh = this.recentPoints.entries.map(getReceiverSpeedKmh).filter((speedKmh) => speedKmh !== null);
+    const speedsKmh = this.recentPoints.entries
+      .map(getReceiverSpeedKmh)
+      .filter((speedKmh) => speedKmh !== null);
     const meanKmh = speedsKmh.reduce((sum, speedKmh) => sum + speedKmh, 0) / speedsKmh.length;
     return Math.abs(meanKmh - displacementKmh) > MAX_DISAGREEMENT_KMH;
   }

@@ -22,6 +22,8 @@ export class TimeWindow<Entry extends { t: number }> {
 
   private spansDuration(start: Entry | undefined): boolean {
     const end = this.entries[this.entries.length - 1];
-    return start !== undefined && end !== undefined && end.t - start.t >= this.durationMs - JITTER_TOLERANCE_MS;
+    return (
+      start !== undefined && end !== undefined && end.t - start.t >= this.durationMs - JITTER_TOLERANCE_MS
+    );
   }
 }

@@ -36,7 +36,11 @@ export class TopSpeedTracker {
   private isSpike({ point, interval }: SpeedSample): boolean {
     if (!this.previous || !interval) return false;
     return (
-      exceedsMaxAcceleration(getReceiverSpeedKmh(this.previous.point), getReceiverSpeedKmh(point), interval.seconds) ||
+      exceedsMaxAcceleration(
+        getReceiverSpeedKmh(this.previous.point),
+        getReceiverSpeedKmh(point),
+        interval.seconds,
+      ) ||
       exceedsMaxAcceleration(this.previous.interval?.speedKmh ?? null, interval.speedKmh, interval.seconds)
     );
   }

@@ -15,7 +15,11 @@ export function getReceiverSpeedKmh(point: RidePoint): number | null {
 }
 
 /** False when either speed is unknown, and for any deceleration. */
-export function exceedsMaxAcceleration(fromKmh: number | null, toKmh: number | null, seconds: number): boolean {
+export function exceedsMaxAcceleration(
+  fromKmh: number | null,
+  toKmh: number | null,
+  seconds: number,
+): boolean {
   if (fromKmh === null || toKmh === null) return false;
   return (toKmh - fromKmh) / KMH_PER_MS / seconds > MAX_ACCELERATION_MS2;
 }

@@ -17,7 +17,11 @@ function parseTimeRange({ startedAt, endedAt }: TimeRange) {
 }
 
 /** Builds the body of POST /rides. A pause that was still open at Finish ends with the ride. */
-export function createRideRequest(id: string, scooterId: string, recording: RideRecording): CreateRideRequest {
+export function createRideRequest(
+  id: string,
+  scooterId: string,
+  recording: RideRecording,
+): CreateRideRequest {
   return {
     id,
     scooterId,

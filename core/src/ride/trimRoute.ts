@@ -1,4 +1,10 @@
-import { computeDistanceM, densifyPath, interpolateCoordinate, type Coordinate } from "../geo/coordinates";
+import {
+  computeDistanceM,
+  computePathLengthM,
+  densifyPath,
+  interpolateCoordinate,
+  type Coordinate,
+} from "../geo/coordinates";
 import { encodePolyline, simplifyPath } from "../geo/paths";
 
 const MAX_TRIM_M = 200;
@@ -11,10 +17,6 @@ const MIN_TOLERANCE_M = 2;
 const TOLERANCE_FRACTION = 1 / 4000;
 
 type Path = readonly Coordinate[];
-
-function computePathLengthM(path: Path): number {
-  return path.reduce((sum, coordinate, index) => sum + computeDistanceM(path[index - 1] ?? coordinate, coordinate), 0);
-}
 
 function joinAdjacentPaths(paths: readonly Path[]): Path[] {
   const groups: Path[][] = [];

@@ -11,7 +11,12 @@ export interface RideRecording {
 }
 
 /** The points that the 30-point rule and the GPX export count. */
-export function filterRecordingPoints({ points, startedAtMs, endedAtMs, manualPauses }: RideRecording): RidePoint[] {
+export function filterRecordingPoints({
+  points,
+  startedAtMs,
+  endedAtMs,
+  manualPauses,
+}: RideRecording): RidePoint[] {
   return filterPoints(points, { minTimeMs: startedAtMs, maxTimeMs: endedAtMs, manualPauses });
 }
 

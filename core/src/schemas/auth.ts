@@ -17,14 +17,25 @@ export const signInCodeSchema = z
   .transform((code) => code.replace(/[\s-]/g, ""))
   .pipe(z.string().length(SIGN_IN_CODE_LENGTH).regex(/^\d+$/));
 
-export const signInLinkSchema = z.object({ token: z.string().trim().regex(/^[\w-]{1,200}$/) });
+export const signInLinkSchema = z.object({
+  token: z
+    .string()
+    .trim()
+    .regex(/^[\w-]{1,200}$/),
+});
 
-export const emailLinkRequestSchema = z.object({ email: emailSchema, language: z.enum(LANGUAGES).default("en") });
+export const emailLinkRequestSchema = z.object({
+  email: emailSchema,
+  language: z.enum(LANGUAGES).default("en"),
+});
 export type EmailLinkRequest = z.infer<typeof emailLinkRequestSchema>;
 
-export const verifyRequestSchema = z.union([signInLinkSchema, z.object({ email: emailSchema, code: signInCodeSchema })], {
-  error: `expected token, or email and a code of ${SIGN_IN_CODE_LENGTH} digits`,
-});
+export const verifyRequestSchema = z.union(
+  [signInLinkSchema, z.object({ email: emailSchema, code: signInCodeSchema })],
+  {
+    error: `expected token, or email and a code of ${SIGN_IN_CODE_LENGTH} digits`,
+  },
+);
 export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 
 export const passwordSignInRequestSchema = z.object({

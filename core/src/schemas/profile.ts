@@ -37,10 +37,16 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-export const createProfileRequestSchema = z.object({ handle: handleSchema, cityId: cityIdSchema, units: unitsSchema });
+export const createProfileRequestSchema = z.object({
+  handle: handleSchema,
+  cityId: cityIdSchema,
+  units: unitsSchema,
+});
 export type CreateProfileRequest = z.infer<typeof createProfileRequestSchema>;
 
-export const updateProfileRequestSchema = createProfileRequestSchema.extend({ visibility: visibilitySchema }).partial();
+export const updateProfileRequestSchema = createProfileRequestSchema
+  .extend({ visibility: visibilitySchema })
+  .partial();
 export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;
 
 export const handleAvailabilityQuerySchema = z.object({ handle: handleSchema });

@@ -24,7 +24,10 @@ export type RidePoint = z.infer<typeof ridePointSchema>;
 
 export const manualPauseSchema = z.object({ startedAt: timestampSchema, endedAt: timestampSchema });
 
-export const ridePointsSchema = z.object({ points: z.array(ridePointSchema), manualPauses: z.array(manualPauseSchema) });
+export const ridePointsSchema = z.object({
+  points: z.array(ridePointSchema),
+  manualPauses: z.array(manualPauseSchema),
+});
 export type RidePoints = z.infer<typeof ridePointsSchema>;
 
 export const rideMetricsSchema = z.object({
@@ -47,7 +50,12 @@ export const splitSchema = z.object({
 });
 export type Split = z.infer<typeof splitSchema>;
 
-export const rejectReasonSchema = z.enum(["too_few_points", "speed_too_high", "acceleration_too_high", "overlapping_ride"]);
+export const rejectReasonSchema = z.enum([
+  "too_few_points",
+  "speed_too_high",
+  "acceleration_too_high",
+  "overlapping_ride",
+]);
 export type RejectReason = z.infer<typeof rejectReasonSchema>;
 
 /** A ride as one viewer may see it. Its figures are 0 while the status is "uploading". */

@@ -1,5 +1,13 @@
 /** Letters that Unicode decomposition leaves unchanged. */
-const LETTER_REPLACEMENTS: Record<string, string> = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i" };
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+};
 
 /** Splits text into lower-case words without accents or punctuation. */
 export function splitSearchWords(text: string): string[] {

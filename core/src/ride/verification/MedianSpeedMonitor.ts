@@ -16,7 +16,8 @@ export class MedianSpeedMonitor {
     if (this.readings.length < WINDOW_SIZE) return;
 
     const centreIndex = Math.floor(WINDOW_SIZE / 2);
-    const medianKmh = this.readings.map((reading) => reading.speedKmh).sort((a, b) => a - b)[centreIndex] ?? null;
+    const medianKmh =
+      this.readings.map((reading) => reading.speedKmh).sort((a, b) => a - b)[centreIndex] ?? null;
     // The median of a rising speed is the centre reading, so the rise took that reading's interval.
     const riseSeconds = this.readings[centreIndex]?.seconds ?? seconds;
     const isExcessive = exceedsMaxAcceleration(this.medianKmh, medianKmh, riseSeconds);

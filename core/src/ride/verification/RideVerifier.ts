@@ -28,7 +28,8 @@ export class RideVerifier {
     if (this.sampleCount <= IGNORED_SAMPLE_COUNT + 1) return;
 
     if (!previousPoint || !interval) {
-      for (const check of [this.receiverSpeed, this.positionSpeed, this.teleport, this.speedStep]) check.clearHistory();
+      for (const check of [this.receiverSpeed, this.positionSpeed, this.teleport, this.speedStep])
+        check.clearHistory();
       return;
     }
 
@@ -54,7 +55,10 @@ export class RideVerifier {
   private checkMedianSpeeds(interval: Interval): void {
     const positionMedianKmh = this.positionSpeed.medianKmh ?? 0;
     if (positionMedianKmh > MAX_SPEED_KMH) {
-      this.overspeedDistanceM += Math.min(interval.distanceM, (positionMedianKmh / KMH_PER_MS) * interval.seconds);
+      this.overspeedDistanceM += Math.min(
+        interval.distanceM,
+        (positionMedianKmh / KMH_PER_MS) * interval.seconds,
+      );
     } else {
       this.overspeedDistanceM = 0;
     }

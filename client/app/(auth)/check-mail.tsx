@@ -1,0 +1,1 @@
+export { CheckMailScreen as default } from "../../src/features/auth/screens/CheckMailScreen";

@@ -1,0 +1,1 @@
+export { AddScooterScreen as default } from "../../../src/features/garage/screens/AddScooterScreen";

@@ -1,0 +1,1 @@
+export { LocationAccessScreen as default } from "../../src/features/recording/screens/LocationAccessScreen";

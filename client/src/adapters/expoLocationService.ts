@@ -1,0 +1,86 @@
+import * as Location from "expo-location";
+import * as TaskManager from "expo-task-manager";
+import { AppState, Linking, Platform } from "react-native";
+import type { LocationAccess, LocationFix, LocationService } from "../ports/LocationService";
+
+/** Registrations persist across app updates, so this name must never change. */
+const LOCATION_TASK_NAME = "kickwatt-ride-location";
+
+const TRACKING_OPTIONS: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  timeInterval: 1000,
+  // Auto-pause needs fixes at a standstill.
+  distanceInterval: 0,
+  // Stopping discards deferred fixes.
+  deferredUpdatesInterval: 0,
+  deferredUpdatesDistance: 0,
+  pausesUpdatesAutomatically: false,
+  activityType: Location.ActivityType.OtherNavigation,
+  showsBackgroundLocationIndicator: true,
+};
+
+/** iOS marks an unknown value with a negative number, Android with 0. The engine cross-checks a speed of 0. */
+function convertLocation({ timestamp, coords }: Location.LocationObject): LocationFix {
+  const hasAltitude = coords.altitudeAccuracy ? coords.altitudeAccuracy > 0 : coords.altitude !== 0;
+  return {
+    t: Math.floor(timestamp),
+    lat: coords.latitude,
+    lon: coords.longitude,
+    alt: hasAltitude ? coords.altitude : null,
+    accuracyM: coords.accuracy === 0 ? null : coords.accuracy,
+    speedMs: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
+  };
+}
+
+async function determineAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
+  if (!(await Location.hasServicesEnabledAsync())) return "servicesOff";
+  if (!permission.granted)
+    return permission.status === Location.PermissionStatus.UNDETERMINED ? "undetermined" : "denied";
+  return permission.android?.accuracy === "fine" || permission.ios?.accuracy === "full"
+    ? "granted"
+    : "approximate";
+}
+
+function waitForForeground(): Promise<void> {
+  return new Promise((resolve) => {
+    if (AppState.currentState === "active") return resolve();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state !== "active") return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+export const expoLocationService: LocationService = {
+  getAccess: async () => determineAccess(await Location.getForegroundPermissionsAsync()),
+  requestAccess: async () => determineAccess(await Location.requestForegroundPermissionsAsync()),
+
+  openSettings(access) {
+    const isSystemSwitch = access === "servicesOff" && Platform.OS === "android";
+    return isSystemSwitch
+      ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : Linking.openSettings();
+  },
+
+  setFixHandler(handler) {
+    // iOS also runs the task for transient errors, which carry no locations.
+    TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(LOCATION_TASK_NAME, ({ data }) =>
+      handler((data?.locations ?? []).map(convertLocation)),
+    );
+  },
+
+  async startTracking({ title, body }) {
+    // Android refuses to start a foreground service from the background.
+    await waitForForeground();
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+      ...TRACKING_OPTIONS,
+      foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
+    });
+  },
+
+  async stopTracking() {
+    if (await TaskManager.isTaskRegisteredAsync(LOCATION_TASK_NAME))
+      await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+  },
+};

@@ -1,0 +1,37 @@
+import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
+import { getTintedColors } from "../theme/colors";
+import type { ColorToken } from "../theme/tokens";
+import { useTheme } from "../theme/useTheme";
+import { AppText } from "./AppText";
+import { ChipButton } from "./Chip";
+
+interface NoticeProps {
+  icon: LucideIcon;
+  tone: ColorToken;
+  message: string;
+  title?: string;
+  action?: { label: string; onPress: () => void };
+  className?: string;
+}
+
+/** An inline, tinted message. */
+export function Notice({ icon: Icon, tone, message, title, action, className = "" }: NoticeProps) {
+  const { colors } = useTheme();
+  const { background, foreground } = getTintedColors(colors, colors[tone]);
+  return (
+    <View
+      className={`flex-row items-center gap-3 rounded-control px-4 ${className}`}
+      style={{ backgroundColor: background }}
+    >
+      <Icon size={20} color={foreground} />
+      <View className="flex-1 py-3" aria-live="polite">
+        {title ? <AppText variant="strong">{title}</AppText> : null}
+        <AppText variant="caption" color="onSurface">
+          {message}
+        </AppText>
+      </View>
+      {action && <ChipButton {...action} tone="onSurface" />}
+    </View>
+  );
+}

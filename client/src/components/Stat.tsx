@@ -1,0 +1,19 @@
+import { View } from "react-native";
+import { joinQuantity } from "../format/quantities";
+import { AppText } from "./AppText";
+import { Figure, type FigureProps } from "./Figure";
+
+interface StatProps extends FigureProps {
+  label: string;
+  className?: string;
+}
+
+/** A figure above its label. A screen reader announces both as "label: value unit". */
+export function Stat({ label, className, ...figureProps }: StatProps) {
+  return (
+    <View className={className} accessible aria-label={`${label}: ${joinQuantity(figureProps)}`}>
+      <Figure {...figureProps} />
+      <AppText variant="caption">{label}</AppText>
+    </View>
+  );
+}

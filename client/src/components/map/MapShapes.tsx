@@ -1,0 +1,57 @@
+import type { Coordinate } from "@kickwatt/core/geo/coordinates";
+import { line } from "d3-shape";
+import { Circle, Path } from "react-native-svg";
+import type { MapPolyline, MapViewProps } from "../../ports/MapView";
+import { projectToPixel, type Camera, type Size } from "./projection";
+
+interface MapShapesProps extends Pick<MapViewProps, "polygons" | "polylines" | "markers"> {
+  camera: Camera;
+  size: Size;
+}
+
+/** SVG has no per-vertex colour, so a polyline becomes one path for each distinct colour. */
+function groupSegmentsByColor({ coordinates, colors }: MapPolyline): [string, Coordinate[][]][] {
+  const segmentsByColor = new Map<string, Coordinate[][]>();
+  for (const [index, color] of colors.slice(1).entries()) {
+    const segments = segmentsByColor.get(color) ?? [];
+    segments.push(coordinates.slice(index, index + 2));
+    segmentsByColor.set(color, segments);
+  }
+  return [...segmentsByColor];
+}
+
+export function MapShapes({ camera, size, polygons = [], polylines = [], markers = [] }: MapShapesProps) {
+  const createPath = (coordinates: Coordinate[]) =>
+    line()(coordinates.map((coordinate) => projectToPixel(coordinate, camera, size)));
+  return (
+    <>
+      {polygons.map(({ id, coordinates, holes = [], fillColor, strokeColor, strokeWidth }) => (
+        <Path
+          key={id}
+          d={[coordinates, ...holes].map((ring) => `${createPath(ring)}Z`).join("")}
+          fillRule="evenodd"
+          fill={fillColor}
+          stroke={strokeColor}
+          strokeWidth={strokeWidth}
+          strokeLinejoin="round"
+        />
+      ))}
+      {polylines.flatMap((polyline) =>
+        groupSegmentsByColor(polyline).map(([color, segments]) => (
+          <Path
+            key={`${polyline.id}${color}`}
+            d={segments.map(createPath).join("")}
+            fill="none"
+            stroke={color}
+            strokeWidth={polyline.strokeWidth}
+            strokeLinecap="round"
+          />
+        )),
+      )}
+      {markers.map(({ id, coordinate, fillColor, strokeColor }) => {
+        const [x, y] = projectToPixel(coordinate, camera, size);
+        return <Circle key={id} cx={x} cy={y} r={7} fill={fillColor} stroke={strokeColor} strokeWidth={3} />;
+      })}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { changeLanguage } from "i18next";
+import { useEffect, useState, type PropsWithChildren } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useStore } from "zustand";
+import { createQueryClient } from "../api/queryClient";
+import { ThemeProvider } from "../theme/ThemeProvider";
+import { useAppFonts } from "../theme/useAppFonts";
+import type { AppServices } from "./createAppServices";
+import { useAppearance } from "./useAppearance";
+import { ServicesContext } from "./useServices";
+
+/** Renders children, and so lets the router hide the splash screen, once fonts and session are loaded. */
+export function AppProviders({ services, children }: PropsWithChildren<{ services: AppServices }>) {
+  const session = useStore(services.session.store);
+  const areFontsReady = useAppFonts();
+  const { themeName, language } = useAppearance(session);
+  const [signedOutQueryClient] = useState(createQueryClient);
+
+  useEffect(() => {
+    void changeLanguage(language);
+  }, [language]);
+
+  if (!areFontsReady || session.status === "restoring") return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={signedOutQueryClient}>
+          <ThemeProvider themeName={themeName}>{children}</ThemeProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,46 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { z } from "zod";
+import { createAxiosHttpClient } from "../adapters/axiosHttpClient";
+import { createCrashlyticsReporter } from "../adapters/crashlyticsReporter";
+import { expoHaptics } from "../adapters/expoHaptics";
+import { expoLocationService } from "../adapters/expoLocationService";
+import { expoMotionService } from "../adapters/expoMotionService";
+import { createExpoPushService } from "../adapters/expoPushService";
+import { openExpoDatabase } from "../adapters/expoSqliteDatabase";
+import { GoogleMapView } from "../adapters/GoogleMapView";
+import { createNetInfoNetworkService } from "../adapters/netInfoNetworkService";
+import { secureSessionTokenStore } from "../adapters/secureSessionTokenStore";
+import { TilelessMapView } from "../components/map/TilelessMapView";
+import type { DeviceServices } from "../ports/DeviceServices";
+
+interface DeviceConfig {
+  serverUrl: string;
+  /** Without a key, mounting a Google map crashes the app. */
+  hasMapsKey: boolean;
+}
+
+const buildExtraSchema = z.object({ serverUrl: z.url(), platformsWithMapsKey: z.array(z.string()) });
+
+/** Reads the values that app.config.ts embedded in the build. */
+export function readDeviceConfig(): DeviceConfig {
+  const { serverUrl, platformsWithMapsKey } = buildExtraSchema.parse(Constants.expoConfig?.extra);
+  return { serverUrl, hasMapsKey: platformsWithMapsKey.includes(Platform.OS) };
+}
+
+export function createDeviceServices({ serverUrl, hasMapsKey }: DeviceConfig): DeviceServices {
+  return {
+    serverUrl,
+    getNowMs: Date.now,
+    openDatabase: openExpoDatabase,
+    crashReporter: createCrashlyticsReporter(),
+    http: createAxiosHttpClient(serverUrl),
+    network: createNetInfoNetworkService(),
+    sessionTokenStore: secureSessionTokenStore,
+    location: expoLocationService,
+    motion: expoMotionService,
+    haptics: expoHaptics,
+    push: createExpoPushService(),
+    MapView: hasMapsKey ? GoogleMapView : TilelessMapView,
+  };
+}

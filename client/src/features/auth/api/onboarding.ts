@@ -1,0 +1,23 @@
+import { profileSchema, type CreateProfileRequest, type Profile } from "@kickwatt/core/schemas/profile";
+import { useMutation } from "@tanstack/react-query";
+import { hasErrorCode, type ApiClient } from "../../../api/ApiClient";
+import { useServices } from "../../../composition/useServices";
+
+async function createProfile(api: ApiClient, body: CreateProfileRequest): Promise<Profile> {
+  try {
+    return await api.sendRequest(profileSchema, { method: "POST", path: "/profile", body });
+  } catch (error) {
+    // An earlier response was lost, or the rider finished onboarding on another phone.
+    if (hasErrorCode(error, "profile_exists"))
+      return api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
+    throw error;
+  }
+}
+
+export function useCompleteOnboarding(api: ApiClient) {
+  const { session } = useServices();
+  return useMutation({
+    mutationFn: async (request: CreateProfileRequest) =>
+      session.completeOnboarding(await createProfile(api, request)),
+  });
+}

@@ -1,0 +1,35 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useTranslation } from "react-i18next";
+import { HexagonIcon } from "../../../components/HexagonIcon";
+import { IconButton } from "../../../components/IconButton";
+import { Notice } from "../../../components/Notice";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { showErrorToast } from "../../../components/showToast";
+import { useServices } from "../../../composition/useServices";
+import { OnboardingForm } from "../components/OnboardingForm";
+import { useSession } from "../hooks/useSession";
+
+export function OnboardingScreen() {
+  const { t } = useTranslation("auth");
+  const { session } = useServices();
+  const state = useSession();
+  return (
+    <Screen>
+      <ScreenHeader navigation="none" title={t("onboarding.title")} leading={<HexagonIcon size={34} />}>
+        <IconButton
+          icon={LogOut}
+          color="onSurfaceVariant"
+          accessibilityLabel={t("onboarding.signOut")}
+          onPress={() => session.signOut().catch(showErrorToast)}
+        />
+      </ScreenHeader>
+      <ScrollContent gap={20}>
+        <Notice icon={ShieldCheck} tone="primary" message={t("onboarding.privacy")} />
+        {state.status === "onboarding" && <OnboardingForm api={state.api} />}
+      </ScrollContent>
+    </Screen>
+  );
+}

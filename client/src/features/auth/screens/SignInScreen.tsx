@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import LogIn from "lucide-react-native/icons/log-in";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Notice } from "../../../components/Notice";
+import { Screen } from "../../../components/Screen";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { TextLink } from "../../../components/TextLink";
+import { SignInForm } from "../components/SignInForm";
+import { SignInHero } from "../components/SignInHero";
+import { useSession } from "../hooks/useSession";
+
+export function SignInScreen() {
+  const { t } = useTranslation("auth");
+  const session = useSession();
+  return (
+    <Screen>
+      <ScrollContent>
+        <SignInHero />
+        {session.status === "signedOut" && session.isExpired && (
+          <Notice icon={LogIn} tone="warning" message={t("sessionExpired")} />
+        )}
+        <SignInForm />
+        <View>
+          <AppText variant="caption" className="text-center">
+            {t("newRiderHint")}
+          </AppText>
+          <View className="flex-row justify-center">
+            <TextLink label={t("terms")} onPress={() => router.push("/terms")} />
+            <TextLink label={t("privacy")} onPress={() => router.push("/privacy")} />
+          </View>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

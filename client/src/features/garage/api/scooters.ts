@@ -1,0 +1,38 @@
+import {
+  scooterModelPageSchema,
+  scooterPageSchema,
+  scooterSchema,
+  type CreateScooterRequest,
+} from "@kickwatt/core/schemas/scooter";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useRider } from "../../../composition/useRider";
+
+export const SCOOTERS_QUERY_KEY = ["scooters"];
+
+export function useScooterModels() {
+  const { api } = useRider();
+  return useQuery({
+    queryKey: ["scooterModels"],
+    queryFn: async () =>
+      (await api.sendRequest(scooterModelPageSchema, { method: "GET", path: "/scooter-models" })).items,
+  });
+}
+
+/** The rider's scooters, the most recently used first. */
+export function useScooters() {
+  const { api } = useRider();
+  return useQuery({
+    queryKey: SCOOTERS_QUERY_KEY,
+    queryFn: async () =>
+      (await api.sendRequest(scooterPageSchema, { method: "GET", path: "/scooters" })).items,
+  });
+}
+
+export function useAddScooter() {
+  const { api, queryClient } = useRider();
+  return useMutation({
+    mutationFn: (body: CreateScooterRequest) =>
+      api.sendRequest(scooterSchema, { method: "POST", path: "/scooters", body }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY }),
+  });
+}

@@ -1,0 +1,63 @@
+import type { ScooterModel } from "@kickwatt/core/schemas/scooter";
+import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { ListRow } from "../../../components/ListRow";
+import { QueryContent } from "../../../components/QueryContent";
+import { SearchField } from "../../../components/SearchField";
+import { Skeleton } from "../../../components/Skeleton";
+import { useContentPadding } from "../../../components/useContentPadding";
+import { useFormatters } from "../../../format/useFormatters";
+import { useScooterModels } from "../api/scooters";
+import { GENERIC_BRAND, searchModels } from "../core/searchModels";
+
+export function ModelPicker({ onSelect }: { onSelect: (model: ScooterModel) => void }) {
+  const { t } = useTranslation("garage");
+  const { formatSpeedLabel } = useFormatters();
+  const { paddingBottom } = useContentPadding();
+  const modelsQuery = useScooterModels();
+  const [text, setText] = useState("");
+  const query = useDeferredValue(text);
+  const matches = useMemo(() => searchModels(modelsQuery.data ?? [], query), [modelsQuery.data, query]);
+
+  return (
+    <View className="flex-1 gap-3 px-4 pt-4">
+      <SearchField
+        label={t("search.label")}
+        placeholder={t("search.placeholder")}
+        value={text}
+        onChangeText={setText}
+      />
+      <QueryContent query={modelsQuery} skeleton={<Skeleton heights={[52, 52, 52, 52, 52, 52]} />}>
+        {(models) => (
+          <>
+            <AppText variant="caption">
+              {matches.length > 0
+                ? t("search.resultCount", { count: matches.length })
+                : t("search.noResults")}
+            </AppText>
+            <FlashList
+              key={query}
+              data={matches.length > 0 ? matches : models.filter((model) => model.brand === GENERIC_BRAND)}
+              keyExtractor={(model) => model.id}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              contentContainerStyle={{ paddingBottom }}
+              renderItem={({ item: model }) => (
+                <View className="border-t border-outline py-1">
+                  <ListRow
+                    title={model.model}
+                    subtitle={`${model.brand} · ${formatSpeedLabel(model.ratedTopSpeedKmh, 0)}`}
+                    onPress={() => onSelect(model)}
+                  />
+                </View>
+              )}
+            />
+          </>
+        )}
+      </QueryContent>
+    </View>
+  );
+}

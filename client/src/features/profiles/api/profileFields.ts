@@ -1,0 +1,41 @@
+import { cityPageSchema } from "@kickwatt/core/schemas/city";
+import { handleAvailabilitySchema, handleSchema } from "@kickwatt/core/schemas/profile";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import type { ApiClient } from "../../../api/ApiClient";
+import { MEMORY_ONLY } from "../../../api/queryClient";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+
+const CITY_RESULT_COUNT = 5;
+
+/** Returns undefined while the handle is invalid, still being typed or not yet checked. */
+export function useIsHandleAvailable(api: ApiClient, text: string): boolean | undefined {
+  const handle = handleSchema.safeParse(text).data;
+  const isSettled = useDebouncedValue(handle) === handle;
+  return useQuery({
+    queryKey: ["handleAvailability", handle],
+    queryFn: () =>
+      api.sendRequest(handleAvailabilitySchema, {
+        method: "GET",
+        path: "/handle-availability",
+        query: { handle },
+      }),
+    enabled: handle !== undefined && isSettled,
+    ...MEMORY_ONLY,
+  }).data?.isAvailable;
+}
+
+export function useCitySearch(api: ApiClient, text: string) {
+  const query = useDebouncedValue(text.trim());
+  return useQuery({
+    queryKey: ["cities", query],
+    queryFn: () =>
+      api.sendRequest(cityPageSchema, {
+        method: "GET",
+        path: "/cities",
+        query: { query, limit: CITY_RESULT_COUNT },
+      }),
+    enabled: query !== "",
+    placeholderData: keepPreviousData,
+    ...MEMORY_ONLY,
+  });
+}

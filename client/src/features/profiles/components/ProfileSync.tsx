@@ -1,0 +1,11 @@
+import { useQuery } from "@tanstack/react-query";
+import { MEMORY_ONLY } from "../../../api/queryClient";
+import { useRider } from "../../../composition/useRider";
+import { refreshOwnProfile } from "../api/ownProfile";
+
+/** Refreshes the own profile at sign-in, on reconnect and on return to the foreground. */
+export function ProfileSync() {
+  const rider = useRider();
+  useQuery({ queryKey: ["ownProfile"], queryFn: () => refreshOwnProfile(rider), ...MEMORY_ONLY });
+  return null;
+}

@@ -1,0 +1,26 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { showErrorToast } from "../../../components/showToast";
+import { useRider } from "../../../composition/useRider";
+import { useServices } from "../../../composition/useServices";
+
+/**
+ * Starts a ride on a scooter and opens the Ride screen. Opens the running ride if there is one, Garage setup for a
+ * null scooterId, and the location explanation without access. "replace" leaves the calling screen.
+ */
+export function useStartRide(navigationMethod: "navigate" | "replace" = "navigate") {
+  const { recorder, location } = useServices();
+  const { profileId } = useRider();
+
+  return useMutation({
+    mutationFn: async (scooterId: string | null) => {
+      if (recorder.store.getState().ride) return "/ride";
+      if (scooterId === null) return "/add-scooter";
+      if ((await location.getAccess()) !== "granted") return `/location-access?scooterId=${scooterId}`;
+      await recorder.startRide(profileId, scooterId);
+      return "/ride";
+    },
+    onSuccess: (path) => router[navigationMethod](path),
+    onError: showErrorToast,
+  });
+}

@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from "expo-router";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import LocateOff from "lucide-react-native/icons/locate-off";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import Radar from "lucide-react-native/icons/radar";
+import Timer from "lucide-react-native/icons/timer";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { EmptyState } from "../../../components/EmptyState";
+import { ListRow } from "../../../components/ListRow";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { showErrorToast } from "../../../components/showToast";
+import { useServices } from "../../../composition/useServices";
+import { useLocationAccess } from "../hooks/useLocationAccess";
+import { useStartRide } from "../hooks/useStartRide";
+
+const ACCESS_ICONS = { undetermined: MapPin, denied: MapPinOff, approximate: Radar, servicesOff: LocateOff };
+
+/** Explains why a ride needs location, and starts the ride as soon as access is granted. */
+export function LocationAccessScreen() {
+  const { t } = useTranslation("recording", { keyPrefix: "locationAccess" });
+  const { scooterId } = useLocalSearchParams<{ scooterId?: string }>();
+  const { location } = useServices();
+  const { access, requestAccess } = useLocationAccess();
+  const { mutate: startRide } = useStartRide("replace");
+
+  useEffect(() => {
+    if (access === "granted") startRide(scooterId ?? null);
+  }, [access, scooterId, startRide]);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("title")} />
+      {access && access !== "granted" && (
+        <ScrollContent>
+          <EmptyState
+            icon={ACCESS_ICONS[access]}
+            tone={access === "undetermined" ? "primary" : "warning"}
+            title={t(`${access}.title`)}
+            message={t(`${access}.message`)}
+          />
+          <Card className="gap-1">
+            <ListRow
+              icon={Timer}
+              title={t("onlyWhileRiding.title")}
+              subtitle={t("onlyWhileRiding.message")}
+            />
+            <ListRow icon={EyeOff} title={t("privateRoutes.title")} subtitle={t("privateRoutes.message")} />
+          </Card>
+          {access === "undetermined" ? (
+            <Button label={t("request")} onPress={requestAccess} />
+          ) : (
+            <Button
+              label={t("openSettings")}
+              onPress={() => location.openSettings(access).catch(showErrorToast)}
+            />
+          )}
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { PressableCard } from "../../../components/Card";
+import { Figure } from "../../../components/Figure";
+import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
+import { formatDuration } from "../../../format/quantities";
+import { useFormatters } from "../../../format/useFormatters";
+import type { RideSummary } from "../core/rideSummary";
+import { UploadStatusChip } from "./UploadStatusChip";
+
+export function RideRow({ ride }: { ride: RideSummary }) {
+  const { t } = useTranslation("rides");
+  const { formatDistance, formatDistanceLabel, formatSpeedLabel, formatDayAndTime } = useFormatters();
+  const { distanceM, movingSeconds, avgSpeedKmh } = ride.metrics;
+  const startLabel = formatDayAndTime(ride.startedAtMs);
+
+  return (
+    <PressableCard
+      accessibilityLabel={`${formatDistanceLabel(distanceM)}, ${startLabel}, ${t(`status.${ride.status}`)}`}
+      onPress={() => router.push(`/rides/${ride.id}`)}
+      className="flex-row items-center gap-3"
+    >
+      <View className="-my-1 -ml-1 w-24">
+        <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={108} height={84} />
+      </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Figure {...formatDistance(distanceM)} />
+          <UploadStatusChip status={ride.status} hasIcon={false} />
+        </View>
+        <AppText variant="caption">{startLabel}</AppText>
+        <AppText variant="caption">{`${formatDuration(movingSeconds)} · ${formatSpeedLabel(avgSpeedKmh)}`}</AppText>
+      </View>
+    </PressableCard>
+  );
+}

@@ -1,0 +1,48 @@
+import { rideMetricsSchema, type Ride, type RideMetrics } from "@kickwatt/core/schemas/ride";
+
+export const UPLOAD_STATUSES = ["pending", "verified", "rejected"] as const;
+export type UploadStatus = (typeof UPLOAD_STATUSES)[number];
+
+/** A finished own ride, from the phone or from the server. */
+export interface RideSummary {
+  id: string;
+  scooterId: string;
+  startedAtMs: number;
+  endedAtMs: number;
+  status: UploadStatus;
+  /** A RejectReason, or the error code with which the server refused the upload. */
+  rejectReason: string | null;
+  metrics: RideMetrics;
+  trimmedPolyline: string | null;
+}
+
+export function summarizeServerRide(ride: Ride): RideSummary {
+  return {
+    id: ride.id,
+    scooterId: ride.scooterId,
+    startedAtMs: Date.parse(ride.startedAt),
+    endedAtMs: Date.parse(ride.endedAt),
+    status: ride.status === "uploading" ? "pending" : ride.status,
+    rejectReason: ride.rejectReason,
+    metrics: rideMetricsSchema.parse(ride),
+    trimmedPolyline: ride.trimmedPolyline,
+  };
+}
+
+/** Newest first. The server's version of a ride wins once it has a verdict; before that it has no figures. */
+export function mergeRides(localRides: RideSummary[], serverRides: Ride[]): RideSummary[] {
+  const ridesById = new Map(localRides.map((ride) => [ride.id, ride]));
+  for (const ride of serverRides) {
+    if (ride.status !== "uploading" || !ridesById.has(ride.id))
+      ridesById.set(ride.id, summarizeServerRide(ride));
+  }
+  return [...ridesById.values()].sort((a, b) => b.startedAtMs - a.startedAtMs);
+}
+
+/** The part of the phone's local day that names a ride. */
+export function getTimeOfDay(timeMs: number): "morning" | "afternoon" | "evening" | "night" {
+  const hour = new Date(timeMs).getHours();
+  if (hour < 5 || hour >= 22) return "night";
+  if (hour < 12) return "morning";
+  return hour < 17 ? "afternoon" : "evening";
+}

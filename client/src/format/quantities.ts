@@ -1,0 +1,77 @@
+import { convertDistance, convertSpeed, METRES_PER_FOOT, type Units } from "@kickwatt/core/units/conversions";
+
+/** A formatted number and its unit, separate so that a Figure can style them differently. */
+export interface Quantity {
+  value: string;
+  unit?: string;
+}
+
+export const SPEED_UNITS: Record<Units, string> = { km: "km/h", mi: "mph" };
+
+/** From this many kilometres or miles on, a distance has no decimal by default. */
+const MIN_WHOLE_DISTANCE = 100;
+
+export function joinQuantity({ value, unit }: Quantity): string {
+  return unit ? `${value} ${unit}` : value;
+}
+
+/** "4:05" or "1:04:05". */
+export function formatDuration(durationSeconds: number): string {
+  const totalSeconds = Math.floor(durationSeconds);
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, "0");
+  return hours > 0 ? `${hours}:${String(minutes).padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** Constructing an Intl.NumberFormat is slow on Hermes. */
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+export function createQuantityFormatters(units: Units, language: string) {
+  function formatNumber(value: number, decimalCount = 0): string {
+    const key = `${language}/${decimalCount}`;
+    const numberFormat =
+      numberFormats.get(key) ??
+      new Intl.NumberFormat(language, {
+        minimumFractionDigits: decimalCount,
+        maximumFractionDigits: decimalCount,
+      });
+    numberFormats.set(key, numberFormat);
+    // Adding 0 turns the -0 of a small negative value into 0.
+    return numberFormat.format(Number(value.toFixed(decimalCount)) + 0);
+  }
+
+  function formatDistance(distanceM: number, decimalCount?: number): Quantity {
+    const distance = convertDistance(distanceM, units);
+    return {
+      value: formatNumber(distance, decimalCount ?? (distance < MIN_WHOLE_DISTANCE ? 1 : 0)),
+      unit: units,
+    };
+  }
+
+  function formatSpeed(speedKmh: number, decimalCount = 1): Quantity {
+    return { value: formatNumber(convertSpeed(speedKmh, units), decimalCount), unit: SPEED_UNITS[units] };
+  }
+
+  function formatElevation(elevationM: number): Quantity {
+    if (units === "km") return { value: formatNumber(elevationM), unit: "m" };
+    return { value: formatNumber(elevationM / METRES_PER_FOOT), unit: "ft" };
+  }
+
+  function formatTemperature(tempC: number): Quantity {
+    if (units === "km") return { value: formatNumber(tempC), unit: "°C" };
+    return { value: formatNumber(tempC * 1.8 + 32), unit: "°F" };
+  }
+
+  return {
+    formatNumber,
+    formatDistance,
+    formatSpeed,
+    formatElevation,
+    formatTemperature,
+    formatDistanceLabel: (distanceM: number, decimalCount?: number) =>
+      joinQuantity(formatDistance(distanceM, decimalCount)),
+    formatSpeedLabel: (speedKmh: number, decimalCount?: number) =>
+      joinQuantity(formatSpeed(speedKmh, decimalCount)),
+  };
+}

@@ -1,0 +1,14 @@
+import { GarageSetupRedirect } from "../features/garage/components/GarageSetupRedirect";
+import { ProfileSync } from "../features/profiles/components/ProfileSync";
+import { RecordingEffects } from "../features/recording/components/RecordingEffects";
+
+/** The work that runs on every screen while a rider is signed in. */
+export function RiderEffects() {
+  return (
+    <>
+      <ProfileSync />
+      <GarageSetupRedirect />
+      <RecordingEffects />
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records an unexpected error that the app recovered from. Never throws. */
+  reportError: (error: unknown) => void;
+}

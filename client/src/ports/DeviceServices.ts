@@ -1,0 +1,30 @@
+import type { ComponentType } from "react";
+import type { CrashReporter } from "./CrashReporter";
+import type { Haptics } from "./Haptics";
+import type { HttpClient } from "./HttpClient";
+import type { LocationService } from "./LocationService";
+import type { MapViewProps } from "./MapView";
+import type { MotionService } from "./MotionService";
+import type { NetworkService } from "./NetworkService";
+import type { PushService } from "./PushService";
+import type { SessionTokenStore } from "./SessionTokenStore";
+import type { SqliteDatabase } from "./SqliteDatabase";
+
+/** Everything that an entry point hands to the app. */
+export interface DeviceServices {
+  /** The server's PUBLIC_URL, without a trailing slash. */
+  serverUrl: string;
+  /** The clock that timestamps location fixes, in epoch milliseconds. */
+  getNowMs: () => number;
+  /** Called once. */
+  openDatabase: () => Promise<SqliteDatabase>;
+  http: HttpClient;
+  network: NetworkService;
+  sessionTokenStore: SessionTokenStore;
+  location: LocationService;
+  motion: MotionService;
+  haptics: Haptics;
+  push: PushService;
+  crashReporter: CrashReporter;
+  MapView: ComponentType<MapViewProps>;
+}

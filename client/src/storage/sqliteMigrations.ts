@@ -1,0 +1,37 @@
+/** Append only. PRAGMA user_version counts the migrations that a database has received. */
+export const SQLITE_MIGRATIONS = [
+  `CREATE TABLE rides (
+     id TEXT PRIMARY KEY,
+     profile_id TEXT NOT NULL,
+     scooter_id TEXT NOT NULL,
+     status TEXT NOT NULL,
+     started_at_ms INTEGER NOT NULL,
+     ended_at_ms INTEGER,
+     fix_offset_ms INTEGER NOT NULL DEFAULT 0,
+     manual_pauses TEXT NOT NULL DEFAULT '[]',
+     metrics TEXT,
+     trimmed_polyline TEXT,
+     reject_reason TEXT
+   );
+   CREATE INDEX rides_profile_idx ON rides (profile_id, started_at_ms);
+   CREATE UNIQUE INDEX rides_single_recording_idx ON rides (status) WHERE status = 'recording';
+
+   CREATE TABLE ride_points (
+     ride_id TEXT NOT NULL REFERENCES rides ON DELETE CASCADE,
+     t INTEGER NOT NULL,
+     lat REAL NOT NULL,
+     lon REAL NOT NULL,
+     alt REAL,
+     accuracy_m REAL,
+     speed_ms REAL,
+     accel_mag REAL,
+     PRIMARY KEY (ride_id, t)
+   ) WITHOUT ROWID;
+
+   CREATE TABLE cached_responses (
+     profile_id TEXT NOT NULL,
+     key TEXT NOT NULL,
+     body TEXT NOT NULL,
+     PRIMARY KEY (profile_id, key)
+   );`,
+];

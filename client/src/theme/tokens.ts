@@ -1,0 +1,69 @@
+const DARK_PALETTE = {
+  background: "#0f172a",
+  surface: "#1e293b",
+  outline: "#334155",
+  /** The unfilled part of a bar or a gauge, and skeletons. */
+  track: "#334155",
+  onSurface: "#f8fafc",
+  onSurfaceVariant: "#94a3b8",
+  primary: "#4ade80",
+  onPrimary: "#052e16",
+  volt: "#facc15",
+  warning: "#fb923c",
+  error: "#f87171",
+  silver: "#cbd5e1",
+  bronze: "#d99259",
+};
+
+export type Palette = typeof DARK_PALETTE;
+export type ColorToken = keyof Palette;
+export type ThemeName = "dark" | "light" | "highContrast";
+
+export const PALETTES: Record<ThemeName, Palette> = {
+  dark: DARK_PALETTE,
+  light: {
+    background: "#ffffff",
+    surface: "#f8fafc",
+    outline: "#e2e8f0",
+    track: "#e2e8f0",
+    onSurface: "#0f172a",
+    onSurfaceVariant: "#475569",
+    primary: "#15803d",
+    onPrimary: "#ffffff",
+    volt: "#a16207",
+    warning: "#c2410c",
+    error: "#b91c1c",
+    silver: "#64748b",
+    bronze: "#9a4f1c",
+  },
+  highContrast: {
+    background: "#000000",
+    surface: "#000000",
+    outline: "#a3a3a3",
+    track: "#525252",
+    onSurface: "#ffffff",
+    onSurfaceVariant: "#e5e5e5",
+    primary: "#5cff8d",
+    onPrimary: "#000000",
+    volt: "#ffff00",
+    warning: "#ffb000",
+    error: "#ff8a8a",
+    silver: "#e5e5e5",
+    bronze: "#ffb27a",
+  },
+};
+
+/** From a standstill to the ride's top speed. */
+export const SPEED_COLORS = ["#38bdf8", "#4ade80", "#facc15", "#fb923c"] as const;
+export const AVATAR_COLORS = ["#f472b6", "#38bdf8", "#a78bfa", "#2dd4bf", "#fb923c", "#a3e635"] as const;
+export const SCRIM_COLOR = "#00000099";
+
+export const RADII = { card: 24, control: 16 };
+export const TOUCH_TARGETS = { regular: 44, riding: 64 };
+
+export const FONT_FAMILIES = {
+  regular: "Inter_400Regular",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+  figure: "BarlowSemiCondensed_700Bold",
+};
