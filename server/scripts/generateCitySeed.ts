@@ -7,12 +7,25 @@ const MIN_POPULATION = 15_000;
 /** City districts, and historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = ["PPLX", "PPLH", "PPLQ", "PPLW"];
 /** Indexes into a row of a GeoNames dump. */
-const COLUMNS = { id: 0, name: 1, asciiName: 2, alternateNames: 3, featureCode: 7, countryCode: 8, admin1Code: 10, population: 14, timeZone: 17 };
+const COLUMNS = {
+  id: 0,
+  name: 1,
+  asciiName: 2,
+  alternateNames: 3,
+  featureCode: 7,
+  countryCode: 8,
+  admin1Code: 10,
+  population: 14,
+  timeZone: 17,
+};
 
 const [citiesPath, regionsPath] = process.argv.slice(2);
-if (!citiesPath || !regionsPath) throw new Error("Usage: tsx server/scripts/generateCitySeed.ts cities500.txt admin1.json");
+if (!citiesPath || !regionsPath)
+  throw new Error("Usage: tsx server/scripts/generateCitySeed.ts cities500.txt admin1.json");
 
-const regions = z.array(z.object({ code: z.string(), name: z.string() })).parse(JSON.parse(readFileSync(regionsPath, "utf8")));
+const regions = z
+  .array(z.object({ code: z.string(), name: z.string() }))
+  .parse(JSON.parse(readFileSync(regionsPath, "utf8")));
 const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
 
 const seedLines = readFileSync(citiesPath, "utf8")
@@ -20,12 +33,24 @@ const seedLines = readFileSync(citiesPath, "utf8")
   .flatMap((line) => {
     const fields = line.split("\t");
     const getField = (column: keyof typeof COLUMNS) => fields[COLUMNS[column]] ?? "";
-    if (Number(getField("population")) < MIN_POPULATION || EXCLUDED_FEATURE_CODES.includes(getField("featureCode"))) return [];
+    if (
+      Number(getField("population")) < MIN_POPULATION ||
+      EXCLUDED_FEATURE_CODES.includes(getField("featureCode"))
+    )
+      return [];
 
     const names = [getField("name"), getField("asciiName"), ...getField("alternateNames").split(",")];
     const searchKeys = [...new Set(names.map(createSearchKey))].filter((key) => key !== "");
     const region = regionNames.get(`${getField("countryCode")}.${getField("admin1Code")}`) ?? "";
-    const row = [getField("id"), getField("name"), region, getField("countryCode"), getField("timeZone"), getField("population"), searchKeys.join(" ")];
+    const row = [
+      getField("id"),
+      getField("name"),
+      region,
+      getField("countryCode"),
+      getField("timeZone"),
+      getField("population"),
+      searchKeys.join(" "),
+    ];
     return [row.join("\t")];
   });
 

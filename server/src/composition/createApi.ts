@@ -19,7 +19,12 @@ import type { Dependencies } from "./dependencies";
 
 const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter, createSignInLinkRouter];
 /** Need a session, and work before onboarding. */
-const ACCOUNT_ROUTERS = [createSessionRouter, createCityRouter, createProfileRouter, createScooterModelRouter];
+const ACCOUNT_ROUTERS = [
+  createSessionRouter,
+  createCityRouter,
+  createProfileRouter,
+  createScooterModelRouter,
+];
 /** Need a session and a profile. */
 const RIDER_ROUTERS = [createScooterRouter, createRideRouter, createSeasonRouter];
 
@@ -27,7 +32,12 @@ export function createApi(dependencies: Dependencies): Express {
   const api = express();
   api.set("trust proxy", dependencies.environment.TRUSTED_PROXY_COUNT);
   api.set("etag", false);
-  api.use(createRequestLogger(dependencies), helmet(), compression(), express.json({ limit: MAX_BODY_BYTES }));
+  api.use(
+    createRequestLogger(dependencies),
+    helmet(),
+    compression(),
+    express.json({ limit: MAX_BODY_BYTES }),
+  );
   api.use((_request, response, next) => {
     response.set("Cache-Control", "no-store");
     next();

@@ -26,7 +26,9 @@ export type Environment = z.infer<typeof environmentSchema>;
 
 /** Parses process.env, where an empty variable counts as unset. Exits with one line for each invalid variable. */
 export function readEnvironment<Schema extends z.ZodType>(schema: Schema): z.infer<Schema> {
-  const result = schema.safeParse(Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== "")));
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== "")),
+  );
   if (result.success) return result.data;
   for (const issue of result.error.issues) console.error(`${issue.path.join(".")}: ${issue.message}`);
   return process.exit(1);

@@ -32,7 +32,10 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   return pool;
 }
 
-export async function runTransaction<Result>(pool: Pool, runQueries: (client: PoolClient) => Promise<Result>): Promise<Result> {
+export async function runTransaction<Result>(
+  pool: Pool,
+  runQueries: (client: PoolClient) => Promise<Result>,
+): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query("BEGIN");
@@ -47,17 +50,29 @@ export async function runTransaction<Result>(pool: Pool, runQueries: (client: Po
   }
 }
 
-export async function queryRows<Row extends QueryResultRow>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row[]> {
+export async function queryRows<Row extends QueryResultRow>(
+  db: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
   return (await db.query<Row>(sql, values)).rows;
 }
 
-export async function queryOptionalRow<Row extends QueryResultRow>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row | null> {
+export async function queryOptionalRow<Row extends QueryResultRow>(
+  db: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row | null> {
   const [row] = await queryRows<Row>(db, sql, values);
   return row ?? null;
 }
 
 /** For a statement that always returns a row. */
-export async function queryRow<Row extends QueryResultRow>(db: Queryable, sql: string, values: unknown[] = []): Promise<Row> {
+export async function queryRow<Row extends QueryResultRow>(
+  db: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<Row> {
   const row = await queryOptionalRow<Row>(db, sql, values);
   if (!row) throw new Error(`Expected a row from: ${sql}`);
   return row;

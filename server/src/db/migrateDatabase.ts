@@ -21,7 +21,10 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       log: (message) => logger.debug(message),
     });
     await seedCities(pool);
-    logger.info({ appliedMigrations: migrations.map((migration) => migration.name) }, "Database is up to date");
+    logger.info(
+      { appliedMigrations: migrations.map((migration) => migration.name) },
+      "Database is up to date",
+    );
   } finally {
     await pool.end();
   }

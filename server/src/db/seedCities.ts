@@ -9,5 +9,8 @@ export const CITY_SEED_PATH = path.join(__dirname, "seeds/cities.tsv");
 /** Loads the GeoNames seed into an empty cities table. */
 export async function seedCities(db: Queryable): Promise<void> {
   if (await hasCities(db)) return;
-  await insertCities(db, parse(await readFile(CITY_SEED_PATH), { columns: true, delimiter: "\t", quote: false }));
+  await insertCities(
+    db,
+    parse(await readFile(CITY_SEED_PATH), { columns: true, delimiter: "\t", quote: false }),
+  );
 }

@@ -7,7 +7,10 @@ export const timeKeysetSchema = z.object({ time: timestampSchema, id: idSchema }
 export type TimeKeyset = z.infer<typeof timeKeysetSchema>;
 
 /** Returns null for the first page. */
-export function decodeCursor<Schema extends z.ZodType>(keysetSchema: Schema, cursor: string | undefined): z.infer<Schema> | null {
+export function decodeCursor<Schema extends z.ZodType>(
+  keysetSchema: Schema,
+  cursor: string | undefined,
+): z.infer<Schema> | null {
   if (!cursor) return null;
   try {
     return keysetSchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));

@@ -22,6 +22,7 @@ export function getViewer(request: Request): Viewer {
 }
 
 export const requireProfile: RequestHandler = (request, _response, next) => {
-  if (!getViewer(request).hasProfile) throw new ApiError("profile_required", "POST /profile must be called first");
+  if (!getViewer(request).hasProfile)
+    throw new ApiError("profile_required", "POST /profile must be called first");
   next();
 };

@@ -16,7 +16,10 @@ function convertToApiError(error: unknown): ApiError {
   if (status === ERROR_STATUSES.payload_too_large) {
     return new ApiError("payload_too_large", `body: exceeds the limit of ${MAX_BODY_BYTES} bytes (1 MB)`);
   }
-  return new ApiError("validation_failed", error instanceof URIError ? "path: invalid percent-encoding" : "body: invalid JSON");
+  return new ApiError(
+    "validation_failed",
+    error instanceof URIError ? "path: invalid percent-encoding" : "body: invalid JSON",
+  );
 }
 
 export const rejectUnknownRoute: RequestHandler = (request) => {

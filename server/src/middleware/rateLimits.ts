@@ -17,7 +17,11 @@ const RATE_LIMITS = {
 type RateLimitName = keyof typeof RATE_LIMITS;
 
 /** getKey returns undefined for a request that validation is about to refuse. */
-function createRateLimit({ pool }: Dependencies, name: RateLimitName, getKey: (request: Request) => string | undefined): RequestHandler {
+function createRateLimit(
+  { pool }: Dependencies,
+  name: RateLimitName,
+  getKey: (request: Request) => string | undefined,
+): RequestHandler {
   const { requestCount, windowSeconds } = RATE_LIMITS[name];
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
@@ -37,7 +41,10 @@ function createRateLimit({ pool }: Dependencies, name: RateLimitName, getKey: (r
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
       response.set("Retry-After", String(Math.ceil(rejection.msBeforeNext / 1000)));
-      throw new ApiError("rate_limited", `exceeded the limit of ${requestCount} requests in ${windowSeconds} s`);
+      throw new ApiError(
+        "rate_limited",
+        `exceeded the limit of ${requestCount} requests in ${windowSeconds} s`,
+      );
     }
     next();
   };
@@ -47,7 +54,10 @@ export function createAddressRateLimit(dependencies: Dependencies): RequestHandl
   return createRateLimit(dependencies, "signInByAddress", (request) => request.ip);
 }
 
-export function createEmailRateLimit(dependencies: Dependencies, name: "mailByEmail" | "passwordByEmail"): RequestHandler {
+export function createEmailRateLimit(
+  dependencies: Dependencies,
+  name: "mailByEmail" | "passwordByEmail",
+): RequestHandler {
   return createRateLimit(dependencies, name, (request) => emailSchema.safeParse(request.body?.email).data);
 }
 

@@ -25,6 +25,10 @@ export function findCredentialsById(db: Queryable, accountId: string): Promise<C
   return queryOptionalRow(db, `${SELECT_CREDENTIALS} WHERE id = $1`, [accountId]);
 }
 
-export async function updatePasswordHash(db: Queryable, accountId: string, passwordHash: string): Promise<void> {
+export async function updatePasswordHash(
+  db: Queryable,
+  accountId: string,
+  passwordHash: string,
+): Promise<void> {
   await db.query("UPDATE accounts SET password_hash = $2 WHERE id = $1", [accountId, passwordHash]);
 }

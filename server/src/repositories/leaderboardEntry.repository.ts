@@ -23,9 +23,16 @@ export async function ensureLeaderboards(db: Queryable, rideIds: string[]): Prom
 }
 
 /** Recomputes one rider's entries on these boards from the rider's verified rides. */
-export async function rebuildEntries(db: Queryable, profileId: string, leaderboardIds: number[]): Promise<void> {
+export async function rebuildEntries(
+  db: Queryable,
+  profileId: string,
+  leaderboardIds: number[],
+): Promise<void> {
   const values = [profileId, leaderboardIds];
-  await db.query("DELETE FROM leaderboard_entries WHERE profile_id = $1 AND leaderboard_id = ANY($2)", values);
+  await db.query(
+    "DELETE FROM leaderboard_entries WHERE profile_id = $1 AND leaderboard_id = ANY($2)",
+    values,
+  );
   await db.query(
     `INSERT INTO leaderboard_entries (profile_id, leaderboard_id, new_cell_count, distance_m, top_speed_kmh)
      SELECT profile_id, leaderboards.id, new_cell_count, distance_m, top_speed_kmh

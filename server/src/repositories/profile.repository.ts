@@ -17,11 +17,24 @@ export function findProfile(db: Queryable, profileId: string): Promise<Profile |
   );
 }
 
-export async function insertProfile(db: Queryable, accountId: string, { handle, cityId, units }: CreateProfileRequest): Promise<void> {
-  await db.query("INSERT INTO profiles (id, handle, city_id, units) VALUES ($1, $2, $3, $4)", [accountId, handle, cityId, units]);
+export async function insertProfile(
+  db: Queryable,
+  accountId: string,
+  { handle, cityId, units }: CreateProfileRequest,
+): Promise<void> {
+  await db.query("INSERT INTO profiles (id, handle, city_id, units) VALUES ($1, $2, $3, $4)", [
+    accountId,
+    handle,
+    cityId,
+    units,
+  ]);
 }
 
-export async function updateProfileFields(db: Queryable, profileId: string, changes: UpdateProfileRequest): Promise<void> {
+export async function updateProfileFields(
+  db: Queryable,
+  profileId: string,
+  changes: UpdateProfileRequest,
+): Promise<void> {
   await db.query(
     `UPDATE profiles SET handle = coalesce($2, handle), city_id = coalesce($3, city_id),
        units = coalesce($4, units), visibility = coalesce($5, visibility)

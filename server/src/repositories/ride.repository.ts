@@ -41,7 +41,10 @@ interface RideListQuery {
 }
 
 /** One rider's rides inside the history window, and any that await upload, newest first. */
-export function findVisibleRidesByOwner(db: Queryable, { viewerId, ownerId, after, limit }: RideListQuery): Promise<Ride[]> {
+export function findVisibleRidesByOwner(
+  db: Queryable,
+  { viewerId, ownerId, after, limit }: RideListQuery,
+): Promise<Ride[]> {
   return queryRows(
     db,
     `${SELECT_VISIBLE_RIDES} AND rides.owner_id = $2
@@ -53,7 +56,10 @@ export function findVisibleRidesByOwner(db: Queryable, { viewerId, ownerId, afte
 }
 
 export async function insertRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<void> {
-  await db.query("INSERT INTO deleted_rides (owner_id, ride_id) VALUES ($1, $2) ON CONFLICT DO NOTHING", [ownerId, rideId]);
+  await db.query("INSERT INTO deleted_rides (owner_id, ride_id) VALUES ($1, $2) ON CONFLICT DO NOTHING", [
+    ownerId,
+    rideId,
+  ]);
 }
 
 export function hasRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<boolean> {

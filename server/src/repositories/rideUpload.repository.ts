@@ -10,11 +10,23 @@ export interface RideUpload extends CreateRideRequest {
 }
 
 /** Returns false when a ride with this id exists. */
-export async function insertRideUpload(db: Queryable, ownerId: string, ride: CreateRideRequest): Promise<boolean> {
+export async function insertRideUpload(
+  db: Queryable,
+  ownerId: string,
+  ride: CreateRideRequest,
+): Promise<boolean> {
   const { rowCount } = await db.query(
     `INSERT INTO rides (id, owner_id, scooter_id, started_at, ended_at, point_count, manual_pauses)
      VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING`,
-    [ride.id, ownerId, ride.scooterId, new Date(ride.startedAt), new Date(ride.endedAt), ride.pointCount, JSON.stringify(ride.manualPauses)],
+    [
+      ride.id,
+      ownerId,
+      ride.scooterId,
+      new Date(ride.startedAt),
+      new Date(ride.endedAt),
+      ride.pointCount,
+      JSON.stringify(ride.manualPauses),
+    ],
   );
   return rowCount === 1;
 }
@@ -31,7 +43,11 @@ export function findRideUpload(db: Queryable, rideId: string): Promise<RideUploa
 }
 
 /** A point whose index is already stored is ignored. */
-export async function insertPoints(db: Queryable, rideId: string, { startIndex, points }: PointBatchRequest): Promise<void> {
+export async function insertPoints(
+  db: Queryable,
+  rideId: string,
+  { startIndex, points }: PointBatchRequest,
+): Promise<void> {
   const indexedPoints = points.map((point, offset) => ({ index: startIndex + offset, ...point }));
   await db.query(
     `INSERT INTO ride_points (ride_id, point_index, t, lat, lon, alt, accuracy_m, speed_ms, accel_mag)
@@ -44,7 +60,9 @@ export async function insertPoints(db: Queryable, rideId: string, { startIndex, 
 }
 
 export async function countPoints(db: Queryable, rideId: string): Promise<number> {
-  return (await queryRow<{ count: number }>(db, "SELECT count(*) FROM ride_points WHERE ride_id = $1", [rideId])).count;
+  return (
+    await queryRow<{ count: number }>(db, "SELECT count(*) FROM ride_points WHERE ride_id = $1", [rideId])
+  ).count;
 }
 
 export function findPoints(db: Queryable, rideId: string): Promise<RidePoint[]> {

@@ -25,7 +25,11 @@ export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]>
 }
 
 /** Returns the new scooter's id. */
-export async function insertScooter(db: Queryable, ownerId: string, scooter: CreateScooterRequest): Promise<string> {
+export async function insertScooter(
+  db: Queryable,
+  ownerId: string,
+  scooter: CreateScooterRequest,
+): Promise<string> {
   const { id } = await queryRow<{ id: string }>(
     db,
     "INSERT INTO scooters (owner_id, model_id, nickname, odometer_start_km) VALUES ($1, $2, $3, $4) RETURNING id",

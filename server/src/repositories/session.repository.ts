@@ -14,8 +14,17 @@ export interface Viewer {
   hasRecentEmailSignIn: boolean;
 }
 
-export async function insertSession(db: Queryable, tokenHash: Buffer, accountId: string, method: SignInMethod): Promise<void> {
-  await db.query("INSERT INTO sessions (token_hash, account_id, method) VALUES ($1, $2, $3)", [tokenHash, accountId, method]);
+export async function insertSession(
+  db: Queryable,
+  tokenHash: Buffer,
+  accountId: string,
+  method: SignInMethod,
+): Promise<void> {
+  await db.query("INSERT INTO sessions (token_hash, account_id, method) VALUES ($1, $2, $3)", [
+    tokenHash,
+    accountId,
+    method,
+  ]);
 }
 
 export function findViewer(db: Queryable, tokenHash: Buffer): Promise<Viewer | null> {

@@ -7,7 +7,10 @@ interface SignInChallenge {
   email: string;
 }
 
-export async function insertChallenge(db: Queryable, { tokenHash, codeHash, email }: SignInChallenge): Promise<void> {
+export async function insertChallenge(
+  db: Queryable,
+  { tokenHash, codeHash, email }: SignInChallenge,
+): Promise<void> {
   await db.query(
     `INSERT INTO sign_in_challenges (token_hash, code_hash, email, expires_at)
      VALUES ($1, $2, $3, now() + make_interval(mins => $4))`,
@@ -26,7 +29,11 @@ export async function consumeChallenge(db: Queryable, tokenHash: Buffer): Promis
 }
 
 /** The row locks serialize concurrent guesses for one email. */
-export function lockOpenChallenges(db: Queryable, email: string, maxAttemptCount: number): Promise<SignInChallenge[]> {
+export function lockOpenChallenges(
+  db: Queryable,
+  email: string,
+  maxAttemptCount: number,
+): Promise<SignInChallenge[]> {
   return queryRows(
     db,
     `SELECT token_hash AS "tokenHash", code_hash AS "codeHash", email FROM sign_in_challenges
@@ -47,7 +54,10 @@ export async function countDailyCodeFailures(db: Queryable, email: string): Prom
 
 /** A wrong code uses an attempt of every challenge for the email, since it was compared with each. */
 export async function recordCodeFailure(db: Queryable, email: string): Promise<void> {
-  await db.query("UPDATE sign_in_challenges SET failed_attempt_count = failed_attempt_count + 1 WHERE email = $1", [email]);
+  await db.query(
+    "UPDATE sign_in_challenges SET failed_attempt_count = failed_attempt_count + 1 WHERE email = $1",
+    [email],
+  );
   await db.query("INSERT INTO sign_in_code_failures (email) VALUES ($1)", [email]);
 }
 

@@ -2,7 +2,10 @@ import type { RejectReason, RideMetrics, Split } from "@kickwatt/core/schemas/ri
 import { queryExists, queryRow, type Queryable } from "../db/database";
 import type { RideUpload } from "./rideUpload.repository";
 
-export function hasOverlappingVerifiedRide(db: Queryable, { ownerId, startedAt, endedAt }: RideUpload): Promise<boolean> {
+export function hasOverlappingVerifiedRide(
+  db: Queryable,
+  { ownerId, startedAt, endedAt }: RideUpload,
+): Promise<boolean> {
   return queryExists(
     db,
     "SELECT FROM rides WHERE owner_id = $1 AND status = 'verified' AND started_at < $3 AND ended_at > $2",
@@ -28,7 +31,11 @@ interface Verdict {
 }
 
 /** Also copies the rider's city and the scooter's model onto the ride. */
-export async function updateVerdict(db: Queryable, rideId: string, { metrics, ...verdict }: Verdict): Promise<void> {
+export async function updateVerdict(
+  db: Queryable,
+  rideId: string,
+  { metrics, ...verdict }: Verdict,
+): Promise<void> {
   await db.query(
     `UPDATE rides SET status = $2, reject_reason = $3, is_top_speed_ranked = $4, trimmed_polyline = $5,
        distance_m = $6, moving_seconds = $7, top_speed_kmh = $8, avg_speed_kmh = $9, elev_gain_m = $10,

@@ -1,4 +1,8 @@
-import { emailLinkRequestSchema, passwordSignInRequestSchema, verifyRequestSchema } from "@kickwatt/core/schemas/auth";
+import {
+  emailLinkRequestSchema,
+  passwordSignInRequestSchema,
+  verifyRequestSchema,
+} from "@kickwatt/core/schemas/auth";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
@@ -21,7 +25,9 @@ export function createAuthRouter(dependencies: Dependencies): Router {
   });
 
   router.post("/auth/password", addressRateLimit, passwordRateLimit, async (request, response) => {
-    response.json(await signInByPassword(dependencies, parseInput(passwordSignInRequestSchema, request.body)));
+    response.json(
+      await signInByPassword(dependencies, parseInput(passwordSignInRequestSchema, request.body)),
+    );
   });
 
   return router;

@@ -1,9 +1,18 @@
-import { createProfileRequestSchema, handleAvailabilityQuerySchema, updateProfileRequestSchema } from "@kickwatt/core/schemas/profile";
+import {
+  createProfileRequestSchema,
+  handleAvailabilityQuerySchema,
+  updateProfileRequestSchema,
+} from "@kickwatt/core/schemas/profile";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
-import { checkHandleAvailability, createProfile, getOwnProfile, updateProfile } from "../services/profile.service";
+import {
+  checkHandleAvailability,
+  createProfile,
+  getOwnProfile,
+  updateProfile,
+} from "../services/profile.service";
 
 export function createProfileRouter(dependencies: Dependencies): Router {
   const router = Router();

@@ -25,7 +25,9 @@ export function createRideRouter(dependencies: Dependencies): Router {
 
   router.get("/rides", async (request, response) => {
     const viewer = getViewer(request);
-    response.json(await listRides(dependencies, viewer, viewer.id, parseInput(pageQuerySchema, request.query)));
+    response.json(
+      await listRides(dependencies, viewer, viewer.id, parseInput(pageQuerySchema, request.query)),
+    );
   });
 
   router.get("/rides/:id", async (request, response) => {

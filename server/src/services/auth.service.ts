@@ -1,12 +1,23 @@
 import { timingSafeEqual } from "node:crypto";
-import type { EmailLinkRequest, PasswordSignInRequest, SignInResponse, VerifyRequest } from "@kickwatt/core/schemas/auth";
+import type {
+  EmailLinkRequest,
+  PasswordSignInRequest,
+  SignInResponse,
+  VerifyRequest,
+} from "@kickwatt/core/schemas/auth";
 import type { PoolClient } from "pg";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
 import { ApiError } from "../http/ApiError";
 import { createSignInMail } from "../mail/signInMail";
 import { findCredentialsByEmail, upsertAccount } from "../repositories/account.repository";
-import { consumeChallenge, countDailyCodeFailures, insertChallenge, lockOpenChallenges, recordCodeFailure } from "../repositories/signInChallenge.repository";
+import {
+  consumeChallenge,
+  countDailyCodeFailures,
+  insertChallenge,
+  lockOpenChallenges,
+  recordCodeFailure,
+} from "../repositories/signInChallenge.repository";
 import { verifyPassword } from "../security/passwords";
 import { generateSignInCode, generateToken, hashToken } from "../security/tokens";
 import { createSession } from "./session.service";
@@ -14,7 +25,10 @@ import { createSession } from "./session.service";
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const MAX_DAILY_CODE_FAILURE_COUNT = 10;
 
-export async function sendSignInMail({ pool, mailer, logger, environment }: Dependencies, { email, language }: EmailLinkRequest): Promise<void> {
+export async function sendSignInMail(
+  { pool, mailer, logger, environment }: Dependencies,
+  { email, language }: EmailLinkRequest,
+): Promise<void> {
   const token = generateToken();
   const code = generateSignInCode();
   await insertChallenge(pool, { email, tokenHash: hashToken(token), codeHash: hashToken(code) });
@@ -24,7 +38,10 @@ export async function sendSignInMail({ pool, mailer, logger, environment }: Depe
     await mailer.sendMail(createSignInMail({ email, language, linkUrl, code }));
   } catch (error) {
     // Only the code is logged, because an SMTP reply can quote the recipient.
-    logger.error({ code: error instanceof Error && "code" in error ? error.code : null }, "Sign-in mail failed");
+    logger.error(
+      { code: error instanceof Error && "code" in error ? error.code : null },
+      "Sign-in mail failed",
+    );
     throw new ApiError("mail_unavailable", "the SMTP server did not accept the mail");
   }
 }
@@ -54,7 +71,10 @@ export async function signInByEmail({ pool }: Dependencies, request: VerifyReque
   throw new ApiError("invalid_code", "code is wrong, used, expired or out of attempts");
 }
 
-export async function signInByPassword({ pool }: Dependencies, { email, password }: PasswordSignInRequest): Promise<SignInResponse> {
+export async function signInByPassword(
+  { pool }: Dependencies,
+  { email, password }: PasswordSignInRequest,
+): Promise<SignInResponse> {
   const account = await findCredentialsByEmail(pool, email);
   const isValid = await verifyPassword(account?.passwordHash ?? null, password);
   if (!account || !isValid) throw new ApiError("invalid_credentials", "email and password do not match");

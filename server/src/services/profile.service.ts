@@ -1,14 +1,27 @@
-import type { CreateProfileRequest, HandleAvailability, Profile, UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
+import type {
+  CreateProfileRequest,
+  HandleAvailability,
+  Profile,
+  UpdateProfileRequest,
+} from "@kickwatt/core/schemas/profile";
 import type { Dependencies } from "../composition/dependencies";
 import { isConstraintViolation } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
-import { findProfile, insertProfile, isHandleTakenByOther, updateProfileFields } from "../repositories/profile.repository";
+import {
+  findProfile,
+  insertProfile,
+  isHandleTakenByOther,
+  updateProfileFields,
+} from "../repositories/profile.repository";
 import type { Viewer } from "../repositories/session.repository";
 
 function rethrowAsApiError(error: unknown): never {
-  if (isConstraintViolation(error, "profiles_pkey")) throw new ApiError("profile_exists", "the account has a profile");
-  if (isConstraintViolation(error, "profiles_handle_key")) throw new ApiError("handle_taken", "handle is in use");
-  if (isConstraintViolation(error, "profiles_city_id_fkey")) throw new ApiError("validation_failed", "cityId: unknown city");
+  if (isConstraintViolation(error, "profiles_pkey"))
+    throw new ApiError("profile_exists", "the account has a profile");
+  if (isConstraintViolation(error, "profiles_handle_key"))
+    throw new ApiError("handle_taken", "handle is in use");
+  if (isConstraintViolation(error, "profiles_city_id_fkey"))
+    throw new ApiError("validation_failed", "cityId: unknown city");
   throw error;
 }
 
@@ -16,16 +29,28 @@ export async function getOwnProfile({ pool }: Dependencies, viewer: Viewer): Pro
   return requireFound(await findProfile(pool, viewer.id), "profile");
 }
 
-export async function createProfile(dependencies: Dependencies, viewer: Viewer, request: CreateProfileRequest): Promise<Profile> {
+export async function createProfile(
+  dependencies: Dependencies,
+  viewer: Viewer,
+  request: CreateProfileRequest,
+): Promise<Profile> {
   await insertProfile(dependencies.pool, viewer.id, request).catch(rethrowAsApiError);
   return getOwnProfile(dependencies, viewer);
 }
 
-export async function updateProfile(dependencies: Dependencies, viewer: Viewer, changes: UpdateProfileRequest): Promise<Profile> {
+export async function updateProfile(
+  dependencies: Dependencies,
+  viewer: Viewer,
+  changes: UpdateProfileRequest,
+): Promise<Profile> {
   await updateProfileFields(dependencies.pool, viewer.id, changes).catch(rethrowAsApiError);
   return getOwnProfile(dependencies, viewer);
 }
 
-export async function checkHandleAvailability({ pool }: Dependencies, viewer: Viewer, handle: string): Promise<HandleAvailability> {
+export async function checkHandleAvailability(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  handle: string,
+): Promise<HandleAvailability> {
   return { isAvailable: !(await isHandleTakenByOther(pool, handle, viewer.id)) };
 }

@@ -6,7 +6,11 @@ import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
-import { findVisibleRide, findVisibleRidesByOwner, insertRideTombstone } from "../repositories/ride.repository";
+import {
+  findVisibleRide,
+  findVisibleRidesByOwner,
+  insertRideTombstone,
+} from "../repositories/ride.repository";
 import { findPoints, findRideUpload, type RideUpload } from "../repositories/rideUpload.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { deleteRideFromRankings, lockRiderRankings } from "./ranking.service";
@@ -15,9 +19,19 @@ export async function getRide({ pool }: Dependencies, viewer: Viewer, rideId: st
   return requireFound(await findVisibleRide(pool, viewer.id, rideId), "ride");
 }
 
-export async function listRides({ pool }: Dependencies, viewer: Viewer, ownerId: string, { cursor, limit }: PageQuery): Promise<Page<Ride>> {
+export async function listRides(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  ownerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Ride>> {
   const after = decodeCursor(timeKeysetSchema, cursor);
-  const rides = await findVisibleRidesByOwner(pool, { viewerId: viewer.id, ownerId, after, limit: limit + 1 });
+  const rides = await findVisibleRidesByOwner(pool, {
+    viewerId: viewer.id,
+    ownerId,
+    after,
+    limit: limit + 1,
+  });
   return createPage(rides, limit, (ride) => ({ time: ride.startedAt, id: ride.id }));
 }
 
@@ -28,7 +42,11 @@ export async function requireOwnRide(db: Queryable, viewer: Viewer, rideId: stri
 }
 
 /** Returns the points that pass the point filter, in time order. */
-export async function getRidePoints({ pool }: Dependencies, viewer: Viewer, rideId: string): Promise<RidePoints> {
+export async function getRidePoints(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  rideId: string,
+): Promise<RidePoints> {
   const ride = await requireOwnRide(pool, viewer, rideId);
   const { manualPauses } = ride;
   const recording = parseRideRecording(ride, { manualPauses, points: await findPoints(pool, rideId) });

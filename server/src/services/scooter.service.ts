@@ -23,11 +23,16 @@ export async function requireOwnScooter(db: Queryable, viewer: Viewer, scooterId
   return requireFound(scooters.find((scooter) => scooter.id === scooterId) ?? null, "scooter");
 }
 
-export function createScooter({ pool }: Dependencies, viewer: Viewer, request: CreateScooterRequest): Promise<Scooter> {
+export function createScooter(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  request: CreateScooterRequest,
+): Promise<Scooter> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     if ((await findScooters(client, viewer.id)).length > 0) requirePro(viewer, "multipleScooters");
-    if (!(await hasScooterModel(client, request.modelId))) throw new ApiError("validation_failed", "modelId: unknown model");
+    if (!(await hasScooterModel(client, request.modelId)))
+      throw new ApiError("validation_failed", "modelId: unknown model");
     return requireOwnScooter(client, viewer, await insertScooter(client, viewer.id, request));
   });
 }

@@ -1,15 +1,31 @@
-import { SIGN_IN_LIFETIME_MINUTES, type SetPasswordRequest, type SignInResponse } from "@kickwatt/core/schemas/auth";
+import {
+  SIGN_IN_LIFETIME_MINUTES,
+  type SetPasswordRequest,
+  type SignInResponse,
+} from "@kickwatt/core/schemas/auth";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
 import { ApiError } from "../http/ApiError";
 import { findCredentialsById, updatePasswordHash } from "../repositories/account.repository";
 import { findProfile } from "../repositories/profile.repository";
-import { deleteExpiredSessions, deleteOtherSessions, deleteSession, findViewer, insertSession, type SignInMethod, type Viewer } from "../repositories/session.repository";
+import {
+  deleteExpiredSessions,
+  deleteOtherSessions,
+  deleteSession,
+  findViewer,
+  insertSession,
+  type SignInMethod,
+  type Viewer,
+} from "../repositories/session.repository";
 import { deleteExpiredChallenges } from "../repositories/signInChallenge.repository";
 import { hashPassword, verifyPassword } from "../security/passwords";
 import { generateToken, hashToken } from "../security/tokens";
 
-export async function createSession(db: Queryable, accountId: string, method: SignInMethod): Promise<SignInResponse> {
+export async function createSession(
+  db: Queryable,
+  accountId: string,
+  method: SignInMethod,
+): Promise<SignInResponse> {
   const sessionToken = generateToken();
   await insertSession(db, hashToken(sessionToken), accountId, method);
   return { sessionToken, profile: await findProfile(db, accountId) };
@@ -25,7 +41,11 @@ export function endSession({ pool }: Dependencies, viewer: Viewer): Promise<void
   return deleteSession(pool, viewer.sessionTokenHash);
 }
 
-async function requireReauthentication(db: Queryable, viewer: Viewer, currentPassword: string | undefined): Promise<void> {
+async function requireReauthentication(
+  db: Queryable,
+  viewer: Viewer,
+  currentPassword: string | undefined,
+): Promise<void> {
   if (currentPassword) {
     const account = await findCredentialsById(db, viewer.id);
     const isValid = await verifyPassword(account?.passwordHash ?? null, currentPassword);
@@ -37,7 +57,11 @@ async function requireReauthentication(db: Queryable, viewer: Viewer, currentPas
 }
 
 /** Sets the password and ends the account's other sessions. */
-export async function setPassword({ pool }: Dependencies, viewer: Viewer, request: SetPasswordRequest): Promise<void> {
+export async function setPassword(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  request: SetPasswordRequest,
+): Promise<void> {
   await requireReauthentication(pool, viewer, request.currentPassword);
   const passwordHash = await hashPassword(request.password);
   await runTransaction(pool, async (client) => {

@@ -6,8 +6,18 @@ import type { PoolClient } from "pg";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
 import { enqueueRideJob } from "../repositories/job.repository";
-import { findPoints, findRideUpload, findStalledRides, type RideUpload } from "../repositories/rideUpload.repository";
-import { getRatedTopSpeedKmh, hasOverlappingVerifiedRide, insertSplits, updateVerdict } from "../repositories/verification.repository";
+import {
+  findPoints,
+  findRideUpload,
+  findStalledRides,
+  type RideUpload,
+} from "../repositories/rideUpload.repository";
+import {
+  getRatedTopSpeedKmh,
+  hasOverlappingVerifiedRide,
+  insertSplits,
+  updateVerdict,
+} from "../repositories/verification.repository";
 import { addRideToRankings, lockRiderRankings } from "./ranking.service";
 
 const STALL_TIMEOUT_SECONDS = 15;
@@ -21,7 +31,10 @@ async function storeVerification(client: PoolClient, ride: RideUpload): Promise<
   await updateVerdict(client, ride.id, {
     rejectReason,
     metrics: result.metrics,
-    isTopSpeedRanked: isTopSpeedRankable(result.metrics.topSpeedKmh, await getRatedTopSpeedKmh(client, ride.scooterId)),
+    isTopSpeedRanked: isTopSpeedRankable(
+      result.metrics.topSpeedKmh,
+      await getRatedTopSpeedKmh(client, ride.scooterId),
+    ),
     trimmedPolyline: createTrimmedPolyline(result.sections),
   });
   await insertSplits(client, ride.id, result.splits);

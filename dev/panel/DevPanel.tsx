@@ -1,0 +1,19 @@
+import { ScrollView } from "react-native";
+import type { DevTools } from "../entry/DevTools";
+import { DeviceSection } from "./sections/DeviceSection";
+import { LoginSection } from "./sections/LoginSection";
+import { MailboxSection } from "./sections/MailboxSection";
+import { NotificationSection } from "./sections/NotificationSection";
+import { SimulatorSection } from "./sections/SimulatorSection";
+
+const SECTIONS = [LoginSection, MailboxSection, SimulatorSection, DeviceSection, NotificationSection];
+
+export function DevPanel(tools: DevTools) {
+  return (
+    <ScrollView>
+      {SECTIONS.map((Section, index) => (
+        <Section key={index} {...tools} />
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,19 @@
+import { screen } from "@testing-library/react-native";
+import { pressButton } from "./interactions";
+import type { TestPhone } from "./TestPhone";
+
+export async function startRide() {
+  await pressButton("Start ride");
+  await screen.findByRole("button", { name: "Finish" });
+}
+
+export async function finishRide() {
+  await pressButton("Finish");
+}
+
+/** Records 1 km from Home and ends on the ride's report. */
+export async function recordRide(phone: TestPhone) {
+  await startRide();
+  await phone.rideLegs({ seconds: 201, speedKmh: 18 });
+  await finishRide();
+}

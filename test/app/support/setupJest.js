@@ -1,0 +1,23 @@
+const AsyncStorage = require("@react-native-async-storage/async-storage");
+const { configure } = require("@testing-library/react-native");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-localization", () => ({
+  getLocales: jest.fn(() => [{ languageCode: "en", measurementSystem: "metric", currencyCode: "EUR" }]),
+}));
+
+// FlashList renders no rows until it has measured itself.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+configure({ asyncUtilTimeout: 3000 });
+
+beforeEach(() => AsyncStorage.clear());

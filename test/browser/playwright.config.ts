@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from "./support/createPlaywrightConfig";
+
+export default createPlaywrightConfig(__dirname);

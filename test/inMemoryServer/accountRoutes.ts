@@ -1,0 +1,109 @@
+import { randomInt, randomUUID } from "node:crypto";
+import {
+  emailLinkRequestSchema,
+  passwordSignInRequestSchema,
+  verifyRequestSchema,
+} from "@kickwatt/core/schemas/auth";
+import { createProfileRequestSchema, updateProfileRequestSchema } from "@kickwatt/core/schemas/profile";
+import { createScooterRequestSchema } from "@kickwatt/core/schemas/scooter";
+import {
+  BERLIN,
+  createTestPage,
+  createTestProfile,
+  createTestScooter,
+  MAX_G30,
+  XIAOMI_PRO_2,
+} from "./fixtures";
+import {
+  createErrorResponse,
+  createResponse,
+  type PublicRoutes,
+  type ServerState,
+  type SessionRoutes,
+} from "./state";
+
+const SCOOTER_MODELS = [MAX_G30, XIAOMI_PRO_2];
+
+function isHandleTaken(state: ServerState, handle: unknown, accountId: string) {
+  return state.accounts.some(({ id, profile }) => id !== accountId && profile?.handle === handle);
+}
+
+export const SIGN_IN_ROUTES: PublicRoutes = {
+  "POST /auth/email-link": ({ state, body }) => {
+    state.mails.unshift({
+      to: emailLinkRequestSchema.parse(body).email,
+      token: randomUUID(),
+      code: String(randomInt(100_000, 1_000_000)),
+    });
+    return createResponse({}, 202);
+  },
+
+  "POST /auth/verify": ({ state, body }) => {
+    const request = verifyRequestSchema.parse(body);
+    const mail = state.mails.find(({ to, token, code }) =>
+      "token" in request ? token === request.token : to === request.email && code === request.code,
+    );
+    if (!mail) return createErrorResponse("token" in request ? "invalid_link" : "invalid_code");
+    state.mails = state.mails.filter((other) => other !== mail);
+
+    const account = state.accounts.find(({ email }) => email === mail.to) ?? {
+      id: randomUUID(),
+      email: mail.to,
+      profile: null,
+    };
+    if (!state.accounts.includes(account)) state.accounts.push(account);
+    return createResponse(state.createSession(account));
+  },
+
+  "POST /auth/password": ({ state, body }) => {
+    const request = passwordSignInRequestSchema.parse(body);
+    const account = state.accounts.find(
+      ({ email, password }) => email === request.email && password === request.password,
+    );
+    return account
+      ? createResponse(state.createSession(account))
+      : createErrorResponse("invalid_credentials");
+  },
+};
+
+export const ACCOUNT_ROUTES: SessionRoutes = {
+  "POST /auth/sign-out": ({ state, sessionToken = "" }) => {
+    state.accountsBySessionToken.delete(sessionToken);
+    return createResponse("", 204);
+  },
+
+  "GET /cities": () => createResponse(createTestPage([BERLIN])),
+  "GET /handle-availability": ({ state, account, query }) =>
+    createResponse({ isAvailable: !isHandleTaken(state, query?.handle, account.id) }),
+  "GET /profile": ({ account }) =>
+    account.profile ? createResponse(account.profile) : createErrorResponse("not_found"),
+
+  "POST /profile": ({ state, account, body }) => {
+    const request = createProfileRequestSchema.parse(body);
+    if (isHandleTaken(state, request.handle, account.id)) return createErrorResponse("handle_taken");
+    account.profile = createTestProfile({ ...request, id: account.id, email: account.email });
+    return createResponse(account.profile, 201);
+  },
+
+  "PATCH /profile": ({ account, body }) => {
+    account.profile = createTestProfile({ ...account.profile, ...updateProfileRequestSchema.parse(body) });
+    return createResponse(account.profile);
+  },
+
+  "GET /scooter-models": () => createResponse(createTestPage(SCOOTER_MODELS)),
+  "GET /scooters": ({ state, account }) =>
+    createResponse(createTestPage(state.scooters.filter(({ ownerId }) => ownerId === account.id))),
+
+  "POST /scooters": ({ state, account, body }) => {
+    const request = createScooterRequestSchema.parse(body);
+    const hasScooter = state.scooters.some(({ ownerId }) => ownerId === account.id);
+    if (hasScooter && !account.profile?.isPro) return createErrorResponse("pro_required");
+    const scooter = createTestScooter({
+      ...request,
+      ownerId: account.id,
+      model: SCOOTER_MODELS.find(({ id }) => id === request.modelId),
+    });
+    state.scooters.push(scooter);
+    return createResponse(scooter, 201);
+  },
+};

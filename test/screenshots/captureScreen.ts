@@ -1,0 +1,58 @@
+import path from "node:path";
+import { expect, type Page } from "@playwright/test";
+
+const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
+/** A screen with a running animation never settles. */
+const MAX_FRAME_COUNT = 5;
+
+const DEFAULT_VARIANT = { language: "en", theme: "dark", units: "km", screenSize: [390, 844] };
+
+/** SCREENSHOT_VARIANTS selects some of these by name, separated by commas. */
+const VARIANTS = {
+  dark: DEFAULT_VARIANT,
+  "light-german-small": { language: "de", theme: "light", units: "km", screenSize: [360, 640] },
+  // A free rider has no high-contrast theme and stays dark.
+  "contrast-miles": { ...DEFAULT_VARIANT, theme: "highContrast", units: "mi" },
+};
+
+async function applyVariant(
+  page: Page,
+  { screenSize: [shortSide, longSide], ...settings }: typeof DEFAULT_VARIANT,
+) {
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize(
+    width > height ? { width: longSide, height: shortSide } : { width: shortSide, height: longSide },
+  );
+  await page.evaluate(async ({ language, theme, units }) => {
+    const { rider } = kickwattDev.services.session.store.getState();
+    rider?.settingsStore.setState({ theme });
+    rider?.profileStore.setState({ units });
+    await kickwattDev.changeLanguage(language);
+  }, settings);
+}
+
+/** Repeats the capture until two consecutive frames are equal, so that transitions have ended. */
+async function saveStableScreenshot(page: Page, filePath: string) {
+  let previousImage = Buffer.alloc(0);
+  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
+    const image = await page.screenshot({
+      path: filePath,
+      animations: "disabled",
+      style: '[aria-label="Dev panel"] { display: none }',
+    });
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
+}
+
+/** Saves the current screen as screenshots/<variant>/<name>.png, once it has loaded. */
+export async function captureScreen(page: Page, name: string, { isLoadingState = false } = {}) {
+  if (!isLoadingState) await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
+  await page.mouse.move(0, 0);
+  for (const variantName of process.env.SCREENSHOT_VARIANTS?.split(",") ?? Object.keys(VARIANTS)) {
+    await applyVariant(page, VARIANTS[variantName]);
+    const filePath = path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
+    await saveStableScreenshot(page, filePath);
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+}

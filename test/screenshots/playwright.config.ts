@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from "../browser/support/createPlaywrightConfig";
+
+export default createPlaywrightConfig(__dirname);
