@@ -6,6 +6,7 @@ import { CITY_SEED_PATH } from "../src/db/seedCities";
 const MIN_POPULATION = 15_000;
 /** City districts, and historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = ["PPLX", "PPLH", "PPLQ", "PPLW"];
+const AIRPORT_CODE = /^[A-Z]{3}$/;
 /** Indexes into a row of a GeoNames dump. */
 const COLUMNS = {
   id: 0,
@@ -39,7 +40,10 @@ const seedLines = readFileSync(citiesPath, "utf8")
     )
       return [];
 
-    const names = [getField("name"), getField("asciiName"), ...getField("alternateNames").split(",")];
+    const alternateNames = getField("alternateNames")
+      .split(",")
+      .filter((name) => !AIRPORT_CODE.test(name));
+    const names = [getField("name"), getField("asciiName"), ...alternateNames];
     const searchKeys = [...new Set(names.map(createSearchKey))].filter((key) => key !== "");
     const region = regionNames.get(`${getField("countryCode")}.${getField("admin1Code")}`) ?? "";
     const row = [

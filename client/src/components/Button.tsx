@@ -24,6 +24,7 @@ export interface ButtonProps {
   /** "large" is the 64 pt target for use while riding. */
   size?: "regular" | "large";
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
   className?: string;
@@ -35,6 +36,7 @@ export function Button({
   variant = "primary",
   size = "regular",
   icon: Icon,
+  isIconFilled = false,
   isLoading = false,
   isDisabled = false,
   className,
@@ -64,7 +66,14 @@ export function Button({
       >
         <View className="flex-row items-center justify-center gap-2 px-3 py-2">
           {isLoading && <ActivityIndicator size={18} color={colors[content]} />}
-          {!isLoading && Icon && <Icon size={isLarge ? 22 : 18} color={colors[content]} strokeWidth={2.4} />}
+          {!isLoading && Icon && (
+            <Icon
+              size={isLarge ? 22 : 18}
+              color={colors[content]}
+              fill={isIconFilled ? colors[content] : "none"}
+              strokeWidth={2.4}
+            />
+          )}
           <AppText variant={isLarge ? "heading" : "strong"} color={content} className="shrink text-center">
             {label}
           </AppText>

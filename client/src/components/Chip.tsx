@@ -9,11 +9,18 @@ interface ChipProps {
   label: string;
   tone?: ColorToken;
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   size?: "regular" | "large";
 }
 
 /** A tinted pill that shows a state. */
-export function Chip({ label, tone = "primary", icon: Icon, size = "regular" }: ChipProps) {
+export function Chip({
+  label,
+  tone = "primary",
+  icon: Icon,
+  isIconFilled = false,
+  size = "regular",
+}: ChipProps) {
   const { colors } = useTheme();
   const { background, foreground } = getTintedColors(colors, colors[tone]);
   const isLarge = size === "large";
@@ -22,7 +29,14 @@ export function Chip({ label, tone = "primary", icon: Icon, size = "regular" }: 
       className={`flex-row items-center gap-1.5 rounded-full ${isLarge ? "px-5 py-2" : "px-3 py-1"}`}
       style={{ backgroundColor: background }}
     >
-      {Icon && <Icon size={isLarge ? 18 : 14} color={foreground} strokeWidth={2.4} />}
+      {Icon && (
+        <Icon
+          size={isLarge ? 18 : 14}
+          color={foreground}
+          fill={isIconFilled ? foreground : "none"}
+          strokeWidth={2.4}
+        />
+      )}
       <AppText
         variant={isLarge ? "heading" : "label"}
         numberOfLines={1}

@@ -43,11 +43,15 @@ export function TextField({
           accessibilityLabel={label}
           error={errorMessage !== undefined}
           placeholderTextColor={colors.onSurfaceVariant}
-          right={unit ? <TextInput.Affix text={unit} /> : undefined}
           outlineStyle={{ borderRadius: RADII.control }}
           contentStyle={[Icon && { paddingLeft: 46 }, contentStyle]}
           style={{ backgroundColor: colors.surface }}
         />
+        {unit ? (
+          <AppText variant="strong" color="onSurfaceVariant" className="pointer-events-none absolute right-4">
+            {unit}
+          </AppText>
+        ) : null}
         {Icon && (
           <View className="pointer-events-none absolute left-4">
             <Icon size={20} color={colors.onSurfaceVariant} />

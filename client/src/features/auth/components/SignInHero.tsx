@@ -23,7 +23,7 @@ export function SignInHero() {
         <Svg width={width} height={BACKDROP_HEIGHT}>
           <Defs>
             <RadialGradient id="heroFade">
-              <Stop offset="0" stopColor={colors.background} stopOpacity={0.7} />
+              <Stop offset="0" stopColor={colors.background} stopOpacity={0.35} />
               <Stop offset="1" stopColor={colors.background} />
             </RadialGradient>
           </Defs>

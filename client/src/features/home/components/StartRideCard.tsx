@@ -42,6 +42,7 @@ export function StartRideCard() {
       <Button
         size="large"
         icon={Play}
+        isIconFilled
         label={t(isRideRunning ? "backToRide" : "startRide")}
         onPress={() => startRide.mutate(scooter.id)}
         isLoading={startRide.isPending}
