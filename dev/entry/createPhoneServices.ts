@@ -10,7 +10,7 @@ export function createPhoneServices(fakes: Fakes, simulator: RideSimulator): Dev
     serverUrl: `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`,
     hasMapsKey: process.env.EXPO_PUBLIC_HAS_MAPS_KEY === "true",
   });
-  const services = { ...device, push: fakes.push };
+  const services = { ...device, billing: fakes.billing, push: fakes.push };
   if (process.env.EXPO_PUBLIC_USES_SIMULATOR !== "true") return services;
 
   const { location, motion, network } = fakes;

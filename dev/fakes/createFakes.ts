@@ -1,10 +1,14 @@
 import { TilelessMapView } from "@kickwatt/client/src/components/map/TilelessMapView";
 import { asyncStorageTokenStore } from "./asyncStorageTokenStore";
 import { FakeCrashReporter } from "./FakeCrashReporter";
+import { FakeDatePicker } from "./FakeDatePicker";
 import { FakeHaptics } from "./FakeHaptics";
 import { FakeLocationService } from "./FakeLocationService";
 import { FakeMotionService } from "./FakeMotionService";
 import { FakeNetworkService } from "./FakeNetworkService";
+import { FakeBilling } from "./FakeBilling";
+import { FakeSharingService } from "./FakeSharingService";
+import { FakePhotoService } from "./FakePhotoService";
 import { FakePushService } from "./FakePushService";
 
 /** The stand-ins of the browser preview and the app tests, under their names in DeviceServices. */
@@ -17,6 +21,10 @@ export function createFakes() {
     haptics: new FakeHaptics(),
     push: new FakePushService(),
     crashReporter: new FakeCrashReporter(),
+    billing: new FakeBilling(),
+    sharing: new FakeSharingService(),
+    photos: new FakePhotoService(),
+    DatePicker: FakeDatePicker,
     MapView: TilelessMapView,
   };
 }

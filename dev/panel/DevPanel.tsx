@@ -4,9 +4,23 @@ import { DeviceSection } from "./sections/DeviceSection";
 import { LoginSection } from "./sections/LoginSection";
 import { MailboxSection } from "./sections/MailboxSection";
 import { NotificationSection } from "./sections/NotificationSection";
+import { FriendSection } from "./sections/FriendSection";
+import { BillingSection } from "./sections/BillingSection";
+import { SharingSection } from "./sections/SharingSection";
+import { PhotoSection } from "./sections/PhotoSection";
 import { SimulatorSection } from "./sections/SimulatorSection";
 
-const SECTIONS = [LoginSection, MailboxSection, SimulatorSection, DeviceSection, NotificationSection];
+const SECTIONS = [
+  LoginSection,
+  MailboxSection,
+  SimulatorSection,
+  DeviceSection,
+  NotificationSection,
+  FriendSection,
+  BillingSection,
+  SharingSection,
+  PhotoSection,
+];
 
 export function DevPanel(tools: DevTools) {
   return (

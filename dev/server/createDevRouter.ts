@@ -4,6 +4,7 @@ import { createErrorHandler } from "@kickwatt/server/middleware/errorHandler";
 import { json, Router } from "express";
 import { z } from "zod";
 import { createDemoSession } from "../demo/demoAccounts";
+import { createFriendRouter } from "./createFriendRouter";
 import type { Mailbox } from "./startMailbox";
 
 const LISTED_MAIL_COUNT = 3;
@@ -21,5 +22,5 @@ export function createDevRouter(dependencies: Dependencies, mailbox: Mailbox): R
     response.json(await createDemoSession(dependencies, handle));
   });
 
-  return router.use(createErrorHandler(dependencies));
+  return router.use(createFriendRouter(dependencies), createErrorHandler(dependencies));
 }

@@ -5,9 +5,12 @@ import { migrateDatabase } from "@kickwatt/server/db/migrateDatabase";
 import cors from "cors";
 import express from "express";
 import { seedDemoData } from "../demo/seedDemoData";
+import { startFollowResponder } from "../demo/startFollowResponder";
 import { createDevRouter } from "./createDevRouter";
 import { createLocalEnvironment } from "./createLocalEnvironment";
 import { ensureDatabase } from "./databases";
+import { fakePurchaseVerifier } from "./fakePurchaseVerifier";
+import { fakeWeatherProvider } from "./fakeWeatherProvider";
 import { getListeningPort } from "./getListeningPort";
 import { startMailbox } from "./startMailbox";
 
@@ -20,11 +23,16 @@ export async function startDevServer(databaseUrl: string, port: number): Promise
     SMTP_URL: mailbox.smtpUrl,
     PUBLIC_URL: `http://localhost:${port}`,
   });
-  const dependencies: Dependencies = { ...createDependencies(environment) };
+  const dependencies: Dependencies = {
+    ...createDependencies(environment),
+    weatherProvider: fakeWeatherProvider,
+    purchaseVerifier: fakePurchaseVerifier,
+  };
 
   await migrateDatabase(databaseUrl, dependencies.logger);
   await seedDemoData(dependencies);
   await createWorker(dependencies);
+  startFollowResponder(dependencies);
 
   const app = express()
     .use(cors())

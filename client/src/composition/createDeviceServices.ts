@@ -9,8 +9,12 @@ import { expoMotionService } from "../adapters/expoMotionService";
 import { createExpoPushService } from "../adapters/expoPushService";
 import { openExpoDatabase } from "../adapters/expoSqliteDatabase";
 import { GoogleMapView } from "../adapters/GoogleMapView";
+import { NativeDatePicker } from "../adapters/NativeDatePicker";
 import { createNetInfoNetworkService } from "../adapters/netInfoNetworkService";
 import { secureSessionTokenStore } from "../adapters/secureSessionTokenStore";
+import { unavailableBilling } from "../adapters/unavailableBilling";
+import { expoSharingService } from "../adapters/expoSharingService";
+import { expoPhotoService } from "../adapters/expoPhotoService";
 import { TilelessMapView } from "../components/map/TilelessMapView";
 import type { DeviceServices } from "../ports/DeviceServices";
 
@@ -41,6 +45,10 @@ export function createDeviceServices({ serverUrl, hasMapsKey }: DeviceConfig): D
     motion: expoMotionService,
     haptics: expoHaptics,
     push: createExpoPushService(),
+    billing: unavailableBilling,
+    sharing: expoSharingService,
+    photos: expoPhotoService,
+    DatePicker: NativeDatePicker,
     MapView: hasMapsKey ? GoogleMapView : TilelessMapView,
   };
 }

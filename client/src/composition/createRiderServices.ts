@@ -5,6 +5,7 @@ import type { ApiClient } from "../api/ApiClient";
 import { createQueryClient, persistQueryCache } from "../api/queryClient";
 import { DEFAULT_SETTINGS, type Settings } from "../features/settings/settings";
 import { UploadQueue } from "../features/upload/UploadQueue";
+import { VoltQueue } from "../features/volts/VoltQueue";
 import { getProfileStorageKey, loadProfileStore, type ProfileStore } from "../storage/profileStorage";
 import { ResponseCache } from "../storage/ResponseCache";
 import type { AppServices } from "./createAppServices";
@@ -18,6 +19,7 @@ export interface RiderServices {
   profileStore: StoreApi<Profile>;
   settingsStore: ProfileStore<Settings>;
   uploadQueue: UploadQueue;
+  voltQueue: VoltQueue;
   /** Queued requests stay stored for the rider's next sign-in. */
   stopQueues(): void;
   deleteQueryCache(): Promise<void>;
@@ -36,6 +38,7 @@ export async function createRiderServices(
   );
   const settingsStore = await loadProfileStore(profileId, "settings", DEFAULT_SETTINGS);
   const uploadQueue = await UploadQueue.startQueue({ ...app, profileId, api, queryClient });
+  const voltQueue = await VoltQueue.startQueue({ ...app, profileId, api, queryClient });
 
   return {
     profileId,
@@ -45,9 +48,11 @@ export async function createRiderServices(
     profileStore: createStore(() => profile),
     settingsStore,
     uploadQueue,
+    voltQueue,
     deleteQueryCache,
     stopQueues() {
       uploadQueue.stopQueue();
+      voltQueue.stopQueue();
     },
   };
 }

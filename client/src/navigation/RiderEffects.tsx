@@ -1,3 +1,7 @@
+import { MaintenanceEffects } from "../features/maintenance/components/MaintenanceEffects";
+import { BillingEffects } from "../features/billing/components/BillingEffects";
+import { BadgeCelebration } from "../features/achievements/components/BadgeCelebration";
+import { ActivityEffects } from "../features/activity/components/ActivityEffects";
 import { GarageSetupRedirect } from "../features/garage/components/GarageSetupRedirect";
 import { ProfileSync } from "../features/profiles/components/ProfileSync";
 import { RecordingEffects } from "../features/recording/components/RecordingEffects";
@@ -9,6 +13,10 @@ export function RiderEffects() {
       <ProfileSync />
       <GarageSetupRedirect />
       <RecordingEffects />
+      <ActivityEffects />
+      <BadgeCelebration />
+      <BillingEffects />
+      <MaintenanceEffects />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import type { CrashReporter } from "./CrashReporter";
+import type { DatePickerProps } from "./DatePicker";
 import type { Haptics } from "./Haptics";
 import type { HttpClient } from "./HttpClient";
 import type { LocationService } from "./LocationService";
@@ -8,6 +9,9 @@ import type { MotionService } from "./MotionService";
 import type { NetworkService } from "./NetworkService";
 import type { PushService } from "./PushService";
 import type { SessionTokenStore } from "./SessionTokenStore";
+import type { Billing } from "./Billing";
+import type { SharingService } from "./SharingService";
+import type { PhotoService } from "./PhotoService";
 import type { SqliteDatabase } from "./SqliteDatabase";
 
 /** Everything that an entry point hands to the app. */
@@ -26,5 +30,9 @@ export interface DeviceServices {
   haptics: Haptics;
   push: PushService;
   crashReporter: CrashReporter;
+  billing: Billing;
+  sharing: SharingService;
+  photos: PhotoService;
+  DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;
 }

@@ -15,6 +15,19 @@ import { createScooterModelRouter } from "../routes/scooterModel.routes";
 import { createSeasonRouter } from "../routes/season.routes";
 import { createSessionRouter } from "../routes/session.routes";
 import { createSignInLinkRouter } from "../routes/signInLink.routes";
+import { createRiderRouter } from "../routes/rider.routes";
+import { createFollowRouter } from "../routes/follow.routes";
+import { createModerationRouter } from "../routes/moderation.routes";
+import { createFeedRouter } from "../routes/feed.routes";
+import { createVoltRouter } from "../routes/volt.routes";
+import { createActivityRouter } from "../routes/activity.routes";
+import { createBadgeRouter } from "../routes/badge.routes";
+import { createEntitlementRouter } from "../routes/entitlement.routes";
+import { createLeaderboardRouter } from "../routes/leaderboard.routes";
+import { createTerritoryRouter } from "../routes/territory.routes";
+import { createMaintenanceRouter } from "../routes/maintenance.routes";
+import { createServiceEntryRouter } from "../routes/serviceEntry.routes";
+import { createAccountRouter } from "../routes/account.routes";
 import type { Dependencies } from "./dependencies";
 
 const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter, createSignInLinkRouter];
@@ -26,7 +39,23 @@ const ACCOUNT_ROUTERS = [
   createScooterModelRouter,
 ];
 /** Need a session and a profile. */
-const RIDER_ROUTERS = [createScooterRouter, createRideRouter, createSeasonRouter];
+const RIDER_ROUTERS = [
+  createScooterRouter,
+  createRideRouter,
+  createSeasonRouter,
+  createRiderRouter,
+  createFollowRouter,
+  createModerationRouter,
+  createFeedRouter,
+  createVoltRouter,
+  createActivityRouter,
+  createBadgeRouter,
+  createEntitlementRouter,
+  createLeaderboardRouter,
+  createTerritoryRouter,
+  createMaintenanceRouter,
+  createServiceEntryRouter,
+];
 
 export function createApi(dependencies: Dependencies): Express {
   const api = express();

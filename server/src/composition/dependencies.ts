@@ -1,8 +1,11 @@
 import type { Pool } from "pg";
 import type { Logger } from "pino";
+import { createOpenMeteoWeatherProvider } from "../adapters/openMeteoWeatherProvider";
 import { createSmtpMailer } from "../adapters/smtpMailer";
 import { createPool } from "../db/database";
 import type { Mailer } from "../ports/Mailer";
+import type { PurchaseVerifier } from "../ports/PurchaseVerifier";
+import type { WeatherProvider } from "../ports/WeatherProvider";
 import { createLogger } from "./createLogger";
 import type { Environment } from "./environment";
 
@@ -12,6 +15,10 @@ export interface Dependencies {
   logger: Logger;
   pool: Pool;
   mailer: Mailer;
+  /** Null without WEATHER_API_URL. */
+  weatherProvider: WeatherProvider | null;
+  /** Null in production, which has no billing vendor. */
+  purchaseVerifier: PurchaseVerifier | null;
 }
 
 export function createDependencies(environment: Environment): Dependencies {
@@ -21,5 +28,9 @@ export function createDependencies(environment: Environment): Dependencies {
     logger,
     pool: createPool(environment.DATABASE_URL, logger),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    weatherProvider: environment.WEATHER_API_URL
+      ? createOpenMeteoWeatherProvider(environment.WEATHER_API_URL)
+      : null,
+    purchaseVerifier: null,
   };
 }

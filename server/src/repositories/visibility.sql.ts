@@ -33,3 +33,6 @@ export const CAN_VIEW_ROUTE = `(
 export const HISTORY_START = `(now() - make_interval(days =>
   CASE WHEN EXISTS (SELECT FROM pro_profiles WHERE profile_id = owner.id) THEN ${HISTORY_DAYS.pro} ELSE ${HISTORY_DAYS.free} END
 ))`;
+
+/** The viewer's follow of the owner, as a FollowState. */
+export const FOLLOW_STATE = `coalesce((SELECT state FROM follows WHERE follower_id = $1 AND followee_id = owner.id), 'none')`;

@@ -18,6 +18,7 @@ import {
   insertSplits,
   updateVerdict,
 } from "../repositories/verification.repository";
+import { awardRideBadges } from "./badge.service";
 import { addRideToRankings, lockRiderRankings } from "./ranking.service";
 
 const STALL_TIMEOUT_SECONDS = 15;
@@ -38,7 +39,10 @@ async function storeVerification(client: PoolClient, ride: RideUpload): Promise<
     trimmedPolyline: createTrimmedPolyline(result.sections),
   });
   await insertSplits(client, ride.id, result.splits);
-  if (rejectReason === null) await addRideToRankings(client, ride, listCrossedCells(result.sections));
+  if (rejectReason !== null) return;
+
+  await addRideToRankings(client, ride, listCrossedCells(result.sections));
+  await awardRideBadges(client, ride.ownerId);
 }
 
 /** Recomputes a ride from its raw points. Does nothing for a ride that has a verdict or was deleted. */

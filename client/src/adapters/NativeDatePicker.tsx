@@ -1,0 +1,4 @@
+// SCAFFOLD(garage)
+export function NativeDatePicker() {
+  return null;
+}

@@ -1,0 +1,3 @@
+// SCAFFOLD(garage)
+import type { PhotoService } from "../ports/PhotoService";
+export const expoPhotoService: PhotoService = {};

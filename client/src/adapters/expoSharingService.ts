@@ -1,0 +1,3 @@
+// SCAFFOLD(report)
+import type { SharingService } from "../ports/SharingService";
+export const expoSharingService: SharingService = {};

@@ -1,0 +1,3 @@
+// SCAFFOLD(pro)
+import type { Billing } from "../ports/Billing";
+export const unavailableBilling: Billing = {};

@@ -1,0 +1,5 @@
+// SCAFFOLD(activity)
+
+export function BadgeCelebration() {
+  return null;
+}

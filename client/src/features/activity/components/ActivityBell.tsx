@@ -1,0 +1,5 @@
+// SCAFFOLD(activity)
+
+export function ActivityBell() {
+  return null;
+}

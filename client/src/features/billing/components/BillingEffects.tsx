@@ -1,0 +1,5 @@
+// SCAFFOLD(pro)
+
+export function BillingEffects() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// SCAFFOLD(garage)
+
+export function MaintenanceEffects() {
+  return null;
+}

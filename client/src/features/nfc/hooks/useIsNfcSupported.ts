@@ -1,0 +1,4 @@
+// SCAFFOLD(lead)
+export function useIsNfcSupported(): boolean {
+  return true;
+}

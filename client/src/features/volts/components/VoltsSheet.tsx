@@ -1,0 +1,5 @@
+// SCAFFOLD(volts)
+
+export function VoltsSheet(_props: { rideId: string; onClose: () => void }) {
+  return null;
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD(pro)
+export type Billing = object;

@@ -1,0 +1,2 @@
+// SCAFFOLD(garage)
+export type DatePickerProps = object;

@@ -1,0 +1,4 @@
+// SCAFFOLD(pro)
+export class FakeBilling {
+  readonly store = null;
+}

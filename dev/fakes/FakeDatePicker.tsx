@@ -1,0 +1,4 @@
+// SCAFFOLD(garage)
+export function FakeDatePicker() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD(garage)
+export class FakePhotoService {
+  readonly store = null;
+}

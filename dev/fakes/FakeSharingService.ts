@@ -1,0 +1,4 @@
+// SCAFFOLD(report)
+export class FakeSharingService {
+  readonly store = null;
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD(report)
+export const fakeWeatherProvider = {};

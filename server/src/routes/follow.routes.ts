@@ -1,0 +1,6 @@
+// SCAFFOLD(friends)
+import { Router } from "express";
+import type { Dependencies } from "../composition/dependencies";
+export function createFollowRouter(_dependencies: Dependencies): Router {
+  return Router();
+}

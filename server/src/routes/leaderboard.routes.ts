@@ -1,0 +1,6 @@
+// SCAFFOLD(rankings)
+import { Router } from "express";
+import type { Dependencies } from "../composition/dependencies";
+export function createLeaderboardRouter(_dependencies: Dependencies): Router {
+  return Router();
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD(friends)
+import { Router } from "express";
+import type { Dependencies } from "../composition/dependencies";
+export function createRiderRouter(_dependencies: Dependencies): Router {
+  return Router();
+}
