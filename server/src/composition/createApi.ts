@@ -34,6 +34,7 @@ const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter, createSignInLinkRo
 /** Need a session, and work before onboarding. */
 const ACCOUNT_ROUTERS = [
   createSessionRouter,
+  createAccountRouter,
   createCityRouter,
   createProfileRouter,
   createScooterModelRouter,
