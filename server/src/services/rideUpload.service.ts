@@ -34,6 +34,7 @@ async function lockUndeletedRide(client: PoolClient, viewer: Viewer, rideId: str
 async function completeUpload(client: PoolClient, rideId: string): Promise<void> {
   await markUploadComplete(client, rideId);
   await enqueueRideJob(client, "verify_ride", rideId);
+  await enqueueRideJob(client, "fetch_weather", rideId);
 }
 
 /** Stores a ride's metadata. A repeat changes nothing and returns isCreated false. */

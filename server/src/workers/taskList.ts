@@ -4,6 +4,7 @@ import { z } from "zod";
 import type { Dependencies } from "../composition/dependencies";
 import { purgeExpiredCredentials } from "../services/session.service";
 import { requeueStalledRides, verifyUploadedRide } from "../services/verification.service";
+import { storeRideWeather } from "../services/weather.service";
 
 const rideJobSchema = z.object({ rideId: idSchema });
 
@@ -15,6 +16,7 @@ export const SCHEDULED_TASKS: CronItem[] = [
 export function createTaskList(dependencies: Dependencies): TaskList {
   return {
     verify_ride: (payload) => verifyUploadedRide(dependencies, rideJobSchema.parse(payload).rideId),
+    fetch_weather: (payload) => storeRideWeather(dependencies, rideJobSchema.parse(payload).rideId),
     requeue_stalled_rides: () => requeueStalledRides(dependencies),
     purge_expired_credentials: () => purgeExpiredCredentials(dependencies),
   };
