@@ -1,4 +1,40 @@
-// SCAFFOLD(report)
-export class FakeSharingService {
-  readonly store = null;
+import type {
+  MapDirections,
+  SharingService,
+  TextFile,
+  ViewImage,
+} from "@kickwatt/client/src/ports/SharingService";
+import { createStore } from "zustand";
+
+export interface SharedImage {
+  widthPx: number;
+  heightPx: number;
+  /** The captured view's HTML in the browser preview, and empty elsewhere. */
+  markup: string;
+}
+
+/** Oldest first. */
+interface SharedContent {
+  images: SharedImage[];
+  files: TextFile[];
+  directions: MapDirections[];
+}
+
+/** Records what the app hands to other apps. */
+export class FakeSharingService implements SharingService {
+  readonly store = createStore<SharedContent>(() => ({ images: [], files: [], directions: [] }));
+
+  async shareViewImage({ viewRef: { current: view }, ...size }: ViewImage): Promise<void> {
+    if (!view) throw new Error("viewRef is not attached to a view");
+    const markup = "innerHTML" in view ? String(view.innerHTML) : "";
+    this.store.setState(({ images }) => ({ images: [...images, { ...size, markup }] }));
+  }
+
+  async shareTextFile(file: TextFile): Promise<void> {
+    this.store.setState(({ files }) => ({ files: [...files, file] }));
+  }
+
+  async openMapApp(request: MapDirections): Promise<void> {
+    this.store.setState(({ directions }) => ({ directions: [...directions, request] }));
+  }
 }
