@@ -33,6 +33,29 @@ export function findVisibleRide(db: Queryable, viewerId: string, rideId: string)
   return queryOptionalRow(db, `${SELECT_VISIBLE_RIDES} AND rides.id = $2`, [viewerId, rideId]);
 }
 
+/** Newest first. An invisible ride is left out. */
+export function findVisibleRidesByIds(db: Queryable, viewerId: string, rideIds: string[]): Promise<Ride[]> {
+  return queryRows(
+    db,
+    `${SELECT_VISIBLE_RIDES} AND rides.id = ANY($2) ORDER BY started_at DESC, rides.id DESC`,
+    [viewerId, rideIds],
+  );
+}
+
+export async function findVisibleRideOwnerId(
+  db: Queryable,
+  viewerId: string,
+  rideId: string,
+): Promise<string | null> {
+  const owner = await queryOptionalRow<{ id: string }>(
+    db,
+    `SELECT owner.id FROM rides JOIN profiles AS owner ON owner.id = rides.owner_id
+     WHERE rides.id = $2 AND ${CAN_VIEW_RIDE}`,
+    [viewerId, rideId],
+  );
+  return owner?.id ?? null;
+}
+
 interface RideListQuery {
   viewerId: string;
   ownerId: string;

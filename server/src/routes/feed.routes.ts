@@ -1,6 +1,17 @@
-// SCAFFOLD(volts)
+import { pageQuerySchema } from "@kickwatt/core/schemas/common";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-export function createFeedRouter(_dependencies: Dependencies): Router {
-  return Router();
+import { parseInput } from "../http/parseInput";
+import { getViewer } from "../middleware/authentication";
+import { listFeedRides } from "../services/feed.service";
+
+export function createFeedRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get("/feed", async (request, response) => {
+    const pageQuery = parseInput(pageQuerySchema, request.query);
+    response.json(await listFeedRides(dependencies, getViewer(request), pageQuery));
+  });
+
+  return router;
 }

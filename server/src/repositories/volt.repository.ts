@@ -1,0 +1,56 @@
+import type { VoltGiver } from "@kickwatt/core/schemas/volt";
+import { queryRow, queryRows, type Queryable } from "../db/database";
+import type { TimeKeyset } from "../http/pagination";
+import { CAN_VIEW_RIDE, FOLLOW_STATE, HISTORY_START, IS_BLOCKED } from "./visibility.sql";
+
+/** Returns false when the volt exists already, or when the giver's account has just been deleted. */
+export async function insertVolt(db: Queryable, rideId: string, giverId: string): Promise<boolean> {
+  const { rowCount } = await db.query(
+    "INSERT INTO volts (ride_id, profile_id) SELECT $1, id FROM profiles WHERE id = $2 ON CONFLICT DO NOTHING",
+    [rideId, giverId],
+  );
+  return rowCount === 1;
+}
+
+export async function deleteVolt(db: Queryable, rideId: string, giverId: string): Promise<void> {
+  await db.query("DELETE FROM volts WHERE ride_id = $1 AND profile_id = $2", [rideId, giverId]);
+}
+
+export async function countVolts(db: Queryable, rideId: string): Promise<number> {
+  const sql = "SELECT count(*) FROM volts WHERE ride_id = $1";
+  return (await queryRow<{ count: number }>(db, sql, [rideId])).count;
+}
+
+interface VoltGiverQuery {
+  viewerId: string;
+  rideId: string;
+  after: TimeKeyset | null;
+  limit: number;
+}
+
+interface VoltGiverRow extends Omit<VoltGiver, "latestRide"> {
+  /** The giver's latest ride that the viewer may see inside the history window. */
+  latestRideId: string | null;
+}
+
+/** Newest first. Leaves out the riders whom a block hides from the viewer. */
+export function findVoltGivers(
+  db: Queryable,
+  { viewerId, rideId, after, limit }: VoltGiverQuery,
+): Promise<VoltGiverRow[]> {
+  return queryRows(
+    db,
+    `SELECT owner.id, owner.handle, volts.created_at AS "givenAt", ${FOLLOW_STATE} AS "followState",
+       (
+         SELECT rides.id FROM rides
+         WHERE rides.owner_id = owner.id AND started_at >= ${HISTORY_START} AND ${CAN_VIEW_RIDE}
+         ORDER BY started_at DESC, rides.id DESC LIMIT 1
+       ) AS "latestRideId"
+     FROM volts
+     JOIN profiles AS owner ON owner.id = volts.profile_id
+     WHERE volts.ride_id = $2 AND NOT ${IS_BLOCKED}
+       AND ($3::timestamptz IS NULL OR (volts.created_at, volts.profile_id) < ($3, $4::uuid))
+     ORDER BY volts.created_at DESC, volts.profile_id DESC LIMIT $5`,
+    [viewerId, rideId, after?.time, after?.id, limit],
+  );
+}
