@@ -1,15 +1,138 @@
-// SCAFFOLD(volts)
-import type { QueryClient } from "@tanstack/react-query";
-import type { ApiClient } from "../../api/ApiClient";
+import { voltStateSchema } from "@kickwatt/core/schemas/volt";
+import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
+import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
+import { isFinalRefusal, ResponseError, type ApiClient } from "../../api/ApiClient";
 import type { AppServices } from "../../composition/createAppServices";
+import { NetworkError } from "../../ports/HttpClient";
+import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
+import type { VoltIntent } from "./core/voltState";
+import { showRefusalToast } from "./showRefusalToast";
+import { VoltSnapshotCache } from "./VoltSnapshotCache";
+
+const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+/** Lists of givers, volts received and the Supporter badge change with a volt. */
+const DEPENDENT_QUERY_KEYS = [["volts"], ["profiles"], ["achievements"], ["activity"]];
+
 interface QueueDependencies extends Pick<AppServices, "crashReporter"> {
   profileId: string;
   api: ApiClient;
   queryClient: QueryClient;
 }
+
+interface QueueState {
+  intentsByRideId: Record<string, VoltIntent>;
+}
+
+/** Stores the rider's last intent for each ride and sends it, one request a ride at a time, until it is answered. */
 export class VoltQueue {
-  static async startQueue(_dependencies: QueueDependencies): Promise<VoltQueue> {
-    return new VoltQueue();
+  private readonly unsubscribeFunctions: (() => void)[];
+  private readonly inFlightRideIds = new Set<string>();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private isStopped = false;
+
+  static async startQueue(dependencies: QueueDependencies): Promise<VoltQueue> {
+    const { profileId } = dependencies;
+    return new VoltQueue(
+      dependencies,
+      await loadProfileStore<QueueState>(profileId, "voltQueue", { intentsByRideId: {} }),
+      await VoltSnapshotCache.loadCache(profileId),
+    );
   }
-  stopQueue(): void {}
+
+  private constructor(
+    private readonly dependencies: QueueDependencies,
+    readonly store: ProfileStore<QueueState>,
+    readonly snapshots: VoltSnapshotCache,
+  ) {
+    this.unsubscribeFunctions = [
+      onlineManager.subscribe((isOnline) => isOnline && this.retryNow()),
+      focusManager.subscribe((isFocused) => isFocused && this.retryNow()),
+      dependencies.queryClient.getQueryCache().subscribe((event) => snapshots.handleQueryEvent(event)),
+    ];
+    this.sendAllIntents();
+  }
+
+  /** Replaces the ride's intent. The store changes at once, and the request follows the write to storage. */
+  enqueueIntent(rideId: string, intent: VoltIntent): void {
+    const intentsByRideId = { ...this.store.getState().intentsByRideId, [rideId]: intent };
+    void Promise.resolve(this.store.setState({ intentsByRideId }))
+      .catch(this.dependencies.crashReporter.reportError)
+      .then(() => this.processRide(rideId));
+  }
+
+  stopQueue(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+  }
+
+  private retryNow(): void {
+    this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    this.sendAllIntents();
+  }
+
+  private scheduleRetry(): void {
+    if (this.isStopped || this.retryTimer !== undefined) return;
+    this.retryTimer = setTimeout(() => this.sendAllIntents(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+  }
+
+  private sendAllIntents(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    for (const rideId of Object.keys(this.store.getState().intentsByRideId)) void this.processRide(rideId);
+  }
+
+  /** Sends the ride's intent, and then any intent that replaced it while the request was in flight. */
+  private async processRide(rideId: string): Promise<void> {
+    if (this.inFlightRideIds.has(rideId)) return;
+    this.inFlightRideIds.add(rideId);
+    try {
+      for (let intent = this.getIntent(rideId); intent; intent = this.getIntent(rideId))
+        await this.sendIntent(rideId, intent);
+    } catch (error) {
+      if (!(error instanceof NetworkError || error instanceof ResponseError))
+        this.dependencies.crashReporter.reportError(error);
+      this.scheduleRetry();
+    } finally {
+      this.inFlightRideIds.delete(rideId);
+    }
+  }
+
+  /** Rejects when the request has to be sent again. */
+  private async sendIntent(rideId: string, intent: VoltIntent): Promise<void> {
+    const { api, queryClient } = this.dependencies;
+    try {
+      const voltState = await api.sendRequest(voltStateSchema, {
+        method: intent.hasVolted ? "POST" : "DELETE",
+        path: `/rides/${rideId}/volt`,
+      });
+      if (this.isStopped) return;
+      await this.snapshots.recordVoltResponse(rideId, voltState);
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      if (!this.removeIntent(rideId, intent)) return;
+      for (const queryKey of DEPENDENT_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      if (!this.removeIntent(rideId, intent)) return;
+      showRefusalToast(intent, error);
+      // The ride was deleted or hidden, so every list that holds it is out of date.
+      void queryClient.invalidateQueries();
+    }
+  }
+
+  /** Returns undefined after stopQueue, when the stored intents belong to the next sign-in's queue. */
+  private getIntent(rideId: string): VoltIntent | undefined {
+    return this.isStopped ? undefined : this.store.getState().intentsByRideId[rideId];
+  }
+
+  /** Returns false, and removes nothing, when the opposite intent has replaced sentIntent. */
+  private removeIntent(rideId: string, sentIntent: VoltIntent): boolean {
+    if (this.getIntent(rideId)?.hasVolted !== sentIntent.hasVolted) return false;
+    const { [rideId]: _removedIntent, ...intentsByRideId } = this.store.getState().intentsByRideId;
+    this.store.setState({ intentsByRideId });
+    return true;
+  }
 }

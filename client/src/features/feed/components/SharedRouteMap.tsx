@@ -1,0 +1,40 @@
+import { decodePolyline } from "@kickwatt/core/geo/paths";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { computeRegion } from "../../../components/map/projection";
+import { useServices } from "../../../composition/useServices";
+import { useTheme } from "../../../theme/useTheme";
+
+const MARGIN_FACTOR = 1.4;
+
+export function SharedRouteMap({ trimmedPolyline }: { trimmedPolyline: string }) {
+  const { t } = useTranslation("feed");
+  const { MapView } = useServices();
+  const { colors } = useTheme();
+  const coordinates = useMemo(() => decodePolyline(trimmedPolyline), [trimmedPolyline]);
+  const region = computeRegion(coordinates, MARGIN_FACTOR);
+  if (!region) return null;
+
+  const polyline = {
+    id: "route",
+    coordinates,
+    colors: coordinates.map(() => colors.primary),
+    strokeWidth: 5,
+  };
+  return (
+    <View className="grow gap-2">
+      <View className="min-h-52 grow overflow-hidden rounded-card">
+        <MapView accessibilityLabel={t("route.map")} initialRegion={region} polylines={[polyline]} />
+      </View>
+      <View className="flex-row items-center justify-center gap-1.5">
+        <ShieldCheck size={16} color={colors.onSurfaceVariant} />
+        <AppText variant="caption" className="shrink">
+          {t("route.trimmed")}
+        </AppText>
+      </View>
+    </View>
+  );
+}
