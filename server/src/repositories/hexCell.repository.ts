@@ -41,9 +41,14 @@ export async function reassignCells(db: Queryable, ownerId: string, rideId: stri
   return successorRides.map((ride) => ride.id);
 }
 
-export async function updateNewCellCounts(db: Queryable, rideIds: string[]): Promise<void> {
+/** Recounts the cells that each of these rides unlocked, and their owner's total. */
+export async function updateCellCounts(db: Queryable, ownerId: string, rideIds: string[]): Promise<void> {
   await db.query(
     "UPDATE rides SET new_cell_count = (SELECT count(*) FROM hex_cells WHERE first_ride_id = rides.id) WHERE id = ANY($1)",
     [rideIds],
+  );
+  await db.query(
+    "UPDATE profiles SET cell_count = (SELECT count(*) FROM hex_cells WHERE owner_id = $1) WHERE id = $1",
+    [ownerId],
   );
 }

@@ -1,6 +1,124 @@
-// SCAFFOLD(rankings)
-import type { Queryable } from "../db/database";
-/** The rider's world distance rank in the current season, or null without one. */
-export async function findSeasonRank(_db: Queryable, _profileId: string): Promise<number | null> {
-  return null;
+import type {
+  LeaderboardEntry,
+  LeaderboardMetric,
+  LeaderboardPeriod,
+  LeaderboardScope,
+} from "@kickwatt/core/schemas/leaderboard";
+import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { IS_BLOCKED } from "./visibility.sql";
+
+const METRIC_COLUMNS: Record<LeaderboardMetric, string> = {
+  distance: "distance_m",
+  topSpeed: "top_speed_kmh",
+  explorers: "new_cell_count",
+};
+
+/** A rider's scope_key, as an expression over profiles and cities. */
+const SCOPE_KEYS: Record<LeaderboardScope, string> = {
+  world: "''",
+  city: "cities.id::text",
+  country: "cities.country_code",
+  model: `(
+    SELECT model_id::text FROM scooters WHERE owner_id = profiles.id AND removed_at IS NULL
+    ORDER BY (SELECT max(started_at) FROM rides WHERE scooter_id = scooters.id) DESC NULLS LAST, created_at, id LIMIT 1
+  )`,
+};
+
+interface CurrentLeaderboard {
+  /** Null between two seasons. */
+  periodKey: string | null;
+  /** Null until a ride counts on the board. The queries below treat null as an empty board. */
+  leaderboardId: number | null;
+}
+
+/** Resolves a period and a scope for one rider, whose city decides which period is current. */
+export async function findCurrentLeaderboard(
+  db: Queryable,
+  profileId: string,
+  { period, scope }: { period: LeaderboardPeriod; scope: LeaderboardScope },
+): Promise<CurrentLeaderboard> {
+  const leaderboard = await queryOptionalRow<CurrentLeaderboard>(
+    db,
+    `SELECT periods.period_key AS "periodKey", (
+       SELECT id FROM leaderboards
+       WHERE period = $2 AND period_key = periods.period_key AND scope = $3 AND scope_key = ${SCOPE_KEYS[scope]}
+     ) AS "leaderboardId"
+     FROM profiles
+     JOIN cities ON cities.id = profiles.city_id
+     CROSS JOIN LATERAL list_period_keys((now() AT TIME ZONE cities.time_zone)::date, now()) AS periods
+     WHERE profiles.id = $1 AND periods.period = $2`,
+    [profileId, period, scope],
+  );
+  return leaderboard ?? { periodKey: null, leaderboardId: null };
+}
+
+interface Board {
+  leaderboardId: number | null;
+  metric: LeaderboardMetric;
+}
+
+/** The rows (profile_id, value) of leaderboard $2. It is inlined, so that each use gets its own index scan. */
+function createBoardCte(metric: LeaderboardMetric): string {
+  return `board AS NOT MATERIALIZED (
+    SELECT profile_id, ${METRIC_COLUMNS[metric]} AS value FROM leaderboard_entries WHERE leaderboard_id = $2
+  )`;
+}
+
+interface EntryPageQuery {
+  viewerId: string;
+  after: Pick<LeaderboardEntry, "value" | "profileId"> | null;
+  limit: number;
+}
+
+/** Highest value first. Equal values share a rank. A blocked rider is left out and keeps their rank. */
+export function findEntries(
+  db: Queryable,
+  { leaderboardId, metric }: Board,
+  { viewerId, after, limit }: EntryPageQuery,
+): Promise<LeaderboardEntry[]> {
+  // The entries above the page are counted once, and those within its value range once for each distinct value.
+  return queryRows(
+    db,
+    `WITH ${createBoardCte(metric)}, page AS (
+       SELECT profile_id, handle, value FROM board JOIN profiles AS owner ON owner.id = profile_id
+       WHERE value > 0 AND ($3::uuid IS NULL OR (value, profile_id) < ($4, $3)) AND NOT ${IS_BLOCKED}
+       ORDER BY value DESC, profile_id DESC LIMIT $5
+     ), value_counts AS MATERIALIZED (
+       SELECT value, count(*) AS entry_count FROM board
+       WHERE value > (SELECT min(value) FROM page) AND value <= (SELECT max(value) FROM page)
+       GROUP BY value
+     )
+     SELECT
+       1 + (SELECT count(*) FROM board WHERE value > (SELECT max(value) FROM page))
+         + (SELECT coalesce(sum(entry_count), 0) FROM value_counts WHERE value > page.value) AS rank,
+       profile_id AS "profileId", handle, value
+     FROM page ORDER BY value DESC, profile_id DESC`,
+    [viewerId, leaderboardId, after?.profileId, after?.value, limit],
+  );
+}
+
+export function findRiderEntry(
+  db: Queryable,
+  { leaderboardId, metric }: Board,
+  profileId: string,
+): Promise<LeaderboardEntry | null> {
+  return queryOptionalRow(
+    db,
+    `WITH ${createBoardCte(metric)}
+     SELECT 1 + (SELECT count(*) FROM board WHERE value > own.value) AS rank, profile_id AS "profileId", handle, value
+     FROM board AS own JOIN profiles ON profiles.id = profile_id
+     WHERE profile_id = $1 AND value > 0`,
+    [profileId, leaderboardId],
+  );
+}
+
+/** The rider's distance rank in the current season, or null without one. */
+export async function findSeasonRank(
+  db: Queryable,
+  profileId: string,
+  scope: LeaderboardScope = "world",
+): Promise<number | null> {
+  const { leaderboardId } = await findCurrentLeaderboard(db, profileId, { period: "season", scope });
+  const entry = await findRiderEntry(db, { leaderboardId, metric: "distance" }, profileId);
+  return entry?.rank ?? null;
 }

@@ -34,8 +34,8 @@ export async function rebuildEntries(
     values,
   );
   await db.query(
-    `INSERT INTO leaderboard_entries (profile_id, leaderboard_id, new_cell_count, distance_m, top_speed_kmh)
-     SELECT profile_id, leaderboards.id, new_cell_count, distance_m, top_speed_kmh
+    `INSERT INTO leaderboard_entries (profile_id, leaderboard_id, new_cell_count, distance_m, top_speed_kmh, ride_count)
+     SELECT profile_id, leaderboards.id, new_cell_count, distance_m, top_speed_kmh, ride_count
      FROM computed_leaderboard_entries JOIN leaderboards USING (period, period_key, scope, scope_key)
      WHERE profile_id = $1 AND leaderboards.id = ANY($2)`,
     values,

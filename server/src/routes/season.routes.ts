@@ -1,9 +1,18 @@
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { getCurrentSeason } from "../services/season.service";
+import { getViewer } from "../middleware/authentication";
+import { getCurrentSeason, getSeasonRecap } from "../services/season.service";
 
 export function createSeasonRouter(dependencies: Dependencies): Router {
-  return Router().get("/seasons/current", async (_request, response) => {
-    response.json(await getCurrentSeason(dependencies));
+  const router = Router();
+
+  router.get("/seasons/current", async (request, response) => {
+    response.json(await getCurrentSeason(dependencies, getViewer(request)));
   });
+
+  router.get("/seasons/recap", async (request, response) => {
+    response.json(await getSeasonRecap(dependencies, getViewer(request)));
+  });
+
+  return router;
 }

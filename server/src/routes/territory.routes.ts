@@ -1,6 +1,21 @@
-// SCAFFOLD(rankings)
+import { heatMapQuerySchema } from "@kickwatt/core/schemas/territory";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-export function createTerritoryRouter(_dependencies: Dependencies): Router {
-  return Router();
+import { parseInput } from "../http/parseInput";
+import { getViewer } from "../middleware/authentication";
+import { getHeatMap, getTerritory } from "../services/territory.service";
+
+export function createTerritoryRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get("/territory", async (request, response) => {
+    response.json(await getTerritory(dependencies, getViewer(request)));
+  });
+
+  router.get("/territory/heat-map", async (request, response) => {
+    const query = parseInput(heatMapQuerySchema, request.query);
+    response.json(await getHeatMap(dependencies, getViewer(request), query));
+  });
+
+  return router;
 }

@@ -1,5 +1,6 @@
 import type { PoolClient } from "pg";
-import { claimCells, reassignCells, updateNewCellCounts } from "../repositories/hexCell.repository";
+import { removeSharedCells } from "../repositories/heatMap.repository";
+import { claimCells, reassignCells, updateCellCounts } from "../repositories/hexCell.repository";
 import { ensureLeaderboards, rebuildEntries } from "../repositories/leaderboardEntry.repository";
 import { lockProfile } from "../repositories/profile.repository";
 import { deleteRideRow } from "../repositories/ride.repository";
@@ -19,15 +20,16 @@ export async function lockRiderRankings(client: PoolClient, profileId: string): 
 /** Counts a ride that has just been verified. A later ride that was uploaded first can lose cells to it. */
 export async function addRideToRankings(client: PoolClient, ride: RideKey, cellIds: string[]): Promise<void> {
   const changedRideIds = [ride.id, ...(await claimCells(client, ride.id, cellIds))];
-  await updateNewCellCounts(client, changedRideIds);
+  await updateCellCounts(client, ride.ownerId, changedRideIds);
   await rebuildEntries(client, ride.ownerId, await ensureLeaderboards(client, changedRideIds));
 }
 
-/** Deletes a ride and leaves cells and leaderboard entries as if it had never been uploaded. */
+/** Deletes a ride and leaves cells, leaderboard entries and the heat map as if it had never been uploaded. */
 export async function deleteRideFromRankings(client: PoolClient, ride: RideKey): Promise<void> {
   const successorRideIds = await reassignCells(client, ride.ownerId, ride.id);
   const leaderboardIds = await ensureLeaderboards(client, [ride.id, ...successorRideIds]);
+  await removeSharedCells(client, ride.id);
   await deleteRideRow(client, ride.id);
-  await updateNewCellCounts(client, successorRideIds);
+  await updateCellCounts(client, ride.ownerId, successorRideIds);
   await rebuildEntries(client, ride.ownerId, leaderboardIds);
 }

@@ -1,3 +1,4 @@
+import { decodePolyline } from "@kickwatt/core/geo/paths";
 import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
 import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
 import { isTopSpeedRankable, verifyRide } from "@kickwatt/core/ride/verifyRide";
@@ -5,6 +6,7 @@ import { listCrossedCells } from "@kickwatt/core/territory/cells";
 import type { PoolClient } from "pg";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
+import { addSharedCells } from "../repositories/heatMap.repository";
 import { enqueueRideJob } from "../repositories/job.repository";
 import {
   findPoints,
@@ -28,6 +30,7 @@ async function storeVerification(client: PoolClient, ride: RideUpload): Promise<
   const result = verifyRide(parseRideRecording(ride, { points, manualPauses: ride.manualPauses }));
   const isOverlapping = await hasOverlappingVerifiedRide(client, ride);
   const rejectReason = result.rejectReason ?? (isOverlapping ? "overlapping_ride" : null);
+  const trimmedPolyline = createTrimmedPolyline(result.sections);
 
   await updateVerdict(client, ride.id, {
     rejectReason,
@@ -36,13 +39,15 @@ async function storeVerification(client: PoolClient, ride: RideUpload): Promise<
       result.metrics.topSpeedKmh,
       await getRatedTopSpeedKmh(client, ride.scooterId),
     ),
-    trimmedPolyline: createTrimmedPolyline(result.sections),
+    trimmedPolyline,
   });
   await insertSplits(client, ride.id, result.splits);
   if (rejectReason !== null) return;
 
   await addRideToRankings(client, ride, listCrossedCells(result.sections));
   await awardRideBadges(client, ride.ownerId);
+  // Last, because it locks heat map rows that other riders share.
+  await addSharedCells(client, ride.id, listCrossedCells([decodePolyline(trimmedPolyline ?? "")]));
 }
 
 /** Recomputes a ride from its raw points. Does nothing for a ride that has a verdict or was deleted. */

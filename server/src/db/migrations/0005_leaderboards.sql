@@ -3,9 +3,11 @@
 CREATE TABLE seasons (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL CHECK (name <> ''),
-  starts_at timestamptz NOT NULL,
-  ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
-  CONSTRAINT seasons_must_not_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&)
+  starts_at timestamptz NOT NULL CHECK (isfinite(starts_at)),
+  ends_at timestamptz NOT NULL CHECK (isfinite(ends_at)),
+  CONSTRAINT seasons_must_end_after_start CHECK (ends_at > starts_at),
+  -- Checked at the end of a statement, so that one UPDATE can move the boundary between two seasons.
+  CONSTRAINT seasons_must_not_overlap EXCLUDE USING gist (tstzrange(starts_at, ends_at) WITH &&) DEFERRABLE
 );
 
 -- Meteorological seasons in UTC, covering last year to five years ahead. A winter is named for its January.
@@ -39,9 +41,14 @@ CREATE TABLE leaderboard_entries (
   distance_m double precision NOT NULL,
   top_speed_kmh double precision NOT NULL,
   updated_at timestamptz NOT NULL DEFAULT now(),
+  ride_count integer NOT NULL,
   PRIMARY KEY (profile_id, leaderboard_id)
-);
-CREATE INDEX leaderboard_entries_distance_idx ON leaderboard_entries (leaderboard_id, distance_m, profile_id);
+)
+-- Ranks are counted with index-only scans, which are fast only while the visibility map is current.
+WITH (autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005);
+-- The included columns let the season recap sum a board from this index alone.
+CREATE INDEX leaderboard_entries_distance_idx ON leaderboard_entries (leaderboard_id, distance_m, profile_id)
+  INCLUDE (new_cell_count, ride_count);
 CREATE INDEX leaderboard_entries_top_speed_idx ON leaderboard_entries (leaderboard_id, top_speed_kmh, profile_id);
 CREATE INDEX leaderboard_entries_explorers_idx ON leaderboard_entries (leaderboard_id, new_cell_count, profile_id);
 
@@ -77,7 +84,8 @@ SELECT
   owner_id AS profile_id, period, period_key, scope, scope_key,
   sum(new_cell_count)::integer AS new_cell_count,
   sum(distance_m)::double precision AS distance_m,
-  max(top_speed_kmh) AS top_speed_kmh
+  max(top_speed_kmh) AS top_speed_kmh,
+  count(*)::integer AS ride_count
 FROM ride_leaderboard_values
 GROUP BY owner_id, period, period_key, scope, scope_key;
 
@@ -93,8 +101,8 @@ BEGIN
     SELECT DISTINCT period, period_key, scope, scope_key FROM entries
     RETURNING *
   )
-  INSERT INTO leaderboard_entries (profile_id, leaderboard_id, new_cell_count, distance_m, top_speed_kmh)
-  SELECT profile_id, boards.id, new_cell_count, distance_m, top_speed_kmh
+  INSERT INTO leaderboard_entries (profile_id, leaderboard_id, new_cell_count, distance_m, top_speed_kmh, ride_count)
+  SELECT profile_id, boards.id, new_cell_count, distance_m, top_speed_kmh, ride_count
   FROM entries JOIN boards USING (scope, scope_key);
 
   RETURN NULL;
