@@ -1,7 +1,110 @@
-// SCAFFOLD(activity)
-import type { EarnedBadge } from "@kickwatt/core/schemas/badge";
-import type { Queryable } from "../db/database";
+import {
+  BADGE_CODES,
+  BADGE_TIERS,
+  type Badge,
+  type BadgeCode,
+  type EarnedBadge,
+} from "@kickwatt/core/schemas/badge";
+import { queryExists, queryRow, queryRows, type Queryable } from "../db/database";
+import { CAN_VIEW_PROFILE } from "./visibility.sql";
+
+// The SQL fragments below bind the rider's profile id to $1.
+
+const VERIFIED_RIDES = "rides WHERE owner_id = $1 AND status = 'verified'";
+
+/** One row for each run of consecutive dates. Within a run, a date minus its row number is constant. */
+const STREAKS = `(
+  SELECT count(*) AS day_count, max(local_date) AS last_date
+  FROM (
+    SELECT local_date, local_date - (row_number() OVER (ORDER BY local_date))::integer AS run_key
+    FROM ${VERIFIED_RIDES} GROUP BY local_date
+  ) AS ride_dates
+  GROUP BY run_key
+) AS streaks`;
+
+const LOCAL_TODAY = `(
+  SELECT (now() AT TIME ZONE time_zone)::date FROM profiles JOIN cities ON cities.id = city_id WHERE profiles.id = $1
+)`;
+
+/** The value that a badge's threshold is compared with. */
+const AWARD_VALUE_QUERIES: Record<BadgeCode, string> = {
+  distance: `SELECT sum(distance_m) FROM ${VERIFIED_RIDES}`,
+  rides: `SELECT count(*) FROM ${VERIFIED_RIDES}`,
+  longestRide: `SELECT max(distance_m) FROM ${VERIFIED_RIDES}`,
+  hexagons: `SELECT sum(new_cell_count) FROM ${VERIFIED_RIDES}`,
+  climb: `SELECT sum(elev_gain_m) FROM ${VERIFIED_RIDES}`,
+  streak: `SELECT max(day_count) FROM ${STREAKS}`,
+  voltsGiven: "SELECT count(*) FROM volts WHERE profile_id = $1",
+  voltsReceived: `SELECT sum((SELECT count(*) FROM volts WHERE ride_id = rides.id)) FROM ${VERIFIED_RIDES}`,
+};
+
+/** Any streak earns a badge, but only one that a ride today would continue is progress. */
+const PROGRESS_VALUE_QUERIES: Record<BadgeCode, string> = {
+  ...AWARD_VALUE_QUERIES,
+  streak: `SELECT max(day_count) FROM ${STREAKS} WHERE last_date >= ${LOCAL_TODAY} - 1`,
+};
+
+export function getProgressValues(db: Queryable, profileId: string): Promise<Record<BadgeCode, number>> {
+  const columns = BADGE_CODES.map((code) => `coalesce((${PROGRESS_VALUE_QUERIES[code]}), 0) AS "${code}"`);
+  return queryRow(db, `SELECT ${columns.join(", ")}`, [profileId]);
+}
+
+/** Inserts each unearned badge of codes whose threshold the rider has reached. */
+export async function insertReachedBadges(
+  db: Queryable,
+  profileId: string,
+  codes: BadgeCode[],
+): Promise<void> {
+  const valueCases = codes.map((code) => `WHEN '${code}' THEN (${AWARD_VALUE_QUERIES[code]})`);
+  // MATERIALIZED filters first, so CASE runs no query for a code whose tiers are all earned.
+  await db.query(
+    `WITH unearned_badges AS MATERIALIZED (
+       SELECT * FROM badges WHERE id NOT IN (SELECT badge_id FROM profile_badges WHERE profile_id = $1)
+     )
+     INSERT INTO profile_badges (profile_id, badge_id)
+     SELECT $1, id FROM unearned_badges WHERE threshold <= CASE code ${valueCases.join(" ")} END
+     ON CONFLICT DO NOTHING`,
+    [profileId],
+  );
+}
+
+/** Every badge with the rider's state, lowest tier first. */
+export function findBadges(db: Queryable, profileId: string): Promise<Badge[]> {
+  return queryRows(
+    db,
+    `SELECT code, tier, threshold, earned_at AS "earnedAt", coalesce(is_celebrated, false) AS "isCelebrated"
+     FROM badges LEFT JOIN profile_badges ON badge_id = badges.id AND profile_id = $1
+     ORDER BY array_position($2, tier)`,
+    [profileId, BADGE_TIERS],
+  );
+}
+
 /** Every earned tier, newest first. */
-export async function findEarnedBadges(_db: Queryable, _profileId: string): Promise<EarnedBadge[]> {
-  return [];
+export function findEarnedBadges(db: Queryable, profileId: string): Promise<EarnedBadge[]> {
+  return queryRows(
+    db,
+    `SELECT code, tier, earned_at AS "earnedAt"
+     FROM profile_badges JOIN badges ON badges.id = badge_id
+     WHERE profile_id = $1
+     ORDER BY earned_at DESC, code, threshold DESC`,
+    [profileId],
+  );
+}
+
+export function canViewProfile(db: Queryable, viewerId: string, profileId: string): Promise<boolean> {
+  return queryExists(db, `SELECT FROM profiles AS owner WHERE owner.id = $2 AND ${CAN_VIEW_PROFILE}`, [
+    viewerId,
+    profileId,
+  ]);
+}
+
+export async function updateCelebratedBadges(
+  db: Queryable,
+  profileId: string,
+  celebratedUntil: Date,
+): Promise<void> {
+  await db.query(
+    "UPDATE profile_badges SET is_celebrated = true WHERE profile_id = $1 AND earned_at <= $2 AND NOT is_celebrated",
+    [profileId, celebratedUntil],
+  );
 }

@@ -1,7 +1,44 @@
-// SCAFFOLD(activity)
+import type { ActivityItem, UnreadActivity } from "@kickwatt/core/schemas/activity";
+import type { Page, PageQuery } from "@kickwatt/core/schemas/common";
+import type { Dependencies } from "../composition/dependencies";
 import type { Queryable } from "../db/database";
-/** Notifies the owner, once for each ride and giver, and awards volt badges. Called in the transaction that inserted a volt. */
-export async function recordNewVolt(
-  _db: Queryable,
-  _volt: { rideId: string; ownerId: string; giverId: string },
-): Promise<void> {}
+import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
+import {
+  advanceReadMarker,
+  findActivityItems,
+  findEventsAfter,
+  getReadUntil,
+  insertVoltNotification,
+  type NewVolt,
+} from "../repositories/activity.repository";
+import { insertReachedBadges } from "../repositories/badge.repository";
+import type { Viewer } from "../repositories/session.repository";
+
+/**
+ * Notifies the owner, once for each ride and giver, and awards volt badges. Call it in the transaction that inserted
+ * the volt, with both profiles locked: concurrent volts would otherwise miss each other in the badge counts.
+ */
+export async function recordNewVolt(db: Queryable, volt: NewVolt): Promise<void> {
+  await insertVoltNotification(db, volt);
+  await insertReachedBadges(db, volt.giverId, ["voltsGiven"]);
+  await insertReachedBadges(db, volt.ownerId, ["voltsReceived"]);
+}
+
+export async function listActivity(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ActivityItem>> {
+  const after = decodeCursor(timeKeysetSchema, cursor);
+  const items = await findActivityItems(pool, { profileId: viewer.id, after, limit: limit + 1 });
+  return createPage(items, limit, (item) => ({ time: item.occurredAt, id: item.id }));
+}
+
+export async function getUnreadActivity({ pool }: Dependencies, viewer: Viewer): Promise<UnreadActivity> {
+  const readUntil = await getReadUntil(pool, viewer.id);
+  return { readUntil, events: await findEventsAfter(pool, viewer.id, readUntil) };
+}
+
+export function markActivityRead({ pool }: Dependencies, viewer: Viewer, readUntil: string): Promise<void> {
+  return advanceReadMarker(pool, viewer.id, new Date(readUntil));
+}

@@ -1,0 +1,143 @@
+import {
+  MAX_NAMED_GIVER_COUNT,
+  MAX_UNREAD_EVENT_COUNT,
+  type ActivityEvent,
+  type ActivityItem,
+} from "@kickwatt/core/schemas/activity";
+import { queryRow, queryRows, type Queryable } from "../db/database";
+import type { TimeKeyset } from "../http/pagination";
+import { FOLLOW_STATE } from "./visibility.sql";
+
+// Activity is read from the volts, follows and badges that exist now, so whatever removes one removes its activity.
+
+/** A ride's volts are represented by its latest notification. */
+const SELECT_VOLTS_ITEMS = `
+  SELECT latest.created_at AS occurred_at, latest.ride_id AS id, (
+    SELECT jsonb_build_object(
+      'kind', 'volts',
+      'distanceM', distance_m,
+      'trimmedPolyline', trimmed_polyline,
+      'voltCount', (SELECT count(*) FROM volts WHERE ride_id = rides.id),
+      'giverHandles', ARRAY(
+        SELECT handle FROM active_volt_notifications AS notification JOIN profiles ON profiles.id = giver_id
+        WHERE ride_id = rides.id
+        ORDER BY notification.created_at DESC, giver_id DESC LIMIT ${MAX_NAMED_GIVER_COUNT}
+      )
+    ) FROM rides WHERE rides.id = latest.ride_id
+  ) AS fields
+  FROM volt_notifications AS latest
+  WHERE latest.owner_id = $1 AND latest.giver_id = (
+    SELECT giver_id FROM active_volt_notifications WHERE ride_id = latest.ride_id
+    ORDER BY created_at DESC, giver_id DESC LIMIT 1
+  )`;
+
+const FOLLOW_KIND = "CASE follows.state WHEN 'pending' THEN 'followRequest' ELSE 'newFollower' END";
+
+/** One query for each state, because the index of follows is ordered by time only within a state. */
+const SELECT_FOLLOW_ITEMS_BY_STATE = ["pending", "accepted"].map(
+  (state) => `
+  SELECT created_at AS occurred_at, follower_id AS id, (
+    SELECT jsonb_build_object('kind', ${FOLLOW_KIND}, 'handle', handle, 'followState', ${FOLLOW_STATE})
+    FROM profiles AS owner WHERE owner.id = follows.follower_id
+  ) AS fields
+  FROM follows WHERE followee_id = $1 AND state = '${state}'`,
+);
+
+const SELECT_BADGE_ITEMS = `
+  SELECT earned_at AS occurred_at, badges.id, jsonb_build_object('kind', 'badge', 'code', code, 'tier', tier) AS fields
+  FROM profile_badges JOIN badges ON badges.id = badge_id WHERE profile_id = $1`;
+
+/** The format of every other timestamp of the API. PostgreSQL's JSON uses the session's time zone. */
+const OCCURRED_AT_TEXT = `to_char(occurred_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+/** Newest first. */
+export async function findActivityItems(
+  db: Queryable,
+  { profileId, after, limit }: { profileId: string; after: TimeKeyset | null; limit: number },
+): Promise<ActivityItem[]> {
+  const sourcePages = [SELECT_VOLTS_ITEMS, ...SELECT_FOLLOW_ITEMS_BY_STATE, SELECT_BADGE_ITEMS].map(
+    (selectItems) => `(
+      SELECT * FROM (${selectItems}) AS source_items
+      WHERE $2::timestamptz IS NULL OR (occurred_at, id) < ($2, $3::uuid)
+      ORDER BY occurred_at DESC, id DESC LIMIT $4
+    )`,
+  );
+  const rows = await queryRows<{ item: ActivityItem }>(
+    db,
+    `SELECT fields || jsonb_build_object('id', id, 'occurredAt', ${OCCURRED_AT_TEXT}) AS item
+     FROM (${sourcePages.join(" UNION ALL ")}) AS items
+     ORDER BY occurred_at DESC, id DESC LIMIT $4`,
+    [profileId, after?.time, after?.id, limit],
+  );
+  return rows.map(({ item }) => item);
+}
+
+/** Newest first. A follower whom the rider approved is no event: the request was. */
+export async function findEventsAfter(
+  db: Queryable,
+  profileId: string,
+  timestamp: string,
+): Promise<ActivityEvent[]> {
+  const rows = await queryRows<{ event: ActivityEvent }>(
+    db,
+    `SELECT fields || jsonb_build_object('occurredAt', ${OCCURRED_AT_TEXT}) AS event
+     FROM (
+       (
+         SELECT created_at AS occurred_at, jsonb_build_object(
+           'kind', 'volt',
+           'handle', (SELECT handle FROM profiles WHERE id = giver_id),
+           'rideId', ride_id,
+           'distanceM', (SELECT distance_m FROM rides WHERE id = ride_id)
+         ) AS fields
+         FROM active_volt_notifications WHERE owner_id = $1 AND created_at > $2
+         ORDER BY created_at DESC LIMIT $3
+       ) UNION ALL (
+         SELECT created_at,
+           jsonb_build_object('kind', ${FOLLOW_KIND}, 'handle', (SELECT handle FROM profiles WHERE id = follower_id))
+         FROM follows WHERE followee_id = $1 AND created_at > $2 AND NOT is_approved
+         ORDER BY created_at DESC LIMIT $3
+       ) UNION ALL (
+         SELECT earned_at, jsonb_build_object('kind', 'badge')
+         FROM profile_badges WHERE profile_id = $1 AND earned_at > $2
+       )
+     ) AS events
+     ORDER BY occurred_at DESC LIMIT $3`,
+    [profileId, timestamp, MAX_UNREAD_EVENT_COUNT],
+  );
+  return rows.map(({ event }) => event);
+}
+
+/** The Unix epoch for a rider who has read nothing. */
+export async function getReadUntil(db: Queryable, profileId: string): Promise<string> {
+  const { readUntil } = await queryRow<{ readUntil: string }>(
+    db,
+    `SELECT coalesce((SELECT read_until FROM activity_read_markers WHERE profile_id = $1), 'epoch') AS "readUntil"`,
+    [profileId],
+  );
+  return readUntil;
+}
+
+/** The marker moves neither backwards nor into the future. */
+export async function advanceReadMarker(db: Queryable, profileId: string, readUntil: Date): Promise<void> {
+  await db.query(
+    `INSERT INTO activity_read_markers AS marker (profile_id, read_until) VALUES ($1, least($2, now()))
+     ON CONFLICT (profile_id) DO UPDATE SET read_until = greatest(marker.read_until, excluded.read_until)`,
+    [profileId, readUntil],
+  );
+}
+
+export interface NewVolt {
+  rideId: string;
+  ownerId: string;
+  giverId: string;
+}
+
+export async function insertVoltNotification(
+  db: Queryable,
+  { rideId, ownerId, giverId }: NewVolt,
+): Promise<void> {
+  await db.query(
+    "INSERT INTO volt_notifications (ride_id, owner_id, giver_id) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING",
+    [rideId, ownerId, giverId],
+  );
+}
