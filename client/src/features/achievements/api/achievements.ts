@@ -1,0 +1,34 @@
+import { achievementPageSchema, earnedBadgePageSchema } from "@kickwatt/core/schemas/badge";
+import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useRider } from "../../../composition/useRider";
+
+export function useAchievements() {
+  const { api } = useRider();
+  return useQuery({
+    queryKey: ["achievements"],
+    queryFn: async () =>
+      (await api.sendRequest(achievementPageSchema, { method: "GET", path: "/achievements" })).items,
+  });
+}
+
+export function useProfileBadges(profileId: string) {
+  const { api } = useRider();
+  const path = `/profiles/${encodeURIComponent(profileId)}/badges`;
+  return useQuery({
+    queryKey: ["profiles", profileId, "badges"],
+    queryFn: async () => (await api.sendRequest(earnedBadgePageSchema, { method: "GET", path })).items,
+  });
+}
+
+export function useMarkCelebrated() {
+  const { api } = useRider();
+  return useMutation({
+    mutationFn: (celebratedUntil: string) =>
+      api.sendRequest(emptyResponseSchema, {
+        method: "PUT",
+        path: "/achievements/celebrated",
+        body: { celebratedUntil },
+      }),
+  });
+}
