@@ -8,6 +8,7 @@ export const SQLITE_MIGRATIONS = [
      started_at_ms INTEGER NOT NULL,
      ended_at_ms INTEGER,
      fix_offset_ms INTEGER NOT NULL DEFAULT 0,
+     clock_offset_ms INTEGER NOT NULL DEFAULT 0,
      manual_pauses TEXT NOT NULL DEFAULT '[]',
      metrics TEXT,
      trimmed_polyline TEXT,
@@ -33,5 +34,14 @@ export const SQLITE_MIGRATIONS = [
      key TEXT NOT NULL,
      body TEXT NOT NULL,
      PRIMARY KEY (profile_id, key)
+   );`,
+
+  `CREATE TABLE documents (
+     id TEXT PRIMARY KEY,
+     profile_id TEXT NOT NULL,
+     scooter_id TEXT NOT NULL,
+     type TEXT NOT NULL,
+     file_name TEXT NOT NULL,
+     added_at_ms INTEGER NOT NULL
    );`,
 ];
