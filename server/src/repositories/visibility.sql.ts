@@ -36,3 +36,7 @@ export const HISTORY_START = `(now() - make_interval(days =>
 
 /** The viewer's follow of the owner, as a FollowState. */
 export const FOLLOW_STATE = `coalesce((SELECT state FROM follows WHERE follower_id = $1 AND followee_id = owner.id), 'none')`;
+
+/** The columns of a RiderSummary. */
+export const RIDER_SUMMARY_COLUMNS = `owner.id, owner.handle, ${FOLLOW_STATE} AS "followState",
+  coalesce((SELECT state FROM follows WHERE follower_id = owner.id AND followee_id = $1), 'none') AS "followerState"`;

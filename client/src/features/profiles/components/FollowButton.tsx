@@ -1,6 +1,72 @@
-// SCAFFOLD(friends)
 import type { FollowState } from "@kickwatt/core/schemas/follow";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Chip, ChipButton } from "../../../components/Chip";
+import { IconButton } from "../../../components/IconButton";
+import { useRider } from "../../../composition/useRider";
+import { getFollowLabelKey } from "../core/followLabel";
+import { useFollow } from "../hooks/useFollow";
+
+interface FollowButtonProps {
+  profileId: string;
+  handle: string;
+  followState: FollowState;
+  /** Labels the button "Follow back". */
+  isFollower?: boolean;
+}
+
+function FollowChip({ profileId, handle, followState: queriedState, isFollower = false }: FollowButtonProps) {
+  const { t } = useTranslation(["profiles", "common"]);
+  const { followState, isSaving, setFollow } = useFollow(profileId, queriedState);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function endFollow() {
+    setIsConfirming(false);
+    setFollow(false);
+  }
+
+  // The confirmation is inline, because the row can be inside a Sheet.
+  if (isConfirming && followState !== "none") {
+    return (
+      <View className="-mr-2 flex-row items-center">
+        <ChipButton
+          tone="error"
+          label={t(`endFollow.${followState}.label`)}
+          accessibilityLabel={t(`endFollow.${followState}.description`, { handle })}
+          onPress={endFollow}
+        />
+        <IconButton
+          icon={X}
+          color="onSurfaceVariant"
+          accessibilityLabel={t("common:cancel")}
+          onPress={() => setIsConfirming(false)}
+        />
+      </View>
+    );
+  }
+
+  const labelKey = getFollowLabelKey(followState, isFollower);
+  return (
+    <ChipButton
+      tone={followState === "none" && !isSaving ? "primary" : "onSurfaceVariant"}
+      label={t(`follow.${labelKey}.label`)}
+      accessibilityLabel={t(`follow.${labelKey}.description`, { handle })}
+      isDisabled={isSaving}
+      onPress={() => (followState === "none" ? setFollow(true) : setIsConfirming(true))}
+    />
+  );
+}
+
 /** The Follow / Requested / Following chip of a list row. */
-export function FollowButton(_props: { profileId: string; handle: string; followState: FollowState }) {
-  return null;
+export function FollowButton(props: FollowButtonProps) {
+  const { t } = useTranslation("profiles");
+  const isOwnProfile = useRider().profileId === props.profileId;
+  // The key discards the chip's state when FlashList recycles the row for another rider.
+  return isOwnProfile ? (
+    <Chip tone="onSurfaceVariant" label={t("you")} />
+  ) : (
+    <FollowChip key={props.profileId} {...props} />
+  );
 }
