@@ -1,10 +1,5 @@
-import {
-  MIN_GAP_SECONDS,
-  PAUSE_DELAY_MS,
-  PAUSE_SPEED_KMH,
-  RESUME_DELAY_MS,
-  RESUME_SPEED_KMH,
-} from "./thresholds";
+import { isGap, isStationaryGap } from "./interval";
+import { PAUSE_DELAY_MS, PAUSE_SPEED_KMH, RESUME_DELAY_MS, RESUME_SPEED_KMH } from "./thresholds";
 import type { SpeedSample } from "./types";
 
 /** Called once for each sample, in order. isMoving describes the interval that ends at the sample. */
@@ -25,16 +20,35 @@ export class AutoPauseDetector {
   constructor(private readonly onSample?: SampleListener) {}
 
   addSample(sample: SpeedSample): void {
-    const { point, interval } = sample;
-    // A gap is judged by how fast it was crossed, since the speed at its end describes one instant.
-    const isGap = interval && interval.seconds >= MIN_GAP_SECONDS && sample.source !== "previous";
-    const speedKmh = isGap ? interval.speedKmh : sample.thresholdSpeedKmh;
-    const isRecording = this.stoppedAtMs === null;
-    const isPastThreshold = isRecording ? speedKmh < PAUSE_SPEED_KMH : speedKmh > RESUME_SPEED_KMH;
+    const { point, interval, source } = sample;
     const crossedAtMs = this.crossedAtMs ?? this.previousTimeMs ?? point.t;
-
-    this.bufferedSamples.push(sample);
     this.previousTimeMs = point.t;
+
+    if (isStationaryGap(interval)) {
+      this.addStationaryGap(sample, crossedAtMs);
+    } else if (isGap(interval) && source !== "previous") {
+      this.bufferedSamples.push(sample);
+      this.stoppedAtMs = null;
+      this.flushSamples();
+    } else {
+      this.applyThresholds(sample, crossedAtMs);
+    }
+  }
+
+  /** Assigns the buffered samples to the current state. */
+  flushSamples(): void {
+    for (const sample of this.bufferedSamples) this.onSample?.(sample, this.stoppedAtMs === null);
+    this.bufferedSamples = [];
+    this.crossedAtMs = null;
+  }
+
+  private applyThresholds(sample: SpeedSample, crossedAtMs: number): void {
+    const { point, thresholdSpeedKmh } = sample;
+    const isRecording = this.stoppedAtMs === null;
+    const isPastThreshold = isRecording
+      ? thresholdSpeedKmh < PAUSE_SPEED_KMH
+      : thresholdSpeedKmh > RESUME_SPEED_KMH;
+    this.bufferedSamples.push(sample);
 
     if (!isPastThreshold) {
       this.flushSamples();
@@ -46,10 +60,12 @@ export class AutoPauseDetector {
     }
   }
 
-  /** Assigns the buffered samples to the current state. */
-  flushSamples(): void {
-    for (const sample of this.bufferedSamples) this.onSample?.(sample, this.stoppedAtMs === null);
-    this.bufferedSamples = [];
-    this.crossedAtMs = null;
+  /** A stop that began and ended between two fixes counts no time, but does not pause a rider who is moving again. */
+  private addStationaryGap(sample: SpeedSample, crossedAtMs: number): void {
+    const wasMoving = this.stoppedAtMs === null && this.crossedAtMs === null;
+    this.bufferedSamples.push(sample);
+    this.stoppedAtMs ??= crossedAtMs;
+    this.flushSamples();
+    if (wasMoving && sample.thresholdSpeedKmh > RESUME_SPEED_KMH) this.stoppedAtMs = null;
   }
 }

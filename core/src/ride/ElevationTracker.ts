@@ -10,14 +10,18 @@ export class ElevationTracker {
   /** The highest altitude of the current climb, or the lowest since the last one ended. */
   private extremeM: number | null = null;
 
-  /** Returns the rolling mean at t. */
-  addAltitude(t: number, altitudeM: number): number {
+  /** Readings during a stop are added too, so that the mean rests on a full window when the ride resumes. */
+  addAltitude(t: number, altitudeM: number): void {
     this.readings.push({ t, altitudeM });
     this.altitudeSumM += altitudeM;
     while (this.readings[0] && t - this.readings[0].t > MEAN_WINDOW_MS) {
       this.altitudeSumM -= this.readings[0].altitudeM;
       this.readings.shift();
     }
+  }
+
+  /** Adds the change of the rolling mean to the gain and returns the mean. Needs at least one reading. */
+  updateGain(): number {
     const meanM = this.altitudeSumM / this.readings.length;
     this.applyHysteresis(meanM);
     return meanM;

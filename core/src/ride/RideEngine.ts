@@ -55,8 +55,8 @@ export class RideEngine {
     };
   }
 
-  getCompletedSplits(units: Units): readonly Split[] {
-    return this.track.splits[units].completedSplits;
+  findRecentSplit(units: Units, maxAgeSeconds: number): Split | null {
+    return this.track.splits[units].findRecentSplit(maxAgeSeconds);
   }
 
   /** Sections and their points are only ever appended. */
@@ -64,12 +64,14 @@ export class RideEngine {
     return this.track.sections;
   }
 
-  /** Counts the buffered points. No point may be added afterwards. */
+  /** Counts the buffered points. If points are added afterwards, the figures can differ from those of a replay. */
   finishRide(): RideResult {
     this.flushPipeline();
+    const metrics = this.getMetrics();
     return {
       rejectReason: this.verifier.getRejectReason(this.pointCount),
-      metrics: this.getMetrics(),
+      // With fixes too sparse for any 3-second mean, the average is the best lower bound of the top speed.
+      metrics: { ...metrics, topSpeedKmh: metrics.topSpeedKmh || roundToDecimals(metrics.avgSpeedKmh, 1) },
       splits: [...this.track.splits.km.listSplits(), ...this.track.splits.mi.listSplits()],
       sections: this.track.sections,
     };

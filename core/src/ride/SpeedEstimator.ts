@@ -1,7 +1,7 @@
 import type { RidePoint } from "../schemas/ride";
-import { getReceiverSpeedKmh, measureInterval } from "./interval";
+import { getReceiverSpeedKmh, isGap, isStationaryGap, measureInterval } from "./interval";
 import { RestDetector } from "./RestDetector";
-import { MAX_SPEED_KMH, MIN_GAP_SECONDS, PAUSE_SPEED_KMH } from "./thresholds";
+import { MAX_SPEED_KMH, PAUSE_SPEED_KMH } from "./thresholds";
 import { TimeWindow } from "./TimeWindow";
 import type { Interval, SpeedSample } from "./types";
 
@@ -24,7 +24,7 @@ export class SpeedEstimator {
 
     if (isJump) {
       this.recentPoints.clearEntries();
-    } else if (previous?.interval && previous.interval.seconds >= MIN_GAP_SECONDS) {
+    } else if (previous && isGap(previous.interval)) {
       // The mean speed across a gap says nothing about the fixes that follow it.
       this.recentPoints.clearEntries();
       this.recentPoints.addEntry(previous.point);
@@ -43,8 +43,10 @@ export class SpeedEstimator {
     const displacementKmh = measureInterval(this.recentPoints.entries[0] ?? point, point).speedKmh;
 
     if (receiverKmh !== null) {
+      // The displacement across a stop without fixes says nothing about the speed at which it ended.
+      const isComparable = interval !== null && !isStationaryGap(interval);
       const isContradicted =
-        interval && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
+        isComparable && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
       if (!isContradicted) {
         return { point, interval, speedKmh: receiverKmh, source: "receiver", thresholdSpeedKmh: receiverKmh };
       }

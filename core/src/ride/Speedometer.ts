@@ -12,13 +12,20 @@ import type { SpeedSample } from "./types";
 export class Speedometer {
   private readonly sequencer = new FixSequencer();
   private readonly speedEstimator = new SpeedEstimator();
-  private readonly autoPause = new AutoPauseDetector();
+  private autoPause = new AutoPauseDetector();
   private lastSample: SpeedSample | null = null;
+  private resumedAtMs = -Infinity;
 
   addPoint(point: RidePoint): void {
     if (this.sequencer.classifyFix(point.t) === "skip") return;
     this.lastSample = this.speedEstimator.estimateSpeed(point);
-    this.autoPause.addSample(this.lastSample);
+    if (point.t >= this.resumedAtMs) this.autoPause.addSample(this.lastSample);
+  }
+
+  /** Returns to the recording state at the end of a manual pause. */
+  resetAutoPause(resumedAtMs: number): void {
+    this.autoPause = new AutoPauseDetector();
+    this.resumedAtMs = resumedAtMs;
   }
 
   /** The speed at the last fix, or null before the first. */
@@ -33,7 +40,7 @@ export class Speedometer {
   getStoppedAtMs(nowMs: number, isAccelerometerAtRest: boolean): number | null {
     if (this.autoPause.stoppedAtMs !== null || !this.lastSample) return this.autoPause.stoppedAtMs;
     const isStanding = this.lastSample.thresholdSpeedKmh < PAUSE_SPEED_KMH || isAccelerometerAtRest;
-    const standingSinceMs = this.autoPause.crossedAtMs ?? this.lastSample.point.t;
+    const standingSinceMs = this.autoPause.crossedAtMs ?? Math.max(this.lastSample.point.t, this.resumedAtMs);
     return isStanding && nowMs - standingSinceMs >= PAUSE_DELAY_MS ? standingSinceMs : null;
   }
 }

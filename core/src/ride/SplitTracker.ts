@@ -6,7 +6,7 @@ const MIN_PARTIAL_SPLIT_M = 10;
 
 /** Cuts cumulative distance and moving time at every kilometre or mile. */
 export class SplitTracker {
-  readonly completedSplits: Split[] = [];
+  private readonly completedSplits: Split[] = [];
   private readonly splitLengthM: number;
   private distanceM = 0;
   private movingSeconds = 0;
@@ -27,6 +27,12 @@ export class SplitTracker {
     }
     this.distanceM = distanceM;
     this.movingSeconds = movingSeconds;
+  }
+
+  /** The last completed split, if it ended within maxAgeSeconds of moving time. */
+  findRecentSplit(maxAgeSeconds: number): Split | null {
+    if (this.movingSeconds - this.splitStartSeconds > maxAgeSeconds) return null;
+    return this.completedSplits.at(-1) ?? null;
   }
 
   /** The completed splits, then the partial one. */

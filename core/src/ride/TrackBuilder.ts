@@ -1,9 +1,12 @@
 import { computeDistanceM } from "../geo/coordinates";
-import { KMH_PER_MS } from "../units/conversions";
+import { KMH_PER_MS, SECOND_MS } from "../units/conversions";
 import { ElevationTracker } from "./ElevationTracker";
 import { SplitTracker } from "./SplitTracker";
-import { MAX_CORRECTION_M } from "./thresholds";
-import type { SpeedSample, TrackSection } from "./types";
+import { MAX_CORRECTION_M, RESUME_SPEED_KMH } from "./thresholds";
+import type { SpeedSample, TrackPoint, TrackSection } from "./types";
+
+/** A stop that ends farther than this from where it began was no queue and no drift: the scooter was pushed. */
+const MAX_STOP_DISPLACEMENT_M = 100;
 
 /** Accumulates the counted route with its distance, moving time, elevation gain and splits. */
 export class TrackBuilder {
@@ -17,40 +20,50 @@ export class TrackBuilder {
 
   addSample(sample: SpeedSample, isMoving: boolean): void {
     const { previous } = this;
-    const { interval } = sample;
+    const { point, interval } = sample;
     this.previous = sample;
-    if (!previous || !interval) {
-      this.openSection = null;
-      return;
-    }
-
     const isJump = sample.source === "previous";
-    if (isJump && interval.distanceM > MAX_CORRECTION_M) this.openSection = null;
+
+    if (!previous || !interval || (isJump && interval.distanceM > MAX_CORRECTION_M)) this.closeSection();
     else if (isMoving) this.connectSection(previous);
-    if (!isMoving) return;
+    if (point.alt !== null) this.elevation.addAltitude(point.t, point.alt);
+    if (!interval || !isMoving) return;
 
     this.distanceM += isJump ? (sample.speedKmh / KMH_PER_MS) * interval.seconds : interval.distanceM;
     this.movingSeconds += interval.seconds;
     this.appendTrackPoint(sample);
   }
 
+  private closeSection(): void {
+    this.openSection = null;
+    this.elevation.resetBaseline();
+  }
+
   /** Makes the open section end at start. After a stop, this counts the straight line from where it began. */
   private connectSection(start: SpeedSample): void {
     const lastPoint = this.openSection?.at(-1);
     if (lastPoint?.t === start.point.t) return;
-    if (lastPoint) this.distanceM += computeDistanceM(lastPoint, start.point);
+    if (lastPoint) this.addStopDisplacement(lastPoint, start);
     this.appendTrackPoint(start);
+  }
+
+  /** Distance without time would inflate the average, so a long line counts the least time that it can have taken. */
+  private addStopDisplacement(stopPoint: TrackPoint, { point }: SpeedSample): void {
+    const displacementM = computeDistanceM(stopPoint, point);
+    this.distanceM += displacementM;
+    if (displacementM <= MAX_STOP_DISPLACEMENT_M) return;
+    const stopSeconds = (point.t - stopPoint.t) / SECOND_MS;
+    this.movingSeconds += Math.min(stopSeconds, displacementM / (RESUME_SPEED_KMH / KMH_PER_MS));
   }
 
   private appendTrackPoint({ point, speedKmh }: SpeedSample): void {
     if (!this.openSection) {
       this.openSection = [];
       this.sections.push(this.openSection);
-      this.elevation.resetBaseline();
     }
     const { t, lat, lon, alt } = point;
     const { distanceM, movingSeconds } = this;
-    const altitudeM = alt === null ? null : this.elevation.addAltitude(t, alt);
+    const altitudeM = alt === null ? null : this.elevation.updateGain();
     this.openSection.push({ t, lat, lon, distanceM, movingSeconds, speedKmh, altitudeM });
     this.splits.km.updateTotals(distanceM, movingSeconds);
     this.splits.mi.updateTotals(distanceM, movingSeconds);

@@ -1,13 +1,22 @@
 import { computeDistanceM } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { computeSpeedKmh, KMH_PER_MS, SECOND_MS } from "../units/conversions";
-import { MAX_ACCELERATION_MS2 } from "./thresholds";
+import { MAX_ACCELERATION_MS2, MIN_GAP_SECONDS, PAUSE_SPEED_KMH } from "./thresholds";
 import type { Interval } from "./types";
 
 export function measureInterval(from: RidePoint, to: RidePoint): Interval {
   const distanceM = computeDistanceM(from, to);
   const seconds = (to.t - from.t) / SECOND_MS;
   return { distanceM, seconds, speedKmh: computeSpeedKmh(distanceM, seconds) };
+}
+
+export function isGap(interval: Interval | null): boolean {
+  return interval !== null && interval.seconds >= MIN_GAP_SECONDS;
+}
+
+/** A gap is judged by how fast it was crossed, since the speed at its end describes one instant. */
+export function isStationaryGap(interval: Interval | null): boolean {
+  return interval !== null && isGap(interval) && interval.speedKmh <= PAUSE_SPEED_KMH;
 }
 
 export function getReceiverSpeedKmh(point: RidePoint): number | null {

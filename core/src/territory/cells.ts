@@ -15,3 +15,23 @@ export function listCrossedCells(paths: readonly (readonly Coordinate[])[]): str
   }
   return [...cellIds];
 }
+
+/** The cells of a route that grows. An update reads only the coordinates that were appended since the last one. */
+export class CellTracker {
+  /** In the order of the first crossing. Only ever appended to. */
+  readonly cellIds: string[] = [];
+  private readonly crossedCellIds = new Set<string>();
+  private pathIndex = 0;
+  /** The last coordinate that was read, which starts the next segment. */
+  private coordinateIndex = 0;
+
+  updateCells(paths: readonly (readonly Coordinate[])[]): void {
+    const [openPath = [], ...newPaths] = paths.slice(this.pathIndex);
+    for (const cellId of listCrossedCells([openPath.slice(this.coordinateIndex), ...newPaths])) {
+      if (!this.crossedCellIds.has(cellId)) this.cellIds.push(cellId);
+      this.crossedCellIds.add(cellId);
+    }
+    this.pathIndex = Math.max(0, paths.length - 1);
+    this.coordinateIndex = Math.max(0, (paths.at(-1)?.length ?? 0) - 1);
+  }
+}

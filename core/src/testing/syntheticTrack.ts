@@ -64,3 +64,11 @@ export function createRecording(points: RidePoint[], manualPauses: ManualPause[]
     points,
   };
 }
+
+/** Moves each fix east by the metres that getOffsetM returns for its index. */
+export function displacePoints(points: RidePoint[], getOffsetM: (index: number) => number): RidePoint[] {
+  return points.map((point, index) => ({
+    ...point,
+    ...offsetCoordinate(point, { x: getOffsetM(index), y: 0 }),
+  }));
+}

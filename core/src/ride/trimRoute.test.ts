@@ -1,0 +1,54 @@
+import { expect, test } from "vitest";
+import { offsetCoordinate, projectCoordinate } from "../geo/coordinates";
+import { decodePolyline } from "../geo/paths";
+import { TRACK_ORIGIN } from "../testing/syntheticTrack";
+import { createTrimmedPolyline } from "./trimRoute";
+
+type Vertex = [eastM: number, northM: number];
+
+/** Returns the shared vertices, rounded to 10 m. */
+function trimSections(...sections: Vertex[][]): Vertex[] | null {
+  const paths = sections.map((section) => section.map(([x, y]) => offsetCoordinate(TRACK_ORIGIN, { x, y })));
+  const polyline = createTrimmedPolyline(paths);
+  if (polyline === null) return null;
+  return decodePolyline(polyline)
+    .map((coordinate) => projectCoordinate(TRACK_ORIGIN, coordinate))
+    .map(({ x, y }) => [Math.round(x / 10) * 10 + 0, Math.round(y / 10) * 10 + 0]);
+}
+
+/** Vertices on the meridian of the origin. */
+function createLine(...northOffsetsM: number[]): Vertex[] {
+  return northOffsetsM.map((northM) => [0, northM]);
+}
+
+test("cuts 200 m from each end of a 5 km route", () => {
+  expect(trimSections(createLine(0, 5000))).toEqual(createLine(200, 4800));
+});
+
+test("cuts 10% from each end of a 1 km route", () => {
+  expect(trimSections(createLine(0, 1000))).toEqual(createLine(100, 900));
+});
+
+test("shares only the longest piece of a route that passes its start again", () => {
+  expect(trimSections(createLine(0, -509, 3000))).toEqual(createLine(100, 2800));
+});
+
+test("hides circling near the start that is longer than the trim distance", () => {
+  expect(trimSections(createLine(0, 50, -50, 50, -59, 3000))).toEqual(createLine(100, 2800));
+});
+
+test("joins two sections that meet within 50 m", () => {
+  expect(trimSections(createLine(0, 1500), createLine(1530, 3000))).toEqual(createLine(200, 2800));
+});
+
+test("draws no line between distant sections", () => {
+  expect(trimSections(createLine(0, 1000), createLine(5000, 8000))).toEqual(createLine(5000, 7800));
+});
+
+test("returns null for a route without length", () => {
+  expect(trimSections(createLine(0, 0))).toBeNull();
+});
+
+test("returns null for no sections", () => {
+  expect(trimSections()).toBeNull();
+});

@@ -1,0 +1,152 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import type { RidePoint } from "../schemas/ride";
+import { trackArbitrary } from "../testing/arbitraryTrack";
+import {
+  createRecording,
+  createStraightTrack,
+  displacePoints,
+  TRACK_START_MS,
+  type TrackLeg,
+} from "../testing/syntheticTrack";
+import { isTopSpeedRankable, verifyRide } from "./verifyRide";
+
+const MINUTE: TrackLeg = { seconds: 60, speedKmh: 18 };
+
+const verifyPoints = (points: RidePoint[]) => verifyRide(createRecording(points)).rejectReason;
+const verifyLegs = (...legs: TrackLeg[]) => verifyPoints(createStraightTrack(legs));
+
+describe("too_few_points", () => {
+  test("rejects 29 points", () => {
+    expect(verifyLegs({ seconds: 28, speedKmh: 18 })).toBe("too_few_points");
+  });
+
+  test("accepts 30 points", () => {
+    expect(verifyLegs({ seconds: 29, speedKmh: 18 })).toBeNull();
+  });
+
+  test("does not count inaccurate fixes", () => {
+    expect(verifyLegs({ seconds: 20, speedKmh: 18 }, { ...MINUTE, overrides: { accuracyM: 31 } })).toBe(
+      "too_few_points",
+    );
+  });
+
+  test("comes before the other reasons", () => {
+    expect(verifyLegs({ seconds: 20, speedKmh: 200 })).toBe("too_few_points");
+  });
+});
+
+describe("speed_too_high", () => {
+  test("accepts 119 km/h", () => {
+    expect(verifyLegs({ seconds: 60, speedKmh: 119 })).toBeNull();
+  });
+
+  test.each([121 / 3.6, null, 5])("rejects positions at 121 km/h with speedMs %s", (speedMs) => {
+    expect(verifyLegs({ seconds: 60, speedKmh: 121, overrides: { speedMs } })).toBe("speed_too_high");
+  });
+
+  test("rejects a receiver speed above 120 km/h on three fixes", () => {
+    expect(verifyLegs(MINUTE, { seconds: 3, speedKmh: 18, overrides: { speedMs: 40 } }, MINUTE)).toBe(
+      "speed_too_high",
+    );
+  });
+
+  test("accepts a receiver speed above 120 km/h on two fixes", () => {
+    expect(verifyLegs(MINUTE, { seconds: 2, speedKmh: 18, overrides: { speedMs: 40 } }, MINUTE)).toBeNull();
+  });
+
+  test.each([
+    {
+      description: "a lasting jump of 250 m",
+      fromIndex: 30,
+      toIndex: 60,
+      offsetM: 250,
+      expected: "speed_too_high",
+    },
+    { description: "a lasting jump of 150 m", fromIndex: 30, toIndex: 60, offsetM: 150, expected: null },
+    {
+      description: "a jump of 250 m that returns after 6 s",
+      fromIndex: 30,
+      toIndex: 35,
+      offsetM: 250,
+      expected: null,
+    },
+    {
+      description: "three first fixes 28 km away",
+      fromIndex: 0,
+      toIndex: 2,
+      offsetM: 28_000,
+      expected: null,
+    },
+  ])("returns $expected for $description", ({ fromIndex, toIndex, offsetM, expected }) => {
+    const points = displacePoints(createStraightTrack([MINUTE]), (index) =>
+      index >= fromIndex && index <= toIndex ? offsetM : 0,
+    );
+    expect(verifyPoints(points)).toBe(expected);
+  });
+
+  test("accepts a train journey inside a manual pause", () => {
+    const points = createStraightTrack([MINUTE, { seconds: 60, speedKmh: 200, isGap: true }, MINUTE]);
+    const pause = { startedAtMs: TRACK_START_MS + 60_000, endedAtMs: TRACK_START_MS + 120_000 };
+    expect(verifyRide(createRecording(points, [pause])).rejectReason).toBeNull();
+  });
+
+  test("accepts a train journey inside a gap over 5 minutes", () => {
+    expect(verifyLegs(MINUTE, { seconds: 301, speedKmh: 200, isGap: true }, MINUTE)).toBeNull();
+  });
+});
+
+describe("acceleration_too_high", () => {
+  test("rejects 9 m/s² on two consecutive intervals", () => {
+    expect(verifyLegs(MINUTE, { seconds: 1, speedKmh: 50.4 }, { seconds: 30, speedKmh: 82.8 })).toBe(
+      "acceleration_too_high",
+    );
+  });
+
+  test("rejects one step of 8.1 m/s² between two steady speeds", () => {
+    expect(verifyLegs(MINUTE, { seconds: 30, speedKmh: 18 + 8.1 * 3.6 })).toBe("acceleration_too_high");
+  });
+
+  test("accepts one step of 7.9 m/s²", () => {
+    expect(verifyLegs(MINUTE, { seconds: 30, speedKmh: 18 + 7.9 * 3.6 })).toBeNull();
+  });
+
+  test("accepts one fast interval", () => {
+    expect(verifyLegs(MINUTE, { seconds: 1, speedKmh: 80 }, MINUTE)).toBeNull();
+  });
+
+  test("accepts any braking", () => {
+    expect(verifyLegs({ seconds: 60, speedKmh: 80 }, { seconds: 30, speedKmh: 0 })).toBeNull();
+  });
+});
+
+describe("properties", () => {
+  const PARAMETERS = { seed: 3, numRuns: 300 };
+
+  test("every figure is finite and not negative", () => {
+    const property = fc.property(trackArbitrary, (points) => {
+      const figures = Object.values(verifyRide(createRecording(points)).metrics);
+      expect(figures.filter((figure) => !Number.isFinite(figure) || figure < 0)).toEqual([]);
+    });
+    fc.assert(property, PARAMETERS);
+  });
+
+  test("the order and duplicates of points change nothing", () => {
+    const property = fc.property(trackArbitrary, (points) => {
+      const recording = createRecording(points);
+      const { metrics } = verifyRide({ ...recording, points: [...points, ...points].reverse() });
+      expect(metrics).toEqual(verifyRide(recording).metrics);
+    });
+    fc.assert(property, PARAMETERS);
+  });
+});
+
+test.each([
+  { topSpeedKmh: 50, expected: true },
+  { topSpeedKmh: 50.1, expected: false },
+])(
+  "isTopSpeedRankable is $expected for $topSpeedKmh km/h on a 25 km/h model",
+  ({ topSpeedKmh, expected }) => {
+    expect(isTopSpeedRankable(topSpeedKmh, 25)).toBe(expected);
+  },
+);
