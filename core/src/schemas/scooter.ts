@@ -1,8 +1,11 @@
 import { z } from "zod";
+import { calendarDateSchema } from "./calendarDate";
 import { createPageSchema, createTextSchema, idSchema, timestampSchema } from "./common";
 
 export const MAX_NICKNAME_LENGTH = 40;
 export const MAX_ODOMETER_KM = 200_000;
+export const MAX_SCOOTER_COUNT = 50;
+const MAX_NFC_TAG_ID_LENGTH = 64;
 
 const scooterModelSchema = z.object({
   id: idSchema,
@@ -38,3 +41,22 @@ export const createScooterRequestSchema = z.object({
   odometerStartKm: z.number().min(0).max(MAX_ODOMETER_KM),
 });
 export type CreateScooterRequest = z.infer<typeof createScooterRequestSchema>;
+
+export const updateScooterRequestSchema = createScooterRequestSchema
+  .extend({
+    warrantyEnd: calendarDateSchema.nullable(),
+    nfcTagId: createTextSchema(MAX_NFC_TAG_ID_LENGTH).min(1).nullable(),
+  })
+  .partial();
+export type UpdateScooterRequest = z.infer<typeof updateScooterRequestSchema>;
+
+const discountCodeSchema = z.object({
+  id: idSchema,
+  brand: z.string(),
+  code: z.string(),
+  description: z.string(),
+  /** The last day on which the code is valid. */
+  validUntil: z.iso.date(),
+});
+export type DiscountCode = z.infer<typeof discountCodeSchema>;
+export const discountCodePageSchema = createPageSchema(discountCodeSchema);

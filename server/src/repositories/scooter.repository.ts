@@ -42,3 +42,32 @@ export async function insertScooter(
 export function isScooterOwner(db: Queryable, scooterId: string, ownerId: string): Promise<boolean> {
   return queryExists(db, "SELECT FROM scooters WHERE id = $1 AND owner_id = $2", [scooterId, ownerId]);
 }
+
+export async function updateScooterRow(db: Queryable, scooter: Scooter): Promise<void> {
+  await db.query(
+    `UPDATE scooters SET model_id = $2, nickname = $3, odometer_start_km = $4, warranty_end = $5, nfc_tag_id = $6
+     WHERE id = $1`,
+    [
+      scooter.id,
+      scooter.modelId,
+      scooter.nickname,
+      scooter.odometerStartKm,
+      scooter.warrantyEnd,
+      scooter.nfcTagId,
+    ],
+  );
+}
+
+export async function clearNfcTagId(db: Queryable, ownerId: string, nfcTagId: string): Promise<void> {
+  await db.query("UPDATE scooters SET nfc_tag_id = NULL WHERE owner_id = $1 AND nfc_tag_id = $2", [
+    ownerId,
+    nfcTagId,
+  ]);
+}
+
+export async function markScooterRemoved(db: Queryable, scooterId: string): Promise<void> {
+  await db.query(
+    "UPDATE scooters SET removed_at = now(), warranty_end = NULL, nfc_tag_id = NULL WHERE id = $1 AND removed_at IS NULL",
+    [scooterId],
+  );
+}

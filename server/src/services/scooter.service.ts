@@ -1,11 +1,34 @@
+import { DEFAULT_INTERVALS, STANDARD_KINDS } from "@kickwatt/core/maintenance/defaultIntervals";
 import type { Page } from "@kickwatt/core/schemas/common";
-import type { CreateScooterRequest, Scooter, ScooterModel } from "@kickwatt/core/schemas/scooter";
+import {
+  MAX_SCOOTER_COUNT,
+  type CreateScooterRequest,
+  type DiscountCode,
+  type Scooter,
+  type ScooterModel,
+  type UpdateScooterRequest,
+} from "@kickwatt/core/schemas/scooter";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
+import { findDiscountCodes } from "../repositories/discountCode.repository";
+import { getLocalDate } from "../repositories/localDate.repository";
+import {
+  deleteMaintenanceRowsByScooter,
+  insertMaintenanceRow,
+  offsetLastDoneKm,
+} from "../repositories/maintenance.repository";
 import { lockProfile } from "../repositories/profile.repository";
-import { findScooters, insertScooter } from "../repositories/scooter.repository";
+import {
+  clearNfcTagId,
+  findScooters,
+  insertScooter,
+  isScooterOwner,
+  markScooterRemoved,
+  updateScooterRow,
+} from "../repositories/scooter.repository";
 import { findScooterModels, hasScooterModel } from "../repositories/scooterModel.repository";
+import { deleteServiceEntriesByScooter } from "../repositories/serviceEntry.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { requirePro } from "./proAccess";
 
@@ -23,6 +46,23 @@ export async function requireOwnScooter(db: Queryable, viewer: Viewer, scooterId
   return requireFound(scooters.find((scooter) => scooter.id === scooterId) ?? null, "scooter");
 }
 
+/** As requireOwnScooter, and throws pro_required for a scooter that a downgrade made read-only. */
+export async function requireActiveScooter(
+  db: Queryable,
+  viewer: Viewer,
+  scooterId: string,
+): Promise<Scooter> {
+  const scooter = await requireOwnScooter(db, viewer, scooterId);
+  if (!scooter.active) requirePro(viewer, "multipleScooters");
+  return scooter;
+}
+
+async function requireKnownModel(db: Queryable, modelId: string): Promise<void> {
+  if (!(await hasScooterModel(db, modelId)))
+    throw new ApiError("validation_failed", "modelId: unknown model");
+}
+
+/** Also creates the standard maintenance items. The profile lock applies the limits to concurrent requests. */
 export function createScooter(
   { pool }: Dependencies,
   viewer: Viewer,
@@ -30,9 +70,58 @@ export function createScooter(
 ): Promise<Scooter> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
-    if ((await findScooters(client, viewer.id)).length > 0) requirePro(viewer, "multipleScooters");
-    if (!(await hasScooterModel(client, request.modelId)))
-      throw new ApiError("validation_failed", "modelId: unknown model");
-    return requireOwnScooter(client, viewer, await insertScooter(client, viewer.id, request));
+    const scooterCount = (await findScooters(client, viewer.id)).length;
+    if (scooterCount > 0) requirePro(viewer, "multipleScooters");
+    if (scooterCount >= MAX_SCOOTER_COUNT)
+      throw new ApiError("validation_failed", `scooters: a rider has at most ${MAX_SCOOTER_COUNT}`);
+    await requireKnownModel(client, request.modelId);
+
+    const scooter = await requireOwnScooter(client, viewer, await insertScooter(client, viewer.id, request));
+    for (const kind of STANDARD_KINDS)
+      await insertMaintenanceRow(client, scooter, { kind, name: null, ...DEFAULT_INTERVALS[kind] });
+    return scooter;
   });
+}
+
+export function updateScooter(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  scooterId: string,
+  changes: UpdateScooterRequest,
+): Promise<Scooter> {
+  return runTransaction(pool, async (client) => {
+    await lockProfile(client, viewer.id);
+    const scooter = await requireActiveScooter(client, viewer, scooterId);
+    if (changes.modelId) await requireKnownModel(client, changes.modelId);
+    // A rewritten sticker no longer starts the scooter that it was written for before.
+    if (changes.nfcTagId) await clearNfcTagId(client, viewer.id, changes.nfcTagId);
+    // An odometer correction is not distance ridden, so every maintenance item keeps its progress.
+    if (changes.odometerStartKm !== undefined)
+      await offsetLastDoneKm(client, scooterId, changes.odometerStartKm - scooter.odometerStartKm);
+
+    await updateScooterRow(client, { ...scooter, ...changes });
+    return requireOwnScooter(client, viewer, scooterId);
+  });
+}
+
+/** Keeps the scooter's rides. A repeat succeeds, so that a request whose response was lost can be retried. */
+export function removeScooter({ pool }: Dependencies, viewer: Viewer, scooterId: string): Promise<void> {
+  return runTransaction(pool, async (client) => {
+    await lockProfile(client, viewer.id);
+    if (!(await isScooterOwner(client, scooterId, viewer.id)))
+      throw new ApiError("not_found", "scooter not found");
+    await markScooterRemoved(client, scooterId);
+    await deleteMaintenanceRowsByScooter(client, scooterId);
+    await deleteServiceEntriesByScooter(client, scooterId);
+  });
+}
+
+export async function listDiscountCodes(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  scooterId: string,
+): Promise<Page<DiscountCode>> {
+  const { model } = await requireOwnScooter(pool, viewer, scooterId);
+  const today = await getLocalDate(pool, viewer.id);
+  return { items: await findDiscountCodes(pool, model.brand, today), nextCursor: null };
 }

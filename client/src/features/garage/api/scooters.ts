@@ -1,12 +1,15 @@
 import {
+  discountCodePageSchema,
   scooterModelPageSchema,
   scooterPageSchema,
   scooterSchema,
   type CreateScooterRequest,
+  type UpdateScooterRequest,
 } from "@kickwatt/core/schemas/scooter";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useRider } from "../../../composition/useRider";
 
+/** Also the prefix of every query about one scooter. */
 export const SCOOTERS_QUERY_KEY = ["scooters"];
 
 export function useScooterModels() {
@@ -34,5 +37,23 @@ export function useAddScooter() {
     mutationFn: (body: CreateScooterRequest) =>
       api.sendRequest(scooterSchema, { method: "POST", path: "/scooters", body }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY }),
+  });
+}
+
+export function useUpdateScooter(scooterId: string) {
+  const { api, queryClient } = useRider();
+  return useMutation({
+    mutationFn: (body: UpdateScooterRequest) =>
+      api.sendRequest(scooterSchema, { method: "PATCH", path: `/scooters/${scooterId}`, body }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY }),
+  });
+}
+
+export function useDiscountCodes(scooterId: string) {
+  const { api } = useRider();
+  const path = `/scooters/${scooterId}/discount-codes`;
+  return useQuery({
+    queryKey: [...SCOOTERS_QUERY_KEY, scooterId, "discountCodes"],
+    queryFn: async () => (await api.sendRequest(discountCodePageSchema, { method: "GET", path })).items,
   });
 }

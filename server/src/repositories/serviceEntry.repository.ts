@@ -1,0 +1,93 @@
+import type { CostTotal, ServiceEntry, ServiceEntryRequest } from "@kickwatt/core/schemas/serviceEntry";
+import { queryExists, queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import type { TimeKeyset } from "../http/pagination";
+
+const ENTRY_COLUMNS = `id, scooter_id AS "scooterId", date, kind, note, cost_cents AS "costCents", currency,
+  created_at AS "createdAt"`;
+
+interface ServiceLogQuery {
+  scooterId: string;
+  after: (TimeKeyset & { date: string }) | null;
+  limit: number;
+}
+
+/** Newest first. */
+export function findServiceEntries(
+  db: Queryable,
+  { scooterId, after, limit }: ServiceLogQuery,
+): Promise<ServiceEntry[]> {
+  return queryRows(
+    db,
+    `SELECT ${ENTRY_COLUMNS} FROM service_entries
+     WHERE scooter_id = $1 AND ($2::date IS NULL OR (date, created_at, id) < ($2, $3::timestamptz, $4::uuid))
+     ORDER BY date DESC, created_at DESC, id DESC LIMIT $5`,
+    [scooterId, after?.date, after?.time, after?.id, limit],
+  );
+}
+
+/** The most frequent currency first. */
+export function sumCostsByCurrency(db: Queryable, scooterId: string): Promise<CostTotal[]> {
+  return queryRows(
+    db,
+    `SELECT currency, sum(cost_cents) AS "costCents", count(*) AS "entryCount" FROM service_entries
+     WHERE scooter_id = $1 AND currency IS NOT NULL
+     GROUP BY currency ORDER BY count(*) DESC, currency`,
+    [scooterId],
+  );
+}
+
+export function findOwnServiceEntry(
+  db: Queryable,
+  ownerId: string,
+  entryId: string,
+): Promise<ServiceEntry | null> {
+  return queryOptionalRow(
+    db,
+    `SELECT ${ENTRY_COLUMNS} FROM service_entries
+     WHERE id = $2 AND scooter_id IN (SELECT id FROM scooters WHERE owner_id = $1)`,
+    [ownerId, entryId],
+  );
+}
+
+export function hasServiceEntry(
+  db: Queryable,
+  scooterId: string,
+  { date, kind }: Pick<ServiceEntry, "date" | "kind">,
+): Promise<boolean> {
+  const sql = "SELECT FROM service_entries WHERE scooter_id = $1 AND date = $2 AND kind = $3";
+  return queryExists(db, sql, [scooterId, date, kind]);
+}
+
+export function insertServiceEntry(
+  db: Queryable,
+  scooterId: string,
+  entry: ServiceEntryRequest,
+): Promise<ServiceEntry> {
+  return queryRow(
+    db,
+    `INSERT INTO service_entries (scooter_id, date, kind, note, cost_cents, currency)
+     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${ENTRY_COLUMNS}`,
+    [scooterId, entry.date, entry.kind, entry.note, entry.costCents, entry.currency],
+  );
+}
+
+export function updateServiceEntryRow(
+  db: Queryable,
+  entryId: string,
+  entry: ServiceEntryRequest,
+): Promise<ServiceEntry> {
+  return queryRow(
+    db,
+    `UPDATE service_entries SET date = $2, kind = $3, note = $4, cost_cents = $5, currency = $6
+     WHERE id = $1 RETURNING ${ENTRY_COLUMNS}`,
+    [entryId, entry.date, entry.kind, entry.note, entry.costCents, entry.currency],
+  );
+}
+
+export async function deleteServiceEntryRow(db: Queryable, entryId: string): Promise<void> {
+  await db.query("DELETE FROM service_entries WHERE id = $1", [entryId]);
+}
+
+export async function deleteServiceEntriesByScooter(db: Queryable, scooterId: string): Promise<void> {
+  await db.query("DELETE FROM service_entries WHERE scooter_id = $1", [scooterId]);
+}
