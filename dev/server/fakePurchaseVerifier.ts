@@ -1,2 +1,6 @@
-// SCAFFOLD(pro)
-export const fakePurchaseVerifier = {};
+import type { PurchaseVerifier } from "@kickwatt/server/ports/PurchaseVerifier";
+import { decodeFakeReceipt } from "../fakes/fakeReceipt";
+
+export const fakePurchaseVerifier: PurchaseVerifier = {
+  verifyReceipt: async (receipt) => decodeFakeReceipt(receipt),
+};

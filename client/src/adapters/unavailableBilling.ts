@@ -1,3 +1,9 @@
-// SCAFFOLD(pro)
 import type { Billing } from "../ports/Billing";
-export const unavailableBilling: Billing = {};
+
+/** The release has no billing vendor, so it offers no products. */
+export const unavailableBilling: Billing = {
+  getProducts: async () => [],
+  purchase: async () => ({ outcome: "failed" }),
+  restore: async () => null,
+  onEntitlementChange: () => () => undefined,
+};

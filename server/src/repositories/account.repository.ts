@@ -1,3 +1,4 @@
+import type { PoolClient } from "pg";
 import { queryOptionalRow, queryRow, type Queryable } from "../db/database";
 
 interface Credentials {
@@ -31,4 +32,12 @@ export async function updatePasswordHash(
   passwordHash: string,
 ): Promise<void> {
   await db.query("UPDATE accounts SET password_hash = $2 WHERE id = $1", [accountId, passwordHash]);
+}
+
+/** The two sign-in tables are keyed by email. Every other record of the rider cascades from the account. */
+export async function deleteAccountRecords(client: PoolClient, accountId: string): Promise<void> {
+  const matchesEmail = "email = (SELECT email FROM accounts WHERE id = $1)";
+  await client.query(`DELETE FROM sign_in_challenges WHERE ${matchesEmail}`, [accountId]);
+  await client.query(`DELETE FROM sign_in_code_failures WHERE ${matchesEmail}`, [accountId]);
+  await client.query("DELETE FROM accounts WHERE id = $1", [accountId]);
 }

@@ -1,6 +1,15 @@
-// SCAFFOLD(pro)
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-export function createAccountRouter(_dependencies: Dependencies): Router {
-  return Router();
+import { getViewer } from "../middleware/authentication";
+import { deleteAccount } from "../services/account.service";
+
+export function createAccountRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.delete("/account", async (request, response) => {
+    await deleteAccount(dependencies, getViewer(request));
+    response.status(204).end();
+  });
+
+  return router;
 }

@@ -1,6 +1,21 @@
-// SCAFFOLD(pro)
+import { receiptRequestSchema } from "@kickwatt/core/schemas/entitlement";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-export function createEntitlementRouter(_dependencies: Dependencies): Router {
-  return Router();
+import { parseInput } from "../http/parseInput";
+import { getViewer } from "../middleware/authentication";
+import { getEntitlement, redeemReceipt } from "../services/entitlement.service";
+
+export function createEntitlementRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get("/entitlement", async (request, response) => {
+    response.json(await getEntitlement(dependencies, getViewer(request)));
+  });
+
+  router.post("/entitlement", async (request, response) => {
+    const { receipt } = parseInput(receiptRequestSchema, request.body);
+    response.json(await redeemReceipt(dependencies, getViewer(request), receipt));
+  });
+
+  return router;
 }
