@@ -1,10 +1,81 @@
 import type { ExpoConfig } from "expo/config";
 
+type Plugins = NonNullable<ExpoConfig["plugins"]>;
+
 const APP_ID = "app.kickwatt";
 const BACKGROUND_COLOR = "#0f172a";
+const WIDGET = { name: "StartRide", description: "Start a ride and see this week’s distance." };
 
-const { SERVER_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } = process.env;
+const { SERVER_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, FIREBASE_ANDROID_FILE, FIREBASE_IOS_FILE } =
+  process.env;
 if (!SERVER_URL) throw new Error("SERVER_URL must be set to the server's PUBLIC_URL");
+const { origin: serverUrl, hostname: linkHost } = new URL(SERVER_URL);
+
+const PERMISSION_PLUGINS: Plugins = [
+  [
+    "expo-location",
+    {
+      locationWhenInUsePermission:
+        "Kickwatt measures your speed, distance and route from Start until Finish.",
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      isIosBackgroundLocationEnabled: true,
+      isAndroidForegroundServiceEnabled: true,
+    },
+  ],
+  ["expo-sensors", { motionPermission: "Kickwatt uses motion to tell a stop from a lost GPS signal." }],
+  [
+    "expo-image-picker",
+    {
+      cameraPermission: "Kickwatt photographs your scooter’s documents. They stay on this phone.",
+      photosPermission: "Kickwatt copies photos of your scooter’s documents. They stay on this phone.",
+      microphonePermission: false,
+    },
+  ],
+  [
+    "react-native-nfc-manager",
+    // App Store validation refuses the NDEF entitlement. TAG covers writing.
+    {
+      nfcPermission: "Kickwatt writes an NFC sticker that starts a ride on your scooter.",
+      includeNdefEntitlement: false,
+    },
+  ],
+];
+
+const ENTRY_POINT_PLUGINS: Plugins = [
+  ["./plugins/withRideEntryPoints", { linkHost }],
+  [
+    "expo-widgets",
+    {
+      bundleIdentifier: `${APP_ID}.widgets`,
+      groupIdentifier: `group.${APP_ID}`,
+      widgets: [{ ...WIDGET, displayName: "Kickwatt", ios: { supportedFamilies: ["systemSmall"] } }],
+    },
+  ],
+  [
+    "react-native-android-widget",
+    // The hourly update resets the distance at the start of a week.
+    {
+      widgets: [
+        {
+          ...WIDGET,
+          label: "Kickwatt",
+          minWidth: "110dp",
+          minHeight: "110dp",
+          targetCellWidth: 2,
+          targetCellHeight: 2,
+          updatePeriodMillis: 3_600_000,
+        },
+      ],
+    },
+  ],
+];
+
+/** Google Maps needs static frameworks, which Firebase supports only without Swift Package Manager. */
+const FIREBASE_PLUGINS: Plugins = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics",
+];
 
 const config: ExpoConfig = {
   name: "Kickwatt",
@@ -17,44 +88,61 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   backgroundColor: BACKGROUND_COLOR,
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  locales: { de: "./assets/permission-texts.de.json" },
+  ios: {
+    bundleIdentifier: APP_ID,
+    associatedDomains: [`applinks:${linkHost}`],
+    googleServicesFile: FIREBASE_IOS_FILE,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    googleServicesFile: FIREBASE_ANDROID_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BACKGROUND_COLOR,
     },
+    intentFilters: [
+      {
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: { scheme: "https", host: linkHost, pathPrefix: "/link/" },
+      },
+    ],
     // expo-task-manager schedules persisted jobs, which crash without this permission.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
     blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
   },
   plugins: [
     ["expo-router", { sitemap: false }],
-    "expo-secure-store",
+    // Its backup rules also keep the database and the document photos out of Android backups.
+    ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
+    "expo-localization",
+    "@react-native-community/datetimepicker",
+    "react-native-map-link",
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#4ade80" }],
-    ["expo-sensors", { motionPermission: "Kickwatt uses motion to tell a stop from a lost GPS signal." }],
     [
-      "expo-location",
-      {
-        locationWhenInUsePermission:
-          "Kickwatt measures your speed, distance and route from Start until Finish.",
-        isIosBackgroundLocationEnabled: true,
-        isAndroidForegroundServiceEnabled: true,
-      },
+      "expo-build-properties",
+      { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } },
     ],
     [
       "react-native-maps",
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
     ],
+    ...PERMISSION_PLUGINS,
+    ...ENTRY_POINT_PLUGINS,
+    // Firebase's plugins fail without its configuration files, but its pods are linked either way.
+    ...(FIREBASE_ANDROID_FILE || FIREBASE_IOS_FILE ? FIREBASE_PLUGINS : ["./plugins/withFirebasePods"]),
   ],
   extra: {
-    serverUrl: SERVER_URL.replace(/\/+$/, ""),
+    serverUrl,
     platformsWithMapsKey: [GOOGLE_MAPS_ANDROID_KEY && "android", GOOGLE_MAPS_IOS_KEY && "ios"].filter(
       Boolean,
     ),

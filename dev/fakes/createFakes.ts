@@ -9,6 +9,8 @@ import { FakeNetworkService } from "./FakeNetworkService";
 import { FakeBilling } from "./FakeBilling";
 import { FakeSharingService } from "./FakeSharingService";
 import { FakePhotoService } from "./FakePhotoService";
+import { FakeNfcService } from "./FakeNfcService";
+import { FakeWidgetService } from "./FakeWidgetService";
 import { FakePushService } from "./FakePushService";
 
 /** The stand-ins of the browser preview and the app tests, under their names in DeviceServices. */
@@ -24,6 +26,9 @@ export function createFakes() {
     billing: new FakeBilling(),
     sharing: new FakeSharingService(),
     photos: new FakePhotoService(),
+    nfc: new FakeNfcService(),
+    widgets: new FakeWidgetService(),
+    getLaunchLink: () => null,
     DatePicker: FakeDatePicker,
     MapView: TilelessMapView,
   };

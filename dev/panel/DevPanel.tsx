@@ -1,6 +1,7 @@
 import { ScrollView } from "react-native";
 import type { DevTools } from "../entry/DevTools";
 import { DeviceSection } from "./sections/DeviceSection";
+import { EntryPointSection } from "./sections/EntryPointSection";
 import { LoginSection } from "./sections/LoginSection";
 import { MailboxSection } from "./sections/MailboxSection";
 import { NotificationSection } from "./sections/NotificationSection";
@@ -18,6 +19,7 @@ const SECTIONS = [
   NotificationSection,
   FriendSection,
   BillingSection,
+  EntryPointSection,
   SharingSection,
   PhotoSection,
 ];

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../api/errorMessages";
 import { EmptyState } from "./EmptyState";
 
-export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
   return (
     <EmptyState

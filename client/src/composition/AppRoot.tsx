@@ -1,18 +1,30 @@
 import "../../global.css";
 import { ExpoRoot } from "expo-router";
-import { preventAutoHideAsync } from "expo-splash-screen";
+import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { getLaunchPath } from "../features/startLink/core/launchPath";
 import { AppProviders } from "./AppProviders";
 import type { AppServices } from "./createAppServices";
+import { useServices } from "./useServices";
 
 const routeContext = require.context("../../app", true, /\.tsx?$/);
 
-// RootLayout hides it.
 void preventAutoHideAsync();
+
+/** The launch path is passed in because on Android the router gives up on it after 150 ms, and follows a replayed link. */
+function AppRouter() {
+  const { getLaunchLink } = useServices();
+  const [launchPath] = useState(() => getLaunchPath(getLaunchLink()));
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+  return <ExpoRoot context={routeContext} location={launchPath} />;
+}
 
 export function AppRoot({ services }: { services: AppServices }) {
   return (
     <AppProviders services={services}>
-      <ExpoRoot context={routeContext} />
+      <AppRouter />
     </AppProviders>
   );
 }

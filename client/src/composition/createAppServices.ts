@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient } from "../api/ApiClient";
 import { SessionManager } from "../features/auth/SessionManager";
 import { RideRecorder } from "../features/recording/RideRecorder";
 import { LocalRideRepository } from "../features/rides/LocalRideRepository";
+import { clearWidget } from "../features/widgets/clearWidget";
 import { initializeI18n } from "../i18n/initializeI18n";
 import type { DeviceServices } from "../ports/DeviceServices";
 import { LocalDatabase } from "../storage/LocalDatabase";
@@ -45,6 +46,10 @@ export function createAppServices(device: DeviceServices): AppServices {
     recorder,
     session,
   };
+
+  session.store.subscribe(({ status }) => {
+    if (status === "signedOut") clearWidget(device.widgets).catch(device.crashReporter.reportError);
+  });
 
   void recorder
     .restoreRide()

@@ -1,6 +1,9 @@
+import { APP_ID } from "@kickwatt/core/links/startLink";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { z } from "zod";
+import { createAndroidWidgetService } from "../../widgets/androidWidget";
+import { createIosWidgetService } from "../../widgets/iosWidget";
 import { createAxiosHttpClient } from "../adapters/axiosHttpClient";
 import { createCrashlyticsReporter } from "../adapters/crashlyticsReporter";
 import { expoHaptics } from "../adapters/expoHaptics";
@@ -11,6 +14,8 @@ import { openExpoDatabase } from "../adapters/expoSqliteDatabase";
 import { GoogleMapView } from "../adapters/GoogleMapView";
 import { NativeDatePicker } from "../adapters/NativeDatePicker";
 import { createNetInfoNetworkService } from "../adapters/netInfoNetworkService";
+import { getNativeLaunchLink } from "../adapters/nativeLaunchLink";
+import { createNfcManagerService } from "../adapters/nfcManagerService";
 import { secureSessionTokenStore } from "../adapters/secureSessionTokenStore";
 import { unavailableBilling } from "../adapters/unavailableBilling";
 import { expoSharingService } from "../adapters/expoSharingService";
@@ -48,6 +53,9 @@ export function createDeviceServices({ serverUrl, hasMapsKey }: DeviceConfig): D
     billing: unavailableBilling,
     sharing: expoSharingService,
     photos: expoPhotoService,
+    nfc: createNfcManagerService(APP_ID),
+    widgets: Platform.OS === "android" ? createAndroidWidgetService() : createIosWidgetService(),
+    getLaunchLink: getNativeLaunchLink,
     DatePicker: NativeDatePicker,
     MapView: hasMapsKey ? GoogleMapView : TilelessMapView,
   };

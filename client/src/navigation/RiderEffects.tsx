@@ -5,6 +5,7 @@ import { ActivityEffects } from "../features/activity/components/ActivityEffects
 import { GarageSetupRedirect } from "../features/garage/components/GarageSetupRedirect";
 import { ProfileSync } from "../features/profiles/components/ProfileSync";
 import { RecordingEffects } from "../features/recording/components/RecordingEffects";
+import { WidgetSync } from "../features/widgets/components/WidgetSync";
 
 /** The work that runs on every screen while a rider is signed in. */
 export function RiderEffects() {
@@ -17,6 +18,7 @@ export function RiderEffects() {
       <BadgeCelebration />
       <BillingEffects />
       <MaintenanceEffects />
+      <WidgetSync />
     </>
   );
 }

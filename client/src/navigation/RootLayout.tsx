@@ -1,15 +1,10 @@
 import { Stack } from "expo-router";
-import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect } from "react";
 import { ToastHost } from "../components/ToastHost";
 import { useSession } from "../features/auth/hooks/useSession";
 import { useStackOptions } from "./useStackOptions";
 
 export function RootLayout() {
   const { status } = useSession();
-  useEffect(() => {
-    hideSplashScreen();
-  }, []);
 
   return (
     <>

@@ -3,16 +3,19 @@ import type { CrashReporter } from "./CrashReporter";
 import type { DatePickerProps } from "./DatePicker";
 import type { Haptics } from "./Haptics";
 import type { HttpClient } from "./HttpClient";
+import type { LaunchLink } from "./LaunchLink";
 import type { LocationService } from "./LocationService";
 import type { MapViewProps } from "./MapView";
 import type { MotionService } from "./MotionService";
 import type { NetworkService } from "./NetworkService";
+import type { NfcService } from "./NfcService";
 import type { PushService } from "./PushService";
 import type { SessionTokenStore } from "./SessionTokenStore";
 import type { Billing } from "./Billing";
 import type { SharingService } from "./SharingService";
 import type { PhotoService } from "./PhotoService";
 import type { SqliteDatabase } from "./SqliteDatabase";
+import type { WidgetService } from "./WidgetService";
 
 /** Everything that an entry point hands to the app. */
 export interface DeviceServices {
@@ -22,6 +25,8 @@ export interface DeviceServices {
   getNowMs: () => number;
   /** Called once. */
   openDatabase: () => Promise<SqliteDatabase>;
+  /** Null where the router reads the launch URL itself. */
+  getLaunchLink: () => LaunchLink | null;
   http: HttpClient;
   network: NetworkService;
   sessionTokenStore: SessionTokenStore;
@@ -33,6 +38,8 @@ export interface DeviceServices {
   billing: Billing;
   sharing: SharingService;
   photos: PhotoService;
+  nfc: NfcService;
+  widgets: WidgetService;
   DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;
 }

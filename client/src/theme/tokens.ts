@@ -1,4 +1,4 @@
-const DARK_PALETTE = {
+export const DARK_PALETTE = {
   background: "#0f172a",
   surface: "#1e293b",
   outline: "#334155",
@@ -13,10 +13,10 @@ const DARK_PALETTE = {
   error: "#f87171",
   silver: "#cbd5e1",
   bronze: "#d99259",
-};
+} as const;
 
-export type Palette = typeof DARK_PALETTE;
-export type ColorToken = keyof Palette;
+export type ColorToken = keyof typeof DARK_PALETTE;
+export type Palette = Record<ColorToken, string>;
 export type ThemeName = "dark" | "light" | "highContrast";
 
 export const PALETTES: Record<ThemeName, Palette> = {

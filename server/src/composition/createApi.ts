@@ -5,6 +5,7 @@ import { createSessionGuard, requireProfile } from "../middleware/authentication
 import { createErrorHandler, MAX_BODY_BYTES, rejectUnknownRoute } from "../middleware/errorHandler";
 import { createRiderRateLimit } from "../middleware/rateLimits";
 import { createRequestLogger } from "../middleware/requestLogger";
+import { createAppLinkRouter } from "../routes/appLink.routes";
 import { createAuthRouter } from "../routes/auth.routes";
 import { createCityRouter } from "../routes/city.routes";
 import { createHealthRouter } from "../routes/health.routes";
@@ -30,7 +31,7 @@ import { createServiceEntryRouter } from "../routes/serviceEntry.routes";
 import { createAccountRouter } from "../routes/account.routes";
 import type { Dependencies } from "./dependencies";
 
-const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter, createSignInLinkRouter];
+const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter, createSignInLinkRouter, createAppLinkRouter];
 /** Need a session, and work before onboarding. */
 const ACCOUNT_ROUTERS = [
   createSessionRouter,

@@ -1,3 +1,4 @@
+import { APP_ID } from "@kickwatt/core/links/startLink";
 import { z } from "zod";
 
 export const databaseEnvironmentSchema = z.object({
@@ -16,7 +17,7 @@ export const environmentSchema = databaseEnvironmentSchema.extend({
   /** Team id and bundle identifier, for iOS universal links. */
   APPLE_APP_ID: z.string().optional(),
   /** With ANDROID_CERT_FINGERPRINTS (SHA-256, comma-separated), for Android App Links. */
-  ANDROID_PACKAGE_NAME: z.string().default("app.kickwatt"),
+  ANDROID_PACKAGE_NAME: z.string().default(APP_ID),
   ANDROID_CERT_FINGERPRINTS: z
     .string()
     .transform((list) => list.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))

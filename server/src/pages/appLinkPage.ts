@@ -1,3 +1,4 @@
+import { APP_SCHEME } from "@kickwatt/core/links/startLink";
 import type { Language } from "@kickwatt/core/schemas/auth";
 import escapeHtml from "escape-html";
 
@@ -32,7 +33,7 @@ export function renderAppLinkPage({ language, title, message, appPath }: AppLink
   </svg>
   <h1>${escapeHtml(title)}</h1>
   <p>${escapeHtml(message)}</p>
-  <a href="${escapeHtml(`kickwatt://${appPath}`)}">${BUTTON_LABELS[language]}</a>
+  <a href="${escapeHtml(`${APP_SCHEME}://${appPath}`)}">${BUTTON_LABELS[language]}</a>
 </main>
 </html>`;
 }

@@ -50,7 +50,8 @@ export class TestPhone {
     return rider;
   }
 
-  async launchApp(initialUrl = "/") {
+  /** A headless start: the services run and no screen is mounted. */
+  async startServices() {
     const services = createAppServices({
       ...this.fakes,
       serverUrl: "https://kickwatt.example",
@@ -61,7 +62,11 @@ export class TestPhone {
     this.runningServices = services;
     runningPhones.add(this);
     await new Promise((resolve) => services.session.store.subscribe(resolve));
+  }
 
+  async launchApp(initialUrl = "/") {
+    await this.startServices();
+    const { services } = this;
     renderRouter(ROUTE_DIRECTORY, {
       initialUrl,
       wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,

@@ -1,4 +1,10 @@
-// SCAFFOLD(lead)
+import { useQuery } from "@tanstack/react-query";
+import { MEMORY_ONLY } from "../../../api/queryClient";
+import { useServices } from "../../../composition/useServices";
+
 export function useIsNfcSupported(): boolean {
-  return true;
+  const { nfc } = useServices();
+  return (
+    useQuery({ queryKey: ["nfcSupport"], queryFn: () => nfc.isSupported(), ...MEMORY_ONLY }).data ?? false
+  );
 }

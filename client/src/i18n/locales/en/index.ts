@@ -5,6 +5,7 @@ import auth from "./auth.json";
 import billing from "./billing.json";
 import common from "./common.json";
 import documents from "./documents.json";
+import entryPoints from "./entryPoints.json";
 import errors from "./errors.json";
 import feed from "./feed.json";
 import garage from "./garage.json";
@@ -12,7 +13,6 @@ import home from "./home.json";
 import leaderboards from "./leaderboards.json";
 import legal from "./legal.json";
 import maintenance from "./maintenance.json";
-import nfc from "./nfc.json";
 import profiles from "./profiles.json";
 import recording from "./recording.json";
 import rides from "./rides.json";
@@ -30,6 +30,7 @@ export const en = {
   billing,
   common,
   documents,
+  entryPoints,
   errors,
   feed,
   garage,
@@ -37,7 +38,6 @@ export const en = {
   leaderboards,
   legal,
   maintenance,
-  nfc,
   profiles,
   recording,
   rides,

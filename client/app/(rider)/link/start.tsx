@@ -1,0 +1,1 @@
+export { StartLinkScreen as default } from "../../../src/features/startLink/screens/StartLinkScreen";

@@ -1,0 +1,27 @@
+import { expect, test } from "vitest";
+import { createQuantityFormatters, formatDuration } from "./quantities";
+
+test.each([
+  ["km", "en", 8440, "8.4 km"],
+  ["km", "de", 8440, "8,4 km"],
+  ["km", "en", 1_284_200, "1,284 km"],
+  ["mi", "en", 16_093, "10.0 mi"],
+])("formats a distance in %s and %s: %d m is %s", (units, language, distanceM, expectedLabel) => {
+  expect(createQuantityFormatters(units, language).formatDistanceLabel(distanceM)).toBe(expectedLabel);
+});
+
+test("formats a speed in miles per hour", () => {
+  expect(createQuantityFormatters("mi", "en").formatSpeedLabel(25)).toBe("15.5 mph");
+});
+
+test("shows a temperature just under zero without a minus sign", () => {
+  expect(createQuantityFormatters("km", "en").formatTemperature(-0.2).value).toBe("0");
+});
+
+test.each([
+  [0, "0:00"],
+  [245.9, "4:05"],
+  [3845, "1:04:05"],
+])("formats %d s as %s", (seconds, expectedText) => {
+  expect(formatDuration(seconds)).toBe(expectedText);
+});

@@ -1,0 +1,41 @@
+import { describe, expect, test } from "vitest";
+import { getTintedColors } from "./colors";
+import { PALETTES } from "./tokens";
+
+const TEXT_TOKENS = ["onSurface", "onSurfaceVariant", "primary", "volt", "warning", "error", "silver", "bronze"];
+
+/** WCAG 2 relative luminance. */
+function computeLuminance(color) {
+  const [red, green, blue] = color.match(/\w\w/g).map((hex) => {
+    const channel = parseInt(hex, 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function computeContrast(...colors) {
+  const luminances = colors.map(computeLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+describe.each([
+  ["dark", 4.5],
+  ["light", 4.5],
+  ["highContrast", 7],
+])("the %s theme reaches a contrast of %d", (themeName, minContrast) => {
+  const palette = PALETTES[themeName];
+
+  test.each(["background", "surface"])("for text on %s", (ground) => {
+    expect(TEXT_TOKENS.filter((token) => computeContrast(palette[token], palette[ground]) < minContrast)).toEqual([]);
+  });
+
+  test("for text on chips", () => {
+    const computeChipContrast = (token) => computeContrast(...Object.values(getTintedColors(palette, palette[token])));
+
+    expect(TEXT_TOKENS.filter((token) => computeChipContrast(token) < minContrast)).toEqual([]);
+  });
+
+  test("for the primary button", () => {
+    expect(computeContrast(palette.onPrimary, palette.primary)).toBeGreaterThanOrEqual(minContrast);
+  });
+});

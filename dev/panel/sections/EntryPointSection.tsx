@@ -1,0 +1,50 @@
+import { getLaunchPath } from "@kickwatt/client/src/features/startLink/core/launchPath";
+import { APP_START_URL, createStartLinkPath } from "@kickwatt/core/links/startLink";
+import { randomUUID } from "expo-crypto";
+import { useStore } from "zustand";
+import type { DevTools } from "../../entry/DevTools";
+import { PanelButton, PanelChoice, PanelRow, PanelSection, PanelText } from "../controls";
+
+const WRITE_OUTCOMES = [
+  "written",
+  "readOnly",
+  "tooSmall",
+  "unsupported",
+  "interrupted",
+  "cancelled",
+] as const;
+
+export function EntryPointSection({ fakes: { nfc, widgets }, services, router }: DevTools) {
+  const { hardware, outcome, stickerUrl } = useStore(nfc.store);
+  const { content } = useStore(widgets.store);
+  const openLink = (url: string, isReplayed = false) =>
+    router.navigate(getLaunchPath({ url, isReplayed }) ?? "/");
+
+  return (
+    <PanelSection title="Widget, tile and NFC">
+      {content && <PanelText>{`Widget: ${content.caption}, ${content.headline}`}</PanelText>}
+      <PanelRow>
+        <PanelButton label="Tap widget" onPress={() => openLink(APP_START_URL)} />
+        <PanelButton label="Tap tile" onPress={() => openLink(APP_START_URL)} />
+        {stickerUrl && <PanelButton label="Tap written sticker" onPress={() => openLink(stickerUrl)} />}
+        <PanelButton
+          label="Tap a stranger's sticker"
+          onPress={() => openLink(`${services.serverUrl}/${createStartLinkPath(randomUUID())}`)}
+        />
+        <PanelButton label="Replay a link" onPress={() => openLink(APP_START_URL, true)} />
+      </PanelRow>
+      <PanelChoice
+        label="NFC hardware"
+        options={["on", "off", "absent"]}
+        value={hardware}
+        onChange={(value) => nfc.store.setState({ hardware: value })}
+      />
+      <PanelChoice
+        label="Outcome of the next sticker write"
+        options={WRITE_OUTCOMES}
+        value={outcome}
+        onChange={(value) => nfc.store.setState({ outcome: value })}
+      />
+    </PanelSection>
+  );
+}
