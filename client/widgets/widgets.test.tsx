@@ -6,10 +6,20 @@ import { createIosWidgetService } from "./iosWidget";
 
 jest.mock("expo-widgets", () => ({ createWidget: jest.fn() }));
 jest.mock("@expo/ui/swift-ui", () => ({}));
-jest.mock("react-native-android-widget", () => ({ FlexWidget: "Flex", TextWidget: "Text", registerWidgetTaskHandler: jest.fn(), requestWidgetUpdate: jest.fn() }));
+jest.mock("react-native-android-widget", () => ({
+  FlexWidget: "Flex",
+  TextWidget: "Text",
+  registerWidgetTaskHandler: jest.fn(),
+  requestWidgetUpdate: jest.fn(),
+}));
 
 function createContent(expiresInMs) {
-  return { caption: "This week", headline: "12.5 km", startLabel: "Start", expiry: { timeMs: Date.now() + expiresInMs, headline: "0.0 km" } };
+  return {
+    caption: "This week",
+    headline: "12.5 km",
+    startLabel: "Start",
+    expiry: { timeMs: Date.now() + expiresInMs, headline: "0.0 km" },
+  };
 }
 
 describe("the Android widget", () => {
@@ -47,8 +57,15 @@ describe("the iOS widget", () => {
   test("compiles to a layout that opens the start link using only the extension's globals", async () => {
     const [{ props }] = await createTimeline();
     const createNode = (type, nodeProps) => ({ type, ...nodeProps });
-    const components = Object.fromEntries(["HStack", "VStack", "Image", "Spacer", "Text"].map((name) => [name, name]));
-    const globals = { ...jest.requireActual("@expo/ui/swift-ui/modifiers"), ...components, _jsx: createNode, _jsxs: createNode };
+    const components = Object.fromEntries(
+      ["HStack", "VStack", "Image", "Spacer", "Text"].map((name) => [name, name]),
+    );
+    const globals = {
+      ...jest.requireActual("@expo/ui/swift-ui/modifiers"),
+      ...components,
+      _jsx: createNode,
+      _jsxs: createNode,
+    };
 
     const renderLayout = runInNewContext(`(${createWidget.mock.lastCall[1]})`, globals);
 

@@ -145,14 +145,18 @@ describe("writing a sticker", () => {
     await openStickerSheet();
     await advanceTime(STICKER_DELAY_MS);
 
-    expect(phone.fakes.nfc.store.getState().stickerUrl).toBe(`https://kickwatt.example/link/start?scooter=${rider.scooter.id}`);
+    expect(phone.fakes.nfc.store.getState().stickerUrl).toBe(
+      `https://kickwatt.example/link/start?scooter=${rider.scooter.id}`,
+    );
   });
 
   test("stores the tag id on the scooter", async () => {
     await openStickerSheet();
     await advanceTime(STICKER_DELAY_MS);
 
-    expect(phone.server.listRequests("PATCH /scooters/:id")).toMatchObject([{ body: { nfcTagId: FAKE_TAG_ID } }]);
+    expect(phone.server.listRequests("PATCH /scooters/:id")).toMatchObject([
+      { body: { nfcTagId: FAKE_TAG_ID } },
+    ]);
   });
 
   test.each([

@@ -18,7 +18,11 @@ async function finishRideDuringFault(handleUpload) {
   await phone.rideLegs({ seconds: 40, speedKmh: 18 });
   const rideId = await phone.services.recorder.finishRide();
   await advanceTime(0);
-  return { phone, session, getLocalRide: () => phone.services.localRides.findRide(session.profile.id, rideId) };
+  return {
+    phone,
+    session,
+    getLocalRide: () => phone.services.localRides.findRide(session.profile.id, rideId),
+  };
 }
 
 test("retries after 30 s, 2 min and 10 min, then stops", async () => {
@@ -34,7 +38,10 @@ test("retries after 30 s, 2 min and 10 min, then stops", async () => {
 });
 
 test.each([
-  ["a reconnect", (phone) => [false, true].forEach((isOnline) => phone.fakes.network.store.setState({ isOnline }))],
+  [
+    "a reconnect",
+    (phone) => [false, true].forEach((isOnline) => phone.fakes.network.store.setState({ isOnline })),
+  ],
   ["a return to the foreground", simulateReturnToForeground],
   ["a restart", (phone) => phone.restartApp()],
 ])("uploads on %s after the last retry", async (_name, triggerRetry) => {
@@ -81,13 +88,18 @@ test("sends a queued ride only once its own rider signs in again", async () => {
   const { phone, session } = await finishRideDuringFault(simulateTimeout);
   phone.server.restoreRoute("POST /rides");
 
-  for (const nextSession of [phone.server.createRider({ handle: "other" }), phone.server.state.createSession(session.account)]) {
+  for (const nextSession of [
+    phone.server.createRider({ handle: "other" }),
+    phone.server.state.createSession(session.account),
+  ]) {
     await phone.services.session.signOut();
     await phone.services.session.signIn(nextSession);
     await advanceTime(HOUR_MS);
   }
 
-  expect([...phone.server.state.rides.values()]).toMatchObject([{ ownerId: session.profile.id, status: "verified" }]);
+  expect([...phone.server.state.rides.values()]).toMatchObject([
+    { ownerId: session.profile.id, status: "verified" },
+  ]);
 });
 
 test("opens, records and shows the report with no network", async () => {

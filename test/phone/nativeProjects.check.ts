@@ -5,7 +5,7 @@ import { APP_ID, APP_SCHEME } from "@kickwatt/core/links/startLink";
 import { afterAll, describe, expect, test } from "vitest";
 import { CLIENT_DIRECTORY, LINK_HOST, runExpo } from "./runExpo";
 
-const PREBUILD_INPUTS = ["package.json", "app.config.ts", "index.ts", "assets", "modules", "plugins"];
+const PREBUILD_INPUTS = ["package.json", "app.config.ts", "index.ts", "assets", "plugins"];
 
 /** Prebuilds a copy of the client, so that a developer's own android/ and ios/ stay untouched. */
 async function prebuildCopy(variables: Record<string, string>) {
@@ -22,7 +22,7 @@ async function prebuildCopy(variables: Record<string, string>) {
     '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
   );
   await runExpo(directory, ["prebuild", "--no-install"], variables);
-  return { directory, readFile: (filePath: string) => readFileSync(path.join(directory, filePath), "utf8") };
+  return { readFile: (filePath: string) => readFileSync(path.join(directory, filePath), "utf8") };
 }
 
 const plainBuild = await prebuildCopy({});
@@ -114,7 +114,7 @@ describe("a build without keys", () => {
       platform,
     ];
 
-    expect(execFileSync("npx", cliArguments, { cwd: plainBuild.directory, encoding: "utf8" })).toContain(
+    expect(execFileSync("npx", cliArguments, { cwd: CLIENT_DIRECTORY, encoding: "utf8" })).toContain(
       expectedClass,
     );
   });

@@ -2,12 +2,16 @@ import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { startTestServer } from "./support/startTestServer";
 
-const server = await startTestServer({ variables: { APPLE_APP_ID: "TEAM123456.app.kickwatt", ANDROID_CERT_FINGERPRINTS: "aa:bb, CC:DD" } });
+const server = await startTestServer({
+  variables: { APPLE_APP_ID: "TEAM123456.app.kickwatt", ANDROID_CERT_FINGERPRINTS: "aa:bb, CC:DD" },
+});
 
 test("serves a start page that opens the app with the scooter", async () => {
   const scooterId = randomUUID();
 
-  expect((await server.sendRequest(null, `GET /link/start?scooter=${scooterId}`)).body).toContain(`href="kickwatt://link/start?scooter=${scooterId}"`);
+  expect((await server.sendRequest(null, `GET /link/start?scooter=${scooterId}`)).body).toContain(
+    `href="kickwatt://link/start?scooter=${scooterId}"`,
+  );
 });
 
 test("refuses a start link whose scooter is not an id", async () => {

@@ -38,7 +38,10 @@ describe("email sign-in", () => {
     const rider = await server.createRider();
     const { code } = await requestMail(` ${rider.email.toUpperCase()} `);
 
-    const response = await server.sendRequest(null, "POST /auth/verify", { email: rider.email, code: `${code.slice(0, 3)} ${code.slice(3)}` });
+    const response = await server.sendRequest(null, "POST /auth/verify", {
+      email: rider.email,
+      code: `${code.slice(0, 3)} ${code.slice(3)}`,
+    });
 
     expect(response.body.profile.id).toBe(rider.id);
   });
@@ -48,7 +51,10 @@ describe("email sign-in", () => {
     ["15 minutes", 401],
   ])("answers a link after %s with %i", async (age, expectedStatus) => {
     const { to, token } = await requestMail();
-    await server.queryRows("UPDATE sign_in_challenges SET expires_at = expires_at - $2::interval WHERE email = $1", [to, age]);
+    await server.queryRows(
+      "UPDATE sign_in_challenges SET expires_at = expires_at - $2::interval WHERE email = $1",
+      [to, age],
+    );
 
     expect(await getVerifyStatus({ token })).toBe(expectedStatus);
   });
@@ -56,7 +62,9 @@ describe("email sign-in", () => {
   test("accepts one of two concurrent uses of a link", async () => {
     const { token } = await requestMail();
 
-    expect((await Promise.all([getVerifyStatus({ token }), getVerifyStatus({ token })])).sort()).toEqual([200, 401]);
+    expect((await Promise.all([getVerifyStatus({ token }), getVerifyStatus({ token })])).sort()).toEqual([
+      200, 401,
+    ]);
   });
 
   test.each([
@@ -74,11 +82,15 @@ describe("email sign-in", () => {
     await sendWrongCodes(firstMail, 10);
     const { to, code, token } = await requestMail(firstMail.to);
 
-    expect([await getVerifyStatus({ email: to, code }), await getVerifyStatus({ token })]).toEqual([401, 200]);
+    expect([await getVerifyStatus({ email: to, code }), await getVerifyStatus({ token })]).toEqual([
+      401, 200,
+    ]);
   });
 
   test("serves a page that opens the app with the token", async () => {
-    expect((await server.sendRequest(null, "GET /link/sign-in?token=abc")).body).toContain('href="kickwatt://link/sign-in?token=abc"');
+    expect((await server.sendRequest(null, "GET /link/sign-in?token=abc")).body).toContain(
+      'href="kickwatt://link/sign-in?token=abc"',
+    );
   });
 
   test("keeps a link valid after its page was opened", async () => {
@@ -91,13 +103,19 @@ describe("email sign-in", () => {
   test("refuses the eleventh mail to one address in an hour", async () => {
     await Promise.all(Array.from({ length: 10 }, () => requestMail("limited@example.com")));
 
-    expect((await server.sendRequest(null, "POST /auth/email-link", { email: "Limited@example.com" })).status).toBe(429);
+    expect(
+      (await server.sendRequest(null, "POST /auth/email-link", { email: "Limited@example.com" })).status,
+    ).toBe(429);
   });
 
   test("stores the SHA-256 hash of a session token", async () => {
     const rider = await server.createRider();
 
-    expect(await server.queryRows("SELECT account_id FROM sessions WHERE token_hash = sha256($1)", [rider.sessionToken])).toEqual([{ account_id: rider.id }]);
+    expect(
+      await server.queryRows("SELECT account_id FROM sessions WHERE token_hash = sha256($1)", [
+        rider.sessionToken,
+      ]),
+    ).toEqual([{ account_id: rider.id }]);
   });
 });
 
@@ -107,7 +125,10 @@ describe("passwords", () => {
   async function createRiderWithPassword() {
     const rider = await server.createRider();
     await server.sendRequest(rider, "PUT /account/password", { password });
-    await server.queryRows("UPDATE sessions SET created_at = now() - interval '15 minutes' WHERE account_id = $1", [rider.id]);
+    await server.queryRows(
+      "UPDATE sessions SET created_at = now() - interval '15 minutes' WHERE account_id = $1",
+      [rider.id],
+    );
     return rider;
   }
 
@@ -124,7 +145,10 @@ describe("passwords", () => {
   test("stores an argon2id hash", async () => {
     const rider = await createRiderWithPassword();
 
-    expect((await server.queryRows("SELECT password_hash FROM accounts WHERE id = $1", [rider.id]))[0].password_hash).toMatch(/^\$argon2id\$/);
+    expect(
+      (await server.queryRows("SELECT password_hash FROM accounts WHERE id = $1", [rider.id]))[0]
+        .password_hash,
+    ).toMatch(/^\$argon2id\$/);
   });
 
   test("answers a wrong password and an unknown address alike", async () => {
@@ -132,28 +156,43 @@ describe("passwords", () => {
 
     const responses = [await signIn(rider.email, "wrong"), await signIn("nobody@example.com", "wrong")];
 
-    const expectedResponse = { status: 401, body: { error: { code: "invalid_credentials", message: "email and password do not match" } } };
+    const expectedResponse = {
+      status: 401,
+      body: { error: { code: "invalid_credentials", message: "email and password do not match" } },
+    };
     expect(responses).toMatchObject([expectedResponse, expectedResponse]);
   });
 
   test.each([
     [undefined, "reauthentication_required"],
     ["wrong", "wrong_password"],
-  ])("refuses a change with currentPassword %s 15 minutes after sign-in", async (currentPassword, expectedCode) => {
-    const rider = await createRiderWithPassword();
+  ])(
+    "refuses a change with currentPassword %s 15 minutes after sign-in",
+    async (currentPassword, expectedCode) => {
+      const rider = await createRiderWithPassword();
 
-    const response = await server.sendRequest(rider, "PUT /account/password", { password: "new password", currentPassword });
+      const response = await server.sendRequest(rider, "PUT /account/password", {
+        password: "new password",
+        currentPassword,
+      });
 
-    expect(response.body.error.code).toBe(expectedCode);
-  });
+      expect(response.body.error.code).toBe(expectedCode);
+    },
+  );
 
   test("ends only the other sessions when the password changes", async () => {
     const rider = await createRiderWithPassword();
     const otherSession = (await signIn(rider.email, password)).body;
 
-    await server.sendRequest(rider, "PUT /account/password", { password: "new password", currentPassword: password });
+    await server.sendRequest(rider, "PUT /account/password", {
+      password: "new password",
+      currentPassword: password,
+    });
 
-    const responses = [await server.sendRequest(rider, "GET /profile"), await server.sendRequest(otherSession, "GET /profile")];
+    const responses = [
+      await server.sendRequest(rider, "GET /profile"),
+      await server.sendRequest(otherSession, "GET /profile"),
+    ];
     expect(responses.map(({ status }) => status)).toEqual([200, 401]);
   });
 });

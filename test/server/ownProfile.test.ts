@@ -31,21 +31,33 @@ test("treats a SQL wildcard in a city query as text", async () => {
 test("changes the city, country and time zone together", async () => {
   const response = await server.sendRequest(rider, "PATCH /profile", { cityId: CITY_IDS.paris });
 
-  expect(response.body).toMatchObject({ handle: rider.handle, city: "Paris", countryCode: "FR", timeZone: "Europe/Paris" });
+  expect(response.body).toMatchObject({
+    handle: rider.handle,
+    city: "Paris",
+    countryCode: "FR",
+    timeZone: "Europe/Paris",
+  });
 });
 
 test("names cityId when the city is unknown", async () => {
-  expect((await server.sendRequest(rider, "PATCH /profile", { cityId: 1 })).body.error.message).toBe("cityId: unknown city");
+  expect((await server.sendRequest(rider, "PATCH /profile", { cityId: 1 })).body.error.message).toBe(
+    "cityId: unknown city",
+  );
 });
 
 test("seeds only time zones that PostgreSQL knows", async () => {
-  expect(await server.queryRows("SELECT time_zone FROM cities EXCEPT SELECT name FROM pg_timezone_names")).toEqual([]);
+  expect(
+    await server.queryRows("SELECT time_zone FROM cities EXCEPT SELECT name FROM pg_timezone_names"),
+  ).toEqual([]);
 });
 
 test("seeds seasons without a gap from last year to five years ahead", async () => {
   const year = new Date().getUTCFullYear();
 
-  const rows = await server.queryRows("SELECT range_agg(tstzrange(starts_at, ends_at)) @> tstzrange($1, $2) AS covered FROM seasons", [`${year - 1}-01-01`, `${year + 6}-01-01`]);
+  const rows = await server.queryRows(
+    "SELECT range_agg(tstzrange(starts_at, ends_at)) @> tstzrange($1, $2) AS covered FROM seasons",
+    [`${year - 1}-01-01`, `${year + 6}-01-01`],
+  );
 
   expect(rows).toEqual([{ covered: true }]);
 });

@@ -3,7 +3,10 @@ import { getCrashlytics, recordError } from "@react-native-firebase/crashlytics"
 import { createCrashlyticsReporter } from "./crashlyticsReporter";
 
 jest.mock("@react-native-firebase/app", () => ({ getApps: jest.fn() }));
-jest.mock("@react-native-firebase/crashlytics", () => ({ getCrashlytics: jest.fn(), recordError: jest.fn() }));
+jest.mock("@react-native-firebase/crashlytics", () => ({
+  getCrashlytics: jest.fn(),
+  recordError: jest.fn(),
+}));
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -1,7 +1,11 @@
 import NfcManager, { Ndef, NdefStatus, NfcError } from "react-native-nfc-manager";
 import { createNfcManagerService } from "./nfcManagerService";
 
-jest.mock("react-native-nfc-manager/dist/src/NativeNfcManager", () => ({ NativeNfcManager: {}, NfcManagerEmitter: { addListener: jest.fn() }, callNative: jest.fn() }));
+jest.mock("react-native-nfc-manager/dist/src/NativeNfcManager", () => ({
+  NativeNfcManager: {},
+  NfcManagerEmitter: { addListener: jest.fn() },
+  callNative: jest.fn(),
+}));
 
 const LINK_URL = "https://kickwatt.example/link/start?scooter=0b0e5f0e-8f0a-4c57-9d57-0d1c6f1e2a3b";
 
@@ -15,15 +19,22 @@ beforeEach(() => {
   jest.spyOn(NfcManager, "requestTechnology").mockResolvedValue("Ndef");
   jest.spyOn(NfcManager, "getTag").mockResolvedValue({ id: "04AB" });
   jest.spyOn(NfcManager, "cancelTechnologyRequest").mockResolvedValue();
-  jest.spyOn(NfcManager.ndefHandler, "getNdefStatus").mockResolvedValue({ status: NdefStatus.ReadWrite, capacity: 137 });
+  jest
+    .spyOn(NfcManager.ndefHandler, "getNdefStatus")
+    .mockResolvedValue({ status: NdefStatus.ReadWrite, capacity: 137 });
   jest.spyOn(NfcManager.ndefHandler, "writeNdefMessage").mockResolvedValue();
 });
 
 test("writes the link, then the Android application record", async () => {
   await writeSticker();
 
-  const [uriRecord, applicationRecord] = Ndef.decodeMessage(NfcManager.ndefHandler.writeNdefMessage.mock.calls[0][0]);
-  expect([Ndef.uri.decodePayload(uriRecord.payload), Ndef.util.bytesToString(applicationRecord.payload)]).toEqual([LINK_URL, "app.kickwatt"]);
+  const [uriRecord, applicationRecord] = Ndef.decodeMessage(
+    NfcManager.ndefHandler.writeNdefMessage.mock.calls[0][0],
+  );
+  expect([
+    Ndef.uri.decodePayload(uriRecord.payload),
+    Ndef.util.bytesToString(applicationRecord.payload),
+  ]).toEqual([LINK_URL, "app.kickwatt"]);
 });
 
 test("returns the tag id", async () => {

@@ -9,5 +9,7 @@ function listPlaceholdersByKey(node, key = "") {
 }
 
 test("German has the same keys and placeholders as English", () => {
-  expect(Object.fromEntries(listPlaceholdersByKey(de))).toEqual(Object.fromEntries(listPlaceholdersByKey(en)));
+  expect(Object.fromEntries(listPlaceholdersByKey(de))).toEqual(
+    Object.fromEntries(listPlaceholdersByKey(en)),
+  );
 });

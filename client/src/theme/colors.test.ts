@@ -2,7 +2,16 @@ import { describe, expect, test } from "vitest";
 import { getTintedColors } from "./colors";
 import { PALETTES } from "./tokens";
 
-const TEXT_TOKENS = ["onSurface", "onSurfaceVariant", "primary", "volt", "warning", "error", "silver", "bronze"];
+const TEXT_TOKENS = [
+  "onSurface",
+  "onSurfaceVariant",
+  "primary",
+  "volt",
+  "warning",
+  "error",
+  "silver",
+  "bronze",
+];
 
 /** WCAG 2 relative luminance. */
 function computeLuminance(color) {
@@ -26,11 +35,14 @@ describe.each([
   const palette = PALETTES[themeName];
 
   test.each(["background", "surface"])("for text on %s", (ground) => {
-    expect(TEXT_TOKENS.filter((token) => computeContrast(palette[token], palette[ground]) < minContrast)).toEqual([]);
+    expect(
+      TEXT_TOKENS.filter((token) => computeContrast(palette[token], palette[ground]) < minContrast),
+    ).toEqual([]);
   });
 
   test("for text on chips", () => {
-    const computeChipContrast = (token) => computeContrast(...Object.values(getTintedColors(palette, palette[token])));
+    const computeChipContrast = (token) =>
+      computeContrast(...Object.values(getTintedColors(palette, palette[token])));
 
     expect(TEXT_TOKENS.filter((token) => computeChipContrast(token) < minContrast)).toEqual([]);
   });
