@@ -1,6 +1,5 @@
-import { decodePolyline } from "@kickwatt/core/geo/paths";
+import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
@@ -10,18 +9,17 @@ import { useTheme } from "../../../theme/useTheme";
 
 const MARGIN_FACTOR = 1.4;
 
-export function SharedRouteMap({ trimmedPolyline }: { trimmedPolyline: string }) {
+export function SharedRouteMap({ route }: { route: Coordinate[] }) {
   const { t } = useTranslation("feed");
   const { MapView } = useServices();
   const { colors } = useTheme();
-  const coordinates = useMemo(() => decodePolyline(trimmedPolyline), [trimmedPolyline]);
-  const region = computeRegion(coordinates, MARGIN_FACTOR);
+  const region = computeRegion(route, MARGIN_FACTOR);
   if (!region) return null;
 
   const polyline = {
     id: "route",
-    coordinates,
-    colors: coordinates.map(() => colors.primary),
+    coordinates: route,
+    colors: route.map(() => colors.primary),
     strokeWidth: 5,
   };
   return (

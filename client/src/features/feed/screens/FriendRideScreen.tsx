@@ -1,45 +1,58 @@
+import { decodePolyline } from "@kickwatt/core/geo/paths";
 import type { Ride } from "@kickwatt/core/schemas/ride";
+import MapIcon from "lucide-react-native/icons/map";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
+import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useFormatters } from "../../../format/useFormatters";
 import { useServerRide } from "../../rides/api/rides";
-import { RideStatsCard } from "../../rides/components/RideStatsCard";
+import { WeatherAttribution } from "../../rides/components/WeatherAttribution";
 import { getTimeOfDay } from "../../rides/core/rideSummary";
+import { useOpenInMapApp } from "../../share/hooks/useOpenInMapApp";
 import { VoltBar } from "../../volts/components/VoltBar";
+import { FriendRideStats } from "../components/FriendRideStats";
 import { RideOwnerRow } from "../components/RideOwnerRow";
 import { SharedRouteImage } from "../components/SharedRouteImage";
 import { SharedRouteMap } from "../components/SharedRouteMap";
 
 /** The whole screen of another rider's ride. */
 export function FriendRideScreen({ ride }: { ride: Ride }) {
-  const { t } = useTranslation("rides");
+  const { t } = useTranslation(["rides", "share"]);
   const { formatDayAndTime } = useFormatters();
   const query = useServerRide(ride.id);
+  const openInMapApp = useOpenInMapApp();
+  const route = useMemo(() => decodePolyline(ride.trimmedPolyline ?? ""), [ride.trimmedPolyline]);
+  const hasRoute = route.length > 0;
 
   return (
     <Screen>
       <ScreenHeader
         title={t(`title.${getTimeOfDay(Date.parse(ride.startedAt))}`)}
         subtitle={formatDayAndTime(ride.startedAt)}
-      />
+      >
+        {hasRoute && (
+          <IconButton
+            icon={MapIcon}
+            accessibilityLabel={t("share:mapApp.open")}
+            onPress={() => openInMapApp.mutate(route)}
+          />
+        )}
+      </ScreenHeader>
       <ScrollContent onRefresh={query.refetch}>
         <StaleDataNotice query={query} />
         <Card className="gap-2.5">
           <RideOwnerRow ride={ride} />
-          <VoltBar ride={ride} />
+          {!hasRoute && <SharedRouteImage ride={ride} />}
+          <VoltBar key={ride.id} ride={ride} />
         </Card>
-        {ride.trimmedPolyline === null ? (
-          <Card>
-            <SharedRouteImage ride={ride} />
-          </Card>
-        ) : (
-          <SharedRouteMap trimmedPolyline={ride.trimmedPolyline} />
-        )}
-        <RideStatsCard metrics={ride} />
+        {hasRoute && <SharedRouteMap route={route} />}
+        <FriendRideStats ride={ride} />
+        {ride.weather && <WeatherAttribution />}
       </ScrollContent>
     </Screen>
   );
