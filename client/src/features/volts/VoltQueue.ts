@@ -6,6 +6,7 @@ import type { AppServices } from "../../composition/createAppServices";
 import { NetworkError } from "../../ports/HttpClient";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
 import type { VoltIntent } from "./core/voltState";
+import { persistState } from "./persistState";
 import { showRefusalToast } from "./showRefusalToast";
 import { VoltSnapshotCache } from "./VoltSnapshotCache";
 
@@ -33,11 +34,11 @@ export class VoltQueue {
   private isStopped = false;
 
   static async startQueue(dependencies: QueueDependencies): Promise<VoltQueue> {
-    const { profileId } = dependencies;
+    const { profileId, crashReporter } = dependencies;
     return new VoltQueue(
       dependencies,
       await loadProfileStore<QueueState>(profileId, "voltQueue", { intentsByRideId: {} }),
-      await VoltSnapshotCache.loadCache(profileId),
+      await VoltSnapshotCache.loadCache(profileId, crashReporter),
     );
   }
 
@@ -57,9 +58,9 @@ export class VoltQueue {
   /** Replaces the ride's intent. The store changes at once, and the request follows the write to storage. */
   enqueueIntent(rideId: string, intent: VoltIntent): void {
     const intentsByRideId = { ...this.store.getState().intentsByRideId, [rideId]: intent };
-    void Promise.resolve(this.store.setState({ intentsByRideId }))
-      .catch(this.dependencies.crashReporter.reportError)
-      .then(() => this.processRide(rideId));
+    void persistState(this.store, { intentsByRideId }, this.dependencies.crashReporter).then(() =>
+      this.processRide(rideId),
+    );
   }
 
   stopQueue(): void {
@@ -132,7 +133,7 @@ export class VoltQueue {
   private removeIntent(rideId: string, sentIntent: VoltIntent): boolean {
     if (this.getIntent(rideId)?.hasVolted !== sentIntent.hasVolted) return false;
     const { [rideId]: _removedIntent, ...intentsByRideId } = this.store.getState().intentsByRideId;
-    this.store.setState({ intentsByRideId });
+    void persistState(this.store, { intentsByRideId }, this.dependencies.crashReporter);
     return true;
   }
 }

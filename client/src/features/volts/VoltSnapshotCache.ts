@@ -1,11 +1,13 @@
 import type { RideVolts, VoltState } from "@kickwatt/core/schemas/volt";
 import type { QueryCacheNotifyEvent, QueryKey } from "@tanstack/react-query";
 import { z } from "zod";
+import type { CrashReporter } from "../../ports/CrashReporter";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
 import { findRideVolts } from "./core/findRideVolts";
 import type { VoltSnapshot } from "./core/voltState";
+import { persistState } from "./persistState";
 
-/** The snapshots that a launch keeps. Each takes about 250 bytes. */
+/** The snapshots that a launch keeps. Each takes up to about 350 bytes. */
 const MAX_RESTORED_SNAPSHOT_COUNT = 500;
 const RIDE_LIST_QUERY_NAMES: unknown[] = ["feed", "rides", "profiles", "volts"];
 
@@ -15,6 +17,17 @@ interface SnapshotState {
   snapshotsByRideId: Record<string, VoltSnapshot>;
 }
 
+interface QueryFetch {
+  version: number;
+  /** The cached pages that a next-page fetch returns again without requesting them. */
+  reusedPageCount: number;
+}
+
+function getPages(pagedData: unknown): unknown[] {
+  return pagedDataSchema.safeParse(pagedData).data?.pages ?? [];
+}
+
+/** Must be true for every query whose rides reach a VoltBar. Other responses, such as tracks, are too large to search. */
 function isRideQuery([name, ...parameters]: QueryKey): boolean {
   return name === "ride" ? parameters.length === 1 : RIDE_LIST_QUERY_NAMES.includes(name);
 }
@@ -25,42 +38,47 @@ function isRideQuery([name, ...parameters]: QueryKey): boolean {
  * before a volt was answered therefore cannot undo it.
  */
 export class VoltSnapshotCache {
-  private readonly versionsByQuery = new WeakMap<object, number>();
+  private readonly fetchesByQuery = new WeakMap<object, QueryFetch>();
 
-  static async loadCache(profileId: string): Promise<VoltSnapshotCache> {
+  static async loadCache(profileId: string, crashReporter: CrashReporter): Promise<VoltSnapshotCache> {
     const store = await loadProfileStore<SnapshotState>(profileId, "voltSnapshots", {
       snapshotsByRideId: {},
     });
     const newestEntries = Object.entries(store.getState().snapshotsByRideId)
       .sort(([, first], [, second]) => second.version - first.version)
       .slice(0, MAX_RESTORED_SNAPSHOT_COUNT);
-    store.setState({ snapshotsByRideId: Object.fromEntries(newestEntries) });
-    return new VoltSnapshotCache(store, Math.max(0, ...newestEntries.map(([, { version }]) => version)));
+    void persistState(store, { snapshotsByRideId: Object.fromEntries(newestEntries) }, crashReporter);
+    const lastVersion = Math.max(0, ...newestEntries.map(([, snapshot]) => snapshot.version));
+    return new VoltSnapshotCache(store, crashReporter, lastVersion);
   }
 
   private constructor(
     readonly store: ProfileStore<SnapshotState>,
+    private readonly crashReporter: CrashReporter,
     private lastVersion: number,
   ) {}
 
-  async recordVoltResponse(rideId: string, voltState: VoltState): Promise<void> {
-    const { snapshotsByRideId } = this.store.getState();
+  recordVoltResponse(rideId: string, voltState: VoltState): Promise<void> {
+    const snapshotsByRideId = { ...this.store.getState().snapshotsByRideId };
     const volts = { ...snapshotsByRideId[rideId]?.volts, ...voltState };
-    await this.store.setState({
-      snapshotsByRideId: { ...snapshotsByRideId, [rideId]: { version: ++this.lastVersion, volts } },
-    });
+    snapshotsByRideId[rideId] = { version: ++this.lastVersion, volts };
+    return persistState(this.store, { snapshotsByRideId }, this.crashReporter);
   }
 
   handleQueryEvent(event: QueryCacheNotifyEvent): void {
     if (event.type !== "updated" || !isRideQuery(event.query.queryKey)) return;
     const { query, action } = event;
-    if (action.type === "fetch") this.versionsByQuery.set(query, ++this.lastVersion);
-    // A manual update copies data that is already cached.
-    if (action.type !== "success" || action.manual) return;
+    if (action.type === "fetch") {
+      const reusedPageCount = action.meta?.fetchMore ? getPages(query.state.data).length : 0;
+      this.fetchesByQuery.set(query, { version: ++this.lastVersion, reusedPageCount });
+    }
 
-    const isNextPage = query.state.fetchMeta?.fetchMore !== undefined;
-    const response = isNextPage ? pagedDataSchema.parse(action.data).pages.at(-1) : action.data;
-    this.recordRides(findRideVolts(response), this.versionsByQuery.get(query) ?? 0);
+    const queryFetch = this.fetchesByQuery.get(query);
+    // A manual update copies data that is already cached.
+    if (action.type !== "success" || action.manual || !queryFetch) return;
+    const { version, reusedPageCount } = queryFetch;
+    const response = reusedPageCount > 0 ? getPages(action.data).slice(reusedPageCount) : action.data;
+    this.recordRides(findRideVolts(response), version);
   }
 
   private recordRides(rides: RideVolts[], version: number): void {
@@ -70,6 +88,6 @@ export class VoltSnapshotCache {
       if (version > (snapshotsByRideId[id]?.version ?? 0))
         snapshotsByRideId[id] = { version, volts: { voltCount, hasVolted, recentVoltGivers } };
     }
-    this.store.setState({ snapshotsByRideId });
+    void persistState(this.store, { snapshotsByRideId }, this.crashReporter);
   }
 }
