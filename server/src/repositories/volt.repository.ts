@@ -3,10 +3,10 @@ import { queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { CAN_VIEW_RIDE, FOLLOW_STATE, HISTORY_START, IS_BLOCKED } from "./visibility.sql";
 
-/** Returns false when the volt exists already, or when the giver's account has just been deleted. */
+/** Returns false when the volt exists already. */
 export async function insertVolt(db: Queryable, rideId: string, giverId: string): Promise<boolean> {
   const { rowCount } = await db.query(
-    "INSERT INTO volts (ride_id, profile_id) SELECT $1, id FROM profiles WHERE id = $2 ON CONFLICT DO NOTHING",
+    "INSERT INTO volts (ride_id, profile_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
     [rideId, giverId],
   );
   return rowCount === 1;

@@ -4,12 +4,12 @@ import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
-import { lockProfile } from "../repositories/profile.repository";
 import {
   findVisibleRide,
   findVisibleRideOwnerId,
   findVisibleRidesByIds,
 } from "../repositories/ride.repository";
+import { lockProfilePair } from "../repositories/rider.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { countVolts, deleteVolt, findVoltGivers, insertVolt } from "../repositories/volt.repository";
 import { recordNewVolt } from "./activity.service";
@@ -24,7 +24,8 @@ async function authorizeVolt(db: Queryable, viewer: Viewer, rideId: string): Pro
 export function giveVolt({ pool }: Dependencies, viewer: Viewer, rideId: string): Promise<VoltState> {
   return runTransaction(pool, async (client) => {
     const ownerId = await authorizeVolt(client, viewer, rideId);
-    for (const profileId of [viewer.id, ownerId].sort()) await lockProfile(client, profileId);
+    if (!(await lockProfilePair(client, viewer.id, ownerId)))
+      throw new ApiError("not_found", "ride not found");
     // A block or a deletion can have committed while this transaction waited for the locks.
     await authorizeVolt(client, viewer, rideId);
 
