@@ -5,8 +5,7 @@ import {
   type BadgeCode,
   type EarnedBadge,
 } from "@kickwatt/core/schemas/badge";
-import { queryExists, queryRow, queryRows, type Queryable } from "../db/database";
-import { CAN_VIEW_PROFILE } from "./visibility.sql";
+import { queryRow, queryRows, type Queryable } from "../db/database";
 
 // The SQL fragments below bind the rider's profile id to $1.
 
@@ -89,13 +88,6 @@ export function findEarnedBadges(db: Queryable, profileId: string): Promise<Earn
      ORDER BY earned_at DESC, code, threshold DESC`,
     [profileId],
   );
-}
-
-export function canViewProfile(db: Queryable, viewerId: string, profileId: string): Promise<boolean> {
-  return queryExists(db, `SELECT FROM profiles AS owner WHERE owner.id = $2 AND ${CAN_VIEW_PROFILE}`, [
-    viewerId,
-    profileId,
-  ]);
 }
 
 export async function updateCelebratedBadges(

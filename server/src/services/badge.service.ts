@@ -9,13 +9,13 @@ import type { Dependencies } from "../composition/dependencies";
 import type { Queryable } from "../db/database";
 import { ApiError } from "../http/ApiError";
 import {
-  canViewProfile,
   findBadges,
   findEarnedBadges,
   getProgressValues,
   insertReachedBadges,
   updateCelebratedBadges,
 } from "../repositories/badge.repository";
+import { canViewProfile } from "../repositories/rider.repository";
 import type { Viewer } from "../repositories/session.repository";
 
 const RIDE_BADGE_CODES: BadgeCode[] = ["distance", "rides", "longestRide", "hexagons", "climb", "streak"];
