@@ -1,5 +1,8 @@
-// SCAFFOLD(activity)
+import { useActivityAnnouncements } from "../hooks/useActivityAnnouncements";
+import { usePushMessages } from "../hooks/usePushMessages";
 
 export function ActivityEffects() {
+  useActivityAnnouncements();
+  usePushMessages();
   return null;
 }

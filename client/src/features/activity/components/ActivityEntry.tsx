@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { useFormatters } from "../../../format/useFormatters";
+import { parseMarkup, stripMarkup } from "../core/activityMessages";
+
+export const LEADING_SIZE = 44;
+/** Below this width, trailing wraps to its own line. */
+const MIN_CONTENT_WIDTH = 170;
+
+interface ActivityEntryProps {
+  /** A translated sentence with <b> tags. */
+  markup: string;
+  occurredAt: string;
+  leading: ReactNode;
+  /** Outside the pressable area, so it may hold a control. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function ActivityEntry({ markup, occurredAt, leading, trailing, onPress }: ActivityEntryProps) {
+  const timeLabel = useFormatters().formatTimeAgo(occurredAt);
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      <Pressable
+        role="button"
+        aria-label={`${stripMarkup(markup)}, ${timeLabel}`}
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
+        style={{ minWidth: MIN_CONTENT_WIDTH }}
+      >
+        <View className="items-center" style={{ width: LEADING_SIZE }}>
+          {leading}
+        </View>
+        <View className="flex-1">
+          <AppText>
+            {parseMarkup(markup).map(({ text, isBold }, index) => (
+              <AppText key={index} variant={isBold ? "strong" : "body"}>
+                {text}
+              </AppText>
+            ))}
+          </AppText>
+          <AppText variant="caption">{timeLabel}</AppText>
+        </View>
+      </Pressable>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { useRider } from "../../../composition/useRider";
+import { useServices } from "../../../composition/useServices";
+import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
+
+/** The router opens a URL with a scheme, or one that starts with "//", in another app. */
+const APP_PATH_PATTERN = /^\/(?!\/)/;
+const RIDE_PATH_PATTERN = /^\/rides\/([^/?]+)/;
+
+/** Registers the phone once notifications are allowed, refreshes what a message is about, and opens a tapped one. */
+export function usePushMessages(): void {
+  const { push, crashReporter } = useServices();
+  const { queryClient } = useRider();
+  const { permission } = useNotificationPermission();
+
+  useEffect(() => {
+    if (permission === "granted") push.register().catch(crashReporter.reportError);
+  }, [permission, push, crashReporter]);
+
+  useEffect(
+    () =>
+      push.onMessage(({ path, isOpened }) => {
+        const rideId = RIDE_PATH_PATTERN.exec(path)?.[1];
+        if (rideId) void queryClient.invalidateQueries({ queryKey: ["ride", rideId] });
+        void queryClient.invalidateQueries({ queryKey: ["activity"] });
+        if (isOpened && APP_PATH_PATTERN.test(path)) router.navigate(path);
+      }),
+    [push, queryClient],
+  );
+}
