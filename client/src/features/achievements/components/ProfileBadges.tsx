@@ -13,7 +13,7 @@ export function ProfileBadges({ profileId }: { profileId: string }) {
   if (badges.length === 0) return null;
   return (
     <View className="gap-3">
-      <SectionHeader title={t("profileSection")} />
+      <SectionHeader title={t("badgesSection")} />
       <Card>
         <BadgeList badges={selectHighestTiers(badges)} />
       </Card>

@@ -5,8 +5,11 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
 import { useRider } from "../../../composition/useRider";
+import { AlmostThereSection } from "../../achievements/components/AlmostThereSection";
+import { ActivityBell } from "../../activity/components/ActivityBell";
 import { useScooters } from "../../garage/api/scooters";
 import { LastRideSection } from "../../rides/components/LastRideSection";
+import { SeasonCard } from "../../seasons/components/SeasonCard";
 import { StartRideCard } from "../components/StartRideCard";
 
 export function HomeScreen() {
@@ -14,12 +17,16 @@ export function HomeScreen() {
   const scootersQuery = useScooters();
   return (
     <Screen>
-      <ScreenHeader navigation="none" title="Kickwatt" leading={<HexagonIcon size={34} />} />
+      <ScreenHeader navigation="none" title="Kickwatt" leading={<HexagonIcon size={34} />}>
+        <ActivityBell />
+      </ScreenHeader>
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         <QueryContent query={scootersQuery} skeleton={<Skeleton heights={[150]} />}>
           {() => <StartRideCard />}
         </QueryContent>
+        <SeasonCard />
         <LastRideSection />
+        <AlmostThereSection />
       </ScrollContent>
     </Screen>
   );
