@@ -7,10 +7,15 @@ const BERLIN = { cityId: CITY_IDS.berlin, cityCentre: BERLIN_CENTRE };
 const HAMBURG = { cityId: CITY_IDS.hamburg, cityCentre: { lat: 53.556, lon: 10.0 } };
 const PARIS = { cityId: CITY_IDS.paris, cityCentre: { lat: 48.857, lon: 2.352 } };
 
+const NINEBOT = "Segway-Ninebot Max G2";
 const NIU = "NIU KQi3 Pro";
 const XIAOMI = "Xiaomi Mi Electric Scooter Pro 2";
 
-export const DEMO_RIDERS: (RiderOptions & { cityCentre: Coordinate })[] = [
+export interface DemoRiderOptions extends RiderOptions {
+  cityCentre: Coordinate;
+}
+
+export const DEMO_RIDERS: DemoRiderOptions[] = [
   {
     ...BERLIN,
     handle: TEST_LOGIN_HANDLES.free,
@@ -32,4 +37,22 @@ export const DEMO_RIDERS: (RiderOptions & { cityCentre: Coordinate })[] = [
   { ...HAMBURG, handle: "finn", visibility: "public" },
   { ...HAMBURG, handle: "greta", visibility: "followers", modelName: XIAOMI },
   { ...PARIS, handle: "camille", visibility: "public", modelName: NIU },
+];
+
+function createCommunityRiders(city: typeof BERLIN, handles: string): DemoRiderOptions[] {
+  const modelNames = [NINEBOT, NIU, XIAOMI];
+  return handles.split(" ").map((handle, index) => ({
+    ...city,
+    handle,
+    visibility: index % 2 === 0 ? "public" : "followers",
+    modelName: modelNames[index % modelNames.length],
+  }));
+}
+
+/** Riders whom nobody follows. They fill the leaderboards and the heat map. */
+export const COMMUNITY_RIDERS = [
+  ...createCommunityRiders(BERLIN, "lena oskar tariq zoe matti priya bruno elif hanna nico wattson ida"),
+  ...createCommunityRiders(BERLIN, "pavel romy deniz kiez_cruiser vera hugo sofia bela"),
+  ...createCommunityRiders(HAMBURG, "ole wiebke piet rosa henrik"),
+  ...createCommunityRiders(PARIS, "chloe remi odile pascal zelie"),
 ];

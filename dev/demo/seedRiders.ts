@@ -6,7 +6,7 @@ import { setPassword } from "@kickwatt/server/services/session.service";
 import { SeededRandom } from "../simulator/SeededRandom";
 import { simulateRecording } from "../simulator/simulateRecording";
 import { createDemoRider, type DemoRider } from "./demoAccounts";
-import { DEMO_RIDERS } from "./demoRiders";
+import { DEMO_RIDERS, type DemoRiderOptions } from "./demoRiders";
 import { TEST_LOGIN_HANDLES, TEST_LOGIN_PASSWORD } from "./testLogins";
 import { uploadDemoRide } from "./uploadDemoRide";
 
@@ -23,7 +23,7 @@ export interface SeededRider extends DemoRider {
 
 async function seedRider(
   dependencies: Dependencies,
-  options: (typeof DEMO_RIDERS)[number],
+  options: DemoRiderOptions,
   riderIndex: number,
 ): Promise<SeededRider> {
   const rider = await createDemoRider(dependencies, options);
