@@ -1,5 +1,5 @@
 import type { Coordinate } from "@kickwatt/core/geo/coordinates";
-import { useMemo } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import MapView, {
   Marker,
@@ -10,7 +10,7 @@ import MapView, {
   type MapStyleElement,
   type Region,
 } from "react-native-maps";
-import type { MapViewProps } from "../ports/MapView";
+import type { MapPolygon, MapRegion, MapViewProps } from "../ports/MapView";
 import { mixColors } from "../theme/colors";
 import { SPEED_COLORS, type Palette } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
@@ -18,6 +18,25 @@ import { useTheme } from "../theme/useTheme";
 function convertCoordinate({ lat, lon }: Coordinate): LatLng {
   return { latitude: lat, longitude: lon };
 }
+
+function convertRegion({ centre, latSpan, lonSpan }: MapRegion): Region {
+  return { ...convertCoordinate(centre), latitudeDelta: latSpan, longitudeDelta: lonSpan };
+}
+
+/** Memoized, so that a pan sends only the polygons that it revealed to the native map. */
+const GooglePolygon = memo(function GooglePolygon({
+  coordinates,
+  holes = [],
+  ...style
+}: Omit<MapPolygon, "id">) {
+  return (
+    <Polygon
+      {...style}
+      coordinates={coordinates.map(convertCoordinate)}
+      holes={holes.map((hole) => hole.map(convertCoordinate))}
+    />
+  );
+});
 
 function createMapStyle(colors: Palette): MapStyleElement[] {
   return [
@@ -38,6 +57,8 @@ function createMapStyle(colors: Palette): MapStyleElement[] {
 export function GoogleMapView({
   accessibilityLabel,
   initialRegion,
+  targetRegion,
+  bottomInset = 0,
   polylines = [],
   polygons = [],
   markers = [],
@@ -46,6 +67,13 @@ export function GoogleMapView({
 }: MapViewProps) {
   const { colors } = useTheme();
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
+  const mapRef = useRef<MapView>(null);
+  // Android has no native map to pad or move until onMapReady.
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady && targetRegion) mapRef.current?.animateToRegion(convertRegion(targetRegion));
+  }, [isReady, targetRegion]);
 
   function reportRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) {
     onRegionChange?.({
@@ -57,15 +85,14 @@ export function GoogleMapView({
 
   return (
     <MapView
+      ref={mapRef}
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={accessibilityLabel}
       style={{ flex: 1, pointerEvents: isInteractive ? "auto" : "none" }}
       customMapStyle={mapStyle}
-      initialRegion={{
-        ...convertCoordinate(initialRegion.centre),
-        latitudeDelta: initialRegion.latSpan,
-        longitudeDelta: initialRegion.lonSpan,
-      }}
+      initialRegion={convertRegion(initialRegion)}
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={reportRegion}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -73,13 +100,8 @@ export function GoogleMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
     >
-      {polygons.map(({ id, coordinates, holes = [], ...style }) => (
-        <Polygon
-          key={id}
-          {...style}
-          coordinates={coordinates.map(convertCoordinate)}
-          holes={holes.map((hole) => hole.map(convertCoordinate))}
-        />
+      {polygons.map(({ id, ...polygon }) => (
+        <GooglePolygon key={id} {...polygon} />
       ))}
       {polylines.map(({ id, coordinates, colors: strokeColors, strokeWidth }) => (
         <Polyline

@@ -1,11 +1,7 @@
 import type { Coordinate } from "@kickwatt/core/geo/coordinates";
+import type { Viewport } from "@kickwatt/core/territory/viewport";
 
-/** Spans are in degrees. */
-export interface MapRegion {
-  centre: Coordinate;
-  latSpan: number;
-  lonSpan: number;
-}
+export type MapRegion = Viewport;
 
 export interface MapPolyline {
   id: string;
@@ -23,6 +19,8 @@ export interface MapPolygon {
   fillColor: string;
   strokeColor: string;
   strokeWidth: number;
+  /** Polygons with a higher value are drawn on top. Defaults to 0. */
+  zIndex?: number;
 }
 
 export interface MapMarker {
@@ -37,10 +35,14 @@ export interface MapMarker {
 export interface MapViewProps {
   accessibilityLabel: string;
   initialRegion: MapRegion;
+  /** The map moves to this region whenever it receives a different object. */
+  targetRegion?: MapRegion;
+  /** The height of a view that covers the map's bottom edge. The map provider's logo stays above it. */
+  bottomInset?: number;
   polylines?: MapPolyline[];
   polygons?: MapPolygon[];
   markers?: MapMarker[];
   isInteractive?: boolean;
-  /** Called when a pan or a zoom ends. */
+  /** Called with the visible region after the first layout, and when a pan or a zoom ends. */
   onRegionChange?: (region: MapRegion) => void;
 }

@@ -1,7 +1,8 @@
 import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import { line } from "d3-shape";
+import { memo } from "react";
 import { Circle, Path } from "react-native-svg";
-import type { MapPolyline, MapViewProps } from "../../ports/MapView";
+import type { MapPolygon, MapPolyline, MapViewProps } from "../../ports/MapView";
 import { projectToPixel, type Camera, type Size } from "./projection";
 
 interface MapShapesProps extends Pick<MapViewProps, "polygons" | "polylines" | "markers"> {
@@ -20,15 +21,38 @@ function groupSegmentsByColor({ coordinates, colors }: MapPolyline): [string, Co
   return [...segmentsByColor];
 }
 
-export function MapShapes({ camera, size, polygons = [], polylines = [], markers = [] }: MapShapesProps) {
+interface PolygonGroup extends Pick<MapPolygon, "fillColor" | "strokeColor" | "strokeWidth"> {
+  zIndex: number;
+  rings: Coordinate[][];
+}
+
+/** A thousand hexagons of one style become one path. Returns the groups from bottom to top. */
+function groupPolygonsByStyle(polygons: MapPolygon[]): [string, PolygonGroup][] {
+  const groupsByStyle = new Map<string, PolygonGroup>();
+  for (const { coordinates, holes = [], fillColor, strokeColor, strokeWidth, zIndex = 0 } of polygons) {
+    const styleKey = [fillColor, strokeColor, strokeWidth, zIndex].join();
+    const group = groupsByStyle.get(styleKey) ?? { fillColor, strokeColor, strokeWidth, zIndex, rings: [] };
+    group.rings.push(coordinates, ...holes);
+    groupsByStyle.set(styleKey, group);
+  }
+  return [...groupsByStyle].sort(([, a], [, b]) => a.zIndex - b.zIndex);
+}
+
+export const MapShapes = memo(function MapShapes({
+  camera,
+  size,
+  polygons = [],
+  polylines = [],
+  markers = [],
+}: MapShapesProps) {
   const createPath = (coordinates: Coordinate[]) =>
     line()(coordinates.map((coordinate) => projectToPixel(coordinate, camera, size)));
   return (
     <>
-      {polygons.map(({ id, coordinates, holes = [], fillColor, strokeColor, strokeWidth }) => (
+      {groupPolygonsByStyle(polygons).map(([styleKey, { rings, fillColor, strokeColor, strokeWidth }]) => (
         <Path
-          key={id}
-          d={[coordinates, ...holes].map((ring) => `${createPath(ring)}Z`).join("")}
+          key={styleKey}
+          d={rings.map((ring) => `${createPath(ring)}Z`).join("")}
           fillRule="evenodd"
           fill={fillColor}
           stroke={strokeColor}
@@ -54,4 +78,4 @@ export function MapShapes({ camera, size, polygons = [], polylines = [], markers
       })}
     </>
   );
-}
+});

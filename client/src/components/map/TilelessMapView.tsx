@@ -1,54 +1,81 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg from "react-native-svg";
-import type { MapViewProps } from "../../ports/MapView";
+import Svg, { G } from "react-native-svg";
+import type { MapRegion, MapViewProps } from "../../ports/MapView";
 import { mixColors } from "../../theme/colors";
 import { useTheme } from "../../theme/useTheme";
 import { useLayoutSize } from "../useLayoutSize";
 import { MapGrid } from "./MapGrid";
 import { MapShapes } from "./MapShapes";
-import { fitCamera, getVisibleRegion, panCamera, type Size } from "./projection";
+import {
+  createCameraTransform,
+  fitCamera,
+  getVisibleRegion,
+  panCamera,
+  zoomCamera,
+  type Camera,
+  type Size,
+} from "./projection";
 
-const MIN_PIXELS_PER_DEGREE = 2;
-const MAX_PIXELS_PER_DEGREE = 400_000;
+/** Shapes are projected with the settled camera. During a gesture, one transform moves them to the live camera. */
+function createRestingCameras(camera: Camera) {
+  return { settled: camera, live: camera };
+}
 
 function MapCanvas({
   size,
   initialRegion,
+  targetRegion,
   isInteractive = false,
   onRegionChange,
-  ...shapes
+  polygons,
+  polylines,
+  markers,
 }: MapViewProps & { size: Size }) {
   const { colors } = useTheme();
-  const [camera, setCamera] = useState(() => fitCamera(initialRegion, size));
-  const reportRegion = () => onRegionChange?.(getVisibleRegion(camera, size));
+  const [cameras, setCameras] = useState(() => createRestingCameras(fitCamera(initialRegion, size)));
+
+  const [appliedTargetRegion, setAppliedTargetRegion] = useState(targetRegion);
+  if (targetRegion && targetRegion !== appliedTargetRegion) {
+    setAppliedTargetRegion(targetRegion);
+    setCameras(createRestingCameras(fitCamera(targetRegion, size)));
+  }
+
+  const reportRegion = useEffectEvent((region: MapRegion) => onRegionChange?.(region));
+  useEffect(() => {
+    reportRegion(getVisibleRegion(cameras.settled, size));
+  }, [cameras.settled, size]);
+
+  const moveCamera = (move: (camera: Camera) => Camera) =>
+    setCameras(({ settled, live }) => ({ settled, live: move(live) }));
+  const settleCamera = () => setCameras(({ live }) => createRestingCameras(live));
 
   const panGesture = Gesture.Pan()
     .enabled(isInteractive)
     .runOnJS(true)
-    .onChange(({ changeX, changeY }) => setCamera((current) => panCamera(current, changeX, changeY)))
-    .onEnd(reportRegion);
+    .onChange(({ changeX, changeY }) => moveCamera((camera) => panCamera(camera, changeX, changeY)))
+    .onEnd(settleCamera);
   const pinchGesture = Gesture.Pinch()
     .enabled(isInteractive)
     .runOnJS(true)
-    .onChange(({ scaleChange }) =>
-      setCamera(({ centre, pixelsPerDegree }) => ({
-        centre,
-        pixelsPerDegree: Math.min(
-          MAX_PIXELS_PER_DEGREE,
-          Math.max(MIN_PIXELS_PER_DEGREE, pixelsPerDegree * scaleChange),
-        ),
-      })),
-    )
-    .onEnd(reportRegion);
+    .onChange(({ scaleChange }) => moveCamera((camera) => zoomCamera(camera, scaleChange)))
+    .onEnd(settleCamera);
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(panGesture, pinchGesture)}>
       <View collapsable={false} className="absolute inset-0">
         <Svg {...size}>
           <MapGrid {...size} color={colors.track} />
-          <MapShapes {...shapes} camera={camera} size={size} />
+          <G transform={createCameraTransform(cameras.settled, cameras.live, size)}>
+            <MapShapes
+              polygons={polygons}
+              polylines={polylines}
+              markers={markers}
+              camera={cameras.settled}
+              size={size}
+            />
+          </G>
         </Svg>
       </View>
     </GestureDetector>

@@ -15,6 +15,8 @@ export interface Camera {
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** About 110 m, so that a single coordinate still has an extent. */
 const MIN_SPAN_DEGREES = 0.001;
+const MIN_PIXELS_PER_DEGREE = 2;
+const MAX_PIXELS_PER_DEGREE = 400_000;
 
 function convertToMercatorY(lat: number): number {
   return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
@@ -69,4 +71,21 @@ export function panCamera({ centre, pixelsPerDegree }: Camera, deltaX: number, d
   const mercatorY = convertToMercatorY(centre.lat) + deltaY / pixelsPerDegree;
   const lat = Math.atan(Math.sinh(mercatorY * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
   return { centre: { lat, lon: wrapLongitude(centre.lon - deltaX / pixelsPerDegree) }, pixelsPerDegree };
+}
+
+export function zoomCamera({ centre, pixelsPerDegree }: Camera, scale: number): Camera {
+  return {
+    centre,
+    pixelsPerDegree: Math.min(
+      MAX_PIXELS_PER_DEGREE,
+      Math.max(MIN_PIXELS_PER_DEGREE, pixelsPerDegree * scale),
+    ),
+  };
+}
+
+/** Returns the SVG transform that makes shapes projected with source appear as if projected with target. */
+export function createCameraTransform(source: Camera, target: Camera, size: Size): string {
+  const scale = target.pixelsPerDegree / source.pixelsPerDegree;
+  const [x, y] = projectToPixel(source.centre, target, size);
+  return `translate(${x - (scale * size.width) / 2} ${y - (scale * size.height) / 2}) scale(${scale})`;
 }

@@ -1,0 +1,1 @@
+export { TerritoryScreen as default } from "../../../src/features/territory/screens/TerritoryScreen";

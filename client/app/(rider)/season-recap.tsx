@@ -1,0 +1,1 @@
+export { SeasonRecapScreen as default } from "../../src/features/seasons/screens/SeasonRecapScreen";

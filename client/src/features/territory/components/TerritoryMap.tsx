@@ -1,0 +1,69 @@
+import type { Territory } from "@kickwatt/core/schemas/territory";
+import { createHeatMapQuery } from "@kickwatt/core/territory/heatMap";
+import Focus from "lucide-react-native/icons/focus";
+import { useMemo, useState, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { IconButton } from "../../../components/IconButton";
+import { useServices } from "../../../composition/useServices";
+import { useHeatMap } from "../api/territory";
+import { createFocusViewport } from "../core/mapFocus";
+import { useHeatPolygons } from "../hooks/useHeatPolygons";
+import { useTerritoryPolygons } from "../hooks/useTerritoryPolygons";
+import { HeatMapLegend } from "./HeatMapLegend";
+import { TerritoryStatsCard } from "./TerritoryStatsCard";
+
+/** The height of the stats card and its margin. */
+const STATS_CARD_INSET = 104;
+
+interface TerritoryMapProps {
+  territory: Territory;
+  /** The cell that the map opens on. */
+  focusCellId: string;
+  isHeatMapOn: boolean;
+}
+
+/** children are notices, shown at the top of the map. */
+export function TerritoryMap({
+  territory,
+  focusCellId,
+  isHeatMapOn,
+  children,
+}: PropsWithChildren<TerritoryMapProps>) {
+  const { t } = useTranslation("territory");
+  const { MapView } = useServices();
+  const [targetRegion, setTargetRegion] = useState(() => createFocusViewport(focusCellId));
+  const [visibleRegion, setVisibleRegion] = useState(targetRegion);
+
+  const heatMapArea = createHeatMapQuery(visibleRegion);
+  const heatMapQuery = useHeatMap(isHeatMapOn ? heatMapArea : null);
+  const heatPolygons = useHeatPolygons(heatMapQuery.data);
+  const territoryPolygons = useTerritoryPolygons(territory, visibleRegion, isHeatMapOn);
+  const polygons = useMemo(() => [...heatPolygons, ...territoryPolygons], [heatPolygons, territoryPolygons]);
+
+  return (
+    <View className="flex-1">
+      <MapView
+        accessibilityLabel={t("map")}
+        isInteractive
+        initialRegion={targetRegion}
+        targetRegion={targetRegion}
+        onRegionChange={setVisibleRegion}
+        polygons={polygons}
+        bottomInset={STATS_CARD_INSET}
+      />
+      <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-4">
+        {children}
+        {isHeatMapOn && <HeatMapLegend query={heatMapQuery} isAreaTooLarge={heatMapArea === null} />}
+        <View className="mt-auto self-end rounded-full border border-outline bg-surface">
+          <IconButton
+            icon={Focus}
+            accessibilityLabel={t("showLatest")}
+            onPress={() => setTargetRegion(createFocusViewport(focusCellId))}
+          />
+        </View>
+        <TerritoryStatsCard territory={territory} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { MapPolygon } from "../../../ports/MapView";
+import { mixColors } from "../../../theme/colors";
+import type { ColorToken, Palette } from "../../../theme/tokens";
+
+type PolygonStyle = Pick<MapPolygon, "fillColor" | "strokeColor" | "strokeWidth">;
+
+/** Turns #rrggbb into #rrggbbaa. */
+function addOpacity(color: string, opacity: number): string {
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, "0")
+  );
+}
+
+/** One fill for each heat level. Opacity rises with the level, so the order does not depend on hue. */
+export function listHeatColors({ error, warning, onSurface }: Palette): string[] {
+  return [
+    addOpacity(error, 0.26),
+    addOpacity(error, 0.52),
+    addOpacity(warning, 0.78),
+    addOpacity(mixColors(warning, onSurface, 0.4), 0.9),
+  ];
+}
+
+interface TerritoryStyleOptions {
+  tone: ColorToken;
+  isDetailed: boolean;
+  isHeatMapOn: boolean;
+}
+
+/** Merged shapes have no stroke, which would show the seams between tiles. Above the heat map, cells are faint. */
+export function getTerritoryStyle(
+  palette: Palette,
+  { tone, isDetailed, isHeatMapOn }: TerritoryStyleOptions,
+): PolygonStyle {
+  const strokeWidth = isDetailed ? 1 : 0;
+  if (isHeatMapOn) {
+    return {
+      fillColor: addOpacity(palette.primary, isDetailed ? 0.04 : 0.14),
+      strokeColor: addOpacity(palette.primary, 0.4),
+      strokeWidth,
+    };
+  }
+  return {
+    fillColor: addOpacity(palette[tone], isDetailed ? 0.3 : 0.55),
+    strokeColor: addOpacity(palette[tone], 0.9),
+    strokeWidth,
+  };
+}

@@ -1,0 +1,61 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryContent } from "../../../components/QueryContent";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { Skeleton } from "../../../components/Skeleton";
+import { StaleDataNotice } from "../../../components/StaleDataNotice";
+import { useRider } from "../../../composition/useRider";
+import { useIsPro } from "../../billing/hooks/useIsPro";
+import { useTerritory } from "../api/territory";
+import { EmptyTerritory } from "../components/EmptyTerritory";
+import { HeatMapSwitch } from "../components/HeatMapSwitch";
+import { TerritoryMap } from "../components/TerritoryMap";
+import { selectFocusCellId } from "../core/mapFocus";
+
+export function TerritoryScreen() {
+  const { t } = useTranslation();
+  const { queryClient } = useRider();
+  const query = useTerritory();
+  const territory = query.data;
+  const focusCellId = useMemo(() => territory && selectFocusCellId(territory), [territory]);
+  const [isHeatMapSelected, setIsHeatMapSelected] = useState(false);
+  const isHeatMapOn = useIsPro() && isHeatMapSelected;
+
+  // A map has no pull to refresh, and the tab stays mounted.
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: ["territory"], type: "active", stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader navigation="none" title={t("tabs.territory")}>
+        {focusCellId ? <HeatMapSwitch isOn={isHeatMapOn} onChange={setIsHeatMapSelected} /> : null}
+      </ScreenHeader>
+      {territory && focusCellId ? (
+        // The key opens the map on the new cells after a ride.
+        <TerritoryMap
+          key={focusCellId}
+          territory={territory}
+          focusCellId={focusCellId}
+          isHeatMapOn={isHeatMapOn}
+        >
+          <StaleDataNotice query={query} />
+        </TerritoryMap>
+      ) : (
+        <ScrollContent onRefresh={query.refetch}>
+          <QueryContent query={query} skeleton={<Skeleton heights={[360, 84]} />}>
+            {() => <EmptyTerritory />}
+          </QueryContent>
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
