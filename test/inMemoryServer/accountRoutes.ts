@@ -72,6 +72,14 @@ export const ACCOUNT_ROUTES: SessionRoutes = {
     return createResponse("", 204);
   },
 
+  "DELETE /account": ({ state, account }) => {
+    state.accounts.splice(state.accounts.indexOf(account), 1);
+    for (const [sessionToken, sessionAccount] of state.accountsBySessionToken) {
+      if (sessionAccount === account) state.accountsBySessionToken.delete(sessionToken);
+    }
+    return createResponse("", 204);
+  },
+
   "GET /cities": () => createResponse(createTestPage([BERLIN])),
   "GET /handle-availability": ({ state, account, query }) =>
     createResponse({ isAvailable: !isHandleTaken(state, query?.handle, account.id) }),

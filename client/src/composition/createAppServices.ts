@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 import { createApiClient, type ApiClient } from "../api/ApiClient";
+import { deleteLocalRiderData } from "../features/auth/deleteLocalRiderData";
 import { SessionManager } from "../features/auth/SessionManager";
 import { RideRecorder } from "../features/recording/RideRecorder";
 import { LocalRideRepository } from "../features/rides/LocalRideRepository";
@@ -37,6 +38,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     ...device,
     recorder,
     createRiderServices: (api, profile) => createRiderServices(services, api, profile),
+    deleteLocalData: (profileId) => deleteLocalRiderData(services, profileId),
   });
   const services: AppServices = {
     ...device,

@@ -2,6 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+/** A request that settles after account deletion must not write its store back. */
+const deletedProfileIds = new Set<string>();
+
 /** Every AsyncStorage key of a rider starts with the profile id, so that no other account reads it. */
 export function getProfileStorageKey(profileId: string, name: string): string {
   return `${profileId}/${name}`;
@@ -17,7 +20,11 @@ export async function loadProfileStore<State extends object>(
     persist(() => initialState, {
       name: getProfileStorageKey(profileId, name),
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => ({
+        ...AsyncStorage,
+        setItem: (key, value) =>
+          deletedProfileIds.has(profileId) ? undefined : AsyncStorage.setItem(key, value),
+      })),
       skipHydration: true,
     }),
   );
@@ -26,3 +33,10 @@ export async function loadProfileStore<State extends object>(
 }
 
 export type ProfileStore<State extends object> = Awaited<ReturnType<typeof loadProfileStore<State>>>;
+
+export async function deleteProfileStorage(profileId: string): Promise<void> {
+  deletedProfileIds.add(profileId);
+  const keyPrefix = getProfileStorageKey(profileId, "");
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
+}

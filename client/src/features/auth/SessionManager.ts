@@ -2,10 +2,12 @@ import type { SignInResponse } from "@kickwatt/core/schemas/auth";
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import type { Profile } from "@kickwatt/core/schemas/profile";
 import { createStore } from "zustand";
-import { createApiClient, type ApiClient } from "../../api/ApiClient";
+import type { ApiClient } from "../../api/ApiClient";
 import type { RiderServices } from "../../composition/createRiderServices";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { RideRecorder } from "../recording/RideRecorder";
+import { AccountDeletion, verifySession } from "./AccountDeletion";
+import { createSessionApi, type SessionApi } from "./sessionApi";
 import {
   deleteStoredSession,
   readStoredSession,
@@ -13,11 +15,14 @@ import {
   writeStoredSession,
 } from "./storedSession";
 
+/** Null when the rider signed out, or has not signed in yet. */
+type SignOutReason = "expired" | "accountDeleted" | null;
+
 export type SessionState =
   | { status: "restoring" }
-  | { status: "signedOut"; isExpired: boolean }
-  | { status: "onboarding"; api: ApiClient }
-  | { status: "signedIn"; api: ApiClient; rider: RiderServices; isNewRider: boolean };
+  | { status: "signedOut"; reason: SignOutReason }
+  | { status: "onboarding"; api: SessionApi }
+  | { status: "signedIn"; api: SessionApi; rider: RiderServices; isNewRider: boolean };
 
 interface SessionDependencies extends Pick<
   DeviceServices,
@@ -25,27 +30,44 @@ interface SessionDependencies extends Pick<
 > {
   recorder: RideRecorder;
   createRiderServices: (api: ApiClient, profile: Profile) => Promise<RiderServices>;
+  deleteLocalData: (profileId: string) => Promise<void>;
 }
 
 /** Moves the app between signed out, onboarding and signed in. Restoring a session needs no network. */
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: "restoring" }));
+  private readonly deletion: AccountDeletion;
 
-  constructor(private readonly dependencies: SessionDependencies) {}
+  constructor(private readonly dependencies: SessionDependencies) {
+    this.deletion = new AccountDeletion(dependencies.deleteLocalData);
+  }
 
   async restoreSession(): Promise<void> {
+    const { sessionTokenStore, crashReporter } = this.dependencies;
     try {
-      const session = await readStoredSession(this.dependencies.sessionTokenStore);
+      await this.deletion.loadRecord();
+      const session = await readStoredSession(sessionTokenStore);
+      if (this.deletion.getStatus(session?.profile?.id) === "confirmed")
+        return await this.closeSession("accountDeleted");
+      await this.deletion.finishCleanup().catch(crashReporter.reportError);
       if (session) return await this.openSession(session);
     } catch (error) {
-      this.dependencies.crashReporter.reportError(error);
+      crashReporter.reportError(error);
     }
-    this.store.setState({ status: "signedOut", isExpired: false }, true);
+    this.store.setState({ status: "signedOut", reason: null }, true);
   }
 
   async signIn(session: SignInResponse): Promise<void> {
     await writeStoredSession(this.dependencies.sessionTokenStore, session);
     await this.openSession(session);
+  }
+
+  /** Continues the open session with the token of a new sign-in by the same rider. */
+  async renewSession({ sessionToken, profile }: SignInResponse): Promise<void> {
+    if (!profile || profile.id !== this.getRider()?.profileId)
+      throw new Error("renewSession requires a session of the signed-in profile");
+    await this.dependencies.sessionTokenStore.writeToken(sessionToken);
+    this.getApi()?.replaceToken(sessionToken);
   }
 
   async completeOnboarding(profile: Profile): Promise<void> {
@@ -57,29 +79,53 @@ export class SessionManager {
 
   async signOut(): Promise<void> {
     const api = this.getApi();
-    await this.closeSession({ isExpired: false });
+    // The token is the only way to learn whether an unanswered deletion succeeded. A 401 closes the session.
+    if (api && this.isDeletionRequested()) await Promise.allSettled([verifySession(api)]);
+    if (!api || api !== this.getApi()) return;
+
+    await this.closeSession(null);
     // Signing out must work offline. The token is gone from the phone either way.
     void Promise.allSettled([
-      api?.sendRequest(emptyResponseSchema, { method: "POST", path: "/auth/sign-out" }),
+      api.sendRequest(emptyResponseSchema, { method: "POST", path: "/auth/sign-out" }),
     ]);
   }
 
-  private getApi(): ApiClient | null {
+  /** Deletes the account on the server, then its data on this phone. */
+  async deleteAccount(): Promise<void> {
+    const rider = this.getRider();
+    if (!rider) throw new Error("deleteAccount requires a signed-in rider");
+    await this.deletion.requestDeletion(rider.api, rider.profileId);
+    // A start link can begin a ride while the request is in flight, and location tracking must not outlive the account.
+    if (this.isRideRunning()) await this.dependencies.recorder.finishRide();
+    if (rider === this.getRider()) await this.closeSession("accountDeleted");
+  }
+
+  private getApi(): SessionApi | null {
     const state = this.store.getState();
     return "api" in state ? state.api : null;
   }
 
+  private getRider(): RiderServices | null {
+    const state = this.store.getState();
+    return state.status === "signedIn" ? state.rider : null;
+  }
+
+  private isRideRunning(): boolean {
+    return this.dependencies.recorder.store.getState().ride !== null;
+  }
+
+  private isDeletionRequested(): boolean {
+    return this.deletion.getStatus(this.getRider()?.profileId) === "requested";
+  }
+
   private async openSession({ sessionToken, profile }: SignInResponse): Promise<void> {
-    const api = createApiClient(this.dependencies.http, {
-      sessionToken,
-      onUnauthenticated: () => this.expireSession(api),
-    });
+    const api = createSessionApi(this.dependencies.http, sessionToken, () => this.expireSession(api));
     if (profile) await this.openRiderSession(api, profile, { isNewRider: false });
     else this.store.setState({ status: "onboarding", api }, true);
   }
 
   private async openRiderSession(
-    api: ApiClient,
+    api: SessionApi,
     profile: Profile,
     { isNewRider }: { isNewRider: boolean },
   ): Promise<void> {
@@ -90,24 +136,28 @@ export class SessionManager {
 
     const rider = await createRiderServices(api, profile);
     rider.profileStore.subscribe((nextProfile) => {
-      if (this.getApi() === api) writeStoredProfile(nextProfile).catch(crashReporter.reportError);
+      if (this.getApi() !== api) return;
+      writeStoredProfile(nextProfile).catch(crashReporter.reportError);
+      this.deletion.discardFailedRequest().catch(crashReporter.reportError);
     });
     this.store.setState({ status: "signedIn", api, rider, isNewRider }, true);
   }
 
   /** A running ride keeps its screen. The first request after Finish is refused again and ends the session. */
-  private expireSession(api: ApiClient): void {
-    if (this.getApi() !== api || this.dependencies.recorder.store.getState().ride) return;
-    this.closeSession({ isExpired: true }).catch(this.dependencies.crashReporter.reportError);
+  private expireSession(api: SessionApi): void {
+    if (this.getApi() !== api || this.isRideRunning()) return;
+    const reason = this.isDeletionRequested() ? "accountDeleted" : "expired";
+    this.closeSession(reason).catch(this.dependencies.crashReporter.reportError);
   }
 
-  private async closeSession({ isExpired }: { isExpired: boolean }): Promise<void> {
-    const state = this.store.getState();
-    this.store.setState({ status: "signedOut", isExpired }, true);
-    const rider = state.status === "signedIn" ? state.rider : null;
+  private async closeSession(reason: SignOutReason): Promise<void> {
+    const rider = this.getRider();
+    this.store.setState({ status: "signedOut", reason }, true);
     rider?.stopQueues();
+    if (reason === "accountDeleted") await this.deletion.confirmDeletion();
     await deleteStoredSession(this.dependencies.sessionTokenStore);
     await rider?.deleteQueryCache();
     await this.dependencies.push.cancelAllReminders();
+    await this.deletion.finishCleanup();
   }
 }

@@ -15,12 +15,14 @@ interface HandleFieldProps {
   value: string;
   onChange: (text: string) => void;
   isInvalid: boolean;
+  /** The rider's own handle, whose availability is not checked. */
+  currentHandle?: string;
 }
 
-export function HandleField({ api, value, onChange, isInvalid }: HandleFieldProps) {
+export function HandleField({ api, value, onChange, isInvalid, currentHandle }: HandleFieldProps) {
   const { t } = useTranslation("auth");
   const handle = normalizeHandle(value);
-  const isAvailable = useIsHandleAvailable(api, value);
+  const isAvailable = useIsHandleAvailable(api, handle === currentHandle ? "" : value);
   const rule = t("handle.rule", { min: MIN_HANDLE_LENGTH, max: MAX_HANDLE_LENGTH });
 
   function getErrorMessage(): string | undefined {

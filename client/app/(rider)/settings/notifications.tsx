@@ -1,0 +1,1 @@
+export { NotificationSettingsScreen as default } from "../../../src/features/settings/screens/NotificationSettingsScreen";

@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Vibrate from "lucide-react-native/icons/vibrate";
+import { useTranslation } from "react-i18next";
+import { ListRow } from "../../../components/ListRow";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { ProChip } from "../../billing/components/ProChip";
+import { useIsPro } from "../../billing/hooks/useIsPro";
+import { openPaywall } from "../../billing/openPaywall";
+import { SpeedAlertControl } from "../../recording/components/SpeedAlertControl";
+import { useSetting } from "../useSetting";
+import { SettingsSection } from "./SettingsSection";
+
+export function RidingSection() {
+  const { t } = useTranslation("settings");
+  const [isHapticsEnabled, setIsHapticsEnabled] = useSetting("isHapticsEnabled");
+  const isPro = useIsPro();
+  return (
+    <SettingsSection title={t("sections.riding")}>
+      <SpeedAlertControl />
+      <SwitchRow
+        icon={Vibrate}
+        title={t("haptics.title")}
+        subtitle={t("haptics.subtitle")}
+        value={isHapticsEnabled}
+        onChange={setIsHapticsEnabled}
+      />
+      <ListRow
+        icon={LayoutGrid}
+        title={t("rideLayout.title")}
+        subtitle={t("rideLayout.subtitle")}
+        trailing={isPro ? undefined : <ProChip />}
+        onPress={() => (isPro ? router.push("/ride-layout") : openPaywall("customRideScreen"))}
+      />
+    </SettingsSection>
+  );
+}
