@@ -3,14 +3,14 @@ import type { Dependencies } from "@kickwatt/server/composition/dependencies";
 import { queryRows } from "@kickwatt/server/db/database";
 import { acceptFollower, followRider } from "@kickwatt/server/services/follow.service";
 import { authenticateSession, createSession } from "@kickwatt/server/services/session.service";
-import { DEMO_RIDERS } from "./demoRiders";
+import { COMMUNITY_RIDERS, DEMO_RIDERS } from "./demoRiders";
 import { TEST_LOGIN_HANDLES } from "./testLogins";
 
 const RESPONSE_DELAY_MS = 3 * SECOND_MS;
 
-const RESPONDER_HANDLES = DEMO_RIDERS.map((rider) => rider.handle).filter(
-  (handle) => !Object.values(TEST_LOGIN_HANDLES).includes(handle),
-);
+const RESPONDER_HANDLES = [...DEMO_RIDERS, ...COMMUNITY_RIDERS]
+  .map((rider) => rider.handle)
+  .filter((handle) => !Object.values(TEST_LOGIN_HANDLES).includes(handle));
 
 /** Each follow falls into one time range only, so a removed follower does not return. */
 async function answerFollows(dependencies: Dependencies, from: Date, until: Date): Promise<void> {

@@ -1,6 +1,5 @@
 import type { FollowState } from "@kickwatt/core/schemas/follow";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip, ChipButton } from "../../../components/Chip";
@@ -19,13 +18,10 @@ interface FollowButtonProps {
 
 function FollowChip({ profileId, handle, followState: queriedState, isFollower = false }: FollowButtonProps) {
   const { t } = useTranslation(["profiles", "common"]);
-  const { followState, isSaving, setFollow } = useFollow(profileId, queriedState);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function endFollow() {
-    setIsConfirming(false);
-    setFollow(false);
-  }
+  const { followState, isSaving, isConfirming, toggleFollow, confirmUnfollow, cancelUnfollow } = useFollow(
+    profileId,
+    queriedState,
+  );
 
   // The confirmation is inline, because the row can be inside a Sheet.
   if (isConfirming && followState !== "none") {
@@ -35,13 +31,13 @@ function FollowChip({ profileId, handle, followState: queriedState, isFollower =
           tone="error"
           label={t(`endFollow.${followState}.label`)}
           accessibilityLabel={t(`endFollow.${followState}.description`, { handle })}
-          onPress={endFollow}
+          onPress={confirmUnfollow}
         />
         <IconButton
           icon={X}
           color="onSurfaceVariant"
           accessibilityLabel={t("common:cancel")}
-          onPress={() => setIsConfirming(false)}
+          onPress={cancelUnfollow}
         />
       </View>
     );
@@ -54,7 +50,7 @@ function FollowChip({ profileId, handle, followState: queriedState, isFollower =
       label={t(`follow.${labelKey}.label`)}
       accessibilityLabel={t(`follow.${labelKey}.description`, { handle })}
       isDisabled={isSaving}
-      onPress={() => (followState === "none" ? setFollow(true) : setIsConfirming(true))}
+      onPress={toggleFollow}
     />
   );
 }

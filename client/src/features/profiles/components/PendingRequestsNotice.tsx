@@ -5,7 +5,7 @@ import { Notice } from "../../../components/Notice";
 import { SENT_REQUESTS, useFollowCount } from "../api/follows";
 
 /** Says how many of the follow requests that the rider sent are pending. Renders nothing for none. */
-export function PendingRequestsNotice() {
+export function PendingRequestsNotice({ className }: { className?: string }) {
   const { t } = useTranslation("profiles");
   const count = useFollowCount(SENT_REQUESTS);
   if (!count) return null;
@@ -15,6 +15,7 @@ export function PendingRequestsNotice() {
       tone="onSurfaceVariant"
       message={t("request.sentCount", { count })}
       action={{ label: t("request.show"), onPress: () => router.push("/follow-requests?direction=outgoing") }}
+      className={className}
     />
   );
 }

@@ -7,14 +7,18 @@ import { showErrorToast, showToast } from "../../../components/showToast";
 import { useHaptics } from "../../../hooks/useHaptics";
 import { useSetFollow } from "../api/follows";
 
-/** followState is the server's last answer to setFollow until a refetch changes queriedState. */
+/** The state of a follow button. followState is the server's answer to the last tap until a refetch changes queriedState. */
 export function useFollow(profileId: string, queriedState: FollowState) {
   const { t } = useTranslation("profiles");
   const playHaptic = useHaptics();
   const mutation = useSetFollow(profileId);
   const [answeredState, setAnsweredState] = useState<FollowState | null>(null);
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  useEffect(() => setAnsweredState(null), [queriedState]);
+  useEffect(() => {
+    setAnsweredState(null);
+    if (queriedState === "none") setIsConfirming(false);
+  }, [queriedState]);
 
   function showFollowError(error: Error) {
     if (hasErrorCode(error, "not_found"))
@@ -23,9 +27,19 @@ export function useFollow(profileId: string, queriedState: FollowState) {
   }
 
   function setFollow(shouldFollow: boolean) {
+    setIsConfirming(false);
     playHaptic("selection");
     mutation.mutateAsync(shouldFollow).then(setAnsweredState, showFollowError);
   }
 
-  return { followState: answeredState ?? queriedState, isSaving: mutation.isPending, setFollow };
+  const followState = answeredState ?? queriedState;
+  return {
+    followState,
+    isSaving: mutation.isPending,
+    isConfirming,
+    /** Follows at once. Ending a follow or a request asks for confirmation first. */
+    toggleFollow: () => (followState === "none" ? setFollow(true) : setIsConfirming(true)),
+    confirmUnfollow: () => setFollow(false),
+    cancelUnfollow: () => setIsConfirming(false),
+  };
 }

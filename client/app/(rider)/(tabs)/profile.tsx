@@ -1,0 +1,1 @@
+export { OwnProfileScreen as default } from "../../../src/features/profiles/screens/OwnProfileScreen";

@@ -1,0 +1,1 @@
+export { BlockedRidersScreen as default } from "../../src/features/profiles/screens/BlockedRidersScreen";

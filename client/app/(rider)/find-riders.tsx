@@ -1,0 +1,1 @@
+export { FindRidersScreen as default } from "../../src/features/profiles/screens/FindRidersScreen";

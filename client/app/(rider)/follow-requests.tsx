@@ -1,0 +1,1 @@
+export { FollowRequestsScreen as default } from "../../src/features/profiles/screens/FollowListScreens";

@@ -1,0 +1,1 @@
+export { FollowsScreen as default } from "../../src/features/profiles/screens/FollowListScreens";

@@ -1,0 +1,1 @@
+export { RiderProfileScreen as default } from "../../../../src/features/profiles/screens/RiderProfileScreen";

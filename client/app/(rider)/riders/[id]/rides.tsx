@@ -1,0 +1,1 @@
+export { RiderRidesScreen as default } from "../../../../src/features/profiles/screens/RiderRidesScreen";

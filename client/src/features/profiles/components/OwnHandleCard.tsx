@@ -1,0 +1,30 @@
+import { setStringAsync } from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { ChipButton } from "../../../components/Chip";
+import { showErrorToast, showToast } from "../../../components/showToast";
+import { useProfile } from "../../../composition/useRider";
+import { ProfileCard } from "./ProfileCard";
+
+/** Shows the handle that friends search for. */
+export function OwnHandleCard() {
+  const { t } = useTranslation("profiles");
+  const { handle } = useProfile();
+
+  function copyHandle() {
+    setStringAsync(`@${handle}`).then(() => showToast(t("find.copied")), showErrorToast);
+  }
+
+  return (
+    <ProfileCard handle={handle}>
+      <View className="-my-2 items-center">
+        <AppText variant="caption" className="max-w-72 text-center">
+          {t("find.ownHandle")}
+        </AppText>
+        <ChipButton icon={Copy} label={t("find.copy")} onPress={copyHandle} />
+      </View>
+    </ProfileCard>
+  );
+}

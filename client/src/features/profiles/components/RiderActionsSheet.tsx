@@ -1,0 +1,103 @@
+import type { RiderSummary } from "@kickwatt/core/schemas/follow";
+import Ban from "lucide-react-native/icons/ban";
+import Flag from "lucide-react-native/icons/flag";
+import UserMinus from "lucide-react-native/icons/user-minus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Avatar } from "../../../components/Avatar";
+import { Button } from "../../../components/Button";
+import { Confirmation } from "../../../components/ConfirmSheet";
+import { ListRow } from "../../../components/ListRow";
+import { Sheet } from "../../../components/Sheet";
+import { useRemoveFollower } from "../api/follows";
+import { useSetBlock } from "../api/moderation";
+import { ReportForm, useReportForm } from "./ReportForm";
+
+type Step = "menu" | "remove" | "block" | "report" | "discardReport" | "reportSent";
+
+interface RiderActionsSheetProps {
+  rider: RiderSummary & { isBlocked?: boolean };
+  onClose: () => void;
+}
+
+/** Removes a follower, and reports or blocks a rider. */
+export function RiderActionsSheet({ rider, onClose }: RiderActionsSheetProps) {
+  const { t } = useTranslation(["profiles", "common"]);
+  const [step, setStep] = useState<Step>("menu");
+  const removal = useRemoveFollower(rider.id);
+  const block = useSetBlock(rider.id);
+  const reportForm = useReportForm();
+  const { handle } = rider;
+
+  function requestClose() {
+    if (step === "discardReport") setStep("report");
+    else if (step === "report" && reportForm.getValues("note")) setStep("discardReport");
+    else onClose();
+  }
+
+  return (
+    <Sheet
+      title={step === "menu" ? handle : t(`${step}.title`, { handle })}
+      titleIcon={step === "menu" && <Avatar handle={handle} size={32} />}
+      onClose={requestClose}
+    >
+      {step === "menu" && (
+        <View>
+          {rider.followerState === "accepted" && (
+            <ListRow icon={UserMinus} title={t("remove.action")} onPress={() => setStep("remove")} />
+          )}
+          <ListRow icon={Flag} title={t("report.action")} onPress={() => setStep("report")} />
+          {!rider.isBlocked && (
+            <ListRow icon={Ban} isDestructive title={t("block.action")} onPress={() => setStep("block")} />
+          )}
+        </View>
+      )}
+      {step === "remove" && (
+        <Confirmation
+          message={t("remove.message", { handle })}
+          confirmLabel={t("remove.action")}
+          mutation={removal}
+          onConfirm={() => removal.mutate(undefined, { onSuccess: onClose })}
+          onCancel={onClose}
+        />
+      )}
+      {step === "block" && (
+        <Confirmation
+          message={t("block.message", { handle })}
+          confirmLabel={t("block.action")}
+          mutation={block}
+          onConfirm={() => block.mutate(true, { onSuccess: onClose })}
+          onCancel={onClose}
+        />
+      )}
+      {step === "report" && (
+        <ReportForm profileId={rider.id} form={reportForm} onSent={() => setStep("reportSent")} />
+      )}
+      {step === "discardReport" && (
+        <Confirmation
+          message={t("discardReport.message")}
+          confirmLabel={t("discardReport.action")}
+          cancelLabel={t("common:unsavedChanges.keepEditing")}
+          onConfirm={onClose}
+          onCancel={() => setStep("report")}
+        />
+      )}
+      {step === "reportSent" && (
+        <>
+          <AppText color="onSurfaceVariant">{t("reportSent.message", { handle })}</AppText>
+          <Button label={t("common:done")} onPress={onClose} />
+          {!rider.isBlocked && (
+            <Button
+              variant="secondary"
+              icon={Ban}
+              label={t("block.action")}
+              onPress={() => setStep("block")}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { RiderProfile } from "@kickwatt/core/schemas/rider";
+import { useTranslation } from "react-i18next";
+import { AppText } from "../../../components/AppText";
+import { Card } from "../../../components/Card";
+import { useRider } from "../../../composition/useRider";
+import { ProfileBadges } from "../../achievements/components/ProfileBadges";
+import { LastRideSection } from "../../rides/components/LastRideSection";
+import { FollowCounts } from "./FollowCounts";
+import { FollowRequestActions } from "./FollowRequestActions";
+import { HiddenProfileState } from "./HiddenProfileState";
+import { ProfileCard } from "./ProfileCard";
+import { ProfileChips } from "./ProfileChips";
+import { ProfileFollowButton } from "./ProfileFollowButton";
+import { RecentRides } from "./RecentRides";
+import { TotalsCard } from "./TotalsCard";
+
+export function RiderProfileContent({ rider }: { rider: RiderProfile }) {
+  const { t } = useTranslation("profiles");
+  const { id, handle, profileDetails } = rider;
+  const isOwnProfile = useRider().profileId === id;
+  return (
+    <>
+      {rider.followerState === "pending" && (
+        <Card className="flex-row items-center gap-2 py-2">
+          <AppText variant="strong" className="flex-1">
+            {t("request.wantsToFollow", { handle })}
+          </AppText>
+          <FollowRequestActions profileId={id} handle={handle} />
+        </Card>
+      )}
+      <ProfileCard
+        handle={handle}
+        city={profileDetails?.city}
+        scooterModelName={profileDetails?.scooterModelName}
+      >
+        <ProfileChips rider={rider} />
+        {profileDetails && <FollowCounts details={profileDetails} isOwnProfile={isOwnProfile} />}
+        {!isOwnProfile && !rider.isBlocked && <ProfileFollowButton rider={rider} />}
+      </ProfileCard>
+      {profileDetails ? (
+        <>
+          <TotalsCard totals={profileDetails.totals} />
+          {isOwnProfile ? <LastRideSection /> : <RecentRides profileId={id} />}
+          <ProfileBadges profileId={id} />
+        </>
+      ) : (
+        <HiddenProfileState rider={rider} />
+      )}
+    </>
+  );
+}

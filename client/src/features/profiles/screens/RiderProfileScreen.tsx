@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from "expo-router";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import UserX from "lucide-react-native/icons/user-x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { isFinalRefusal } from "../../../api/ApiClient";
+import { EmptyState } from "../../../components/EmptyState";
+import { IconButton } from "../../../components/IconButton";
+import { QueryContent } from "../../../components/QueryContent";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { Skeleton } from "../../../components/Skeleton";
+import { useRider } from "../../../composition/useRider";
+import { useRiderProfile } from "../api/riders";
+import { RiderActionsSheet } from "../components/RiderActionsSheet";
+import { RiderProfileContent } from "../components/RiderProfileContent";
+
+export function RiderProfileScreen() {
+  const { t } = useTranslation("profiles");
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { profileId: ownProfileId, queryClient } = useRider();
+  const query = useRiderProfile(id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isMissing = isFinalRefusal(query.error);
+  const rider = isMissing ? undefined : query.data;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("profile.title")}>
+        {rider && rider.id !== ownProfileId && (
+          <IconButton
+            icon={EllipsisVertical}
+            accessibilityLabel={t("actions.open", { handle: rider.handle })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ScreenHeader>
+      <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
+        {isMissing ? (
+          <EmptyState
+            icon={UserX}
+            tone="onSurfaceVariant"
+            title={t("profile.notFoundTitle")}
+            message={t("profile.notFoundMessage")}
+            action={{ label: t("find.title"), onPress: () => router.replace("/find-riders") }}
+          />
+        ) : (
+          <QueryContent query={query} skeleton={<Skeleton heights={[310, 146, 120]} />}>
+            {(profile) => <RiderProfileContent key={profile.id} rider={profile} />}
+          </QueryContent>
+        )}
+      </ScrollContent>
+      {rider && isSheetOpen && <RiderActionsSheet rider={rider} onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}
