@@ -1,3 +1,4 @@
+import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import {
   discountCodePageSchema,
   scooterModelPageSchema,
@@ -8,6 +9,7 @@ import {
 } from "@kickwatt/core/schemas/scooter";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useRider } from "../../../composition/useRider";
+import { useDocumentRepository } from "../../documents/api/documents";
 
 /** Also the prefix of every query about one scooter. */
 export const SCOOTERS_QUERY_KEY = ["scooters"];
@@ -31,21 +33,43 @@ export function useScooters() {
   });
 }
 
+/** Returns a function that refetches the scooters and every query about one of them. */
+export function useRefreshScooters(): () => Promise<void> {
+  const { queryClient } = useRider();
+  return () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY });
+}
+
 export function useAddScooter() {
-  const { api, queryClient } = useRider();
+  const { api } = useRider();
+  const refreshScooters = useRefreshScooters();
   return useMutation({
     mutationFn: (body: CreateScooterRequest) =>
       api.sendRequest(scooterSchema, { method: "POST", path: "/scooters", body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY }),
+    onSuccess: refreshScooters,
   });
 }
 
 export function useUpdateScooter(scooterId: string) {
-  const { api, queryClient } = useRider();
+  const { api } = useRider();
+  const refreshScooters = useRefreshScooters();
   return useMutation({
     mutationFn: (body: UpdateScooterRequest) =>
       api.sendRequest(scooterSchema, { method: "PATCH", path: `/scooters/${scooterId}`, body }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY }),
+    onSuccess: refreshScooters,
+  });
+}
+
+/** Also deletes the scooter's documents from this phone. */
+export function useRemoveScooter(scooterId: string) {
+  const { api } = useRider();
+  const refreshScooters = useRefreshScooters();
+  const documentRepository = useDocumentRepository();
+  return useMutation({
+    mutationFn: async () => {
+      await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/scooters/${scooterId}` });
+      await documentRepository.deleteScooterDocuments(scooterId);
+    },
+    onSuccess: refreshScooters,
   });
 }
 

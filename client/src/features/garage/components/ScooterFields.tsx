@@ -6,11 +6,12 @@ import { FormTextField } from "../../../components/FormTextField";
 import { useFormatters } from "../../../format/useFormatters";
 import type { ScooterFormInput, ScooterFormValues } from "../core/scooterForm";
 
-export function ScooterFields({
-  control,
-}: {
+interface ScooterFieldsProps {
   control: Control<ScooterFormInput, unknown, ScooterFormValues>;
-}) {
+  isNewScooter: boolean;
+}
+
+export function ScooterFields({ control, isNewScooter }: ScooterFieldsProps) {
   const { t } = useTranslation("garage");
   const { units, formatDistanceLabel } = useFormatters();
   return (
@@ -26,7 +27,7 @@ export function ScooterFields({
         control={control}
         name="odometerStartKm"
         label={t("odometer.label")}
-        hint={t("odometer.hint")}
+        hint={t(isNewScooter ? "odometer.hint" : "odometer.editHint")}
         invalidMessage={t("odometer.invalid", {
           max: formatDistanceLabel(MAX_ODOMETER_KM * METRES_PER_UNIT.km),
         })}

@@ -1,0 +1,1 @@
+export { EditScooterScreen as default } from "../../../src/features/garage/screens/EditScooterScreen";

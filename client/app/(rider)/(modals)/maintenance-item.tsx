@@ -1,0 +1,1 @@
+export { MaintenanceItemScreen as default } from "../../../src/features/maintenance/screens/MaintenanceItemScreen";

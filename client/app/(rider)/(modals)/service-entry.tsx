@@ -1,0 +1,1 @@
+export { ServiceEntryScreen as default } from "../../../src/features/maintenance/screens/ServiceEntryScreen";

@@ -1,0 +1,1 @@
+export { ScooterScreen as default } from "../../../src/features/garage/screens/ScooterScreen";

@@ -1,0 +1,102 @@
+import type { Scooter } from "@kickwatt/core/schemas/scooter";
+import { router } from "expo-router";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Warehouse from "lucide-react-native/icons/warehouse";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { ChipButton } from "../../../components/Chip";
+import { Sheet } from "../../../components/Sheet";
+import { useHaptics } from "../../../hooks/useHaptics";
+import { useTheme } from "../../../theme/useTheme";
+import { useSetting } from "../../settings/useSetting";
+import { getScooterNames } from "../core/scooterNames";
+import { getScooterPath } from "../core/scooterTabs";
+import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
+
+interface ScooterOptionProps {
+  scooter: Scooter;
+  isSelected: boolean;
+  onSelect: () => void;
+  onOpen: () => void;
+}
+
+function ScooterOption({ scooter, isSelected, onSelect, onOpen }: ScooterOptionProps) {
+  const { t } = useTranslation("garage");
+  const { colors } = useTheme();
+  const { formatKilometres } = useKilometreFormatters();
+  const { title, subtitle } = getScooterNames(scooter);
+  const RadioIcon = isSelected ? CircleCheck : Circle;
+  return (
+    <View
+      className={`flex-row items-center rounded-control border pr-3 ${isSelected ? "border-primary" : "border-outline"}`}
+    >
+      <Pressable
+        role="radio"
+        aria-label={title}
+        aria-checked={isSelected}
+        onPress={onSelect}
+        className="min-h-16 flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
+      >
+        <RadioIcon size={24} color={isSelected ? colors.primary : colors.onSurfaceVariant} />
+        <View className="flex-1">
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="caption">{`${subtitle} · ${formatKilometres(scooter.totalDistanceKm)}`}</AppText>
+        </View>
+      </Pressable>
+      <ChipButton
+        tone="onSurface"
+        label={t("selection.details")}
+        accessibilityLabel={t("selection.detailsOf", { name: title })}
+        onPress={onOpen}
+      />
+    </View>
+  );
+}
+
+interface ScooterChoiceSheetProps {
+  scooters: Scooter[];
+  selectedScooterId: string;
+  onClose: () => void;
+}
+
+export function ScooterChoiceSheet({ scooters, selectedScooterId, onClose }: ScooterChoiceSheetProps) {
+  const { t } = useTranslation("garage");
+  const playHaptic = useHaptics();
+  const [, setSelectedScooterId] = useSetting("selectedScooterId");
+
+  function selectScooter(scooterId: string) {
+    setSelectedScooterId(scooterId);
+    playHaptic("selection");
+    onClose();
+  }
+
+  function openRoute(path: string) {
+    onClose();
+    router.push(path);
+  }
+
+  return (
+    <Sheet title={t("selection.title")} onClose={onClose}>
+      <View role="radiogroup" aria-label={t("selection.title")} className="gap-2">
+        {scooters.map((scooter) => (
+          <ScooterOption
+            key={scooter.id}
+            scooter={scooter}
+            isSelected={scooter.id === selectedScooterId}
+            onSelect={() => selectScooter(scooter.id)}
+            onOpen={() => openRoute(getScooterPath(scooter.id))}
+          />
+        ))}
+      </View>
+      <Button
+        variant="text"
+        icon={Warehouse}
+        label={t("selection.openGarage")}
+        onPress={() => openRoute("/garage")}
+      />
+    </Sheet>
+  );
+}

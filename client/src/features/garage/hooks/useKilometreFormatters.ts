@@ -1,0 +1,24 @@
+import { convertDistance, METRES_PER_UNIT, roundToDecimals } from "@kickwatt/core/units/conversions";
+import { useMemo } from "react";
+import { useFormatters } from "../../../format/useFormatters";
+
+/** Formatters for odometer readings and intervals, which the API gives in kilometres. */
+export function useKilometreFormatters() {
+  const { units, formatNumber, formatDistanceLabel } = useFormatters();
+  return useMemo(() => {
+    /** Returns the rider's units, without the floating-point error of a conversion from miles and back. */
+    const convertKilometres = (distanceKm: number) =>
+      roundToDecimals(convertDistance(distanceKm * METRES_PER_UNIT.km, units), 3);
+
+    return {
+      convertKilometres,
+      formatKilometres: (distanceKm: number, decimalCount?: number) =>
+        formatDistanceLabel(distanceKm * METRES_PER_UNIT.km, decimalCount),
+      /** The initial text of a field: no unit, and one decimal at most. */
+      formatKilometresInput(distanceKm: number): string {
+        const distance = roundToDecimals(convertKilometres(distanceKm), 1);
+        return formatNumber(distance, Number.isInteger(distance) ? 0 : 1);
+      },
+    };
+  }, [units, formatNumber, formatDistanceLabel]);
+}
