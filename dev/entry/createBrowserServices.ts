@@ -2,6 +2,7 @@ import { createAxiosHttpClient } from "@kickwatt/client/src/adapters/axiosHttpCl
 import { openExpoDatabase } from "@kickwatt/client/src/adapters/expoSqliteDatabase";
 import type { DeviceServices } from "@kickwatt/client/src/ports/DeviceServices";
 import type { Fakes } from "../fakes/createFakes";
+import { addStorageSwitch } from "../simulator/addStorageSwitch";
 import type { RideSimulator } from "../simulator/RideSimulator";
 
 export function createBrowserServices(fakes: Fakes, simulator: RideSimulator): DeviceServices {
@@ -10,7 +11,8 @@ export function createBrowserServices(fakes: Fakes, simulator: RideSimulator): D
     ...fakes,
     serverUrl,
     getNowMs: simulator.getNowMs,
-    openDatabase: openExpoDatabase,
+    openDatabase: async () =>
+      addStorageSwitch(await openExpoDatabase(), () => simulator.store.getState().isStorageFull),
     http: fakes.network.wrapHttpClient(createAxiosHttpClient(serverUrl)),
   };
 }

@@ -20,6 +20,7 @@ export class FakeLocationService implements LocationService {
     isTracking: false,
   }));
   openedSettingsCount = 0;
+  displayFixHandler: ((fix: LocationFix) => void) | null = null;
   private handler: FixHandler | null = null;
 
   async getAccess() {
@@ -39,6 +40,10 @@ export class FakeLocationService implements LocationService {
 
   setFixHandler(handler: FixHandler) {
     this.handler = handler;
+  }
+
+  setDisplayFixHandler(handler: (fix: LocationFix) => void) {
+    this.displayFixHandler = handler;
   }
 
   async startTracking() {

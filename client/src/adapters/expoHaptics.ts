@@ -7,7 +7,7 @@ import {
   performAndroidHapticsAsync,
   selectionAsync,
 } from "expo-haptics";
-import { Platform } from "react-native";
+import { AppState, Platform, Vibration } from "react-native";
 import type { HapticEffect, Haptics } from "../ports/Haptics";
 
 const isAndroid = Platform.OS === "android";
@@ -22,7 +22,28 @@ const EFFECT_PLAYERS: Record<HapticEffect, () => Promise<void>> = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
   pause: () => notificationAsync(NotificationFeedbackType.Warning),
   resume: () => impactAsync(ImpactFeedbackStyle.Heavy),
-  speedAlert: () => notificationAsync(NotificationFeedbackType.Error),
+  alert: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
-export const expoHaptics: Haptics = { playEffect: (effect) => EFFECT_PLAYERS[effect]() };
+const BACKGROUND_PULSE_COUNTS: Partial<Record<HapticEffect, number>> = { resume: 1, pause: 2, alert: 3 };
+const ANDROID_PULSE_MS = 200;
+/** iOS vibrates for a fixed 400 ms. */
+const IOS_PULSE_PERIOD_MS = 600;
+
+/** An Android pattern alternates waits and pulses. An iOS pattern holds only the waits. */
+function createVibrationPattern(pulseCount: number): number[] {
+  return Array.from({ length: pulseCount }).flatMap((_, index) => {
+    if (isAndroid) return [index === 0 ? 0 : ANDROID_PULSE_MS, ANDROID_PULSE_MS];
+    return [index === 0 ? 0 : IOS_PULSE_PERIOD_MS];
+  });
+}
+
+export const expoHaptics: Haptics = {
+  async playEffect(effect) {
+    const pulseCount = BACKGROUND_PULSE_COUNTS[effect];
+    // iOS plays haptics only in the foreground, and they are too faint for a pocket.
+    if (pulseCount && AppState.currentState !== "active")
+      Vibration.vibrate(createVibrationPattern(pulseCount));
+    else await EFFECT_PLAYERS[effect]();
+  },
+};

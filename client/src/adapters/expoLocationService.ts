@@ -6,11 +6,15 @@ import type { LocationAccess, LocationFix, LocationService } from "../ports/Loca
 /** Registrations persist across app updates, so this name must never change. */
 const LOCATION_TASK_NAME = "kickwatt-ride-location";
 
-const TRACKING_OPTIONS: Location.LocationTaskOptions = {
+const FIX_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   timeInterval: 1000,
   // Auto-pause needs fixes at a standstill.
   distanceInterval: 0,
+};
+
+const TRACKING_OPTIONS: Location.LocationTaskOptions = {
+  ...FIX_OPTIONS,
   // Stopping discards deferred fixes.
   deferredUpdatesInterval: 0,
   deferredUpdatesDistance: 0,
@@ -52,6 +56,19 @@ function waitForForeground(): Promise<void> {
   });
 }
 
+let displayFixHandler: ((fix: LocationFix) => void) | null = null;
+let displayWatcher: Location.LocationSubscription | null = null;
+
+/** Android runs the task as a scheduled job, which can be late. A watcher feeds the readout directly. */
+async function startDisplayWatcher(): Promise<void> {
+  const watcher = await Location.watchPositionAsync(
+    { ...FIX_OPTIONS, mayShowUserSettingsDialog: false },
+    (location) => displayFixHandler?.(convertLocation(location)),
+  );
+  displayWatcher?.remove();
+  displayWatcher = watcher;
+}
+
 export const expoLocationService: LocationService = {
   getAccess: async () => determineAccess(await Location.getForegroundPermissionsAsync()),
   requestAccess: async () => determineAccess(await Location.requestForegroundPermissionsAsync()),
@@ -70,6 +87,10 @@ export const expoLocationService: LocationService = {
     );
   },
 
+  setDisplayFixHandler(handler) {
+    displayFixHandler = handler;
+  },
+
   async startTracking({ title, body }) {
     // Android refuses to start a foreground service from the background.
     await waitForForeground();
@@ -77,9 +98,12 @@ export const expoLocationService: LocationService = {
       ...TRACKING_OPTIONS,
       foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
     });
+    if (Platform.OS === "android") await startDisplayWatcher();
   },
 
   async stopTracking() {
+    displayWatcher?.remove();
+    displayWatcher = null;
     if (await TaskManager.isTaskRegisteredAsync(LOCATION_TASK_NAME))
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
   },

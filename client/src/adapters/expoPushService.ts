@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { t } from "i18next";
-import type { NotificationPermission, PushMessage, PushService } from "../ports/PushService";
+import type { LocalReminder, NotificationPermission, PushMessage, PushService } from "../ports/PushService";
 
 const CHANNEL_ID = "reminders";
 
@@ -17,6 +17,18 @@ async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: t("reminderChannel"),
     importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function scheduleReminder({ id, title, body, fireAtMs, path }: LocalReminder): Promise<void> {
+  await createChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { path } },
+    trigger:
+      fireAtMs > Date.now()
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: CHANNEL_ID }
+        : { channelId: CHANNEL_ID },
   });
 }
 
@@ -51,27 +63,26 @@ export function createExpoPushService(): PushService {
     }),
   });
 
+  let lastOperation: Promise<unknown> = Promise.resolve();
+
+  /** A cancellation must not overtake the scheduling of the same reminder. */
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    const result = lastOperation.then(operation);
+    lastOperation = Promise.allSettled([result]);
+    return result;
+  }
+
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     register: createChannel,
     onMessage: subscribeToMessages,
-    cancelReminder: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
+    schedule: (reminder) => runInOrder(() => scheduleReminder(reminder)),
+    cancelReminder: (reminderId) =>
+      runInOrder(() => Notifications.cancelScheduledNotificationAsync(reminderId)),
 
     async requestPermission() {
       await createChannel();
       return convertPermission(await Notifications.requestPermissionsAsync());
-    },
-
-    async schedule({ id, title, body, fireAtMs, path }) {
-      await createChannel();
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data: { path } },
-        trigger:
-          fireAtMs > Date.now()
-            ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: CHANNEL_ID }
-            : { channelId: CHANNEL_ID },
-      });
     },
 
     async cancelAllReminders() {

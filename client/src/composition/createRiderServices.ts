@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand";
 import type { ApiClient } from "../api/ApiClient";
 import { createQueryClient, persistQueryCache } from "../api/queryClient";
+import { RideAlerts } from "../features/recording/RideAlerts";
 import { DEFAULT_SETTINGS, type Settings } from "../features/settings/settings";
 import { UploadQueue } from "../features/upload/UploadQueue";
 import { VoltQueue } from "../features/volts/VoltQueue";
@@ -20,7 +21,7 @@ export interface RiderServices {
   settingsStore: ProfileStore<Settings>;
   uploadQueue: UploadQueue;
   voltQueue: VoltQueue;
-  /** Queued requests stay stored for the rider's next sign-in. */
+  /** Also stops the ride alerts. Queued requests stay stored for the rider's next sign-in. */
   stopQueues(): void;
   deleteQueryCache(): Promise<void>;
 }
@@ -37,15 +38,17 @@ export async function createRiderServices(
     getProfileStorageKey(profileId, "queryCache"),
   );
   const settingsStore = await loadProfileStore(profileId, "settings", DEFAULT_SETTINGS);
+  const profileStore = createStore(() => profile);
   const uploadQueue = await UploadQueue.startQueue({ ...app, profileId, api, queryClient });
   const voltQueue = await VoltQueue.startQueue({ ...app, profileId, api, queryClient });
+  const rideAlerts = new RideAlerts({ ...app, profileId, profileStore, settingsStore });
 
   return {
     profileId,
     api,
     queryClient,
     responseCache: new ResponseCache(app.database, profileId),
-    profileStore: createStore(() => profile),
+    profileStore,
     settingsStore,
     uploadQueue,
     voltQueue,
@@ -53,6 +56,7 @@ export async function createRiderServices(
     stopQueues() {
       uploadQueue.stopQueue();
       voltQueue.stopQueue();
+      rideAlerts.stopAlerts();
     },
   };
 }

@@ -1,5 +1,6 @@
-export type HapticEffect = "selection" | "volt" | "success" | "pause" | "resume" | "speedAlert";
+export type HapticEffect = "selection" | "volt" | "success" | "pause" | "resume" | "alert";
 
 export interface Haptics {
+  /** "pause", "resume" and "alert" also play with the screen off. */
   playEffect(effect: HapticEffect): Promise<void>;
 }

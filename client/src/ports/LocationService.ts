@@ -16,6 +16,8 @@ export interface LocationService {
   openSettings(access: LocationAccess): Promise<void>;
   /** Must be called while the entry module loads, because a headless start delivers fixes at once. */
   setFixHandler(handler: FixHandler): void;
+  /** Receives fixes in the foreground ahead of the fix handler, on a platform that can delay its batches. */
+  setDisplayFixHandler(handler: (fix: LocationFix) => void): void;
   /** notification is the text of Android's foreground service. Safe to repeat. */
   startTracking(notification: { title: string; body: string }): Promise<void>;
   /** Safe to call when nothing is tracked. */

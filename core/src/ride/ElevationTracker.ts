@@ -1,5 +1,7 @@
 const MEAN_WINDOW_MS = 30_000;
 const HYSTERESIS_M = 5;
+/** No road climbs this far within MEAN_WINDOW_MS, but a receiver that regains its signal can report it. */
+const MAX_STEP_M = 100;
 
 /** Elevation gain: a rolling mean of the altitude, then a hysteresis. */
 export class ElevationTracker {
@@ -12,6 +14,9 @@ export class ElevationTracker {
 
   /** Readings during a stop are added too, so that the mean rests on a full window when the ride resumes. */
   addAltitude(t: number, altitudeM: number): void {
+    const previous = this.readings.at(-1);
+    if (previous && t - previous.t <= MEAN_WINDOW_MS && Math.abs(altitudeM - previous.altitudeM) > MAX_STEP_M)
+      return;
     this.readings.push({ t, altitudeM });
     this.altitudeSumM += altitudeM;
     while (this.readings[0] && t - this.readings[0].t > MEAN_WINDOW_MS) {

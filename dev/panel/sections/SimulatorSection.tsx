@@ -1,14 +1,23 @@
 import { useStore } from "zustand";
 import type { DevTools } from "../../entry/DevTools";
-import { SCENARIOS } from "../../simulator/scenarios";
+import { GPS_SIGNALS, SCENARIOS } from "../../simulator/scenarios";
 import { PanelButton, PanelChoice, PanelRow, PanelSection, PanelText } from "../controls";
 import { PanelSlider } from "../PanelSlider";
 
 const MAX_SLIDER_SPEED_KMH = 60;
 const SKIP_MINUTES = [1, 10];
 
-export function SimulatorSection({ simulator }: DevTools) {
+export function SimulatorSection({ simulator, services: { recorder } }: DevTools) {
   const { speedKmh, signal } = useStore(simulator.store);
+
+  async function moveOffWhilePaused() {
+    await recorder.setManuallyPaused(true);
+    await simulator.playScenario([
+      { seconds: 6, speedKmh: 0 },
+      { seconds: 10, speedKmh: 20 },
+    ]);
+  }
+
   return (
     <PanelSection title="Ride simulator">
       <PanelText>{`Target speed: ${Math.round(speedKmh)} km/h`}</PanelText>
@@ -30,7 +39,7 @@ export function SimulatorSection({ simulator }: DevTools) {
       </PanelRow>
       <PanelChoice
         label="GPS signal"
-        options={["good", "weak", "none"]}
+        options={GPS_SIGNALS}
         value={signal}
         onChange={(value) => simulator.store.setState({ signal: value })}
       />
@@ -39,6 +48,7 @@ export function SimulatorSection({ simulator }: DevTools) {
         {Object.entries(SCENARIOS).map(([label, steps]) => (
           <PanelButton key={label} label={label} onPress={() => simulator.playScenario(steps)} />
         ))}
+        <PanelButton label="Move off while paused" onPress={moveOffWhilePaused} />
       </PanelRow>
     </PanelSection>
   );

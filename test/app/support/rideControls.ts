@@ -9,6 +9,7 @@ export async function startRide() {
 
 export async function finishRide() {
   await pressButton("Finish");
+  await pressButton("Save ride");
 }
 
 /** Records 1 km from Home and ends on the ride's report. */

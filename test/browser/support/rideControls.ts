@@ -8,4 +8,5 @@ export async function startRide(page: Page) {
 
 export async function finishRide(page: Page) {
   await clickButton(page, "Finish");
+  await clickButton(page, "Save ride");
 }

@@ -1,49 +1,47 @@
-import { MAX_RIDE_DURATION_MS } from "@kickwatt/core/ride/thresholds";
-import { ridePointSchema } from "@kickwatt/core/schemas/ride";
+import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { randomUUID } from "expo-crypto";
-import { t } from "i18next";
 import { createStore } from "zustand";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
-import type { LocalRideRepository } from "../rides/LocalRideRepository";
-import { ActiveRide } from "./core/ActiveRide";
-import type { LiveRide } from "./core/liveRide";
-import { MotionSampler } from "./core/MotionSampler";
+import type { RunningRide } from "../rides/core/localRide";
+import type { AutoFinishReason, RecorderState } from "./core/liveRide";
+import { LocationTracker } from "./LocationTracker";
+import { RecordingSession, type SessionDependencies } from "./RecordingSession";
 
 const TICK_INTERVAL_MS = 500;
+const HEALTH_CHECK_INTERVAL_MS = 5000;
 
-interface RecorderDependencies extends Pick<
-  DeviceServices,
-  "location" | "motion" | "getNowMs" | "crashReporter"
-> {
-  localRides: LocalRideRepository;
-}
+type RecorderDependencies = SessionDependencies & Pick<DeviceServices, "location" | "motion">;
 
-/** Records one ride at a time. Every change is written to SQLite before the store shows it. */
+/** Records one ride at a time, with no component mounted. */
 export class RideRecorder {
-  readonly store = createStore<{ ride: LiveRide | null }>(() => ({ ride: null }));
-  private readonly motionSampler = new MotionSampler();
-  private activeRide: ActiveRide | null = null;
+  readonly store = createStore<RecorderState>(() => ({ ride: null, fault: null, autoFinishedRide: null }));
+  private readonly tracker: LocationTracker;
+  private session: RecordingSession | null = null;
   private stopSampling: (() => void) | null = null;
+  private wasOverAtLastCheck = false;
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly dependencies: RecorderDependencies) {
-    dependencies.location.setFixHandler((fixes) =>
-      this.recordFixes(fixes).catch(dependencies.crashReporter.reportError),
-    );
+    const { location, crashReporter } = dependencies;
+    this.tracker = new LocationTracker(location, crashReporter);
+    location.setFixHandler((fixes) => this.recordFixes(fixes).catch(crashReporter.reportError));
+    location.setDisplayFixHandler((fix) => {
+      this.session?.addDisplayFix(fix);
+      this.publishSnapshot();
+    });
   }
 
-  /** Continues the ride that was running when the process ended. */
+  /** Continues the ride that was running when the process ended, or finishes it if it is over by now. */
   restoreRide(): Promise<void> {
-    const { localRides, location, crashReporter } = this.dependencies;
+    const { localRides, getNowMs } = this.dependencies;
     return this.runExclusively(async () => {
-      const ride = await localRides.findRunningRide();
-      if (!ride) return location.stopTracking();
-      const activeRide = new ActiveRide(ride);
-      activeRide.addStoredPoints(await localRides.listPoints(ride.id));
-      this.activateRide(activeRide);
-      // Not awaited: in a headless start it waits for the foreground, while the registered task delivers fixes.
-      this.startTracking().catch(crashReporter.reportError);
+      const row = await localRides.findRunningRide();
+      if (!row) return this.tracker.stopTracking();
+      const session = this.openSession(row, await localRides.listPoints(row.id));
+      const finishReason = session.ride.getFinishReason(getNowMs());
+      if (finishReason) await this.finishAutomatically(session, finishReason);
+      else await this.tracker.checkAccess({ isRestartForced: true });
     });
   }
 
@@ -51,111 +49,140 @@ export class RideRecorder {
   startRide(profileId: string, scooterId: string): Promise<void> {
     const { localRides, getNowMs } = this.dependencies;
     return this.runExclusively(async () => {
-      if (this.activeRide) return;
+      if (this.session) return;
       // If the insert fails, the first fix finds no ride and stops the tracking.
-      await this.startTracking();
-      const ride = {
+      await this.tracker.startTracking();
+      const row = {
         id: randomUUID(),
         profileId,
         scooterId,
         startedAtMs: getNowMs(),
         fixOffsetMs: 0,
+        clockOffsetMs: 0,
         manualPauses: [],
       };
-      await localRides.insertRunningRide(ride);
-      this.activateRide(new ActiveRide(ride));
+      await localRides.insertRunningRide(row);
+      this.dismissAutoFinishedRide();
+      this.openSession(row, []);
     });
   }
 
   setManuallyPaused(isPaused: boolean): Promise<void> {
     return this.runExclusively(async () => {
-      const { activeRide } = this;
-      if (!activeRide || activeRide.isManuallyPaused() === isPaused) return;
-      const nowMs = activeRide.clock.getNowMs(this.dependencies.getNowMs());
-      const manualPauses = isPaused
-        ? [...activeRide.manualPauses, { startedAtMs: nowMs, endedAtMs: null }]
-        : activeRide.manualPauses.map((pause) => ({ ...pause, endedAtMs: pause.endedAtMs ?? nowMs }));
-      await this.dependencies.localRides.updateManualPauses(activeRide.ride.id, manualPauses);
-      activeRide.setManualPauses(manualPauses);
-      this.publishSnapshot();
+      this.session?.ride.setManuallyPaused(isPaused, this.dependencies.getNowMs());
+      await this.session?.saveProgress();
     });
   }
 
   /** Saves the ride as pending, which is where the upload queue finds it. Returns its id, or null if none was running. */
   finishRide(): Promise<string | null> {
     return this.runExclusively(async () => {
-      if (!this.activeRide) return null;
-      const { ride, clock } = this.activeRide;
-      const endedAtMs = Math.min(
-        clock.getNowMs(this.dependencies.getNowMs()),
-        ride.startedAtMs + MAX_RIDE_DURATION_MS,
-      );
-      await this.dependencies.localRides.finishRide(ride.id, endedAtMs);
-      await this.deactivateRide();
-      return ride.id;
+      const { session } = this;
+      if (!session) return null;
+      await session.saveFinishedRide("now");
+      await this.closeSession();
+      return session.ride.getRow().id;
     });
+  }
+
+  /** Deletes the running ride and its points. */
+  discardRide(): Promise<void> {
+    return this.runExclusively(async () => {
+      if (!this.session) return;
+      const { profileId, id } = this.session.ride.getRow();
+      await this.dependencies.localRides.deleteRide(profileId, id);
+      await this.closeSession();
+    });
+  }
+
+  /** For a return to the foreground: the access can have changed, and the platform can have ended the task. */
+  refreshTracking(): Promise<void> {
+    return this.runExclusively(async () => {
+      if (this.session)
+        await this.tracker.checkAccess({
+          isRestartForced: this.session.createSnapshot().gpsState !== "good",
+        });
+    });
+  }
+
+  dismissResumeSuggestion(): void {
+    this.session?.ride.dismissResumeSuggestion();
+    this.publishSnapshot();
+  }
+
+  dismissAutoFinishedRide(): void {
+    this.store.setState({ autoFinishedRide: null });
   }
 
   private recordFixes(fixes: LocationFix[]): Promise<void> {
-    const { localRides, location, getNowMs } = this.dependencies;
-    const validFixes = fixes.flatMap(
-      (fix) =>
-        ridePointSchema.safeParse({ ...fix, accelMag: this.motionSampler.getAccelMag(fix.t) }).data ?? [],
-    );
-    const receivedAtMs = getNowMs();
-
     return this.runExclusively(async () => {
-      const { activeRide } = this;
-      if (!activeRide) return location.stopTracking();
-      const previousOffsetMs = activeRide.clock.fixOffsetMs;
-      const points = activeRide.selectPoints(validFixes, receivedAtMs);
-      await localRides.insertPoints(activeRide.ride.id, points);
-      if (activeRide.clock.fixOffsetMs !== previousOffsetMs)
-        await localRides.updateFixOffset(activeRide.ride.id, activeRide.clock.fixOffsetMs);
-      activeRide.addStoredPoints(points);
-      this.publishSnapshot();
+      const { session } = this;
+      if (!session) return this.tracker.stopTracking();
+      const finishReason = await session.recordFixes(fixes);
+      if (finishReason) await this.finishAutomatically(session, finishReason);
     });
   }
 
-  /** Fix handlers can overlap with each other and with the rider's taps. */
+  /** Covers what no fix triggers: a retry of the storage, lost access, and a ride that is over. */
+  private checkHealth(): Promise<void> {
+    return this.runExclusively(async () => {
+      const { session } = this;
+      if (!session) return;
+      if (session.isStorageFailing) await session.saveProgress();
+      if (this.tracker.fault || session.createSnapshot().gpsState !== "good")
+        await this.tracker.checkAccess();
+
+      // Two checks must agree, which leaves the next fixes time to reveal a jump of the phone's clock.
+      const finishReason = session.ride.getFinishReason(this.dependencies.getNowMs());
+      if (finishReason && this.wasOverAtLastCheck) await this.finishAutomatically(session, finishReason);
+      else this.wasOverAtLastCheck = finishReason !== null;
+    });
+  }
+
+  private async finishAutomatically(session: RecordingSession, reason: AutoFinishReason): Promise<void> {
+    const { id, profileId } = session.ride.getRow();
+    await session.saveFinishedRide("lastMovement");
+    await this.closeSession();
+    this.store.setState({ ride: null, fault: null, autoFinishedRide: { id, profileId, reason } });
+  }
+
+  /** Fix handlers can overlap with each other and with the rider's taps. The store shows each operation's outcome. */
   private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
+    const result = this.lastOperation.then(operation).finally(() => this.publishSnapshot());
     this.lastOperation = Promise.allSettled([result]);
     return result;
   }
 
-  private startTracking(): Promise<void> {
-    return this.dependencies.location.startTracking({
-      title: t("serviceNotification.title", { ns: "recording" }),
-      body: t("serviceNotification.body", { ns: "recording" }),
-    });
-  }
-
-  private activateRide(activeRide: ActiveRide): void {
-    const { motion, getNowMs } = this.dependencies;
+  private openSession(row: RunningRide, storedPoints: RidePoint[]): RecordingSession {
+    const { motion, getNowMs, crashReporter } = this.dependencies;
+    const session = new RecordingSession(this.dependencies, row, storedPoints);
     const unsubscribeMotion = motion.onAcceleration((accelMag) =>
-      this.motionSampler.addReading(getNowMs(), accelMag),
+      session.motionSampler.addReading(getNowMs(), accelMag),
     );
-    const tickTimer = setInterval(() => this.publishSnapshot(), TICK_INTERVAL_MS);
+    const timers = [
+      setInterval(() => this.publishSnapshot(), TICK_INTERVAL_MS),
+      setInterval(() => this.checkHealth().catch(crashReporter.reportError), HEALTH_CHECK_INTERVAL_MS),
+    ];
     this.stopSampling = () => {
       unsubscribeMotion();
-      clearInterval(tickTimer);
+      for (const timer of timers) clearInterval(timer);
     };
-    this.activeRide = activeRide;
-    this.publishSnapshot();
+    this.wasOverAtLastCheck = false;
+    this.session = session;
+    return session;
   }
 
-  private async deactivateRide(): Promise<void> {
+  private async closeSession(): Promise<void> {
     this.stopSampling?.();
-    this.activeRide = null;
-    await this.dependencies.location.stopTracking().catch(this.dependencies.crashReporter.reportError);
-    this.publishSnapshot();
+    this.session = null;
+    await this.tracker.stopTracking();
   }
 
   private publishSnapshot(): void {
-    const nowMs = this.dependencies.getNowMs();
+    const { session, tracker } = this;
     this.store.setState({
-      ride: this.activeRide?.createSnapshot(nowMs, this.motionSampler.isAtRest(nowMs)) ?? null,
+      ride: session?.createSnapshot() ?? null,
+      fault: tracker.fault ?? (session?.isStorageFailing ? "storage" : null),
     });
   }
 }

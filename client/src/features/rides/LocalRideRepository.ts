@@ -1,6 +1,6 @@
+import type { RideResult } from "@kickwatt/core/ride/RideEngine";
 import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
-import type { ManualPause } from "@kickwatt/core/ride/types";
-import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
+import type { RideRecording } from "@kickwatt/core/ride/verifyRide";
 import { rideMetricsSchema, ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
 import { z } from "zod";
 import { createJsonColumnSchema, type LocalDatabase } from "../../storage/LocalDatabase";
@@ -20,6 +20,7 @@ const runningRideRowSchema = z.object({
   scooterId: z.string(),
   startedAtMs: z.number(),
   fixOffsetMs: z.number(),
+  clockOffsetMs: z.number(),
   manualPauses: manualPausesColumnSchema,
 });
 
@@ -33,8 +34,8 @@ const finishedRideRowSchema = runningRideRowSchema.extend({
 
 const SELECT_RIDES = `
   SELECT id, profile_id AS profileId, scooter_id AS scooterId, status, started_at_ms AS startedAtMs,
-    ended_at_ms AS endedAtMs, fix_offset_ms AS fixOffsetMs, manual_pauses AS manualPauses, metrics,
-    trimmed_polyline AS trimmedPolyline, reject_reason AS rejectReason
+    ended_at_ms AS endedAtMs, fix_offset_ms AS fixOffsetMs, clock_offset_ms AS clockOffsetMs,
+    manual_pauses AS manualPauses, metrics, trimmed_polyline AS trimmedPolyline, reject_reason AS rejectReason
   FROM rides`;
 
 const SELECT_FINISHED_RIDES = `${SELECT_RIDES} WHERE status <> 'recording' AND profile_id = ?`;
@@ -58,18 +59,9 @@ export class LocalRideRepository {
     return ride ?? null;
   }
 
-  updateManualPauses(rideId: string, manualPauses: ManualPause[]): Promise<void> {
-    return this.database.runStatement("UPDATE rides SET manual_pauses = ? WHERE id = ?", [
-      JSON.stringify(manualPauses),
-      rideId,
-    ]);
-  }
-
-  updateFixOffset(rideId: string, fixOffsetMs: number): Promise<void> {
-    return this.database.runStatement("UPDATE rides SET fix_offset_ms = ? WHERE id = ?", [
-      fixOffsetMs,
-      rideId,
-    ]);
+  updateRunningRide({ id, manualPauses, fixOffsetMs, clockOffsetMs }: RunningRide): Promise<void> {
+    const sql = "UPDATE rides SET manual_pauses = ?, fix_offset_ms = ?, clock_offset_ms = ? WHERE id = ?";
+    return this.database.runStatement(sql, [JSON.stringify(manualPauses), fixOffsetMs, clockOffsetMs, id]);
   }
 
   async insertPoints(rideId: string, points: RidePoint[]): Promise<void> {
@@ -101,18 +93,23 @@ export class LocalRideRepository {
     );
   }
 
-  /** Marks the running ride pending, with the figures that the server will compute from the same points. */
-  async finishRide(rideId: string, endedAtMs: number): Promise<void> {
-    const ride = await this.findRunningRide();
-    if (ride?.id !== rideId) throw new Error(`Ride ${rideId} is not running`);
+  /** Marks the running ride pending, without the points and pauses that follow endedAtMs. */
+  async finishRide(ride: RunningRide, endedAtMs: number, { metrics, sections }: RideResult): Promise<void> {
+    const manualPauses = ride.manualPauses.filter((pause) => pause.startedAtMs < endedAtMs);
     await this.database.runStatement("DELETE FROM ride_points WHERE ride_id = ? AND t > ?", [
-      rideId,
+      ride.id,
       endedAtMs,
     ]);
-    const { metrics, sections } = verifyRide({ ...ride, endedAtMs, points: await this.listPoints(rideId) });
     await this.database.runStatement(
-      "UPDATE rides SET status = 'pending', ended_at_ms = ?, metrics = ?, trimmed_polyline = ? WHERE id = ?",
-      [endedAtMs, JSON.stringify(metrics), createTrimmedPolyline(sections), rideId],
+      `UPDATE rides SET status = 'pending', ended_at_ms = ?, manual_pauses = ?, metrics = ?, trimmed_polyline = ?
+       WHERE id = ?`,
+      [
+        endedAtMs,
+        JSON.stringify(manualPauses),
+        JSON.stringify(metrics),
+        createTrimmedPolyline(sections),
+        ride.id,
+      ],
     );
   }
 

@@ -1,42 +1,51 @@
-import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
+import Lock from "lucide-react-native/icons/lock";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { showErrorToast } from "../../../components/showToast";
+import { useLayoutSize } from "../../../components/useLayoutSize";
 import { useServices } from "../../../composition/useServices";
 import { useLiveRide } from "../hooks/useLiveRide";
+import { RideIconButton } from "./RideIconButton";
 
-export function RideControls() {
+/** In a narrower row, at a font scale of 1, the labels need the icons' space. */
+const MIN_WIDTH_WITH_ICONS = 325;
+
+interface RideControlsProps {
+  isCompact: boolean;
+  onLock: () => void;
+  onFinish: () => void;
+}
+
+export function RideControls({ isCompact, onLock, onFinish }: RideControlsProps) {
   const { t } = useTranslation("recording");
   const { recorder } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const { size, onLayout } = useLayoutSize();
   const isPaused = useLiveRide((ride) => ride.state === "manualPause");
-  const finish = useMutation({
-    mutationFn: () => recorder.finishRide(),
-    onSuccess: (rideId) => router.replace(rideId ? `/rides/${rideId}` : "/"),
-    onError: showErrorToast,
-  });
+  const hasIcons = !size || size.width >= MIN_WIDTH_WITH_ICONS * fontScale;
+  const pauseIcon = isPaused ? Play : Pause;
 
   return (
-    <View className="flex-row gap-3">
+    <View onLayout={onLayout} className={`flex-row ${isCompact ? "gap-2" : "gap-3"}`}>
+      <RideIconButton isOutlined icon={Lock} accessibilityLabel={t("lock")} onPress={onLock} />
       <Button
         variant="secondary"
         size="large"
-        icon={isPaused ? Play : Pause}
+        icon={hasIcons ? pauseIcon : undefined}
         label={t(isPaused ? "resume" : "pause")}
         onPress={() => recorder.setManuallyPaused(!isPaused).catch(showErrorToast)}
         className="flex-1"
       />
       <Button
         size="large"
-        icon={Flag}
+        icon={hasIcons ? Flag : undefined}
         label={t("finish")}
-        onPress={finish.mutate}
-        isLoading={finish.isPending}
-        className="flex-1"
+        onPress={onFinish}
+        className="min-w-[37%]"
       />
     </View>
   );

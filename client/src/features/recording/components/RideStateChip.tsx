@@ -1,14 +1,14 @@
-import CircleDot from "lucide-react-native/icons/circle-dot";
+import Circle from "lucide-react-native/icons/circle";
 import Hand from "lucide-react-native/icons/hand";
 import Pause from "lucide-react-native/icons/pause";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../../components/Chip";
 import { useLiveRide } from "../hooks/useLiveRide";
 
-const STATE_APPEARANCES = {
-  recording: { tone: "primary", icon: CircleDot },
-  autoPaused: { tone: "warning", icon: Pause },
-  manualPause: { tone: "silver", icon: Hand },
+export const STATE_APPEARANCES = {
+  recording: { tone: "primary", icon: Circle, isIconFilled: true },
+  autoPaused: { tone: "warning", icon: Pause, isIconFilled: true },
+  manualPause: { tone: "silver", icon: Hand, isIconFilled: false },
 } as const;
 
 export function RideStateChip({ size }: { size?: "large" }) {

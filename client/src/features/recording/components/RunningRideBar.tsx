@@ -1,34 +1,79 @@
 import { router } from "expo-router";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Flag from "lucide-react-native/icons/flag";
+import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
+import { HexagonIcon } from "../../../components/HexagonIcon";
+import { IconButton } from "../../../components/IconButton";
+import { ListRow } from "../../../components/ListRow";
+import { useServices } from "../../../composition/useServices";
 import { formatDuration } from "../../../format/quantities";
 import { useFormatters } from "../../../format/useFormatters";
+import { TOUCH_TARGETS } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
-import { useLiveRide } from "../hooks/useLiveRide";
+import { useAutoFinishedRide, useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { RideStateChip } from "./RideStateChip";
 
-/** Shows the running ride above the tabs and leads back to it. */
+function AutoFinishedBar() {
+  const { t } = useTranslation("recording");
+  const { recorder } = useServices();
+  const ride = useAutoFinishedRide();
+  if (!ride) return null;
+
+  return (
+    <View className="border-b border-outline py-1 pl-4 pr-1">
+      <ListRow
+        leading={<HexagonIcon icon={Flag} size={40} />}
+        title={t("autoFinished.title")}
+        subtitle={t(`autoFinished.${ride.reason}`)}
+        onPress={() => {
+          router.push(`/rides/${ride.id}`);
+          recorder.dismissAutoFinishedRide();
+        }}
+        trailing={
+          <IconButton
+            icon={X}
+            color="onSurfaceVariant"
+            accessibilityLabel={t("close", { ns: "common" })}
+            onPress={() => recorder.dismissAutoFinishedRide()}
+          />
+        }
+      />
+    </View>
+  );
+}
+
+/** Shows the running ride above the tabs and leads back to it. A ride that finished itself stays until dismissed. */
 export function RunningRideBar() {
   const { t } = useTranslation("recording");
   const { colors } = useTheme();
   const { formatDistanceLabel } = useFormatters();
+  const fault = useRecordingFault();
+  const resumePrompt = useLiveRide((ride) => (ride.isResumeSuggested ? t("resumePrompt.title") : null));
   const summary = useLiveRide(
     (ride) => `${formatDistanceLabel(ride.distanceM, 2)} · ${formatDuration(ride.elapsedSeconds)}`,
   );
-  if (summary === null) return null;
+  if (summary === null) return <AutoFinishedBar />;
+  const warning = fault ? t(`fault.${fault}.title`) : resumePrompt;
 
   return (
     <Pressable
       role="button"
       aria-label={t("openRunningRide")}
       onPress={() => router.navigate("/ride")}
-      className="min-h-16 flex-row items-center gap-3 border-b border-outline px-4 active:opacity-70"
+      className="flex-row items-center gap-3 border-b border-outline px-4 active:opacity-70"
+      style={{ minHeight: TOUCH_TARGETS.riding }}
     >
       <RideStateChip />
-      <AppText variant="strong" className="flex-1 text-right" style={{ fontVariant: ["tabular-nums"] }}>
-        {summary}
+      <AppText
+        variant="strong"
+        color={warning ? "warning" : "onSurface"}
+        className="flex-1 text-right"
+        style={{ fontVariant: ["tabular-nums"] }}
+      >
+        {warning ?? summary}
       </AppText>
       <ChevronUp size={22} color={colors.onSurfaceVariant} />
     </Pressable>

@@ -6,29 +6,46 @@ import { useFormatters } from "../../../format/useFormatters";
 import { FONT_FAMILIES } from "../../../theme/tokens";
 import { useLiveRide } from "../hooks/useLiveRide";
 
-export function SpeedReadout() {
+/** In points, at the gauge's full size. */
+const SIZES = { top: 72, lineHeight: 184, twoDigits: 152, threeDigits: 118, unit: 19, unitTop: 244 };
+
+/** The number at the centre of the gauge. scale is that of the gauge. */
+export function SpeedReadout({ scale }: { scale: number }) {
   const { t } = useTranslation("recording");
   const { units, formatSpeed } = useFormatters();
   const speed = useLiveRide(({ speedKmh }) => (speedKmh === null ? null : formatSpeed(speedKmh, 0).value));
   const unit = SPEED_UNITS[units];
+  const text = speed ?? "– –";
   return (
     <View
       accessible
       aria-label={speed === null ? t("speedUnknown") : t("speed", { speed, unit })}
-      className="items-center"
+      className="absolute inset-0"
     >
       <AppText
         allowFontScaling={false}
+        className="absolute inset-x-0 text-center"
         style={{
+          top: SIZES.top * scale,
           fontFamily: FONT_FAMILIES.figure,
-          fontSize: 150,
-          lineHeight: 180,
+          fontSize: (text.length > 2 ? SIZES.threeDigits : SIZES.twoDigits) * scale,
+          lineHeight: SIZES.lineHeight * scale,
           fontVariant: ["tabular-nums"],
         }}
       >
-        {speed ?? "– –"}
+        {text}
       </AppText>
-      <AppText variant="heading" color="onSurfaceVariant">
+      <AppText
+        variant="strong"
+        color="onSurfaceVariant"
+        allowFontScaling={false}
+        className="absolute inset-x-0 text-center"
+        style={{
+          top: SIZES.unitTop * scale,
+          fontSize: SIZES.unit * scale,
+          lineHeight: SIZES.unit * 1.3 * scale,
+        }}
+      >
         {unit}
       </AppText>
     </View>

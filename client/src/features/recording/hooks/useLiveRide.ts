@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
+import { useRider } from "../../../composition/useRider";
 import { useServices } from "../../../composition/useServices";
-import type { LiveRide } from "../core/liveRide";
+import type { AutoFinishedRide, LiveRide, RecordingFault } from "../core/liveRide";
 
 /** Selects one primitive of the running ride, so that a fix renders only what changed. Null when no ride runs. */
 export function useLiveRide<Value>(selectValue: (ride: LiveRide) => Value): Value | null {
@@ -9,4 +10,15 @@ export function useLiveRide<Value>(selectValue: (ride: LiveRide) => Value): Valu
 
 export function useIsRideRunning(): boolean {
   return useLiveRide((ride) => ride.id) !== null;
+}
+
+export function useRecordingFault(): RecordingFault | null {
+  return useStore(useServices().recorder.store, ({ fault }) => fault);
+}
+
+/** The signed-in rider's ride that finished itself, until they dismiss the notice. */
+export function useAutoFinishedRide(): AutoFinishedRide | null {
+  const { profileId } = useRider();
+  const ride = useStore(useServices().recorder.store, ({ autoFinishedRide }) => autoFinishedRide);
+  return ride?.profileId === profileId ? ride : null;
 }

@@ -9,8 +9,13 @@ import { useServices } from "../../../composition/useServices";
  * null scooterId, and the location explanation without access. "replace" leaves the calling screen.
  */
 export function useStartRide(navigationMethod: "navigate" | "replace" = "navigate") {
-  const { recorder, location } = useServices();
+  const { recorder, location, push, crashReporter } = useServices();
   const { profileId } = useRider();
+
+  /** Android's recording notification and the forgotten-ride reminder both need the permission. */
+  async function requestNotificationPermission(): Promise<void> {
+    if ((await push.getPermission()) === "undetermined") await push.requestPermission();
+  }
 
   return useMutation({
     mutationFn: async (scooterId: string | null) => {
@@ -18,6 +23,7 @@ export function useStartRide(navigationMethod: "navigate" | "replace" = "navigat
       if (scooterId === null) return "/add-scooter";
       if ((await location.getAccess()) !== "granted") return `/location-access?scooterId=${scooterId}`;
       await recorder.startRide(profileId, scooterId);
+      requestNotificationPermission().catch(crashReporter.reportError);
       return "/ride";
     },
     onSuccess: (path) => router[navigationMethod](path),

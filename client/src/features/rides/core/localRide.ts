@@ -1,12 +1,18 @@
 import type { ManualPause } from "@kickwatt/core/ride/types";
 
+/** Both are 0 unless the phone's clock was changed during the ride or disagrees with GPS time. */
+export interface ClockOffsets {
+  /** Added to the timestamps of new fixes. */
+  fixOffsetMs: number;
+  /** Added to the phone's clock. */
+  clockOffsetMs: number;
+}
+
 /** The stored row of a ride between Start and Finish. */
-export interface RunningRide {
+export interface RunningRide extends ClockOffsets {
   id: string;
   profileId: string;
   scooterId: string;
   startedAtMs: number;
-  /** Added to the timestamps of new fixes, after the phone's clock was set back. */
-  fixOffsetMs: number;
   manualPauses: ManualPause[];
 }

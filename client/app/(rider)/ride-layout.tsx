@@ -1,0 +1,1 @@
+export { RideLayoutScreen as default } from "../../src/features/recording/screens/RideLayoutScreen";

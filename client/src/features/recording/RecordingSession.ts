@@ -1,0 +1,88 @@
+import { ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
+import type { DeviceServices } from "../../ports/DeviceServices";
+import type { LocationFix } from "../../ports/LocationService";
+import type { RunningRide } from "../rides/core/localRide";
+import type { LocalRideRepository } from "../rides/LocalRideRepository";
+import { ActiveRide } from "./core/ActiveRide";
+import type { AutoFinishReason, LiveRide } from "./core/liveRide";
+import { MotionSampler } from "./core/MotionSampler";
+
+export interface SessionDependencies extends Pick<DeviceServices, "getNowMs" | "crashReporter"> {
+  localRides: LocalRideRepository;
+}
+
+/** One running ride and its copy in SQLite. What a write could not store stays in memory for the next write. */
+export class RecordingSession {
+  ride: ActiveRide;
+  isStorageFailing = false;
+  readonly motionSampler = new MotionSampler();
+  private unsavedPoints: RidePoint[] = [];
+  private savedRowJson: string;
+
+  constructor(
+    private readonly dependencies: SessionDependencies,
+    row: RunningRide,
+    storedPoints: RidePoint[],
+  ) {
+    this.ride = new ActiveRide(row, storedPoints);
+    this.savedRowJson = JSON.stringify(row);
+  }
+
+  /** Returns the reason if the fixes show that the ride is over. */
+  async recordFixes(fixes: LocationFix[]): Promise<AutoFinishReason | null> {
+    const validFixes = fixes.flatMap((fix) => this.parseFix(fix) ?? []);
+    const { points, finishReason } = this.ride.addFixes(validFixes, this.dependencies.getNowMs());
+    for (const point of points) this.unsavedPoints.push(point);
+    await this.saveProgress();
+    return finishReason;
+  }
+
+  addDisplayFix(fix: LocationFix): void {
+    const validFix = this.parseFix(fix);
+    if (validFix) this.ride.addDisplayFix(validFix, this.dependencies.getNowMs());
+  }
+
+  /** Never rejects: isStorageFailing tells the outcome. */
+  async saveProgress(): Promise<void> {
+    const { localRides, crashReporter } = this.dependencies;
+    const row = this.ride.getRow();
+    const rowJson = JSON.stringify(row);
+    try {
+      // The row comes first, because its pauses and offsets decide how the points are replayed.
+      if (rowJson !== this.savedRowJson) await localRides.updateRunningRide(row);
+      this.savedRowJson = rowJson;
+      await localRides.insertPoints(row.id, this.unsavedPoints);
+      this.unsavedPoints = [];
+      this.isStorageFailing = false;
+    } catch (error) {
+      if (!this.isStorageFailing) crashReporter.reportError(error);
+      this.isStorageFailing = true;
+    }
+  }
+
+  /** Stores the ride as pending. If that fails, it rejects and the ride can go on. */
+  async saveFinishedRide(end: "now" | "lastMovement"): Promise<void> {
+    const { localRides, getNowMs } = this.dependencies;
+    await this.saveProgress();
+    const row = this.ride.getRow();
+    if (this.isStorageFailing)
+      throw new Error(`Ride ${row.id} cannot be finished with ${this.unsavedPoints.length} unsaved points`);
+
+    const { result, finishedAtMs, lastMovedAtMs } = this.ride.finishRide(getNowMs());
+    try {
+      await localRides.finishRide(row, end === "now" ? finishedAtMs : lastMovedAtMs, result);
+    } catch (error) {
+      this.ride = new ActiveRide(row, await localRides.listPoints(row.id));
+      throw error;
+    }
+  }
+
+  createSnapshot(): LiveRide {
+    const nowMs = this.dependencies.getNowMs();
+    return this.ride.createSnapshot(nowMs, this.motionSampler.isAtRest(nowMs));
+  }
+
+  private parseFix(fix: LocationFix): RidePoint | undefined {
+    return ridePointSchema.safeParse({ ...fix, accelMag: this.motionSampler.getAccelMag(fix.t) }).data;
+  }
+}

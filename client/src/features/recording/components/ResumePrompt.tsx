@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { showErrorToast } from "../../../components/showToast";
+import { useServices } from "../../../composition/useServices";
+import { useLiveRide } from "../hooks/useLiveRide";
+
+/** Covers its parent when the rider moves off during a manual pause. It is no sheet, so the speed stays in view. */
+export function ResumePrompt({ isLocked }: { isLocked: boolean }) {
+  const { t } = useTranslation("recording", { keyPrefix: "resumePrompt" });
+  const { recorder } = useServices();
+  const isSuggested = useLiveRide((ride) => ride.isResumeSuggested);
+  if (!isSuggested) return null;
+
+  return (
+    <View className="absolute inset-x-0 bottom-0 min-h-full gap-2 rounded-card border border-warning bg-surface p-3">
+      <View className="grow justify-center">
+        <AppText role="heading" variant="title" className="text-center">
+          {t("title")}
+        </AppText>
+        <AppText variant="caption" className="text-center">
+          {t("message")}
+        </AppText>
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          size="large"
+          label={t("decline")}
+          onPress={() => recorder.dismissResumeSuggestion()}
+          isDisabled={isLocked}
+          className="flex-1"
+        />
+        <Button
+          size="large"
+          label={t("accept")}
+          onPress={() => recorder.setManuallyPaused(false).catch(showErrorToast)}
+          isDisabled={isLocked}
+          className="flex-1"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { LucideIcon } from "lucide-react-native";
+import { Pressable } from "react-native";
+import { TOUCH_TARGETS } from "../../../theme/tokens";
+import { useTheme } from "../../../theme/useTheme";
+
+interface RideIconButtonProps {
+  icon: LucideIcon;
+  accessibilityLabel: string;
+  onPress: () => void;
+  isOutlined?: boolean;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+/** An icon button with the touch target for use while riding. */
+export function RideIconButton({
+  icon: Icon,
+  accessibilityLabel,
+  onPress,
+  isOutlined = false,
+  isDisabled = false,
+  className = "",
+}: RideIconButtonProps) {
+  const { colors } = useTheme();
+  const iconColor = isOutlined ? colors.onSurface : colors.onSurfaceVariant;
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`items-center justify-center rounded-control active:opacity-60 ${isOutlined ? "border border-outline bg-surface" : ""} ${className}`}
+      style={{ width: TOUCH_TARGETS.riding, height: TOUCH_TARGETS.riding }}
+    >
+      <Icon size={24} color={isDisabled ? colors.track : iconColor} />
+    </Pressable>
+  );
+}

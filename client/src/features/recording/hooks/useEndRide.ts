@@ -1,0 +1,36 @@
+import { useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { showToast } from "../../../components/showToast";
+import { useServices } from "../../../composition/useServices";
+import { useHaptics } from "../../../hooks/useHaptics";
+import { navigateBack } from "../../../navigation/navigateBack";
+
+/** The two ways to end the running ride. Each leaves the Ride screen when it succeeds. */
+export function useEndRide() {
+  const { t } = useTranslation("recording");
+  const { recorder } = useServices();
+  const playEffect = useHaptics();
+  const save = useMutation({
+    mutationFn: () => recorder.finishRide(),
+    onSuccess: (rideId) => {
+      playEffect("success");
+      router.replace(rideId ? `/rides/${rideId}` : "/");
+    },
+  });
+  const discard = useMutation({
+    mutationFn: () => recorder.discardRide(),
+    onSuccess: () => {
+      navigateBack();
+      showToast(t("finishSheet.discarded"), { icon: Trash, tone: "silver" });
+    },
+  });
+  return {
+    save,
+    discard,
+    isEnding: [save, discard].some(({ isPending, isSuccess }) => isPending || isSuccess),
+  };
+}
+
+export type EndRideActions = ReturnType<typeof useEndRide>;

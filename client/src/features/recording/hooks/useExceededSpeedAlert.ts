@@ -1,0 +1,11 @@
+import { useProfile } from "../../../composition/useRider";
+import { useSetting } from "../../settings/useSetting";
+import { exceedsSpeedAlert } from "../core/speedAlert";
+import { useLiveRide } from "./useLiveRide";
+
+/** The rider's limit in km/h while the speed is above it, and null otherwise. */
+export function useExceededSpeedAlert(): number | null {
+  const { units } = useProfile();
+  const [limitKmh] = useSetting("speedAlertKmh");
+  return useLiveRide((ride) => (exceedsSpeedAlert(ride.speedKmh, limitKmh, units) ? limitKmh : null));
+}
