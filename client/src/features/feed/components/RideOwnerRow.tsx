@@ -29,12 +29,10 @@ export function RideOwnerRow({ ride }: { ride: Ride }) {
       >
         <Avatar handle={ride.ownerHandle} />
         <View className="flex-1">
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
             {ride.ownerHandle}
           </AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {subtitle}
-          </AppText>
+          <AppText variant="caption">{subtitle}</AppText>
         </View>
       </Pressable>
       {ride.newCellCount > 0 && (

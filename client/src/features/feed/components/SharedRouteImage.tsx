@@ -11,10 +11,11 @@ import { useTheme } from "../../../theme/useTheme";
 export function SharedRouteImage({ ride }: { ride: Ride }) {
   const { t } = useTranslation("feed");
   const { colors } = useTheme();
+  const hasRoute = ride.trimmedPolyline !== null;
   const Icon = ride.isRouteHidden ? Lock : RouteOff;
   return (
-    <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={324} height={120}>
-      {ride.trimmedPolyline === null && (
+    <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={324} height={hasRoute ? 120 : 80}>
+      {!hasRoute && (
         <View className="items-center gap-1.5 px-4">
           <Icon size={20} color={colors.onSurfaceVariant} />
           <AppText variant="caption" className="text-center">

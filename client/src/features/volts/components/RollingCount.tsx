@@ -1,12 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 const DURATION_MS = 320;
 const ROLL_DISTANCE = 18;
@@ -46,12 +40,11 @@ function CountTransition({
   );
 }
 
-/** Rolls up to a higher count and down to a lower one. With reduced motion the count is replaced. */
+/** Rolls up to a higher count and down to a lower one. */
 export function RollingCount({ count, renderCount }: RollingCountProps) {
-  const isMotionReduced = useReducedMotion();
   const [transition, setTransition] = useState({ previousCount: count, count });
   if (transition.count !== count) setTransition({ previousCount: transition.count, count });
 
-  if (isMotionReduced || transition.previousCount === count) return renderCount(count);
+  if (transition.previousCount === count) return renderCount(count);
   return <CountTransition key={count} {...transition} renderCount={renderCount} />;
 }

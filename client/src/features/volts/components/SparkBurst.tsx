@@ -45,7 +45,7 @@ function Spark({ progress, angleDegrees, distance, color }: SparkProps) {
 export function SparkBurst({ boltSize, color }: { boltSize: number; color: string }) {
   const progress = useSharedValue(0);
   const ringStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.5, 1], [1, 0.8, 0]),
+    opacity: interpolate(progress.get(), [0, 0.1, 0.5, 1], [0, 1, 0.8, 0]),
     transform: [{ scale: interpolate(progress.get(), [0, 1], [0.2, 1]) }],
   }));
 

@@ -3,7 +3,6 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withSequence,
   withSpring,
@@ -24,22 +23,20 @@ interface VoltBoltProps {
   burstCount: number;
 }
 
-/** With reduced motion the bolt only fills. */
+/** With reduced motion, Reanimated skips to the end of each animation, so the bolt only fills. */
 export function VoltBolt({ size, color, isFilled, pulseCount, burstCount }: VoltBoltProps) {
-  const isMotionReduced = useReducedMotion();
   const pulse = useSharedValue(0);
   const pulseStyle = useAnimatedStyle(() => ({
     transform: [{ scale: 1 + 0.5 * pulse.get() }, { rotate: `${-14 * pulse.get()}deg` }],
   }));
 
   useEffect(() => {
-    if (pulseCount > 0 && !isMotionReduced)
-      pulse.set(withSequence(withTiming(1, PULSE_RISE), withSpring(0, PULSE_SPRING)));
-  }, [pulse, pulseCount, isMotionReduced]);
+    if (pulseCount > 0) pulse.set(withSequence(withTiming(1, PULSE_RISE), withSpring(0, PULSE_SPRING)));
+  }, [pulse, pulseCount]);
 
   return (
     <View aria-hidden className="items-center justify-center" style={{ pointerEvents: "none" }}>
-      {burstCount > 0 && !isMotionReduced && <SparkBurst key={burstCount} boltSize={size} color={color} />}
+      {burstCount > 0 && <SparkBurst key={burstCount} boltSize={size} color={color} />}
       <Animated.View style={pulseStyle}>
         <Zap size={size} color={color} fill={isFilled ? color : "none"} strokeWidth={2.2} />
       </Animated.View>
