@@ -36,6 +36,25 @@ test("merges followed riders' rides, newest first", async () => {
   expect(await getFeedPage(viewer)).toEqual({ rideIds: [newestId, middleId, oldestId], nextCursor: null });
 });
 
+test("pages in time order when one rider has most of the rides", async () => {
+  const viewer = await server.createRider();
+  const frequentRider = await createFollowee(viewer);
+  const expectedIds = [];
+  for (const ageHours of [1, 2, 3, 4, 5, 6]) {
+    const rider = ageHours === 4 || ageHours === 5 ? await createFollowee(viewer) : frequentRider;
+    expectedIds.push(await uploadRide(rider, ageHours * HOUR_MS));
+  }
+
+  const listedIds = [];
+  for (let cursor = ""; cursor !== null;) {
+    const page = await getFeedPage(viewer, `limit=1&cursor=${cursor}`);
+    listedIds.push(...page.rideIds);
+    cursor = page.nextCursor;
+  }
+
+  expect(listedIds).toEqual(expectedIds);
+});
+
 test("leaves out own rides and those of public riders whom the viewer does not follow", async () => {
   const viewer = await server.createRider({ visibility: "public" });
   await uploadRide(viewer);
