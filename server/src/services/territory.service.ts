@@ -5,11 +5,15 @@ import type { Dependencies } from "../composition/dependencies";
 import { requireFound } from "../http/ApiError";
 import { findHeatCells } from "../repositories/heatMap.repository";
 import type { Viewer } from "../repositories/session.repository";
-import { findTerritory } from "../repositories/territory.repository";
+import { findCellIds, findTerritorySummary } from "../repositories/territory.repository";
 import { requirePro } from "./proAccess";
 
 export async function getTerritory({ pool }: Dependencies, viewer: Viewer): Promise<Territory> {
-  return requireFound(await findTerritory(pool, viewer.id), "profile");
+  const [summary, cellIds] = await Promise.all([
+    findTerritorySummary(pool, viewer.id),
+    findCellIds(pool, viewer.id),
+  ]);
+  return { ...requireFound(summary, "profile"), cellIds };
 }
 
 export async function getHeatMap(

@@ -3,8 +3,7 @@
 -- The rider's number of hex_cells, stored so that territory ranks are counted from an index.
 ALTER TABLE profiles ADD COLUMN cell_count integer NOT NULL DEFAULT 0;
 UPDATE profiles SET cell_count = (SELECT count(*) FROM hex_cells WHERE owner_id = profiles.id);
-CREATE INDEX profiles_world_territory_idx ON profiles (cell_count);
-CREATE INDEX profiles_city_territory_idx ON profiles (city_id, cell_count);
+CREATE INDEX profiles_territory_idx ON profiles (cell_count, city_id);
 
 -- The cells of the ride's trimmed polyline. Only these reach the heat map.
 ALTER TABLE ride_cells ADD COLUMN shared_cell_ids text[] COLLATE "C" NOT NULL DEFAULT '{}';
