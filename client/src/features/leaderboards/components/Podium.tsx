@@ -4,8 +4,8 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { Figure } from "../../../components/Figure";
-import { mixColors } from "../../../theme/colors";
-import type { ColorToken } from "../../../theme/tokens";
+import { getTintedColors, mixColors } from "../../../theme/colors";
+import { FONT_FAMILIES, type ColorToken } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
 import { useEntryTexts } from "../hooks/useEntryTexts";
 
@@ -22,6 +22,8 @@ const MEDAL_STEPS: Record<number, StepStyle> = {
 };
 /** A lower rank reaches the podium when a rider above is blocked. */
 const PLAIN_STEP: StepStyle = { tone: "onSurfaceVariant", minHeight: 64 };
+
+const RANK_FONT = { fontFamily: FONT_FAMILIES.figure, fontSize: 28, lineHeight: 32 };
 
 /** The entries' indexes from left to right. */
 const COLUMN_ORDER = [1, 0, 2];
@@ -52,7 +54,12 @@ function PodiumStep({ entry, metric }: { entry: LeaderboardEntry; metric: Leader
         className="items-center justify-center rounded-b-md rounded-t-control px-1 py-1"
         style={{ minHeight, backgroundColor: mixColors(colors.background, colors[tone], 0.15) }}
       >
-        <Figure value={rankText} color={tone} />
+        <AppText
+          maxFontSizeMultiplier={1.3}
+          style={{ ...RANK_FONT, color: getTintedColors(colors, colors[tone]).foreground }}
+        >
+          {rankText}
+        </AppText>
         <Figure {...quantity} size="small" />
       </View>
     </Pressable>

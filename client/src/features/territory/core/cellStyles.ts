@@ -1,6 +1,5 @@
 import type { MapPolygon } from "../../../ports/MapView";
-import { mixColors } from "../../../theme/colors";
-import type { ColorToken, Palette } from "../../../theme/tokens";
+import { SPEED_COLORS, type ColorToken, type Palette } from "../../../theme/tokens";
 
 type PolygonStyle = Pick<MapPolygon, "fillColor" | "strokeColor" | "strokeWidth">;
 
@@ -15,13 +14,9 @@ function addOpacity(color: string, opacity: number): string {
 }
 
 /** One fill for each heat level. Opacity rises with the level, so the order does not depend on hue. */
-export function listHeatColors({ error, warning, onSurface }: Palette): string[] {
-  return [
-    addOpacity(error, 0.26),
-    addOpacity(error, 0.52),
-    addOpacity(warning, 0.78),
-    addOpacity(mixColors(warning, onSurface, 0.4), 0.9),
-  ];
+export function listHeatColors(palette: Palette): string[] {
+  const [blue, , yellow, orange] = SPEED_COLORS;
+  return [addOpacity(blue, 0.42), addOpacity(yellow, 0.72), addOpacity(orange, 0.85), addOpacity(palette.error, 0.95)];
 }
 
 interface TerritoryStyleOptions {
@@ -38,7 +33,7 @@ export function getTerritoryStyle(
   const strokeWidth = isDetailed ? 1 : 0;
   if (isHeatMapOn) {
     return {
-      fillColor: addOpacity(palette.primary, isDetailed ? 0.04 : 0.14),
+      fillColor: addOpacity(palette.primary, isDetailed ? 0.04 : 0.1),
       strokeColor: addOpacity(palette.primary, 0.4),
       strokeWidth,
     };

@@ -1,21 +1,35 @@
-import { computeDistanceM } from "@kickwatt/core/geo/coordinates";
+import { computeDistanceM, offsetCoordinate, projectCoordinate } from "@kickwatt/core/geo/coordinates";
 import type { Territory } from "@kickwatt/core/schemas/territory";
 import { getCellCentre } from "@kickwatt/core/territory/cellGeometry";
+import { h3 } from "@kickwatt/core/territory/h3";
 import { createViewport, type Viewport } from "@kickwatt/core/territory/viewport";
-import { computeRegion } from "../../../components/map/projection";
 
-/** About twelve hexagons across. */
-const FOCUS_SIZE_M = 4200;
+/** About fourteen hexagons across. */
+const FOCUS_SIZE_M = 4500;
+const NEIGHBOURHOOD_RING_COUNT = 7;
+
+/** Returns the cell nearest to the centroid, which itself can be far from any cell, as in a round trip. */
+function findCentralCellId(cellIds: string[]): string | undefined {
+  const cells = cellIds.map((id) => ({ id, ...getCellCentre(id) }));
+  const origin = cells[0];
+  if (!origin) return undefined;
+  const offsets = cells.map((cell) => projectCoordinate(origin, cell));
+  const centroid = offsetCoordinate(origin, {
+    x: offsets.reduce((sum, { x }) => sum + x, 0) / cells.length,
+    y: offsets.reduce((sum, { y }) => sum + y, 0) / cells.length,
+  });
+  return cells.sort((a, b) => computeDistanceM(centroid, a) - computeDistanceM(centroid, b))[0]?.id;
+}
 
 /**
- * Returns the latest cell that is nearest to the middle of all latest cells, or null without cells. The middle itself
- * can be far from any of them, as in a round trip.
+ * Returns the cell that the map opens on, or undefined without cells. The latest cells lie at a territory's edge, so
+ * the focus moves from them towards the rider's cells nearby.
  */
-export function selectFocusCellId({ latestCellIds, cellIds }: Territory): string | null {
-  const cells = latestCellIds.map((id) => ({ id, ...getCellCentre(id) }));
-  const middle = computeRegion(cells, 1)?.centre;
-  if (middle) cells.sort((a, b) => computeDistanceM(middle, a) - computeDistanceM(middle, b));
-  return cells[0]?.id ?? cellIds[0] ?? null;
+export function selectFocusCellId({ latestCellIds, cellIds }: Pick<Territory, "latestCellIds" | "cellIds">): string | undefined {
+  const latestCellId = findCentralCellId(latestCellIds) ?? cellIds[0];
+  if (!latestCellId) return undefined;
+  const neighbourhood = new Set(h3.gridDisk(latestCellId, NEIGHBOURHOOD_RING_COUNT));
+  return findCentralCellId(cellIds.filter((cellId) => neighbourhood.has(cellId)));
 }
 
 export function createFocusViewport(cellId: string): Viewport {
