@@ -1,0 +1,115 @@
+import type { MapViewProps } from "@kickwatt/client/src/ports/MapView";
+import type { Profile } from "@kickwatt/core/schemas/profile";
+import type { Territory } from "@kickwatt/core/schemas/territory";
+import { h3 } from "@kickwatt/core/territory/h3";
+import { act, screen } from "expo-router/testing-library";
+import { advanceTime, pressControl } from "./support/interactions";
+import { TestPhone } from "./support/TestPhone";
+
+const PARIS_CELL_IDS = h3.gridDisk(h3.latLngToCell(48.86, 2.35, 9), 1);
+const TERRITORY: Territory = {
+  cellCount: 7,
+  worldRank: 120,
+  cityRank: 9,
+  cellIds: PARIS_CELL_IDS,
+  weekCellIds: PARIS_CELL_IDS.slice(0, 2),
+  latestCellIds: PARIS_CELL_IDS.slice(0, 1),
+};
+
+async function openTerritory(profile: Partial<Profile> = {}, territory: Partial<Territory> = TERRITORY) {
+  const phone = new TestPhone();
+  await phone.createSignedInRider(profile);
+  phone.fakes.location.store.setState({ access: "undetermined" });
+  phone.server.stubResponse("GET /territory", territory);
+  phone.server.stubResponse("GET /territory/heat-map", { cells: PARIS_CELL_IDS.map((cellId) => ({ cellId, level: 1 })) });
+  await phone.launchApp("/territory");
+  await advanceTime(0);
+  return phone;
+}
+
+function getMapProps(phone: TestPhone): MapViewProps {
+  return screen.UNSAFE_getByType(phone.fakes.MapView).props;
+}
+
+async function moveMap(phone: TestPhone, lon: number, span: number) {
+  act(() => getMapProps(phone).onRegionChange({ centre: { lat: 48.86, lon }, latSpan: span, lonSpan: span }));
+  await advanceTime(0);
+}
+
+test("shows the count, this week's cells and the city rank", async () => {
+  await openTerritory();
+
+  expect(await screen.findByLabelText("Hexagons: 7")).toBeOnTheScreen();
+  expect(screen.getByLabelText("New this week: +2")).toBeOnTheScreen();
+  expect(screen.getByLabelText("In Berlin: #9")).toBeOnTheScreen();
+});
+
+test("opens on the latest cells without asking for location", async () => {
+  const phone = await openTerritory();
+
+  expect(getMapProps(phone).initialRegion.centre).toEqual({ lat: expect.closeTo(48.86), lon: expect.closeTo(2.35) });
+  expect(phone.fakes.location.store.getState().access).toBe("undetermined");
+});
+
+test("draws this week's cells in the volt colour", async () => {
+  const phone = await openTerritory();
+
+  const fillColors = getMapProps(phone).polygons.map((polygon) => polygon.fillColor.slice(0, 7));
+
+  expect(fillColors).toEqual([...Array(5).fill("#4ade80"), "#facc15", "#facc15"]);
+});
+
+test("shows the stored territory after a restart without signal", async () => {
+  const phone = await openTerritory();
+  act(() => phone.fakes.network.store.setState({ isOnline: false }));
+
+  await phone.restartApp("/territory");
+
+  expect(await screen.findByLabelText("Hexagons: 7")).toBeOnTheScreen();
+  expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
+});
+
+test("invites a rider without cells to ride", async () => {
+  await openTerritory({}, { cellCount: 0, worldRank: null, cityRank: null, cellIds: [] });
+
+  expect(await screen.findByText("Claim your first hexagon")).toBeOnTheScreen();
+});
+
+describe("heat map", () => {
+  test("opens the Paywall for a free rider, without a request", async () => {
+    const phone = await openTerritory();
+
+    await pressControl("switch", "Heat map");
+
+    expect(screen).toHavePathnameWithParams("/paywall?feature=heatMap");
+    expect(phone.server.listRequests("GET /territory/heat-map")).toEqual([]);
+  });
+
+  test("adds one merged polygon while it is on", async () => {
+    const phone = await openTerritory({ isPro: true });
+
+    await pressControl("switch", "Heat map");
+    expect(getMapProps(phone).polygons).toHaveLength(8);
+
+    await pressControl("switch", "Heat map");
+    expect(getMapProps(phone).polygons).toHaveLength(7);
+  });
+
+  test("loads the area that the map was moved to", async () => {
+    const phone = await openTerritory({ isPro: true });
+    await pressControl("switch", "Heat map");
+
+    await moveMap(phone, 2.5, 0.04);
+
+    expect(phone.server.listRequests("GET /territory/heat-map").at(-1).query).toEqual({ lat: 48.86, lon: 2.5, radiusM: 6000 });
+  });
+
+  test("asks the rider to zoom in on a whole country", async () => {
+    const phone = await openTerritory({ isPro: true });
+    await pressControl("switch", "Heat map");
+
+    await moveMap(phone, 2.35, 8);
+
+    expect(screen.getByText("Zoom in to see the heat map.")).toBeOnTheScreen();
+  });
+});
