@@ -11,6 +11,7 @@ async function runApi(): Promise<void> {
   dependencies.logger.info({ address: server.address() }, "API is listening");
 
   await waitForShutdownSignal();
+  dependencies.logger.info("API is draining its requests");
   await once(server.close(), "close");
   await dependencies.pool.end();
 }

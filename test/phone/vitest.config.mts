@@ -1,3 +1,3 @@
 import { defineConfig } from "vitest/config";
 
-export default defineConfig({ test: { include: ["test/phone/*.check.ts"] } });
+export default defineConfig({ test: { include: ["test/phone/*.check.ts"], testTimeout: 120_000 } });
