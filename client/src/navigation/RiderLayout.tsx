@@ -19,6 +19,7 @@ export function RiderLayout() {
           <Stack.Screen name="(modals)" options={{ presentation: "modal" }} />
           <Stack.Screen
             name="ride"
+            dangerouslySingular
             options={{ orientation: "default", animation: "slide_from_bottom", gestureEnabled: false }}
           />
         </Stack>

@@ -78,7 +78,10 @@ export class TestPhone {
   killApp() {
     if (this.services.session.store.getState().status === "signedIn") this.rider.stopQueues();
     cleanup();
+    // Clearing the timers also resets the fake clock.
+    const nowMs = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
     runningPhones.delete(this);
   }
 

@@ -10,6 +10,13 @@ jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => [{ languageCode: "en", measurementSystem: "metric", currencyCode: "EUR" }]),
 }));
 
+// expo-router's testing library installs this mock, which lacks useReducedMotion.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  __esModule: true,
+  useReducedMotion: () => false,
+}));
+
 // FlashList renders no rows until it has measured itself.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
