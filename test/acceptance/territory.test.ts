@@ -9,7 +9,8 @@ test("acceptance 8: a ride across 5 new cells raises the Territory count and the
   const rider = await server.createRider();
   const getFigures = async () => ({
     cellCount: (await server.sendRequest(rider, "GET /territory")).body.cellCount,
-    explorersValue: (await server.sendRequest(rider, "GET /leaderboards?metric=explorers")).body.ownEntry?.value,
+    explorersValue: (await server.sendRequest(rider, "GET /leaderboards?metric=explorers")).body.ownEntry
+      ?.value,
   });
   await server.uploadRide(rider, createCellRecording(3, Date.now() - 10 * DAY_MS));
   expect(await getFigures()).toEqual({ cellCount: 3, explorersValue: undefined });

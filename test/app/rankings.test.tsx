@@ -14,8 +14,18 @@ const ENTRIES = ["mara", "ines", "kai", "jonas"].map((handle, index) => ({
   handle,
   value: 40_000 - index * 10_000,
 }));
-const SPRING = { id: randomUUID(), name: "Spring 2026", startsAt: "2026-03-01T00:00:00Z", endsAt: "2026-06-17T10:00:10Z" };
-const SUMMER = { id: randomUUID(), name: "Summer 2026", startsAt: SPRING.endsAt, endsAt: "2026-09-01T00:00:00Z" };
+const SPRING = {
+  id: randomUUID(),
+  name: "Spring 2026",
+  startsAt: "2026-03-01T00:00:00Z",
+  endsAt: "2026-06-17T10:00:10Z",
+};
+const SUMMER = {
+  id: randomUUID(),
+  name: "Summer 2026",
+  startsAt: SPRING.endsAt,
+  endsAt: "2026-09-01T00:00:00Z",
+};
 const RECAP = {
   season: SPRING,
   totals: { riderCount: 1200, rideCount: 9000, distanceM: 54_000_000, cellCount: 70_000 },
@@ -48,7 +58,10 @@ function getLastBoardQuery(phone: TestPhone) {
 
 describe("Rankings", () => {
   test("pins the own row, in the rider's units, above the Updated note", async () => {
-    await openRankings({ ownEntry: { rank: 1204, profileId: OWN_ID, handle: "robin", value: 3219 } }, { units: "mi" });
+    await openRankings(
+      { ownEntry: { rank: 1204, profileId: OWN_ID, handle: "robin", value: 3219 } },
+      { units: "mi" },
+    );
 
     expect(await screen.findByRole("button", { name: "Rank 1,204, You, 2.0 mi" })).toBeOnTheScreen();
     expect(screen.getByText("Updated 14:32")).toBeOnTheScreen();
@@ -73,7 +86,11 @@ describe("Rankings", () => {
   test("loads the next page at the end of the list", async () => {
     const phone = await createPhone({});
     phone.server.overrideRoute("GET /leaderboards", ({ query }) =>
-      createResponse(createBoard(query.cursor ? { items: ENTRIES.slice(3) } : { items: ENTRIES.slice(0, 3), nextCursor: "next" })),
+      createResponse(
+        createBoard(
+          query.cursor ? { items: ENTRIES.slice(3) } : { items: ENTRIES.slice(0, 3), nextCursor: "next" },
+        ),
+      ),
     );
 
     await phone.launchApp("/rankings");
@@ -119,7 +136,9 @@ describe("Rankings", () => {
 
 describe("the season card on Home", () => {
   async function openHome() {
-    const phone = await createPhone({ "GET /seasons/current": { season: SPRING, cityRank: 14, nextSeason: SUMMER } });
+    const phone = await createPhone({
+      "GET /seasons/current": { season: SPRING, cityRank: 14, nextSeason: SUMMER },
+    });
     await phone.launchApp();
     await screen.findByText("Spring 2026 ends in");
     return phone;
@@ -144,7 +163,9 @@ describe("the season card on Home", () => {
 
   test("picks up a season that the curator extended", async () => {
     const phone = await openHome();
-    phone.server.stubResponse("GET /seasons/current", { season: { ...SPRING, endsAt: "2026-06-24T12:00:00Z" } });
+    phone.server.stubResponse("GET /seasons/current", {
+      season: { ...SPRING, endsAt: "2026-06-24T12:00:00Z" },
+    });
 
     await advanceTime(11 * SECOND_MS);
 

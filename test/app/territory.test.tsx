@@ -21,7 +21,9 @@ async function openTerritory(profile: Partial<Profile> = {}, territory: Partial<
   await phone.createSignedInRider(profile);
   phone.fakes.location.store.setState({ access: "undetermined" });
   phone.server.stubResponse("GET /territory", territory);
-  phone.server.stubResponse("GET /territory/heat-map", { cells: PARIS_CELL_IDS.map((cellId) => ({ cellId, level: 1 })) });
+  phone.server.stubResponse("GET /territory/heat-map", {
+    cells: PARIS_CELL_IDS.map((cellId) => ({ cellId, level: 1 })),
+  });
   await phone.launchApp("/territory");
   await advanceTime(0);
   return phone;
@@ -47,7 +49,10 @@ test("shows the count, this week's cells and the city rank", async () => {
 test("opens on the latest cells without asking for location", async () => {
   const phone = await openTerritory();
 
-  expect(getMapProps(phone).initialRegion.centre).toEqual({ lat: expect.closeTo(48.86), lon: expect.closeTo(2.35) });
+  expect(getMapProps(phone).initialRegion.centre).toEqual({
+    lat: expect.closeTo(48.86),
+    lon: expect.closeTo(2.35),
+  });
   expect(phone.fakes.location.store.getState().access).toBe("undetermined");
 });
 
@@ -101,7 +106,11 @@ describe("heat map", () => {
 
     await moveMap(phone, 2.5, 0.04);
 
-    expect(phone.server.listRequests("GET /territory/heat-map").at(-1).query).toEqual({ lat: 48.86, lon: 2.5, radiusM: 6000 });
+    expect(phone.server.listRequests("GET /territory/heat-map").at(-1).query).toEqual({
+      lat: 48.86,
+      lon: 2.5,
+      radiusM: 6000,
+    });
   });
 
   test("asks the rider to zoom in on a whole country", async () => {

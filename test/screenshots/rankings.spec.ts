@@ -21,6 +21,9 @@ const EMPTY_BOARD = { items: [], nextCursor: null, ownEntry: null };
 
 test("rankings and recap of a Pro rider", async ({ page }) => {
   await signInAs(page, "alex");
+  await page.getByRole("timer").waitFor();
+  await captureScreen(page, "home-season");
+
   await openRoute(page, "/rankings?period=season");
   await getVisibleText(page, /^Updated/).waitFor();
   await captureScreen(page, "rankings");
@@ -69,4 +72,13 @@ test("between seasons", async ({ page }) => {
   await openRoute(page, "/rankings?period=season");
   await getVisibleText(page, "Between seasons").waitFor();
   await captureScreen(page, "rankings-between-seasons");
+});
+
+test("rankings that did not load", async ({ page }) => {
+  await signInAs(page, "sam");
+  await page.getByRole("timer").waitFor();
+  await setOnline(page, false);
+  await openRoute(page, "/rankings");
+  await getVisibleText(page, "This didn't load").waitFor();
+  await captureScreen(page, "rankings-error");
 });

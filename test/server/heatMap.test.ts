@@ -17,7 +17,10 @@ beforeEach(() => server.queryRows("DELETE FROM accounts WHERE id <> $1", [viewer
 
 function rideRoute(rider: DemoRider, ageDays = 0) {
   const startedAtMs = Date.now() - ageDays * DAY_MS;
-  return server.uploadRide(rider, createSteadyRecording({ distanceM: ROUTE_LENGTH_M, speedKmh: 36, startedAtMs }));
+  return server.uploadRide(
+    rider,
+    createSteadyRecording({ distanceM: ROUTE_LENGTH_M, speedKmh: 36, startedAtMs }),
+  );
 }
 
 function createRouteRiders(riderCount: number, visibility: Visibility = "followers") {
@@ -39,7 +42,10 @@ function listRouteCellIds(fromM: number, toM: number) {
   return [...cellIds].sort();
 }
 
-function requestHeatMap(rider: DemoRider, { lat = TRACK_ORIGIN.lat, lon = TRACK_ORIGIN.lon, radiusM = 6000 } = {}) {
+function requestHeatMap(
+  rider: DemoRider,
+  { lat = TRACK_ORIGIN.lat, lon = TRACK_ORIGIN.lon, radiusM = 6000 } = {},
+) {
   return server.sendRequest(rider, `GET /territory/heat-map?lat=${lat}&lon=${lon}&radiusM=${radiusM}`);
 }
 
@@ -136,12 +142,15 @@ test("leaves out cells beyond the requested area", async () => {
 test.each([
   { radiusM: 16_000, resolution: 8 },
   { radiusM: 25_000, resolution: 7 },
-])("returns each parent of resolution $resolution once for a radius of $radiusM m", async ({ radiusM, resolution }) => {
-  await createRouteRiders(5);
-  const parentIds = new Set(TRIMMED_ROUTE_CELLS.map(({ cellId }) => h3.cellToParent(cellId, resolution)));
+])(
+  "returns each parent of resolution $resolution once for a radius of $radiusM m",
+  async ({ radiusM, resolution }) => {
+    await createRouteRiders(5);
+    const parentIds = new Set(TRIMMED_ROUTE_CELLS.map(({ cellId }) => h3.cellToParent(cellId, resolution)));
 
-  expect((await listHeatCells({ radiusM })).map((cell) => cell.cellId)).toEqual([...parentIds]);
-});
+    expect((await listHeatCells({ radiusM })).map((cell) => cell.cellId)).toEqual([...parentIds]);
+  },
+);
 
 test("returns 403 to a free rider", async () => {
   expect((await requestHeatMap(await server.createRider())).body.error.code).toBe("pro_required");

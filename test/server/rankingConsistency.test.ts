@@ -26,7 +26,9 @@ const REJECTED_SPEED_KMH = 140;
 const SEASON_ID = randomUUID();
 
 /** Five hours apart, across the end of a week, a month and a year. */
-const timeMsArbitrary = fc.integer({ min: 0, max: 30 }).map((index) => Date.UTC(2024, 11, 28) + index * 5 * HOUR_MS);
+const timeMsArbitrary = fc
+  .integer({ min: 0, max: 30 })
+  .map((index) => Date.UTC(2024, 11, 28) + index * 5 * HOUR_MS);
 const ridePlansArbitrary = fc.uniqueArray(
   fc.record({
     riderIndex: fc.nat(RIDERS.length - 1),
@@ -47,14 +49,20 @@ const operationArbitrary = fc.record({
   visibility: fc.constantFrom("private", "followers", "public"),
 });
 /** The operations of one batch run concurrently. */
-const batchesArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 1, maxLength: 4 }), { minLength: 10, maxLength: 12 });
+const batchesArbitrary = fc.array(fc.array(operationArbitrary, { minLength: 1, maxLength: 4 }), {
+  minLength: 10,
+  maxLength: 12,
+});
 
 type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 type PlannedRide = Awaited<ReturnType<typeof createPlannedRides>>[number];
 
 async function createPlannedRides(plans: ValueOf<typeof ridePlansArbitrary>) {
   const riders = await Promise.all(
-    RIDERS.map(async (options) => ({ ...options, ...(await server.createRider({ ...options, visibility: "public" })) })),
+    RIDERS.map(async (options) => ({
+      ...options,
+      ...(await server.createRider({ ...options, visibility: "public" })),
+    })),
   );
   return plans.map((plan) => ({
     ...plan,
@@ -75,7 +83,8 @@ async function runOperation({ type, visibility }: ValueOf<typeof operationArbitr
   if (type === "upload") {
     ride.isUploaded = true;
     await sendRequest("POST /rides", createRideRequest(id, rider.scooterId, recording));
-    for (const batch of createPointBatches(recording.points)) await sendRequest(`POST /rides/${id}/points`, batch);
+    for (const batch of createPointBatches(recording.points))
+      await sendRequest(`POST /rides/${id}/points`, batch);
   } else if (type === "delete") {
     ride.isDeleted = true;
     await sendRequest(`DELETE /rides/${id}`);
@@ -90,7 +99,13 @@ async function runOperation({ type, visibility }: ValueOf<typeof operationArbitr
   }
 }
 
-async function describeRide({ id, rider, recording, startedAtMs, speedKmh }: PlannedRide): Promise<CountedRide> {
+async function describeRide({
+  id,
+  rider,
+  recording,
+  startedAtMs,
+  speedKmh,
+}: PlannedRide): Promise<CountedRide> {
   const { metrics, sections } = verifyRide(recording);
   const modelId = await getModelId(server.dependencies, rider.modelName);
   return {
@@ -141,11 +156,15 @@ test("cells, leaderboard entries and the heat map equal a rebuild after any orde
     }
     await waitForVerdicts();
 
-    const countedRides = rides.filter((ride) => ride.isUploaded && !ride.isDeleted && ride.speedKmh !== REJECTED_SPEED_KMH);
+    const countedRides = rides.filter(
+      (ride) => ride.isUploaded && !ride.isDeleted && ride.speedKmh !== REJECTED_SPEED_KMH,
+    );
     const seasons = await server.queryRows(
       `SELECT id, extract(epoch FROM starts_at) * 1000 AS "startsAtMs", extract(epoch FROM ends_at) * 1000 AS "endsAtMs" FROM seasons`,
     );
-    expect(await readStoredRankings()).toEqual(rebuildRankings(await Promise.all(countedRides.map(describeRide)), seasons));
+    expect(await readStoredRankings()).toEqual(
+      rebuildRankings(await Promise.all(countedRides.map(describeRide)), seasons),
+    );
   });
 
   // A failure that depends on timing does not shrink reliably.

@@ -20,7 +20,11 @@ function insertSeason(name: string, startDayOffset: number, endDayOffset: number
   ]);
 }
 
-async function createRiderWithRide(dayOffset: number, distanceM: number, options: Partial<RiderOptions> = {}) {
+async function createRiderWithRide(
+  dayOffset: number,
+  distanceM: number,
+  options: Partial<RiderOptions> = {},
+) {
   const rider = await server.createRider(options);
   await server.uploadRide(rider, createSteadyRecording({ distanceM, startedAtMs: getTimeMs(dayOffset) }));
   return rider;
@@ -48,7 +52,10 @@ describe("current season", () => {
   });
 
   test("ranks the rider by distance within the city", async () => {
-    await Promise.all([createRiderWithRide(-1, 900, { cityId: CITY_IDS.paris }), createRiderWithRide(-1, 600)]);
+    await Promise.all([
+      createRiderWithRide(-1, 900, { cityId: CITY_IDS.paris }),
+      createRiderWithRide(-1, 600),
+    ]);
 
     expect((await getBody(await createRiderWithRide(-1, 300), "/seasons/current")).cityRank).toBe(2);
   });
@@ -72,7 +79,11 @@ describe("current season", () => {
 
 describe("recap", () => {
   test("sums the rides of the last season only", async () => {
-    await Promise.all([createRiderWithRide(-50, 900), createRiderWithRide(-40, 600), createRiderWithRide(-61, 300)]);
+    await Promise.all([
+      createRiderWithRide(-50, 900),
+      createRiderWithRide(-40, 600),
+      createRiderWithRide(-61, 300),
+    ]);
 
     const { recap } = await getBody(await createRiderWithRide(-1, 300), "/seasons/recap");
 
@@ -80,7 +91,9 @@ describe("recap", () => {
   });
 
   test("lists the top three and ranks the rider below them", async () => {
-    const [rider] = await Promise.all([300, 600, 900, 1200].map((distanceM) => createRiderWithRide(-50, distanceM)));
+    const [rider] = await Promise.all(
+      [300, 600, 900, 1200].map((distanceM) => createRiderWithRide(-50, distanceM)),
+    );
 
     const { recap } = await getBody(rider, "/seasons/recap");
 
@@ -94,7 +107,10 @@ describe("recap", () => {
     await server.uploadRide(rider, createCellRecording(4, getTimeMs(-50)));
     await server.uploadRide(rider, createCellRecording(7, getTimeMs(-40)));
 
-    expect((await getBody(rider, "/seasons/recap")).recap.ownResult).toMatchObject({ rideCount: 2, cellCount: 5 });
+    expect((await getBody(rider, "/seasons/recap")).recap.ownResult).toMatchObject({
+      rideCount: 2,
+      cellCount: 5,
+    });
   });
 
   test.each([
@@ -108,7 +124,9 @@ describe("recap", () => {
       [rider.id, new Date(getTimeMs(dayOffset))],
     );
 
-    expect((await getBody(rider, "/seasons/recap")).recap.badges.map((badge) => badge.code)).toEqual(expectedCodes);
+    expect((await getBody(rider, "/seasons/recap")).recap.badges.map((badge) => badge.code)).toEqual(
+      expectedCodes,
+    );
   });
 
   test("has zero totals for a season without rides", async () => {
@@ -137,7 +155,9 @@ describe("a curator's edits", () => {
   });
 
   test("an overlapping season is refused", async () => {
-    await expect(insertSeason("Overlap", 29, 35)).rejects.toMatchObject({ constraint: "seasons_must_not_overlap" });
+    await expect(insertSeason("Overlap", 29, 35)).rejects.toMatchObject({
+      constraint: "seasons_must_not_overlap",
+    });
   });
 
   test("a model that differs only in letter case is refused", async () => {

@@ -26,12 +26,22 @@ test("a rider without rides has no cells and no rank", async () => {
   await createExplorer(2);
 
   expect(await getTerritory(await server.createRider())).toEqual({
-    cellCount: 0, worldRank: null, cityRank: null, cellIds: [], weekCellIds: [], latestCellIds: [],
+    cellCount: 0,
+    worldRank: null,
+    cityRank: null,
+    cellIds: [],
+    weekCellIds: [],
+    latestCellIds: [],
   });
 });
 
 test("ranks compare all-time counts, and equal counts share a rank", async () => {
-  await Promise.all([createExplorer(6, CITY_IDS.paris), createExplorer(5), createExplorer(3), createExplorer(2)]);
+  await Promise.all([
+    createExplorer(6, CITY_IDS.paris),
+    createExplorer(5),
+    createExplorer(3),
+    createExplorer(2),
+  ]);
 
   expect(await getTerritory(await createExplorer(3))).toMatchObject({ worldRank: 3, cityRank: 2 });
 });

@@ -6,5 +6,7 @@ import { createSteadyRecording } from "./createSteadyRecording";
 export function createCellRecording(cellCount: number, startedAtMs = Date.now()) {
   const cellIds = new Set<string>();
   const { points } = createSteadyRecording({ distanceM: cellCount * 450, startedAtMs });
-  return createRecording(points.filter(({ lat, lon }) => cellIds.add(h3.latLngToCell(lat, lon, 9)).size <= cellCount));
+  return createRecording(
+    points.filter(({ lat, lon }) => cellIds.add(h3.latLngToCell(lat, lon, 9)).size <= cellCount),
+  );
 }

@@ -6,7 +6,8 @@ const mockAnimateToRegion = jest.fn();
 
 jest.mock("react-native-maps", () => {
   const { createElement: createHostElement, useImperativeHandle } = jest.requireActual("react");
-  const createHostComponent = (testID: string) => (props: object) => createHostElement("View", { testID, ...props });
+  const createHostComponent = (testID: string) => (props: object) =>
+    createHostElement("View", { testID, ...props });
   function MapView({ ref, ...props }: { ref: unknown }) {
     useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return createHostComponent("map")(props);
@@ -23,8 +24,14 @@ jest.mock("react-native-maps", () => {
 
 const REGION = { centre: { lat: 52, lon: 13 }, latSpan: 0.1, lonSpan: 0.2 };
 const NATIVE_REGION = { latitude: 52, longitude: 13, latitudeDelta: 0.1, longitudeDelta: 0.2 };
-const PATH = [{ lat: 1, lon: 2 }, { lat: 3, lon: 4 }];
-const NATIVE_PATH = [{ latitude: 1, longitude: 2 }, { latitude: 3, longitude: 4 }];
+const PATH = [
+  { lat: 1, lon: 2 },
+  { lat: 3, lon: 4 },
+];
+const NATIVE_PATH = [
+  { latitude: 1, longitude: 2 },
+  { latitude: 3, longitude: 4 },
+];
 
 function renderMap(props: Partial<MapViewProps> = {}) {
   render(<GoogleMapView accessibilityLabel="Map" initialRegion={REGION} {...props} />);
@@ -38,7 +45,10 @@ test("opens a Google map on the initial region", () => {
 });
 
 test.each([true, false])("sets pan and zoom to %s by isInteractive", (isInteractive) => {
-  expect(renderMap({ isInteractive }).props).toMatchObject({ scrollEnabled: isInteractive, zoomEnabled: isInteractive });
+  expect(renderMap({ isInteractive }).props).toMatchObject({
+    scrollEnabled: isInteractive,
+    zoomEnabled: isInteractive,
+  });
 });
 
 test("passes a polygon with its holes and style", () => {
@@ -46,7 +56,11 @@ test("passes a polygon with its holes and style", () => {
 
   renderMap({ polygons: [{ id: "cell", coordinates: PATH, holes: [PATH], ...style }] });
 
-  expect(screen.getByTestId("polygon").props).toMatchObject({ coordinates: NATIVE_PATH, holes: [NATIVE_PATH], ...style });
+  expect(screen.getByTestId("polygon").props).toMatchObject({
+    coordinates: NATIVE_PATH,
+    holes: [NATIVE_PATH],
+    ...style,
+  });
 });
 
 test("passes a polyline with one colour for each coordinate", () => {
@@ -54,7 +68,10 @@ test("passes a polyline with one colour for each coordinate", () => {
 
   renderMap({ polylines: [{ id: "route", coordinates: PATH, colors, strokeWidth: 5 }] });
 
-  expect(screen.getByTestId("polyline").props).toMatchObject({ coordinates: NATIVE_PATH, strokeColors: colors });
+  expect(screen.getByTestId("polyline").props).toMatchObject({
+    coordinates: NATIVE_PATH,
+    strokeColors: colors,
+  });
 });
 
 test("reports the region when a gesture ends", () => {

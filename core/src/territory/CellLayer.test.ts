@@ -12,7 +12,10 @@ const CITY_CELL_IDS = h3.gridDisk(BERLIN_CELL_ID, 82);
 
 function listCoveredCells(shapes: CellShape[]): string[] {
   return shapes.flatMap(({ coordinates, holes }) =>
-    h3.polygonToCells([coordinates, ...holes].map((ring) => ring.map(({ lat, lon }) => [lat, lon])), 9),
+    h3.polygonToCells(
+      [coordinates, ...holes].map((ring) => ring.map(({ lat, lon }) => [lat, lon])),
+      9,
+    ),
   );
 }
 

@@ -39,11 +39,16 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
   const firstRideIds: Record<string, string> = {};
   const newCellCounts: Record<string, number> = {};
   const cellCounts: Record<string, number> = {};
-  const entries: Record<string, { distanceDm: number; topSpeedKmh: number; cellCount: number; rideCount: number }> = {};
+  const entries: Record<
+    string,
+    { distanceDm: number; topSpeedKmh: number; cellCount: number; rideCount: number }
+  > = {};
   const heatRiderIds: Record<string, Set<string>> = {};
 
   for (const ride of [...rides].sort((a, b) => a.startedAtMs - b.startedAtMs)) {
-    const newCellKeys = ride.cellIds.map((cellId) => `${ride.ownerId}/${cellId}`).filter((key) => !firstRideIds[key]);
+    const newCellKeys = ride.cellIds
+      .map((cellId) => `${ride.ownerId}/${cellId}`)
+      .filter((key) => !firstRideIds[key]);
     for (const key of newCellKeys) firstRideIds[key] = ride.id;
     newCellCounts[ride.id] = newCellKeys.length;
     cellCounts[ride.ownerId] = (cellCounts[ride.ownerId] ?? 0) + newCellKeys.length;
@@ -63,6 +68,8 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
     for (const cellId of ride.sharedCellIds) (heatRiderIds[cellId] ??= new Set()).add(ride.ownerId);
   }
 
-  const heatRiderCounts = Object.fromEntries(Object.entries(heatRiderIds).map(([cellId, ids]) => [cellId, ids.size]));
+  const heatRiderCounts = Object.fromEntries(
+    Object.entries(heatRiderIds).map(([cellId, ids]) => [cellId, ids.size]),
+  );
   return { firstRideIds, newCellCounts, cellCounts, entries, heatRiderCounts };
 }

@@ -2,7 +2,12 @@ import { expect, test } from "vitest";
 import { createLeaderboardItems } from "./leaderboardItems";
 
 function listKeys(...profileIds: string[]) {
-  const entries = profileIds.map((profileId, index) => ({ rank: index + 1, profileId, handle: profileId, value: 1 }));
+  const entries = profileIds.map((profileId, index) => ({
+    rank: index + 1,
+    profileId,
+    handle: profileId,
+    value: 1,
+  }));
   return createLeaderboardItems(entries).map((item) => item.key);
 }
 

@@ -12,7 +12,12 @@ function computeStatusAt(timestamp: string) {
 }
 
 test("counts days beyond the length of a month", () => {
-  expect(computeStatusAt("2027-01-07T20:18:51Z").countdown?.remainingTime).toEqual({ days: 52, hours: 3, minutes: 41, seconds: 9 });
+  expect(computeStatusAt("2027-01-07T20:18:51Z").countdown?.remainingTime).toEqual({
+    days: 52,
+    hours: 3,
+    minutes: 41,
+    seconds: 9,
+  });
 });
 
 test("shows one second until the season has ended", () => {
@@ -27,7 +32,11 @@ test("counts down to the next start from the instant of the end", () => {
 });
 
 test("does not carry the rank into the next season", () => {
-  expect(computeStatusAt(SPRING.startsAt).countdown).toMatchObject({ phase: "running", season: SPRING, cityRank: null });
+  expect(computeStatusAt(SPRING.startsAt).countdown).toMatchObject({
+    phase: "running",
+    season: SPRING,
+    cityRank: null,
+  });
 });
 
 test("has no countdown after the last known season", () => {

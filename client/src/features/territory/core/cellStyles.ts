@@ -16,7 +16,12 @@ function addOpacity(color: string, opacity: number): string {
 /** One fill for each heat level. Opacity rises with the level, so the order does not depend on hue. */
 export function listHeatColors(palette: Palette): string[] {
   const [blue, , yellow, orange] = SPEED_COLORS;
-  return [addOpacity(blue, 0.42), addOpacity(yellow, 0.72), addOpacity(orange, 0.85), addOpacity(palette.error, 0.95)];
+  return [
+    addOpacity(blue, 0.42),
+    addOpacity(yellow, 0.72),
+    addOpacity(orange, 0.85),
+    addOpacity(palette.error, 0.95),
+  ];
 }
 
 interface TerritoryStyleOptions {

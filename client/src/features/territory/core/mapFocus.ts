@@ -25,7 +25,10 @@ function findCentralCellId(cellIds: string[]): string | undefined {
  * Returns the cell that the map opens on, or undefined without cells. The latest cells lie at a territory's edge, so
  * the focus moves from them towards the rider's cells nearby.
  */
-export function selectFocusCellId({ latestCellIds, cellIds }: Pick<Territory, "latestCellIds" | "cellIds">): string | undefined {
+export function selectFocusCellId({
+  latestCellIds,
+  cellIds,
+}: Pick<Territory, "latestCellIds" | "cellIds">): string | undefined {
   const latestCellId = findCentralCellId(latestCellIds) ?? cellIds[0];
   if (!latestCellId) return undefined;
   const neighbourhood = new Set(h3.gridDisk(latestCellId, NEIGHBOURHOOD_RING_COUNT));
