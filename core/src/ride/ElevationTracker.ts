@@ -1,7 +1,10 @@
+import { SECOND_MS } from "../units/conversions";
+
 const MEAN_WINDOW_MS = 30_000;
 const HYSTERESIS_M = 5;
-/** No road climbs this far within MEAN_WINDOW_MS, but a receiver that regains its signal can report it. */
-const MAX_STEP_M = 100;
+/** A receiver that regains its signal can be off by hundreds of metres: more than noise plus the steepest road. */
+const MAX_NOISE_M = 50;
+const MAX_VERTICAL_SPEED_MS = 2;
 
 /** Elevation gain: a rolling mean of the altitude, then a hysteresis. */
 export class ElevationTracker {
@@ -14,9 +17,7 @@ export class ElevationTracker {
 
   /** Readings during a stop are added too, so that the mean rests on a full window when the ride resumes. */
   addAltitude(t: number, altitudeM: number): void {
-    const previous = this.readings.at(-1);
-    if (previous && t - previous.t <= MEAN_WINDOW_MS && Math.abs(altitudeM - previous.altitudeM) > MAX_STEP_M)
-      return;
+    if (this.isImplausible(t, altitudeM)) return;
     this.readings.push({ t, altitudeM });
     this.altitudeSumM += altitudeM;
     while (this.readings[0] && t - this.readings[0].t > MEAN_WINDOW_MS) {
@@ -38,6 +39,13 @@ export class ElevationTracker {
     this.altitudeSumM = 0;
     this.isClimbing = false;
     this.extremeM = null;
+  }
+
+  private isImplausible(t: number, altitudeM: number): boolean {
+    const previous = this.readings.at(-1);
+    if (!previous) return false;
+    const maxChangeM = MAX_NOISE_M + (MAX_VERTICAL_SPEED_MS * (t - previous.t)) / SECOND_MS;
+    return Math.abs(altitudeM - previous.altitudeM) > maxChangeM;
   }
 
   private applyHysteresis(meanM: number): void {

@@ -179,6 +179,10 @@ describe("elevation gain", () => {
     ).toBe(0);
   });
 
+  test("ignores two readings that are 230 m too high", () => {
+    expect(measureGainM([MINUTE], (index) => (index === 30 || index === 31 ? 270 : 40))).toBe(0);
+  });
+
   test("leaves out the altitude gained between two sections", () => {
     expect(
       measureGainM([MINUTE, { ...TUNNEL, seconds: 400 }, MINUTE], (index) => (index > 60 ? 140 : 40)),

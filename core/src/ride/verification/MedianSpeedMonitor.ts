@@ -1,25 +1,40 @@
 import { exceedsMaxAcceleration } from "../interval";
 
 const WINDOW_SIZE = 5;
+const CENTRE_INDEX = Math.floor(WINDOW_SIZE / 2);
 const MIN_CONSECUTIVE_RISE_COUNT = 2;
+
+interface SpeedReading {
+  speedKmh: number;
+  seconds: number;
+}
+
+/** The highest speed that at most half of the others are below. Sorting every window would dominate verification. */
+function findMedianKmh(readings: SpeedReading[]): number {
+  let medianKmh = 0;
+  for (const { speedKmh } of readings) {
+    let lowerCount = 0;
+    for (const other of readings) if (other.speedKmh < speedKmh) lowerCount += 1;
+    if (lowerCount <= CENTRE_INDEX) medianKmh = Math.max(medianKmh, speedKmh);
+  }
+  return medianKmh;
+}
 
 /** Follows the 5-fix median of one speed signal and detects its sustained impossible acceleration. */
 export class MedianSpeedMonitor {
   hasExcessiveAcceleration = false;
   /** Null until the window is full. */
   medianKmh: number | null = null;
-  private readings: { speedKmh: number; seconds: number }[] = [];
+  private readings: SpeedReading[] = [];
   private consecutiveRiseCount = 0;
 
   addSpeed(speedKmh: number, seconds: number): void {
     this.readings.push({ speedKmh, seconds });
     if (this.readings.length < WINDOW_SIZE) return;
 
-    const centreIndex = Math.floor(WINDOW_SIZE / 2);
-    const medianKmh =
-      this.readings.map((reading) => reading.speedKmh).sort((a, b) => a - b)[centreIndex] ?? null;
+    const medianKmh = findMedianKmh(this.readings);
     // The median of a rising speed is the centre reading, so the rise took that reading's interval.
-    const riseSeconds = this.readings[centreIndex]?.seconds ?? seconds;
+    const riseSeconds = this.readings[CENTRE_INDEX]?.seconds ?? seconds;
     const isExcessive = exceedsMaxAcceleration(this.medianKmh, medianKmh, riseSeconds);
 
     this.consecutiveRiseCount = isExcessive ? this.consecutiveRiseCount + 1 : 0;
