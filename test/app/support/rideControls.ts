@@ -18,3 +18,10 @@ export async function recordRide(phone: TestPhone) {
   await phone.rideLegs({ seconds: 201, speedKmh: 18 });
   await finishRide();
 }
+
+/** Ends the process and lets downtimeMs pass without it. */
+export function simulateDowntime(phone: TestPhone, downtimeMs: number) {
+  const relaunchAtMs = Date.now() + downtimeMs;
+  phone.killApp();
+  jest.setSystemTime(relaunchAtMs);
+}

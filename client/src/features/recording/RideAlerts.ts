@@ -76,7 +76,9 @@ export class RideAlerts {
         this.t(`split.${units}`, { number: split.index + 1, time: formatDuration(split.seconds) }),
       );
     }
-    if (this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units)) this.playEffect("alert");
+    // A paused ride may be on a train.
+    if (ride.state !== "manualPause" && this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units))
+      this.playEffect("alert");
   }
 
   private reportResumeSuggestion(isSuggested: boolean): void {

@@ -16,8 +16,13 @@ import { RideStateChip } from "./RideStateChip";
 import { RideStatusLine } from "./RideStatusLine";
 import { SpeedGauge } from "./SpeedGauge";
 
+interface LocationFaultPanelProps {
+  fault: Exclude<RecordingFault, "storage">;
+  isLocked: boolean;
+}
+
 /** Without location there is no speed to show, so the explanation takes the gauge's place. */
-function LocationFaultPanel({ fault }: { fault: Exclude<RecordingFault, "storage"> }) {
+function LocationFaultPanel({ fault, isLocked }: LocationFaultPanelProps) {
   const { t } = useTranslation("recording", { keyPrefix: "fault" });
   const { location } = useServices();
   return (
@@ -37,6 +42,7 @@ function LocationFaultPanel({ fault }: { fault: Exclude<RecordingFault, "storage
         size="large"
         label={t("openSettings")}
         onPress={() => location.openSettings(fault).catch(showErrorToast)}
+        isDisabled={isLocked}
         className="mt-2 min-w-56"
       />
     </ScrollView>
@@ -45,19 +51,22 @@ function LocationFaultPanel({ fault }: { fault: Exclude<RecordingFault, "storage
 
 interface GaugePanelProps {
   isLocked: boolean;
+  isLandscape: boolean;
   onOpenOptions: () => void;
 }
 
 /** The state chip, the gauge and the status line. */
-export function GaugePanel({ isLocked, onOpenOptions }: GaugePanelProps) {
+export function GaugePanel({ isLocked, isLandscape, onOpenOptions }: GaugePanelProps) {
   const { t } = useTranslation("recording");
   const fault = useRecordingFault();
-  if (fault && fault !== "storage") return <LocationFaultPanel fault={fault} />;
+  if (fault && fault !== "storage") return <LocationFaultPanel fault={fault} isLocked={isLocked} />;
 
   return (
     <View className="flex-1 justify-center">
-      <View className="-mt-2 flex-row items-center pl-11">
-        <View className="flex-1 flex-row justify-center">
+      <View className={`-mx-5 -mt-2 items-center ${isLandscape ? "flex-row-reverse" : "flex-row"}`}>
+        {/* Balances the button, and gives way when the chip needs the space. */}
+        <View className="w-16 shrink" />
+        <View className="grow flex-row justify-center">
           <RideStateChip size="large" />
         </View>
         <RideIconButton
@@ -65,7 +74,6 @@ export function GaugePanel({ isLocked, onOpenOptions }: GaugePanelProps) {
           accessibilityLabel={t("options")}
           onPress={onOpenOptions}
           isDisabled={isLocked}
-          className="-mr-5"
         />
       </View>
       <SpeedGauge />

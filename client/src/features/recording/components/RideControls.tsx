@@ -27,26 +27,29 @@ export function RideControls({ isCompact, onLock, onFinish }: RideControlsProps)
   const { size, onLayout } = useLayoutSize();
   const isPaused = useLiveRide((ride) => ride.state === "manualPause");
   const hasIcons = !size || size.width >= MIN_WIDTH_WITH_ICONS * fontScale;
+  const gapClass = isCompact ? "gap-2" : "gap-3";
   const pauseIcon = isPaused ? Play : Pause;
 
   return (
-    <View onLayout={onLayout} className={`flex-row ${isCompact ? "gap-2" : "gap-3"}`}>
+    <View onLayout={onLayout} className={`flex-row ${gapClass}`}>
       <RideIconButton isOutlined icon={Lock} accessibilityLabel={t("lock")} onPress={onLock} />
-      <Button
-        variant="secondary"
-        size="large"
-        icon={hasIcons ? pauseIcon : undefined}
-        label={t(isPaused ? "resume" : "pause")}
-        onPress={() => recorder.setManuallyPaused(!isPaused).catch(showErrorToast)}
-        className="flex-1"
-      />
-      <Button
-        size="large"
-        icon={hasIcons ? Flag : undefined}
-        label={t("finish")}
-        onPress={onFinish}
-        className="min-w-[37%]"
-      />
+      <View className={`flex-1 flex-row ${gapClass}`}>
+        <Button
+          variant="secondary"
+          size="large"
+          icon={hasIcons ? pauseIcon : undefined}
+          label={t(isPaused ? "resume" : "pause")}
+          onPress={() => recorder.setManuallyPaused(!isPaused).catch(showErrorToast)}
+          className="flex-1"
+        />
+        <Button
+          size="large"
+          icon={hasIcons ? Flag : undefined}
+          label={t("finish")}
+          onPress={onFinish}
+          className="min-w-[48%]"
+        />
+      </View>
     </View>
   );
 }

@@ -50,7 +50,11 @@ export function RideDashboard({ save, discard }: Pick<EndRideActions, "save" | "
       className={`flex-1 px-4 ${isCompact ? "py-2" : "py-4"} ${isLandscape ? "flex-row gap-6" : "gap-2"}`}
     >
       {!isLandscape && <RideHeader isLocked={isLocked} />}
-      <GaugePanel isLocked={isLocked} onOpenOptions={() => setOpenSheet("options")} />
+      <GaugePanel
+        isLocked={isLocked}
+        isLandscape={isLandscape}
+        onOpenOptions={() => setOpenSheet("options")}
+      />
       <View className={`justify-center ${isCompact ? "gap-2" : "gap-3"} ${isLandscape ? "w-[54%]" : ""}`}>
         {isLandscape && <RideHeader isLocked={isLocked} />}
         <View>

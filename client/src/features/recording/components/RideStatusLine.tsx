@@ -23,7 +23,7 @@ export function RideStatusLine() {
 
   if (!interruption && exceededLimitKmh !== null) {
     const label = t("status.speedAlert", { limit: formatSpeedLabel(exceededLimitKmh, 0) });
-    return <Chip tone="error" icon={TriangleAlert} label={label} />;
+    return <Chip size="large" tone="error" icon={TriangleAlert} label={label} />;
   }
   if (!interruption && split) {
     const label = t(`split.${units}`, { number: split.index + 1, time: formatDuration(split.seconds) });

@@ -15,7 +15,7 @@ export function SpeedReadout({ scale }: { scale: number }) {
   const { units, formatSpeed } = useFormatters();
   const speed = useLiveRide(({ speedKmh }) => (speedKmh === null ? null : formatSpeed(speedKmh, 0).value));
   const unit = SPEED_UNITS[units];
-  const text = speed ?? "– –";
+  const fontSize = speed !== null && speed.length > 2 ? SIZES.threeDigits : SIZES.twoDigits;
   return (
     <View
       accessible
@@ -28,12 +28,12 @@ export function SpeedReadout({ scale }: { scale: number }) {
         style={{
           top: SIZES.top * scale,
           fontFamily: FONT_FAMILIES.figure,
-          fontSize: (text.length > 2 ? SIZES.threeDigits : SIZES.twoDigits) * scale,
+          fontSize: fontSize * scale,
           lineHeight: SIZES.lineHeight * scale,
           fontVariant: ["tabular-nums"],
         }}
       >
-        {text}
+        {speed ?? "– –"}
       </AppText>
       <AppText
         variant="strong"

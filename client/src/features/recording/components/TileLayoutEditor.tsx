@@ -93,7 +93,7 @@ export function TileLayoutEditor() {
               key={kind}
               icon={TILE_ICONS[kind]}
               title={getLabel(kind)}
-              trailing={null}
+
               onPress={() => setTiles(replaceTile(tiles, selectedKind, kind))}
             />
           ))}

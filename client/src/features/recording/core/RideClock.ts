@@ -1,4 +1,5 @@
 import { computeDistanceM } from "@kickwatt/core/geo/coordinates";
+import { hasUsableAccuracy } from "@kickwatt/core/ride/pointFilter";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { ClockOffsets } from "../../rides/core/localRide";
@@ -12,15 +13,15 @@ const SKEW_CONFIRMATION_MS = 2000;
 const MAX_LAG_JITTER_MS = 800;
 /** Above this speed, two fixes that are one interval's travel apart cannot have a stop between them. */
 const MIN_CONTINUOUS_SPEED_MS = 3;
-const MAX_CONTINUOUS_INTERVAL_SECONDS = 2;
+/** The lower bound excludes a receiver that repeats its last position in a tunnel. */
+const CONTINUOUS_TRAVEL_SECONDS = { min: 0.3, max: 2 };
 
 function isForwardClockChange(previous: RidePoint, next: RidePoint): boolean {
   const speedMs = Math.min(previous.speedMs ?? 0, next.speedMs ?? 0);
-  return (
-    next.t - previous.t > CLOCK_CHANGE_MS &&
-    speedMs > MIN_CONTINUOUS_SPEED_MS &&
-    computeDistanceM(previous, next) < speedMs * MAX_CONTINUOUS_INTERVAL_SECONDS
-  );
+  if (next.t - previous.t <= CLOCK_CHANGE_MS || speedMs <= MIN_CONTINUOUS_SPEED_MS) return false;
+  if (!hasUsableAccuracy(previous) || !hasUsableAccuracy(next)) return false;
+  const travelSeconds = computeDistanceM(previous, next) / speedMs;
+  return travelSeconds > CONTINUOUS_TRAVEL_SECONDS.min && travelSeconds < CONTINUOUS_TRAVEL_SECONDS.max;
 }
 
 /**

@@ -3,9 +3,11 @@ import { useSetting } from "../../settings/useSetting";
 import { exceedsSpeedAlert } from "../core/speedAlert";
 import { useLiveRide } from "./useLiveRide";
 
-/** The rider's limit in km/h while the speed is above it, and null otherwise. */
+/** The rider's limit in km/h while the speed is above it outside a manual pause, and null otherwise. */
 export function useExceededSpeedAlert(): number | null {
   const { units } = useProfile();
   const [limitKmh] = useSetting("speedAlertKmh");
-  return useLiveRide((ride) => (exceedsSpeedAlert(ride.speedKmh, limitKmh, units) ? limitKmh : null));
+  return useLiveRide((ride) =>
+    ride.state !== "manualPause" && exceedsSpeedAlert(ride.speedKmh, limitKmh, units) ? limitKmh : null,
+  );
 }

@@ -1,0 +1,69 @@
+import type { RidePoint } from "@kickwatt/core/schemas/ride";
+import {
+  createStraightTrack,
+  TRACK_ORIGIN,
+  TRACK_START_MS,
+  type TrackLeg,
+} from "@kickwatt/core/testing/syntheticTrack";
+import { ActiveRide } from "../ActiveRide";
+
+/** How far the phone's clock and the timestamps of fixes are ahead of true time. */
+export interface ClockErrors {
+  deviceMs: number;
+  fixMs: number;
+}
+
+/** Drives an ActiveRide in unit tests, as the recorder does. */
+export class TestRide {
+  readonly storedPoints: RidePoint[] = [];
+  readonly activeRide: ActiveRide;
+  /** True time. */
+  timeMs = TRACK_START_MS;
+  private position = TRACK_ORIGIN;
+
+  constructor(public clockErrors: ClockErrors = { deviceMs: 0, fixMs: 0 }) {
+    const ids = { id: "ride", profileId: "profile", scooterId: "scooter" };
+    this.activeRide = new ActiveRide({
+      ...ids,
+      startedAtMs: this.getDeviceNowMs(),
+      fixOffsetMs: 0,
+      clockOffsetMs: 0,
+      manualPauses: [],
+    });
+  }
+
+  /** The next fixes, in true time. */
+  createFixes(...legs: TrackLeg[]): RidePoint[] {
+    const fixes = createStraightTrack(legs, { startedAtMs: this.timeMs, origin: this.position }).slice(1);
+    this.position = fixes.at(-1) ?? this.position;
+    return fixes;
+  }
+
+  /** Delivers one batch, no earlier than its last fix. */
+  deliverFixes(fixes: RidePoint[]): void {
+    this.timeMs = Math.max(this.timeMs, fixes.at(-1)?.t ?? 0);
+    const stampedFixes = fixes.map((fix) => ({ ...fix, t: fix.t + this.clockErrors.fixMs }));
+    for (const point of this.activeRide.addFixes(stampedFixes, this.getDeviceNowMs()).points)
+      this.storedPoints.push(point);
+  }
+
+  rideLegs(...legs: TrackLeg[]): void {
+    for (const fix of this.createFixes(...legs)) this.deliverFixes([fix]);
+  }
+
+  setPaused(isPaused: boolean): void {
+    this.activeRide.setManuallyPaused(isPaused, this.getDeviceNowMs());
+  }
+
+  getDeviceNowMs(): number {
+    return this.timeMs + this.clockErrors.deviceMs;
+  }
+
+  getSnapshot() {
+    return this.activeRide.createSnapshot(this.getDeviceNowMs(), false);
+  }
+
+  getFinishReason() {
+    return this.activeRide.getFinishReason(this.getDeviceNowMs());
+  }
+}
