@@ -19,16 +19,16 @@ const SELECT_VOLTS_ITEMS = `
       'trimmedPolyline', trimmed_polyline,
       'voltCount', (SELECT count(*) FROM volts WHERE ride_id = rides.id),
       'giverHandles', ARRAY(
-        SELECT handle FROM active_volt_notifications AS notification JOIN profiles ON profiles.id = giver_id
+        SELECT (SELECT handle FROM profiles WHERE id = giver_id) FROM active_volt_notifications
         WHERE ride_id = rides.id
-        ORDER BY notification.created_at DESC, giver_id DESC LIMIT ${MAX_NAMED_GIVER_COUNT}
+        ORDER BY created_at DESC, giver_id DESC LIMIT ${MAX_NAMED_GIVER_COUNT}
       )
     ) FROM rides WHERE rides.id = latest.ride_id
   ) AS fields
-  FROM volt_notifications AS latest
-  WHERE latest.owner_id = $1 AND latest.giver_id = (
-    SELECT giver_id FROM active_volt_notifications WHERE ride_id = latest.ride_id
-    ORDER BY created_at DESC, giver_id DESC LIMIT 1
+  FROM active_volt_notifications AS latest
+  WHERE latest.owner_id = $1 AND NOT EXISTS (
+    SELECT FROM active_volt_notifications
+    WHERE ride_id = latest.ride_id AND (created_at, giver_id) > (latest.created_at, latest.giver_id)
   )`;
 
 const FOLLOW_KIND = "CASE follows.state WHEN 'pending' THEN 'followRequest' ELSE 'newFollower' END";

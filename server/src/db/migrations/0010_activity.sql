@@ -12,11 +12,11 @@ CREATE INDEX ON volt_notifications (owner_id, created_at DESC, ride_id DESC);
 CREATE INDEX ON volt_notifications (ride_id, created_at DESC, giver_id DESC);
 CREATE INDEX ON volt_notifications (giver_id);
 
--- The notifications whose volt exists now.
+-- The notifications whose volt exists now. OFFSET 0 keeps the check a primary key lookup for each row read.
+-- As a join its row count is underestimated, and the planner then sorts a rider's whole history.
 CREATE VIEW active_volt_notifications AS
-SELECT volt_notifications.*
-FROM volt_notifications
-JOIN volts ON volts.ride_id = volt_notifications.ride_id AND volts.profile_id = volt_notifications.giver_id;
+SELECT * FROM volt_notifications
+WHERE EXISTS (SELECT FROM volts WHERE volts.ride_id = volt_notifications.ride_id AND profile_id = giver_id OFFSET 0);
 
 -- A rider has read all activity up to and including read_until.
 CREATE TABLE activity_read_markers (
