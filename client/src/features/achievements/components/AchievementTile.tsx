@@ -20,29 +20,27 @@ export function AchievementTile({ achievement }: { achievement: Achievement }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const earnedBadge = achievement.badges.filter(isEarned).at(-1);
+  const tier = earnedBadge?.tier ?? "bronze";
   const progress = getBadgeProgress(achievement);
   const name = t(`badges.${achievement.code}.name`);
-  const earnedLabel = earnedBadge
-    ? `${t(`tiers.${earnedBadge.tier}`)} · ${formatDate(earnedBadge.earnedAt)}`
-    : t("notEarned");
+  const tierLabel = t(`tiers.${tier}`);
+  const earnedLabel = earnedBadge ? formatDate(earnedBadge.earnedAt) : t("notEarned");
   const progressLabel = progress ? formatRemaining(progress) : t("complete");
 
   return (
     <>
       <PressableCard
-        accessibilityLabel={`${name}, ${earnedLabel}, ${progressLabel}`}
+        accessibilityLabel={`${name}, ${tierLabel}, ${earnedLabel}, ${progressLabel}`}
         onPress={() => setIsSheetOpen(true)}
         className="grow gap-3"
       >
         <View className="-mx-2 items-center">
-          <BadgeArtwork
-            code={achievement.code}
-            tier={earnedBadge?.tier ?? "bronze"}
-            size={92}
-            isLocked={!earnedBadge}
-          />
+          <BadgeArtwork code={achievement.code} tier={tier} size={92} isLocked={!earnedBadge} />
           <AppText variant="strong" className="mt-1.5 text-center">
             {name}
+          </AppText>
+          <AppText variant="label" color={earnedBadge ? TIER_TONES[tier] : "onSurfaceVariant"}>
+            {tierLabel}
           </AppText>
           <AppText variant="caption" className="text-center">
             {earnedLabel}

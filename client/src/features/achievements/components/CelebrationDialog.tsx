@@ -1,7 +1,7 @@
 import type { Badge, EarnedBadge } from "@kickwatt/core/schemas/badge";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { AccessibilityInfo, Keyboard, ScrollView, useWindowDimensions } from "react-native";
 import { Modal } from "react-native-paper";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
@@ -11,6 +11,9 @@ import { SCRIM_COLOR } from "../../../theme/tokens";
 import { useBadgeLabels } from "../hooks/useBadgeLabels";
 import { AnimatedBadge } from "./artwork/AnimatedBadge";
 import { TIER_TONES } from "./artwork/medalColors";
+
+/** Of the window. With a large font scale the dialog scrolls. */
+const MAX_HEIGHT_FRACTION = 0.85;
 
 function CelebratedBadge({ badge, heading }: { badge: Badge & EarnedBadge; heading: string }) {
   const { formatTitle, formatEarnedMessage } = useBadgeLabels();
@@ -47,6 +50,7 @@ interface CelebrationDialogProps {
 /** Paper's Modal is a plain view. A native modal would fail to open on iOS while a Sheet is open. */
 export function CelebrationDialog({ badges, onDismiss }: CelebrationDialogProps) {
   const { t } = useTranslation(["achievements", "common"]);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [badgeIndex, setBadgeIndex] = useState(0);
   const badge = badges[badgeIndex];
   if (!badge) return null;
@@ -69,10 +73,12 @@ export function CelebrationDialog({ badges, onDismiss }: CelebrationDialogProps)
       style={{ alignItems: "center", padding: 24 }}
       contentContainerStyle={{ width: "100%", maxWidth: 360, shadowOpacity: 0 }}
     >
-      <Card className="items-center gap-1">
-        <CelebratedBadge key={`${badge.code}/${badge.tier}`} badge={badge} heading={heading} />
-        <Button {...action} className="mt-4 self-stretch" />
-      </Card>
+      <ScrollView alwaysBounceVertical={false} style={{ flexGrow: 0, maxHeight }}>
+        <Card className="items-center gap-1">
+          <CelebratedBadge key={`${badge.code}/${badge.tier}`} badge={badge} heading={heading} />
+          <Button {...action} className="mt-4 self-stretch" />
+        </Card>
+      </ScrollView>
     </Modal>
   );
 }

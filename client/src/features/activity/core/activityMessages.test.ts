@@ -16,10 +16,10 @@ function createVolts(handles: string[], rideId = "ride-1"): ActivityEvent[] {
 }
 
 test.each([
-  [["mara"], "mara gave your 8.4 km ride a volt"],
-  [["mara", "jonas"], "mara and jonas gave your 8.4 km ride a volt"],
-  [["mara", "jonas", "ines"], "mara, jonas and 1 other gave your 8.4 km ride a volt"],
-  [["mara", "jonas", "ines", "kai"], "mara, jonas and 2 others gave your 8.4 km ride a volt"],
+  [["mara"], "mara gave your 8.4\u00a0km ride a volt"],
+  [["mara", "jonas"], "mara and jonas gave your 8.4\u00a0km ride a volt"],
+  [["mara", "jonas", "ines"], "mara, jonas and 1 other gave your 8.4\u00a0km ride a volt"],
+  [["mara", "jonas", "ines", "kai"], "mara, jonas and 2 others gave your 8.4\u00a0km ride a volt"],
 ])("volts from %j on one ride link to that ride", (handles, message) => {
   expect(createAnnouncement(createVolts(handles), [], formatters)).toEqual({
     kind: "volts",
@@ -39,7 +39,7 @@ test("volts on several rides link to Activity", () => {
 
 test("a volt precedes a newer follow, which is counted", () => {
   expect(createAnnouncement([FOLLOW_REQUEST, ...createVolts(["mara"])], [], formatters)).toMatchObject({
-    message: "mara gave your 8.4 km ride a volt, plus 1 more update",
+    message: "mara gave your 8.4\u00a0km ride a volt, plus 1 more update",
     path: "/activity",
   });
 });
@@ -52,7 +52,7 @@ test("several follows name the latest", () => {
 
 test.each([
   ["volts", "theo wants to follow you"],
-  ["follows", "mara gave your 8.4 km ride a volt"],
+  ["follows", "mara gave your 8.4\u00a0km ride a volt"],
 ] as const)("muting %s leaves only the other kind", (mutedKind, expectedMessage) => {
   const events = [FOLLOW_REQUEST, ...createVolts(["mara"])];
 

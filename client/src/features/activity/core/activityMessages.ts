@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import type { NotificationKind } from "../../settings/settings";
 
 const BOLD_TAG_PATTERN = /<\/?b>/;
+const NO_BREAK_SPACE = "\u00a0";
 
 interface MessageFormatters {
   t: TFunction<"activity">;
@@ -24,7 +25,7 @@ export function formatVoltsMarkup(
   { t, formatDistanceLabel }: MessageFormatters,
 ): string {
   const [first, second] = giverHandles;
-  const values = { first, second, distance: formatDistanceLabel(distanceM) };
+  const values = { first, second, distance: formatDistanceLabel(distanceM).replace(" ", NO_BREAK_SPACE) };
   if (second === undefined) return t("voltFromOne", values);
   const otherCount = voltCount - MAX_NAMED_GIVER_COUNT;
   return otherCount > 0 ? t("voltFromMany", { ...values, count: otherCount }) : t("voltFromTwo", values);

@@ -27,12 +27,19 @@ const ENAMEL_HUES: Record<BadgeCode, string> = {
   voltsReceived: LIME,
 };
 
+/** Shaded with grey, gold would turn olive. */
+const SHADE_TINTS: Record<BadgeTier, string> = {
+  bronze: mixColors(PALETTES.light.bronze, MEDAL_PALETTE.background, 0.35),
+  silver: PALETTES.light.onSurfaceVariant,
+  gold: PALETTES.light.bronze,
+};
+
 export function getMedalColors(code: BadgeCode, tier: BadgeTier): MedalColors {
   const metal = MEDAL_PALETTE[TIER_TONES[tier]];
   return {
     metal,
     highlight: mixColors(metal, MEDAL_PALETTE.onSurface, 0.6),
-    shade: mixColors(metal, MEDAL_PALETTE.background, 0.36),
+    shade: mixColors(metal, SHADE_TINTS[tier], 0.5),
     enamel: mixColors(MEDAL_PALETTE.background, ENAMEL_HUES[code], 0.24),
   };
 }
