@@ -46,7 +46,7 @@ test("a volt precedes a newer follow, which is counted", () => {
 
 test("several follows name the latest", () => {
   expect(createAnnouncement([NEW_FOLLOWER, FOLLOW_REQUEST], [], formatters)?.message).toBe(
-    "noor follows you now, plus 1 more update",
+    "noor started following you, plus 1 more update",
   );
 });
 
