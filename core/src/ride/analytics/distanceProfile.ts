@@ -1,0 +1,50 @@
+import type { TrackPoint, TrackSection } from "../types";
+
+export interface ProfilePoint {
+  distanceM: number;
+  value: number;
+}
+
+/** About one point for every 3 pt of a chart's width. */
+const BUCKET_COUNT = 110;
+
+/** Averages points, in order of distance, within equal stretches. The result keeps their first and last distance. */
+function averageByDistance(points: ProfilePoint[]): ProfilePoint[] {
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last || last.distanceM === first.distanceM) return [];
+
+  const bucketLengthM = (last.distanceM - first.distanceM) / BUCKET_COUNT;
+  const buckets = new Map<number, { sum: number; count: number }>();
+  for (const { distanceM, value } of points) {
+    const index = Math.round((distanceM - first.distanceM) / bucketLengthM);
+    const { sum, count } = buckets.get(index) ?? { sum: 0, count: 0 };
+    buckets.set(index, { sum: sum + value, count: count + 1 });
+  }
+  return [...buckets].map(([index, { sum, count }]) => ({
+    distanceM: first.distanceM + index * bucketLengthM,
+    value: sum / count,
+  }));
+}
+
+function createProfile(
+  sections: readonly TrackSection[],
+  getValue: (point: TrackPoint) => number | null,
+): ProfilePoint[] {
+  return averageByDistance(
+    sections.flat().flatMap((point) => {
+      const value = getValue(point);
+      return value === null ? [] : { distanceM: point.distanceM, value };
+    }),
+  );
+}
+
+/** Altitude in metres over distance. Empty for a ride without altitude. */
+export function createElevationProfile(sections: readonly TrackSection[]): ProfilePoint[] {
+  return createProfile(sections, (point) => point.altitudeM);
+}
+
+/** Speed in km/h over distance, capped at topSpeedKmh. */
+export function createSpeedProfile(sections: readonly TrackSection[], topSpeedKmh: number): ProfilePoint[] {
+  return createProfile(sections, (point) => Math.min(point.speedKmh, topSpeedKmh));
+}

@@ -1,0 +1,27 @@
+import { computeSpeedKmh } from "../../units/conversions";
+import { MIN_GAP_SECONDS } from "../thresholds";
+import type { TrackPoint, TrackSection } from "../types";
+
+/** The counted stretch between two consecutive track points. */
+export interface TrackSegment {
+  from: TrackPoint;
+  to: TrackPoint;
+  /** 0 for the segment that spans a stop. */
+  movingSeconds: number;
+  speedKmh: number;
+}
+
+/** Speeds are capped at topSpeedKmh, so that a spike which the top speed ignores appears in no other figure. */
+export function listTrackSegments(section: TrackSection, topSpeedKmh: number): TrackSegment[] {
+  return section.flatMap((from, index) => {
+    const to = section[index + 1];
+    if (!to) return [];
+    const movingSeconds = to.movingSeconds - from.movingSeconds;
+    // The speeds at the ends of a stop or a gap say nothing about the time between them.
+    const isSampled = movingSeconds > 0 && movingSeconds < MIN_GAP_SECONDS;
+    const speedKmh = isSampled
+      ? (from.speedKmh + to.speedKmh) / 2
+      : computeSpeedKmh(to.distanceM - from.distanceM, movingSeconds);
+    return { from, to, movingSeconds, speedKmh: Math.min(speedKmh, topSpeedKmh) };
+  });
+}
