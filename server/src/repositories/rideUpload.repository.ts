@@ -74,6 +74,16 @@ export function findPoints(db: Queryable, rideId: string): Promise<RidePoint[]> 
   );
 }
 
+/** Also finds a removed scooter. */
+export async function findScooterNickname(db: Queryable, scooterId: string): Promise<string | null> {
+  const scooter = await queryOptionalRow<{ nickname: string }>(
+    db,
+    "SELECT nickname FROM scooters WHERE id = $1",
+    [scooterId],
+  );
+  return scooter?.nickname ?? null;
+}
+
 export async function markUploadComplete(db: Queryable, rideId: string): Promise<void> {
   await db.query("UPDATE rides SET upload_completed_at = now() WHERE id = $1", [rideId]);
 }

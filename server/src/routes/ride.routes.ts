@@ -1,10 +1,11 @@
+import { GPX_MIME_TYPE } from "@kickwatt/core/ride/gpx";
 import { idParamsSchema, pageQuerySchema } from "@kickwatt/core/schemas/common";
 import { createRideRequestSchema, pointBatchRequestSchema } from "@kickwatt/core/schemas/rideUpload";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
-import { deleteRide, getRide, getRidePoints, listRides } from "../services/ride.service";
+import { deleteRide, getRide, getRideGpx, getRidePoints, listRides } from "../services/ride.service";
 import { addPointBatch, createRide } from "../services/rideUpload.service";
 
 export function createRideRouter(dependencies: Dependencies): Router {
@@ -38,6 +39,12 @@ export function createRideRouter(dependencies: Dependencies): Router {
   router.get("/rides/:id/points", async (request, response) => {
     const { id } = parseInput(idParamsSchema, request.params);
     response.json(await getRidePoints(dependencies, getViewer(request), id));
+  });
+
+  router.get("/rides/:id/gpx", async (request, response) => {
+    const { id } = parseInput(idParamsSchema, request.params);
+    const { fileName, content } = await getRideGpx(dependencies, getViewer(request), id);
+    response.attachment(fileName).type(GPX_MIME_TYPE).send(content);
   });
 
   router.delete("/rides/:id", async (request, response) => {

@@ -1,5 +1,6 @@
+import { createGpxFile, type GpxFile } from "@kickwatt/core/ride/gpx";
 import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
-import { filterRecordingPoints } from "@kickwatt/core/ride/verifyRide";
+import { filterRecordingPoints, type RideRecording } from "@kickwatt/core/ride/verifyRide";
 import type { Page, PageQuery } from "@kickwatt/core/schemas/common";
 import type { Ride, RidePoints } from "@kickwatt/core/schemas/ride";
 import type { Dependencies } from "../composition/dependencies";
@@ -11,8 +12,14 @@ import {
   findVisibleRidesByOwner,
   insertRideTombstone,
 } from "../repositories/ride.repository";
-import { findPoints, findRideUpload, type RideUpload } from "../repositories/rideUpload.repository";
+import {
+  findPoints,
+  findRideUpload,
+  findScooterNickname,
+  type RideUpload,
+} from "../repositories/rideUpload.repository";
 import type { Viewer } from "../repositories/session.repository";
+import { requirePro } from "./proAccess";
 import { deleteRideFromRankings, lockRiderRankings } from "./ranking.service";
 
 export async function getRide({ pool }: Dependencies, viewer: Viewer, rideId: string): Promise<Ride> {
@@ -41,6 +48,10 @@ export async function requireOwnRide(db: Queryable, viewer: Viewer, rideId: stri
   return requireFound(ride?.ownerId === viewer.id ? ride : null, "ride");
 }
 
+async function loadRecording(db: Queryable, ride: RideUpload): Promise<RideRecording> {
+  return parseRideRecording(ride, { manualPauses: ride.manualPauses, points: await findPoints(db, ride.id) });
+}
+
 /** Returns the points that pass the point filter, in time order. */
 export async function getRidePoints(
   { pool }: Dependencies,
@@ -48,9 +59,13 @@ export async function getRidePoints(
   rideId: string,
 ): Promise<RidePoints> {
   const ride = await requireOwnRide(pool, viewer, rideId);
-  const { manualPauses } = ride;
-  const recording = parseRideRecording(ride, { manualPauses, points: await findPoints(pool, rideId) });
-  return { points: filterRecordingPoints(recording), manualPauses };
+  return { points: filterRecordingPoints(await loadRecording(pool, ride)), manualPauses: ride.manualPauses };
+}
+
+export async function getRideGpx({ pool }: Dependencies, viewer: Viewer, rideId: string): Promise<GpxFile> {
+  const ride = await requireOwnRide(pool, viewer, rideId);
+  requirePro(viewer, "gpxExport");
+  return createGpxFile(await loadRecording(pool, ride), await findScooterNickname(pool, ride.scooterId));
 }
 
 /** Also succeeds for an unknown id, because a deletion can overtake the ride's upload. */
