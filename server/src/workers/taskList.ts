@@ -16,8 +16,13 @@ export const SCHEDULED_TASKS: CronItem[] = [
 export function createTaskList(dependencies: Dependencies): TaskList {
   return {
     verify_ride: (payload) => verifyUploadedRide(dependencies, rideJobSchema.parse(payload).rideId),
-    fetch_weather: (payload) => storeRideWeather(dependencies, rideJobSchema.parse(payload).rideId),
     requeue_stalled_rides: () => requeueStalledRides(dependencies),
     purge_expired_credentials: () => purgeExpiredCredentials(dependencies),
+  };
+}
+
+export function createWeatherTaskList(dependencies: Dependencies): TaskList {
+  return {
+    fetch_weather: (payload) => storeRideWeather(dependencies, rideJobSchema.parse(payload).rideId),
   };
 }
