@@ -4,6 +4,7 @@ import { hasErrorCode, isFinalRefusal, ResponseError, type ApiClient } from "../
 import type { AppServices } from "../../composition/createAppServices";
 import { NetworkError } from "../../ports/HttpClient";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
+import { removeRideFromCachedList } from "../rides/api/rideListCache";
 import { createQueueEntry, isSameRequest, type QueueEntry } from "./core/queueEntry";
 import { getPollDelayMs, getRetryDelayMs } from "./core/retrySchedule";
 import { uploadRide } from "./uploadRide";
@@ -24,6 +25,7 @@ interface QueueState {
 /** Sends one rider's pending rides and ride deletions, one request at a time, until the server has answered each. */
 export class UploadQueue {
   private readonly unsubscribeFunctions: (() => void)[];
+  private readonly recheckedRideIds = new Set<string>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private lastRun: Promise<void> = Promise.resolve();
   private isStopped = false;
@@ -62,6 +64,21 @@ export class UploadQueue {
         ...newRides.map((ride) => createQueueEntry(ride.id, "upload")),
       ]);
     });
+  }
+
+  /**
+   * Uploads rides again that have a verdict but are missing on the server, once per launch. The server refuses a ride
+   * that was deleted on another phone, which deletes it here, and takes back a ride that it lost.
+   */
+  recheckRides(rideIds: string[]): void {
+    const { entries } = this.store.getState();
+    const newRideIds = rideIds.filter(
+      (rideId) => !this.recheckedRideIds.has(rideId) && !entries.some((entry) => entry.rideId === rideId),
+    );
+    if (newRideIds.length === 0) return;
+    for (const rideId of newRideIds) this.recheckedRideIds.add(rideId);
+    this.setEntries([...entries, ...newRideIds.map((rideId) => createQueueEntry(rideId, "upload"))]);
+    this.scheduleRun();
   }
 
   /** Deletes a ride from the phone now and from the server when it can. It replaces the ride's upload. */
@@ -128,10 +145,11 @@ export class UploadQueue {
   }
 
   private async sendDeletion(entry: QueueEntry): Promise<void> {
-    const { api, localRides, profileId } = this.dependencies;
+    const { api, localRides, profileId, queryClient } = this.dependencies;
     // Repeated here in case the process ended between storing the entry and deleting the ride.
     await localRides.deleteRide(profileId, entry.rideId);
     await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/rides/${entry.rideId}` });
+    removeRideFromCachedList(queryClient, entry.rideId);
     this.completeEntry(entry);
   }
 

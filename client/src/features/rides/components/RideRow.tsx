@@ -5,20 +5,21 @@ import { AppText } from "../../../components/AppText";
 import { PressableCard } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
-import { formatDuration } from "../../../format/quantities";
+import { formatDuration, joinQuantity } from "../../../format/quantities";
 import { useFormatters } from "../../../format/useFormatters";
 import type { RideSummary } from "../core/rideSummary";
 import { UploadStatusChip } from "./UploadStatusChip";
 
 export function RideRow({ ride }: { ride: RideSummary }) {
   const { t } = useTranslation("rides");
-  const { formatDistance, formatDistanceLabel, formatSpeedLabel, formatDayAndTime } = useFormatters();
+  const { formatDistance, formatSpeedLabel, formatDayAndTime } = useFormatters();
   const { distanceM, movingSeconds, avgSpeedKmh } = ride.metrics;
   const startLabel = formatDayAndTime(ride.startedAtMs);
+  const distance = ride.isUploadingElsewhere ? { value: "–" } : formatDistance(distanceM);
 
   return (
     <PressableCard
-      accessibilityLabel={`${formatDistanceLabel(distanceM)}, ${startLabel}, ${t(`status.${ride.status}`)}`}
+      accessibilityLabel={`${joinQuantity(distance)}, ${startLabel}, ${t(`status.${ride.status}`)}`}
       onPress={() => router.push(`/rides/${ride.id}`)}
       className="flex-row items-center gap-3"
     >
@@ -27,11 +28,15 @@ export function RideRow({ ride }: { ride: RideSummary }) {
       </View>
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Figure {...formatDistance(distanceM)} />
+          <Figure {...distance} />
           <UploadStatusChip status={ride.status} hasIcon={false} />
         </View>
         <AppText variant="caption">{startLabel}</AppText>
-        <AppText variant="caption">{`${formatDuration(movingSeconds)} · ${formatSpeedLabel(avgSpeedKmh)}`}</AppText>
+        <AppText variant="caption">
+          {ride.isUploadingElsewhere
+            ? t("uploadingElsewhere.title")
+            : `${formatDuration(movingSeconds)} · ${formatSpeedLabel(avgSpeedKmh)}`}
+        </AppText>
       </View>
     </PressableCard>
   );

@@ -1,36 +1,57 @@
-import { decodePolyline } from "@kickwatt/core/geo/paths";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { computeRegion } from "../../../components/map/projection";
-import { Skeleton } from "../../../components/Skeleton";
 import { useServices } from "../../../composition/useServices";
 import { useTheme } from "../../../theme/useTheme";
-import { useLocalRideResult } from "../api/localRides";
-import type { RideSummary } from "../core/rideSummary";
+import type { RideTrack } from "../api/rideTrack";
+import { createSpeedPolylines } from "../core/speedPolylines";
 
-const MAP_HEIGHT = 200;
-const MARGIN_FACTOR = 1.4;
+/** An interactive map can be zoomed, so it has more detail. A static one shifts the route up, clear of its legend. */
+const MODES = {
+  static: { stretchCount: 120, marginFactor: 1.5, shiftFraction: 0.06 },
+  interactive: { stretchCount: 800, marginFactor: 1.3, shiftFraction: 0 },
+};
 
-export function RouteMap({ ride }: { ride: RideSummary }) {
+/** The start is a ring and the end is a disc. */
+export const MARKER_FILLS = { start: "background", end: "onSurface" } as const;
+
+/** The counted route, coloured by speed. It fills its parent. */
+export function RouteMap({
+  track: { sections, metrics },
+  mode,
+}: {
+  track: RideTrack;
+  mode: keyof typeof MODES;
+}) {
   const { t } = useTranslation("rides");
   const { MapView } = useServices();
   const { colors } = useTheme();
-  const result = useLocalRideResult(ride.id);
-  if (result.isPending) return <Skeleton heights={[MAP_HEIGHT]} />;
+  const { stretchCount, marginFactor, shiftFraction } = MODES[mode];
+  const polylines = useMemo(
+    () => createSpeedPolylines(sections, metrics, stretchCount),
+    [sections, metrics, stretchCount],
+  );
 
-  const sections = result.data?.sections ?? [decodePolyline(ride.trimmedPolyline ?? "")];
-  const region = computeRegion(sections.flat(), MARGIN_FACTOR);
-  const polylines = sections.map((coordinates, index) => ({
-    id: String(index),
-    coordinates,
-    colors: coordinates.map(() => colors.primary),
-    strokeWidth: 5,
+  const coordinates = polylines.flatMap((polyline) => polyline.coordinates);
+  const region = computeRegion(coordinates, marginFactor);
+  const [start, end] = [coordinates[0], coordinates.at(-1)];
+  if (!region || !start || !end) return null;
+
+  const centre = { ...region.centre, lat: region.centre.lat - region.latSpan * shiftFraction };
+  const markers = (["end", "start"] as const).map((id) => ({
+    id,
+    coordinate: id === "start" ? start : end,
+    title: t(`map.${id}`),
+    fillColor: colors[MARKER_FILLS[id]],
+    strokeColor: colors.onSurface,
   }));
   return (
-    region && (
-      <View className="overflow-hidden rounded-card" style={{ height: MAP_HEIGHT }}>
-        <MapView accessibilityLabel={t("routeMap")} initialRegion={region} polylines={polylines} />
-      </View>
-    )
+    <MapView
+      accessibilityLabel={t("routeMap")}
+      initialRegion={{ ...region, centre }}
+      polylines={polylines}
+      markers={markers}
+      isInteractive={mode === "interactive"}
+    />
   );
 }

@@ -14,9 +14,11 @@ export interface RideSummary {
   rejectReason: string | null;
   metrics: RideMetrics;
   trimmedPolyline: string | null;
+  /** True while another phone uploads the ride. Its metrics are then unknown and 0. */
+  isUploadingElsewhere?: boolean;
 }
 
-export function summarizeServerRide(ride: Ride): RideSummary {
+function summarizeServerRide(ride: Ride): RideSummary {
   return {
     id: ride.id,
     scooterId: ride.scooterId,
@@ -26,6 +28,7 @@ export function summarizeServerRide(ride: Ride): RideSummary {
     rejectReason: ride.rejectReason,
     metrics: rideMetricsSchema.parse(ride),
     trimmedPolyline: ride.trimmedPolyline,
+    isUploadingElsewhere: ride.status === "uploading",
   };
 }
 

@@ -1,0 +1,1 @@
+export { RouteMapScreen as default } from "../../../../src/features/rides/screens/RouteMapScreen";

@@ -1,0 +1,1 @@
+export { ShareImageScreen as default } from "../../../../src/features/share/screens/ShareImageScreen";

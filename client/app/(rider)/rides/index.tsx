@@ -1,0 +1,1 @@
+export { RidesScreen as default } from "../../../src/features/rides/screens/RidesScreen";

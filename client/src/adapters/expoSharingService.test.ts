@@ -1,0 +1,91 @@
+import { beforeEach, expect, jest, test } from "@jest/globals";
+import { shareAsync } from "expo-sharing";
+import { Linking, PixelRatio, Platform } from "react-native";
+import { captureRef } from "react-native-view-shot";
+import { expoSharingService } from "./expoSharingService";
+
+const mockContentsByUri = new Map<string, string>();
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
+jest.mock("expo-file-system", () => ({
+  Paths: { cache: "file:///cache" },
+  File: class {
+    readonly uri: string;
+    constructor(...pathSegments: string[]) {
+      this.uri = pathSegments.join("/");
+    }
+    create(options?: { overwrite?: boolean }) {
+      if (mockContentsByUri.has(this.uri) && !options?.overwrite) throw new Error(`${this.uri} exists`);
+    }
+    write(content: string) {
+      mockContentsByUri.set(this.uri, content);
+    }
+  },
+}));
+
+const STORY_IMAGE = { viewRef: { current: null }, widthPx: 1080, heightPx: 1920 };
+const GPX_FILE = {
+  fileName: "ride.gpx",
+  content: "<gpx/>",
+  mimeType: "application/gpx+xml",
+  uniformTypeIdentifier: "com.topografix.gpx",
+};
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockContentsByUri.clear();
+  jest.mocked(captureRef).mockResolvedValue("file:///tmp/ride.png");
+});
+
+test("asks for 1080 × 1920 pixels in the platform's unit", async () => {
+  jest.spyOn(PixelRatio, "get").mockReturnValue(3);
+
+  await expoSharingService.shareViewImage(STORY_IMAGE);
+
+  const expectedSize = Platform.OS === "ios" ? { width: 360, height: 640 } : { width: 1080, height: 1920 };
+  expect(captureRef).toHaveBeenCalledWith(STORY_IMAGE.viewRef, { format: "png", ...expectedSize });
+});
+
+test.each(["/tmp/ride.png", "file:///tmp/ride.png"])("shares the capture %s as a file URI", async (path) => {
+  jest.mocked(captureRef).mockResolvedValue(path);
+
+  await expoSharingService.shareViewImage(STORY_IMAGE);
+
+  expect(shareAsync).toHaveBeenCalledWith("file:///tmp/ride.png", {
+    mimeType: "image/png",
+    UTI: "public.png",
+  });
+});
+
+test("shares a text file from the cache directory with its types", async () => {
+  await expoSharingService.shareTextFile(GPX_FILE);
+
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/ride.gpx", {
+    mimeType: "application/gpx+xml",
+    UTI: "com.topografix.gpx",
+  });
+});
+
+test("replaces an earlier file of the same name", async () => {
+  mockContentsByUri.set("file:///cache/ride.gpx", "<previous/>");
+
+  await expoSharingService.shareTextFile(GPX_FILE);
+
+  expect(mockContentsByUri.get("file:///cache/ride.gpx")).toBe("<gpx/>");
+});
+
+test("opens cycling directions between the coordinates when only a browser is installed", async () => {
+  jest.spyOn(Linking, "canOpenURL").mockImplementation(async (url) => url.startsWith("https://"));
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined);
+
+  await expoSharingService.openMapApp({
+    origin: { lat: 52.5, lon: 13.4 },
+    destination: { lat: 52.52, lon: 13.41 },
+    labels: { title: "Destination", dialogTitle: "Open", dialogMessage: "Choose", cancelText: "Cancel" },
+  });
+
+  expect(openUrl).toHaveBeenCalledWith(
+    "https://www.google.com/maps/dir/?api=1&origin=52.5,13.4&destination=52.52,13.41&travelmode=bicycling",
+  );
+});

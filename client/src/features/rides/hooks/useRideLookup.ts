@@ -1,0 +1,53 @@
+import type { Ride } from "@kickwatt/core/schemas/ride";
+import { useEffect } from "react";
+import { isFinalRefusal } from "../../../api/ApiClient";
+import { useRider } from "../../../composition/useRider";
+import { useServices } from "../../../composition/useServices";
+import { useDeletedRideIds } from "../../upload/hooks/useDeletedRideIds";
+import { useLocalRide } from "../api/localRides";
+import { useServerRide } from "../api/rides";
+import { deleteDownloadedPoints } from "../api/rideTrack";
+import { hasServerVerdict } from "../core/rideHistory";
+import { mergeRides, type RideSummary } from "../core/rideSummary";
+
+export interface OwnRide {
+  ride: RideSummary;
+  /** Holds the weather, the volts and the hexagons. Null until the server has answered. */
+  serverRide: Ride | null;
+}
+
+export type RideLookup =
+  | { status: "loading" }
+  | { status: "failed"; error: Error; retry: () => unknown }
+  | { status: "notFound" }
+  | { status: "otherRider"; ride: Ride }
+  | ({ status: "own" } & OwnRide);
+
+/** Finds a ride on this phone or on the server. */
+export function useRideLookup(rideId: string): RideLookup {
+  const rider = useRider();
+  const { crashReporter } = useServices();
+  const isDeleted = useDeletedRideIds().includes(rideId);
+  const { data: localRide, isPending } = useLocalRide(rideId);
+  // The upload queue follows a pending ride, and the server does not hold a refused one.
+  const isOnServer = !isPending && !isDeleted && (!localRide || hasServerVerdict(localRide));
+  const { data, error, refetch } = useServerRide(rideId, { isEnabled: isOnServer });
+
+  const isMissingOnServer = isFinalRefusal(error);
+  const isLocal = Boolean(localRide);
+  useEffect(() => {
+    if (!isMissingOnServer) return;
+    if (isLocal) rider.uploadQueue.recheckRides([rideId]);
+    else deleteDownloadedPoints(rider, rideId).catch(crashReporter.reportError);
+  }, [crashReporter, isLocal, isMissingOnServer, rideId, rider]);
+
+  const serverRide = isMissingOnServer ? null : (data ?? null);
+  if (isDeleted) return { status: "notFound" };
+  if (serverRide && serverRide.ownerId !== rider.profileId) return { status: "otherRider", ride: serverRide };
+  if (isPending) return { status: "loading" };
+
+  const [ride] = mergeRides(localRide ? [localRide] : [], serverRide ? [serverRide] : []);
+  if (ride) return { status: "own", ride, serverRide };
+  if (isMissingOnServer) return { status: "notFound" };
+  return error ? { status: "failed", error, retry: refetch } : { status: "loading" };
+}

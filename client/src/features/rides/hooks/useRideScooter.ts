@@ -1,0 +1,12 @@
+import { useScooters } from "../../garage/api/scooters";
+import type { OwnRide } from "./useRideLookup";
+
+/** The names of a ride's scooter, where known. A scooter that has left the garage has no nickname. */
+export function useRideScooter({ ride, serverRide }: OwnRide): {
+  nickname: string | null;
+  modelName: string | null;
+} {
+  const scooter = useScooters().data?.find(({ id }) => id === ride.scooterId);
+  const garageModelName = scooter ? `${scooter.model.brand} ${scooter.model.model}` : null;
+  return { nickname: scooter?.nickname || null, modelName: serverRide?.scooterModelName ?? garageModelName };
+}

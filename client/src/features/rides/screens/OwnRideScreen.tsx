@@ -1,0 +1,93 @@
+import { router } from "expo-router";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
+import Share2 from "lucide-react-native/icons/share-2";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { EmptyState } from "../../../components/EmptyState";
+import { IconButton } from "../../../components/IconButton";
+import { Screen } from "../../../components/Screen";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { ScrollContent } from "../../../components/ScrollContent";
+import { SegmentedControl } from "../../../components/SegmentedControl";
+import { useRider } from "../../../composition/useRider";
+import { useFormatters } from "../../../format/useFormatters";
+import { RideAnalytics } from "../../analytics/components/RideAnalytics";
+import { RideActionsSheet } from "../components/RideActionsSheet";
+import { RideOverview } from "../components/RideOverview";
+import { UploadStatusChip } from "../components/UploadStatusChip";
+import { getTimeOfDay } from "../core/rideSummary";
+import type { OwnRide } from "../hooks/useRideLookup";
+
+const TABS = ["overview", "analytics"] as const;
+/** On a narrower screen the status chip would cut the title short, so it moves beside the tabs. */
+const MIN_WIDTH_FOR_HEADER_CHIP = 390;
+
+export function OwnRideScreen({ ride, serverRide }: OwnRide) {
+  const { t } = useTranslation(["rides", "share"]);
+  const { queryClient } = useRider();
+  const { formatDayAndTime } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const [tab, setTab] = useState<(typeof TABS)[number]>("overview");
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isChipInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_CHIP;
+
+  function renderTab() {
+    if (ride.isUploadingElsewhere) {
+      return (
+        <EmptyState
+          icon={CloudUpload}
+          tone="warning"
+          title={t("uploadingElsewhere.title")}
+          message={t("uploadingElsewhere.message")}
+        />
+      );
+    }
+    return tab === "overview" ? (
+      <RideOverview ride={ride} serverRide={serverRide} />
+    ) : (
+      <RideAnalytics ride={ride} />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t(`title.${getTimeOfDay(ride.startedAtMs)}`)}
+        subtitle={formatDayAndTime(ride.startedAtMs)}
+      >
+        {isChipInHeader && <UploadStatusChip status={ride.status} />}
+        {ride.metrics.distanceM > 0 && (
+          <IconButton
+            icon={Share2}
+            accessibilityLabel={t("share:image.open")}
+            onPress={() => router.push(`/rides/${ride.id}/share`)}
+          />
+        )}
+        <IconButton
+          icon={EllipsisVertical}
+          accessibilityLabel={t("actions.open")}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ScreenHeader>
+      <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: ["ride", ride.id] })}>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <SegmentedControl
+              accessibilityLabel={t("tabs.label")}
+              options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </View>
+          {!isChipInHeader && <UploadStatusChip status={ride.status} />}
+        </View>
+        {renderTab()}
+      </ScrollContent>
+      {isSheetOpen && (
+        <RideActionsSheet ride={ride} serverRide={serverRide} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,168 @@
+import { randomUUID } from "node:crypto";
+import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
+import { simulateRecording, type SimulatedRide } from "@kickwatt/dev/simulator/simulateRecording";
+import { test, type Page } from "@playwright/test";
+import {
+  clickButton,
+  createUniqueHandle,
+  getVisibleText,
+  openRoute,
+  setOnline,
+  signInAs,
+} from "../browser/support/preview";
+import { captureScreen } from "./captureScreen";
+
+function createRecording(options: Partial<SimulatedRide>) {
+  return simulateRecording({ seed: 7, distanceM: 3000, endedAtMs: Date.now() - HOUR_MS, ...options });
+}
+
+/** Stores recording as a finished ride of this phone, starts its upload and returns its id. */
+function storeRide(page: Page, recording: RideRecording) {
+  return page.evaluate(
+    async (json) => {
+      const { ride, result } = JSON.parse(json);
+      const { localRides, session } = kickwattDev.services;
+      const { profileId, queryClient, uploadQueue } = session.store.getState().rider;
+      const [scooter] = queryClient.getQueryData(["scooters"]);
+      await localRides.insertRunningRide({ ...ride, profileId, scooterId: scooter.id });
+      await localRides.insertPoints(ride.id, ride.points);
+      await localRides.finishRide(ride, ride.endedAtMs, result);
+      await queryClient.invalidateQueries({ queryKey: ["localRides"] });
+      uploadQueue.retryNow();
+      return ride.id;
+    },
+    JSON.stringify({ ride: { ...recording, id: randomUUID() }, result: verifyRide(recording) }),
+  );
+}
+
+async function signInAsNewRider(page: Page) {
+  // A first ride earns badges, whose celebration would cover the report.
+  await page.route("**/achievements", (route) => route.abort());
+  await signInAs(page, createUniqueHandle());
+  await page.getByRole("button", { name: "Start ride" }).waitFor();
+}
+
+async function openReport(page: Page, recording: RideRecording, status = "Verified") {
+  await openRoute(page, `/rides/${await storeRide(page, recording)}`);
+  await getVisibleText(page, status).waitFor();
+}
+
+async function openNewestRide(page: Page) {
+  await page
+    .getByRole("button", { name: /Verified$/ })
+    .first()
+    .click();
+  await page.getByRole("radio", { name: "Overview" }).waitFor();
+}
+
+function scrollToText(page: Page, text: string | RegExp) {
+  return getVisibleText(page, text).evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
+
+test("list, report and analytics of a Pro rider", async ({ page }) => {
+  await signInAs(page, "alex");
+  await clickButton(page, "All rides");
+  await getVisibleText(page, "Last week").waitFor();
+  await captureScreen(page, "rides");
+
+  await openNewestRide(page);
+  await captureScreen(page, "report");
+  await scrollToText(page, "Splits");
+  await captureScreen(page, "report-splits");
+
+  await page.getByRole("radio", { name: "Analytics" }).click();
+  await captureScreen(page, "report-analytics");
+  await scrollToText(page, "Sustained speed");
+  await captureScreen(page, "report-analytics-end");
+});
+
+test("share images and the offline report", async ({ page }) => {
+  await signInAs(page, "alex");
+  await getVisibleText(page, "Verified").waitFor();
+  await setOnline(page, false);
+  await openNewestRide(page);
+  await captureScreen(page, "report-offline-second-phone");
+
+  await clickButton(page, "Share image");
+  await page.getByRole("radio", { name: "Story" }).waitFor();
+  await captureScreen(page, "share-story");
+  await page.getByRole("radio", { name: "Post" }).click();
+  await captureScreen(page, "share-post");
+});
+
+test("a free rider's first rides", async ({ page }) => {
+  await signInAsNewRider(page);
+  await openRoute(page, "/rides");
+  await getVisibleText(page, "Showing the last 14 days").waitFor();
+  await captureScreen(page, "rides-empty");
+
+  await storeRide(page, createRecording({ endedAtMs: Date.now() - 7 * DAY_MS }));
+  await getVisibleText(page, "Verified").waitFor();
+  await setOnline(page, false);
+  await storeRide(page, createRecording({ seed: 3, distanceM: 10_000 }));
+  await getVisibleText(page, "Pending").waitFor();
+  await captureScreen(page, "rides-pending");
+
+  await clickButton(page, /Pending$/);
+  await page.getByRole("radio", { name: "Overview" }).waitFor();
+  await captureScreen(page, "report-10-km-pending");
+  await page.getByRole("radio", { name: "Analytics" }).click();
+  await captureScreen(page, "report-analytics-locked");
+  await clickButton(page, "More actions");
+  await captureScreen(page, "report-actions");
+  await clickButton(page, "Delete ride");
+  await captureScreen(page, "report-deletion");
+});
+
+test("a 100 km ride with a manual pause", async ({ page }) => {
+  const recording = createRecording({ distanceM: 112_000, cruiseSpeedKmh: 32 });
+  const pausedAtMs = recording.startedAtMs + HOUR_MS;
+  await signInAsNewRider(page);
+  await openReport(page, {
+    ...recording,
+    manualPauses: [{ startedAtMs: pausedAtMs, endedAtMs: pausedAtMs + 25 * MINUTE_MS }],
+  });
+  await captureScreen(page, "report-100-km");
+  await scrollToText(page, "Splits");
+  await captureScreen(page, "report-100-km-splits");
+  await clickButton(page, "Open the full-screen map");
+  await getVisibleText(page, "End").waitFor();
+  await captureScreen(page, "report-map");
+});
+
+test("a 200 m ride", async ({ page }) => {
+  await signInAsNewRider(page);
+  await openReport(page, createRecording({ distanceM: 200, cruiseSpeedKmh: 18 }));
+  await captureScreen(page, "report-200-m");
+});
+
+test("a ride without altitude", async ({ page }) => {
+  const recording = createRecording({});
+  await signInAsNewRider(page);
+  await openReport(page, {
+    ...recording,
+    points: recording.points.map((point) => ({ ...point, alt: null })),
+  });
+  await captureScreen(page, "report-no-altitude");
+});
+
+test("a top speed that is not ranked", async ({ page }) => {
+  await signInAsNewRider(page);
+  await openReport(page, createRecording({ distanceM: 6000, cruiseSpeedKmh: 90 }));
+  await getVisibleText(page, "This top speed isn't ranked").waitFor();
+  await captureScreen(page, "report-unranked-top-speed");
+});
+
+test("a rejected ride", async ({ page }) => {
+  await signInAsNewRider(page);
+  await openReport(page, createRecording({ distanceM: 20_000, cruiseSpeedKmh: 190 }), "Rejected");
+  await captureScreen(page, "report-rejected");
+});
+
+test("a deleted ride", async ({ page }) => {
+  await signInAs(page, "alex");
+  await openRoute(page, `/rides/${randomUUID()}`);
+  await getVisibleText(page, "This ride is gone").waitFor();
+  await captureScreen(page, "report-gone");
+});
