@@ -3,7 +3,7 @@ import { profileSchema } from "@kickwatt/core/schemas/profile";
 import { MINUTE_MS } from "@kickwatt/core/units/conversions";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
-import { isFinalRefusal, type ApiClient } from "../../api/ApiClient";
+import type { ApiClient } from "../../api/ApiClient";
 
 const RECORD_KEY = "accountDeletion";
 /** The server can still be working on a request that timed out on the phone. */
@@ -40,12 +40,7 @@ export class AccountDeletion {
     // Without this check, a session that had already ended would be taken for a deleted account.
     await verifySession(api);
     await this.writeRecord({ profileId, requestedAtMs: Date.now(), isConfirmed: false });
-    try {
-      await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: "/account" });
-    } catch (error) {
-      if (isFinalRefusal(error)) await this.removeRecord();
-      throw error;
-    }
+    await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: "/account" });
   }
 
   async confirmDeletion(): Promise<void> {

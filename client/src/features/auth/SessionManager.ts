@@ -96,7 +96,7 @@ export class SessionManager {
     if (!rider) throw new Error("deleteAccount requires a signed-in rider");
     await this.deletion.requestDeletion(rider.api, rider.profileId);
     // A start link can begin a ride while the request is in flight, and location tracking must not outlive the account.
-    if (this.isRideRunning()) await this.dependencies.recorder.finishRide();
+    if (this.isRideRunning()) await this.dependencies.recorder.discardRide();
     if (rider === this.getRider()) await this.closeSession("accountDeleted");
   }
 

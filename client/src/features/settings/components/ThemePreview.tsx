@@ -1,8 +1,9 @@
-import Svg, { Path, Rect } from "react-native-svg";
-import { PALETTES } from "../../../theme/tokens";
+import Svg, { Path, Rect, Text } from "react-native-svg";
+import { FONT_FAMILIES, PALETTES } from "../../../theme/tokens";
 import type { Settings } from "../settings";
 
 const GAUGE_STROKE = { fill: "none", strokeWidth: 5, strokeLinecap: "round" } as const;
+const DIGIT_STYLE = { fontFamily: FONT_FAMILIES.figure, fontSize: 19 };
 
 /** A miniature Ride screen. For "system", the left half is light and the right half dark. */
 export function ThemePreview({ theme }: { theme: Settings["theme"] }) {
@@ -14,8 +15,12 @@ export function ThemePreview({ theme }: { theme: Settings["theme"] }) {
       <Rect width={36} height={72} fill={left.background} />
       <Path d="M36 14a18 18 0 0 1 15.6 27" stroke={right.track} {...GAUGE_STROKE} />
       <Path d="M20.4 41A18 18 0 0 1 36 14" stroke={left.primary} {...GAUGE_STROKE} />
-      <Rect x={29} y={27} width={6} height={12} rx={2} fill={left.onSurface} />
-      <Rect x={37} y={27} width={6} height={12} rx={2} fill={right.onSurface} />
+      <Text x={35.5} y={40} textAnchor="end" fill={left.onSurface} {...DIGIT_STYLE}>
+        2
+      </Text>
+      <Text x={36.5} y={40} fill={right.onSurface} {...DIGIT_STYLE}>
+        0
+      </Text>
       <Rect x={13} y={50} width={20} height={11} rx={4} fill={left.surface} stroke={left.outline} />
       <Rect x={39} y={50} width={20} height={11} rx={4} fill={right.surface} stroke={right.outline} />
     </Svg>
