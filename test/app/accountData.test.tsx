@@ -1,0 +1,270 @@
+import { randomUUID } from "node:crypto";
+import { DocumentRepository } from "@kickwatt/client/src/features/documents/DocumentRepository";
+import { verifyRide } from "@kickwatt/core/ride/verifyRide";
+import { MINUTE_MS } from "@kickwatt/core/units/conversions";
+import { simulateReturnToForeground } from "@kickwatt/dev/fakes/simulateForeground";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { z } from "zod";
+import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
+import { createSteadyRecording } from "../support/createSteadyRecording";
+import { advanceTime, enterText, pressButton } from "./support/interactions";
+import { startRide } from "./support/rideControls";
+import { launchSignedInApp, TestPhone } from "./support/TestPhone";
+
+const DELETED_NOTICE = "Your account and its data were deleted.";
+const EXPIRED_NOTICE = /^You were signed out/;
+
+async function openRoute(path: string) {
+  act(() => router.push(path));
+  await advanceTime(0);
+}
+
+async function storePendingRide(
+  { services: { localRides }, rider: { profileId } }: TestPhone,
+  scooterId: string,
+) {
+  const recording = createSteadyRecording({ distanceM: 1200, startedAtMs: Date.now() - 10 * MINUTE_MS });
+  const ride = { ...recording, id: randomUUID(), profileId, scooterId, fixOffsetMs: 0, clockOffsetMs: 0 };
+  await localRides.insertRunningRide(ride);
+  await localRides.insertPoints(ride.id, recording.points);
+  await localRides.finishRide(ride, recording.endedAtMs, verifyRide(recording));
+  return ride.id;
+}
+
+/** Opens Settings for a rider with a pending ride, a document, a cached response, a setting and a reminder. */
+async function launchRiderWithLocalData() {
+  const phone = new TestPhone();
+  const { profile, scooter, account } = await phone.createSignedInRider();
+  phone.server.overrideRoute("POST /rides", simulateTimeout);
+  await phone.launchApp("/settings");
+
+  const rideId = await storePendingRide(phone, scooter.id);
+  const { fileName } = await phone.fakes.photos.importPhoto();
+  await new DocumentRepository(phone.services, profile.id).addDocument({
+    scooterId: scooter.id,
+    type: "invoice",
+    fileName,
+  });
+  await phone.rider.responseCache.writeResponse("territory", { cellCount: 3 });
+  await phone.fakes.push.schedule({
+    id: "reminder",
+    title: "Brakes",
+    body: "Due",
+    fireAtMs: Date.now(),
+    path: "/garage",
+  });
+  await act(async () => {
+    await phone.rider.settingsStore.setState({ theme: "light" });
+    await phone.rider.queryClient.invalidateQueries();
+  });
+  return { phone, profile, account, rideId };
+}
+
+/** The names of the stores on the phone that hold data of profileId. The phone must have no other rider. */
+async function listStoredData(phone: TestPhone, profileId: string) {
+  const database = await phone.database;
+  const storeNames = [];
+  for (const { name } of await database.getAllAsync(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+    [],
+  )) {
+    if ((await database.getAllAsync(`SELECT 1 FROM ${name}`, [])).length > 0) storeNames.push(name);
+  }
+  for (const [key, value] of await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())) {
+    if (`${key}${value}`.includes(profileId)) storeNames.push(key);
+  }
+  if (phone.fakes.photos.store.getState().fileNames.length > 0) storeNames.push("photos");
+  if (phone.fakes.push.store.getState().reminders.length > 0) storeNames.push("reminders");
+  if (await phone.fakes.sessionTokenStore.readToken()) storeNames.push("sessionToken");
+  return storeNames;
+}
+
+async function signOut() {
+  await pressButton(/^Sign out, /);
+  fireEvent.press(screen.getByLabelText("Sign out"));
+  await advanceTime(0);
+}
+
+async function requestDeletion() {
+  await pressButton("Delete account");
+  await enterText("Type robin to confirm", " @Robin ");
+  await pressButton("Delete my account");
+}
+
+async function returnToForeground() {
+  await advanceTime(MINUTE_MS);
+  act(simulateReturnToForeground);
+  await advanceTime(1000);
+}
+
+describe("sign-out", () => {
+  test("says that a pending ride stays on the phone", async () => {
+    await launchRiderWithLocalData();
+
+    await pressButton(/^Sign out, /);
+
+    expect(await screen.findByText(/^1 ride is still pending. It stays on this phone/)).toBeOnTheScreen();
+  });
+
+  test("a pending ride uploads at its rider's next sign-in", async () => {
+    const { phone, account, rideId } = await launchRiderWithLocalData();
+    await signOut();
+    phone.server.restoreRoute("POST /rides");
+
+    await act(() => phone.services.session.signIn(phone.server.state.createSession(account)));
+    await advanceTime(5000);
+
+    expect(phone.server.state.rides.get(rideId)?.status).toBe("verified");
+  });
+
+  test("the next account sees nothing of the previous one", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    await signOut();
+    const nextRider = phone.server.createRider({ handle: "noor" });
+
+    await act(() => phone.services.session.signIn(nextRider));
+    await advanceTime(1000);
+
+    const { queryClient, settingsStore, responseCache, uploadQueue, profileId } = phone.rider;
+    expect(screen.getByRole("button", { name: "Start ride" })).toBeOnTheScreen();
+    expect(screen.queryByText(/Pending|robin|1\.2 km/, { includeHiddenElements: true })).toBeNull();
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain(profile.id);
+    expect(settingsStore.getState().theme).toBe("dark");
+    expect(uploadQueue.store.getState().entries).toEqual([]);
+    expect(await responseCache.readResponse("territory", z.unknown())).toBeNull();
+    expect(await new DocumentRepository(phone.services, profileId).listDocuments()).toEqual([]);
+    expect(phone.fakes.push.store.getState().reminders).toEqual([]);
+  });
+});
+
+describe("account deletion", () => {
+  function loseDeletionResponse({ server }: TestPhone) {
+    server.overrideRoute("DELETE /account", ({ state }) => {
+      state.accountsBySessionToken.clear();
+      return simulateTimeout();
+    });
+  }
+
+  test("is disabled until the handle matches", async () => {
+    await launchRiderWithLocalData();
+    await pressButton("Delete account");
+
+    await enterText("Type robin to confirm", "robi");
+
+    expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
+  });
+
+  test("leaves none of the account's data on the phone", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+
+    await requestDeletion();
+    await advanceTime(5000);
+
+    expect(screen.getByText(DELETED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
+  test("keeps another account's data", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    await signOut();
+    await act(() => phone.services.session.signIn(phone.server.createRider({ handle: "noor" })));
+
+    await act(() => phone.services.session.deleteAccount());
+
+    expect(await listStoredData(phone, profile.id)).toEqual(
+      expect.arrayContaining([
+        "rides",
+        "ride_points",
+        "cached_responses",
+        "documents",
+        "photos",
+        `${profile.id}/settings`,
+      ]),
+    );
+  });
+
+  test("completes on a retry after a lost response", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    loseDeletionResponse(phone);
+    await requestDeletion();
+
+    await pressButton("Delete my account");
+
+    expect(await screen.findByText(DELETED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
+  test("completes at the next launch after a lost response", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    loseDeletionResponse(phone);
+    await requestDeletion();
+
+    await phone.restartApp();
+
+    expect(await screen.findByText(DELETED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
+  test("completes at sign-out after a lost response", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    loseDeletionResponse(phone);
+    await requestDeletion();
+
+    await act(() => phone.services.session.signOut());
+    await advanceTime(0);
+
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
+  test("continues an interrupted cleanup at the next launch", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    jest.spyOn(phone.fakes.photos, "deletePhoto").mockRejectedValueOnce(new Error("The file is locked"));
+    await requestDeletion();
+    expect(await listStoredData(phone, profile.id)).toContain("photos");
+
+    await phone.restartApp();
+
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
+  test("keeps the rides when the session had already ended", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    await pressButton("Delete account");
+    await enterText("Type robin to confirm", "robin");
+    phone.server.state.accountsBySessionToken.clear();
+
+    await pressButton("Delete my account");
+
+    expect(await screen.findByText(EXPIRED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toContain("rides");
+  });
+
+  test("keeps the rides when the session ends after a request that never arrived", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    phone.server.overrideRoute("DELETE /account", simulateTimeout);
+    await requestDeletion();
+    jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+    await returnToForeground();
+
+    phone.server.state.accountsBySessionToken.clear();
+    await returnToForeground();
+
+    expect(screen.getByText(EXPIRED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toContain("rides");
+  });
+});
+
+test.each([/^Sign out, /, "Delete account"])(
+  "%s during a ride asks to finish it first",
+  async (buttonName) => {
+    await launchSignedInApp();
+    await startRide();
+    await openRoute("/settings");
+
+    await pressButton(buttonName);
+
+    expect(screen.getByRole("heading", { name: "Finish your ride first" })).toBeOnTheScreen();
+  },
+);
