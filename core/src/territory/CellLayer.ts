@@ -12,8 +12,8 @@ import { isNearViewport, measureViewport, type Viewport } from "./viewport";
 
 /** Up to this extent single hexagons are drawn, about 1,200 at most. A map lags from about 3,000 polygons. */
 const MAX_DETAILED_EXTENT_M = 10_000;
-/** Cells are replaced by their parents before their edges get shorter than this part of the extent, about 4 pt. */
-const MIN_EDGE_FRACTION = 1 / 150;
+/** Cells are replaced by their parents before their edges get shorter than this part of the extent, about 7 pt. */
+const MIN_EDGE_FRACTION = 1 / 100;
 /** Shapes this far outside the viewport, as a part of its extent, are included, so that a short pan shows no gap. */
 const OVERSCAN_FRACTION = 0.12;
 /** A tile is the ancestor this many resolutions up, so it holds at most 343 cells. */

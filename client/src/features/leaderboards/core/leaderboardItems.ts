@@ -2,7 +2,7 @@ import type { LeaderboardEntry } from "@kickwatt/core/schemas/leaderboard";
 
 const PODIUM_SIZE = 3;
 
-export type LeaderboardItem =
+type LeaderboardItem =
   | { type: "podium"; key: string; entries: LeaderboardEntry[] }
   | { type: "entry"; key: string; entry: LeaderboardEntry };
 
