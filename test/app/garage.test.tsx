@@ -1,0 +1,159 @@
+import { DocumentRepository } from "@kickwatt/client/src/features/documents/DocumentRepository";
+import { deleteRiderDocuments } from "@kickwatt/client/src/features/documents/deleteRiderDocuments";
+import { act, screen } from "@testing-library/react-native";
+import { createGaragePhone } from "./support/garageFixtures";
+import { advanceTime, enterText, pressButton, pressControl } from "./support/interactions";
+import { startRide } from "./support/rideControls";
+
+describe("Garage", () => {
+  test("a ride starts on the scooter that was chosen on Home", async () => {
+    const { phone, addSecondScooter } = await createGaragePhone({ isPro: true });
+    const weekender = addSecondScooter();
+    await phone.launchApp();
+
+    await pressButton(/^Commuter,/);
+    await pressControl("radio", "Weekender");
+    await startRide();
+
+    expect(await phone.services.localRides.findRunningRide()).toMatchObject({ scooterId: weekender.id });
+  });
+
+  test("the server's refusal of a second scooter opens the Paywall", async () => {
+    const { phone } = await createGaragePhone();
+    await phone.launchApp("/add-scooter");
+
+    await pressButton(/^Max G30,/);
+    await pressButton("Add scooter");
+
+    expect(await screen.findByText("Room for every scooter")).toBeOnTheScreen();
+  });
+
+  test("editing the nickname keeps the odometer start that the field shows rounded", async () => {
+    const { phone, scooter, listRequestBodies } = await createGaragePhone({ units: "mi" });
+    scooter.odometerStartKm = 1200;
+    await phone.launchApp("/garage");
+
+    await pressButton("Edit Commuter");
+    await enterText("Nickname (optional)", "Blue");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("button", { name: "Edit Blue" })).toBeOnTheScreen();
+    expect(listRequestBodies("PATCH /scooters/:id")).toMatchObject([{ odometerStartKm: 1200 }]);
+  });
+
+  test("a read-only scooter can be removed, and neither chosen nor edited", async () => {
+    const { phone, addSecondScooter } = await createGaragePhone();
+    addSecondScooter();
+
+    await phone.launchApp("/garage");
+
+    expect(await screen.findByRole("button", { name: "Remove Weekender" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Ride this one|Edit Weekender|for Weekender/ })).toBeNull();
+  });
+
+  test.each([
+    ["on", 1],
+    ["absent", 0],
+  ] as const)("with NFC hardware %s, there are %i sticker buttons", async (hardware, expectedCount) => {
+    const { phone } = await createGaragePhone();
+    phone.fakes.nfc.store.setState({ hardware });
+
+    await phone.launchApp("/garage");
+    await screen.findByText("Next ride");
+    await advanceTime(100);
+
+    expect(screen.queryAllByRole("button", { name: "Write NFC sticker for Commuter" })).toHaveLength(expectedCount);
+  });
+});
+
+describe("documents", () => {
+  async function openDocuments() {
+    const garage = await createGaragePhone({ isPro: true });
+    await garage.openScooterPage("documents");
+    await screen.findByText("Only on this phone");
+    return garage;
+  }
+
+  async function addInvoice() {
+    await pressButton("Add invoice photo");
+    await pressButton("Take photo");
+  }
+
+  function findInvoice() {
+    return screen.findByRole("button", { name: "Invoice, photo 1" });
+  }
+
+  test("adding a document sends no request", async () => {
+    const { phone } = await openDocuments();
+    await advanceTime(1000);
+    const requestCount = phone.server.requests.length;
+
+    await addInvoice();
+
+    expect(await findInvoice()).toBeOnTheScreen();
+    expect(phone.server.requests.slice(requestCount)).toEqual([]);
+  });
+
+  test("a document opens after a restart in airplane mode", async () => {
+    const { phone, scooter } = await openDocuments();
+    await addInvoice();
+    await advanceTime(2000);
+    act(() => phone.fakes.network.store.setState({ isOnline: false }));
+
+    await phone.restartApp(`/scooters/${scooter.id}?tab=documents`);
+    await pressButton("Invoice, photo 1");
+
+    expect(await screen.findByText("Added 17 Jun 2026")).toBeOnTheScreen();
+  });
+
+  test("after a downgrade, a document can still be opened and deleted", async () => {
+    const { phone } = await openDocuments();
+    await addInvoice();
+    act(() => phone.rider.profileStore.setState({ isPro: false }));
+
+    await pressButton("Invoice, photo 1");
+    await pressButton("Delete");
+    await pressButton("Delete photo");
+
+    expect(await screen.findAllByText("No photo yet")).toHaveLength(3);
+    expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);
+  });
+
+  test("removing a scooter deletes its photos and no others", async () => {
+    const { phone, profile, addSecondScooter } = await openDocuments();
+    await addInvoice();
+    await phone.restartApp("/garage");
+    const repository = new DocumentRepository(phone.services, profile.id);
+    await repository.addDocument({ scooterId: addSecondScooter().id, type: "warranty", fileName: "other.jpg" });
+
+    await pressButton("Remove Commuter");
+    await pressButton("Remove scooter");
+
+    expect(await repository.listDocuments()).toMatchObject([{ fileName: "other.jpg" }]);
+    expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);
+  });
+
+  test("deleteRiderDocuments deletes the rider's photos and keeps another account's", async () => {
+    const { phone, profile, scooter } = await openDocuments();
+    await addInvoice();
+    const otherRepository = new DocumentRepository(phone.services, "other-profile");
+    await otherRepository.addDocument({ scooterId: scooter.id, type: "warranty", fileName: "other.jpg" });
+
+    await deleteRiderDocuments(phone.services, profile.id);
+
+    expect(await otherRepository.listDocuments()).toMatchObject([{ fileName: "other.jpg" }]);
+    expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);
+  });
+
+  test.each([
+    ["cameraDenied", "Kickwatt isn't allowed to use the camera."],
+    ["failure", "Something went wrong. Please try again."],
+  ] as const)("the outcome %s is explained", async (outcome, expectedMessage) => {
+    const { phone } = await openDocuments();
+    phone.fakes.photos.store.setState({ outcome });
+
+    await addInvoice();
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+});

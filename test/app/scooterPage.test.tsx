@@ -1,0 +1,170 @@
+import { randomUUID } from "node:crypto";
+import { serviceEntryRequestSchema } from "@kickwatt/core/schemas/serviceEntry";
+import { setStringAsync } from "expo-clipboard";
+import { screen } from "expo-router/testing-library";
+import { createTestPage } from "../inMemoryServer/fixtures";
+import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
+import { createResponse } from "../inMemoryServer/state";
+import { createGaragePhone } from "./support/garageFixtures";
+import { enterText, pressButton, pressControl } from "./support/interactions";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+
+async function pickDate(date: string) {
+  await enterText("YYYY-MM-DD", date);
+  await pressButton("Done");
+}
+
+describe("Maintenance", () => {
+  test.each([
+    ["km", 299.9, "Every 300 km · due in 1 km"],
+    ["km", 300, "Every 300 km · due now"],
+    ["mi", 312, "Every 186 mi · 7 mi overdue"],
+  ] as const)("in %s, brakes after %d km read %j", async (units, distanceSinceDoneKm, expectedText) => {
+    const { addItem, openScooterPage } = await createGaragePhone({ units });
+    addItem("brakes", { distanceSinceDoneKm });
+
+    await openScooterPage();
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("Home's due chip leads to Mark as done, which restarts the interval", async () => {
+    const { phone, addItem } = await createGaragePhone();
+    addItem("brakes", { distanceSinceDoneKm: 300 });
+    await phone.launchApp();
+
+    await pressButton("Brakes due");
+    await pressButton("Mark as done");
+
+    expect(await screen.findByText("Every 300 km · due in 300 km")).toBeOnTheScreen();
+  });
+
+  test("a Pro rider saves an own interval", async () => {
+    const { phone, addItem, openScooterPage, listRequestBodies } = await createGaragePhone({ isPro: true });
+    phone.server.stubResponse("PUT /maintenance-items/:id", addItem("brakes"));
+    await openScooterPage();
+
+    await pressButton(/^Brakes,/);
+    await pressButton("Change interval");
+    await enterText("Distance between checks", "150");
+    await pressButton("Save");
+
+    expect(listRequestBodies("PUT /maintenance-items/:id")).toEqual([{ name: null, intervalKm: 150, intervalDays: null }]);
+  });
+
+  test("a read-only scooter's due item has no Mark as done", async () => {
+    const { scooter, addItem, openScooterPage } = await createGaragePhone();
+    scooter.active = false;
+    addItem("brakes", { distanceSinceDoneKm: 312 });
+
+    await openScooterPage();
+
+    expect(await screen.findByText("Due")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Mark as done" })).toBeNull();
+  });
+});
+
+describe("Service log", () => {
+  test("lists a new entry with its picked date and its cost", async () => {
+    const { phone, addEntry, openScooterPage } = await createGaragePhone({ isPro: true });
+    phone.server.overrideRoute("POST /scooters/:id/service-entries", ({ body }) =>
+      createResponse(addEntry(serviceEntryRequestSchema.parse(body)), 201),
+    );
+    await openScooterPage("serviceLog");
+
+    await pressButton("Add entry");
+    await pressButton("Brakes");
+    await pressButton("Date: 17 Jun 2026");
+    await pickDate("2026-06-02");
+    await enterText("Cost (optional)", "24,9");
+    await pressButton("Save");
+
+    expect(await screen.findByText("2 Jun 2026 · €24.90")).toBeOnTheScreen();
+  });
+
+  test("keeps the typed text when saving fails", async () => {
+    const { phone, openScooterPage } = await createGaragePhone();
+    phone.server.overrideRoute("POST /scooters/:id/service-entries", simulateTimeout);
+    await openScooterPage("serviceLog");
+
+    await pressButton("Add entry");
+    await enterText("What was done", "New bell");
+    await pressButton("Save");
+
+    expect(await screen.findByText(/can't be reached/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("New bell")).toBeOnTheScreen();
+  });
+
+  test("a free rider's edit keeps a cost from before the downgrade", async () => {
+    const { phone, addEntry, openScooterPage, listRequestBodies } = await createGaragePhone();
+    const cost = { costCents: 123_450, currency: "CHF" };
+    phone.server.stubResponse("PUT /service-entries/:id", addEntry(cost));
+    await openScooterPage("serviceLog");
+
+    await pressButton("Edit New tyre, 1 May 2026");
+    await enterText("Note (optional)", "Rear");
+    await pressButton("Save");
+
+    expect(listRequestBodies("PUT /service-entries/:id")).toMatchObject([{ ...cost, note: "Rear" }]);
+  });
+
+  test("deletes an entry after a confirmation", async () => {
+    const { phone, entries, addEntry, openScooterPage } = await createGaragePhone();
+    addEntry();
+    phone.server.overrideRoute("DELETE /service-entries/:id", () => {
+      entries.pop();
+      return createResponse("", 204);
+    });
+    await openScooterPage("serviceLog");
+
+    await pressButton("Delete New tyre, 1 May 2026");
+    await pressButton("Delete entry");
+
+    expect(await screen.findByText("No service entries yet")).toBeOnTheScreen();
+  });
+
+  test("shows a total for each currency", async () => {
+    const { costTotals, openScooterPage } = await createGaragePhone({ isPro: true });
+    costTotals.push({ currency: "EUR", costCents: 10_390, entryCount: 2 });
+    costTotals.push({ currency: "GBP", costCents: 3500, entryCount: 1 });
+
+    await openScooterPage("serviceLog");
+
+    expect(await screen.findByLabelText("Total of 2 entries: €103.90")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Total of 1 entry: £35.00")).toBeOnTheScreen();
+  });
+});
+
+test("Warranty shows the time left until the picked date", async () => {
+  await (await createGaragePhone()).openScooterPage();
+
+  await pressControl("tab", "Warranty");
+  await pressButton("Set end date");
+  await pickDate("2026-08-01");
+
+  expect(await screen.findByText("45 days left")).toBeOnTheScreen();
+});
+
+test("a tap copies a discount code", async () => {
+  const { phone, openScooterPage } = await createGaragePhone();
+  const code = { id: randomUUID(), brand: "NIU", code: "TYRES15", description: "", validUntil: "2026-07-01" };
+  phone.server.stubResponse("GET /scooters/:id/discount-codes", createTestPage([code]));
+  await openScooterPage("discountCodes");
+
+  await pressButton(/^Copy TYRES15/);
+
+  expect(setStringAsync).toHaveBeenCalledWith("TYRES15");
+});
+
+test.each([
+  { tab: "maintenance", buttonNames: ["Add your own check"], feature: "customMaintenance" },
+  { tab: "serviceLog", buttonNames: ["Add entry", "Track costs"], feature: "costTracking" },
+  { tab: "documents", buttonNames: ["Add invoice photo"], feature: "documents" },
+])("$feature opens its Paywall for a free rider", async ({ tab, buttonNames, feature }) => {
+  await (await createGaragePhone()).openScooterPage(tab);
+
+  for (const name of buttonNames) await pressButton(name);
+
+  expect(screen).toHavePathnameWithParams(`/paywall?feature=${feature}`);
+});

@@ -1,0 +1,173 @@
+import { test, type Page } from "@playwright/test";
+import moment from "moment";
+import { clickButton, createUniqueHandle, getVisibleText, openRoute, setOnline, signInAs } from "../browser/support/preview";
+import { captureScreen } from "./captureScreen";
+
+function selectTab(page: Page, name: string) {
+  return page.getByRole("tab", { name }).click();
+}
+
+async function openScooterPage(page: Page, nickname: string) {
+  await openRoute(page, "/garage");
+  await page.getByRole("heading", { name: "Garage" }).waitFor();
+  await clickButton(page, new RegExp(`^${nickname},`));
+}
+
+async function pickDate(page: Page, dayOffset: number) {
+  await page.getByLabel("YYYY-MM-DD").fill(moment().add(dayOffset, "days").format("YYYY-MM-DD"));
+  await clickButton(page, "Done");
+}
+
+async function changeEntitlement(page: Page, state: "active" | "expired") {
+  await page.evaluate((state) => kickwattDev.fakes.billing.changeEntitlement(state), state);
+  await page.waitForFunction(
+    (isPro) => kickwattDev.services.session.store.getState().rider.profileStore.getState().isPro === isPro,
+    state === "active",
+  );
+}
+
+test("garage", async ({ page }) => {
+  await signInAs(page, "alex");
+  await getVisibleText(page, "Brakes due").waitFor();
+  await captureScreen(page, "home-maintenance-due");
+
+  await clickButton(page, /^Commuter,/);
+  await captureScreen(page, "home-scooter-choice");
+
+  await clickButton(page, "Open Garage");
+  await captureScreen(page, "garage");
+
+  await clickButton(page, "Remove Weekender");
+  await captureScreen(page, "garage-remove");
+
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Edit Commuter");
+  await captureScreen(page, "garage-edit");
+});
+
+test("scooter page", async ({ page }) => {
+  await signInAs(page, "alex");
+  await clickButton(page, "Brakes due");
+  await captureScreen(page, "scooter-maintenance");
+
+  await clickButton(page, /^Brakes, Every/);
+  await captureScreen(page, "scooter-maintenance-expanded");
+
+  await clickButton(page, "Turn on");
+  await clickButton(page, "Add your own check");
+  await clickButton(page, "Save");
+  await captureScreen(page, "scooter-item-form");
+
+  await clickButton(page, "Close");
+  await selectTab(page, "Service log");
+  await captureScreen(page, "scooter-service-log");
+
+  await clickButton(page, /^Edit Brakes,/);
+  await captureScreen(page, "scooter-entry-form");
+
+  await clickButton(page, "Close");
+  await selectTab(page, "Warranty");
+  await captureScreen(page, "scooter-warranty");
+
+  await selectTab(page, "Discount codes");
+  await captureScreen(page, "scooter-discount-codes");
+});
+
+test("documents", async ({ page }) => {
+  await signInAs(page, "alex");
+  await openScooterPage(page, "Commuter");
+  await selectTab(page, "Documents");
+  for (const heading of ["Warranty", "Warranty", "Invoice"]) {
+    await page.evaluate((heading) => kickwattDev.fakes.photos.store.setState({ heading }), heading);
+    await clickButton(page, `Add ${heading.toLowerCase()} photo`);
+    await clickButton(page, "Take photo");
+  }
+  await captureScreen(page, "scooter-documents");
+
+  await clickButton(page, "Invoice, photo 1");
+  await captureScreen(page, "scooter-document-view");
+
+  await clickButton(page, "Back");
+  await page.evaluate(() => kickwattDev.fakes.photos.store.setState({ outcome: "cameraDenied" }));
+  await clickButton(page, "Add insurance card photo");
+  await clickButton(page, "Take photo");
+  await captureScreen(page, "scooter-documents-camera-denied");
+});
+
+test("free rider", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await openScooterPage(page, "Commuter");
+  await captureScreen(page, "scooter-maintenance-free");
+
+  await selectTab(page, "Service log");
+  await captureScreen(page, "scooter-service-log-empty");
+
+  await clickButton(page, "Add entry");
+  await captureScreen(page, "scooter-entry-form-free");
+
+  await clickButton(page, "Close");
+  await selectTab(page, "Documents");
+  await captureScreen(page, "scooter-documents-locked");
+
+  await clickButton(page, "Back");
+  await captureScreen(page, "garage-free");
+
+  await clickButton(page, "Remove Commuter");
+  await clickButton(page, "Remove scooter");
+  await getVisibleText(page, "No scooter yet").waitFor();
+  await captureScreen(page, "garage-empty");
+});
+
+test("warranty states", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await openScooterPage(page, "Commuter");
+  await selectTab(page, "Warranty");
+  await captureScreen(page, "scooter-warranty-empty");
+
+  await clickButton(page, "Set end date");
+  await pickDate(page, 12);
+  await getVisibleText(page, "Ends soon").waitFor();
+  await captureScreen(page, "scooter-warranty-ending");
+
+  await clickButton(page, "Change date");
+  await pickDate(page, -40);
+  await getVisibleText(page, "Expired").waitFor();
+  await captureScreen(page, "scooter-warranty-expired");
+});
+
+test("unavailable data", async ({ page }) => {
+  await signInAs(page, "mara");
+  await openScooterPage(page, "Commuter");
+  await selectTab(page, "Discount codes");
+  await captureScreen(page, "scooter-discount-codes-empty");
+
+  await setOnline(page, false);
+  await selectTab(page, "Maintenance");
+  await captureScreen(page, "scooter-offline");
+
+  await selectTab(page, "Service log");
+  await captureScreen(page, "scooter-error");
+
+  await setOnline(page, true);
+  await openRoute(page, "/scooters/unknown");
+  await captureScreen(page, "scooter-not-found");
+});
+
+test("downgrade", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await changeEntitlement(page, "active");
+  await openRoute(page, "/garage");
+  await clickButton(page, "Add scooter");
+  await page.getByLabel("Search brand or model").fill("xiaomi 4 lite 2nd");
+  await clickButton(page, /^Electric Scooter 4 Lite \(2nd Gen\)/);
+  await page.getByLabel("Nickname (optional)").fill("The spare scooter at my parents' house");
+  await page.getByRole("button", { name: "Add scooter" }).last().click();
+  await getVisibleText(page, "Ride this one").waitFor();
+
+  await changeEntitlement(page, "expired");
+  await getVisibleText(page, "Read-only").waitFor();
+  await captureScreen(page, "garage-read-only");
+
+  await clickButton(page, /^The spare scooter/);
+  await captureScreen(page, "scooter-read-only");
+});
