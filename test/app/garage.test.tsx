@@ -12,7 +12,7 @@ describe("Garage", () => {
     await phone.launchApp();
 
     await pressButton(/^Commuter,/);
-    await pressControl("radio", "Weekender");
+    await pressControl("radio", /^Weekender,/);
     await startRide();
 
     expect(await phone.services.localRides.findRunningRide()).toMatchObject({ scooterId: weekender.id });
@@ -62,7 +62,9 @@ describe("Garage", () => {
     await screen.findByText("Next ride");
     await advanceTime(100);
 
-    expect(screen.queryAllByRole("button", { name: "Write NFC sticker for Commuter" })).toHaveLength(expectedCount);
+    expect(screen.queryAllByRole("button", { name: "Write NFC sticker for Commuter" })).toHaveLength(
+      expectedCount,
+    );
   });
 });
 
@@ -124,7 +126,11 @@ describe("documents", () => {
     await addInvoice();
     await phone.restartApp("/garage");
     const repository = new DocumentRepository(phone.services, profile.id);
-    await repository.addDocument({ scooterId: addSecondScooter().id, type: "warranty", fileName: "other.jpg" });
+    await repository.addDocument({
+      scooterId: addSecondScooter().id,
+      type: "warranty",
+      fileName: "other.jpg",
+    });
 
     await pressButton("Remove Commuter");
     await pressButton("Remove scooter");

@@ -1,6 +1,13 @@
 import { test, type Page } from "@playwright/test";
 import moment from "moment";
-import { clickButton, createUniqueHandle, getVisibleText, openRoute, setOnline, signInAs } from "../browser/support/preview";
+import {
+  clickButton,
+  createUniqueHandle,
+  getVisibleText,
+  openRoute,
+  setOnline,
+  signInAs,
+} from "../browser/support/preview";
 import { captureScreen } from "./captureScreen";
 
 function selectTab(page: Page, name: string) {
@@ -86,6 +93,9 @@ test("documents", async ({ page }) => {
 
   await clickButton(page, "Invoice, photo 1");
   await captureScreen(page, "scooter-document-view");
+
+  await page.mouse.dblclick(195, 420);
+  await captureScreen(page, "scooter-document-zoomed");
 
   await clickButton(page, "Back");
   await page.evaluate(() => kickwattDev.fakes.photos.store.setState({ outcome: "cameraDenied" }));

@@ -2,7 +2,7 @@ import { addDays, countDaysBetween } from "./calendarDays";
 
 export const WARRANTY_REMINDER_DAYS = 30;
 
-export interface WarrantyStatus {
+interface WarrantyStatus {
   state: "covered" | "endingSoon" | "expired";
   /** 0 on the last covered day, and negative after it. */
   remainingDays: number;

@@ -26,6 +26,9 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
     const changes = { lastDoneAt, lastDoneDate: lastDoneAt.slice(0, 10), distanceSinceDoneKm: 0 };
     return createResponse(Object.assign(items.find((item) => item.id === id) ?? {}, changes));
   });
+  server.overrideRoute("PATCH /scooters/:id", ({ body }) =>
+    createResponse(Object.assign(rider.scooter, body)),
+  );
   server.overrideRoute("DELETE /scooters/:id", ({ state, id }) => {
     state.scooters = state.scooters.filter((scooter) => scooter.id !== id);
     return createResponse("", 204);
@@ -40,7 +43,11 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
     listRequestBodies: (routeKey: string) => server.listRequests(routeKey).map(({ body }) => body),
 
     addSecondScooter() {
-      const scooter = createTestScooter({ ownerId: rider.profile.id, nickname: "Weekender", active: rider.profile.isPro });
+      const scooter = createTestScooter({
+        ownerId: rider.profile.id,
+        nickname: "Weekender",
+        active: rider.profile.isPro,
+      });
       server.state.scooters.push(scooter);
       return scooter;
     },
@@ -48,14 +55,29 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
     addItem(kind: StandardKind, overrides: Partial<MaintenanceItem> = {}) {
       const lastDone = { lastDoneAt: "2026-06-10T10:00:00.000Z", lastDoneDate: "2026-06-10", lastDoneKm: 0 };
       const status = { distanceSinceDoneKm: 0, isDue: false };
-      const item = { id: randomUUID(), scooterId, kind, name: null, ...DEFAULT_INTERVALS[kind], ...lastDone, ...status, ...overrides };
+      const item = {
+        id: randomUUID(),
+        scooterId,
+        kind,
+        name: null,
+        ...DEFAULT_INTERVALS[kind],
+        ...lastDone,
+        ...status,
+        ...overrides,
+      };
       items.push(item);
       return item;
     },
 
     addEntry(overrides: Partial<ServiceEntry> = {}) {
       const fields = { date: "2026-05-01", kind: "New tyre", note: "", costCents: null, currency: null };
-      const entry = { id: randomUUID(), scooterId, createdAt: new Date().toISOString(), ...fields, ...overrides };
+      const entry = {
+        id: randomUUID(),
+        scooterId,
+        createdAt: new Date().toISOString(),
+        ...fields,
+        ...overrides,
+      };
       entries.push(entry);
       return entry;
     },

@@ -1,16 +1,13 @@
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import { router } from "expo-router";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import Warehouse from "lucide-react-native/icons/warehouse";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
-import { AppText } from "../../../components/AppText";
+import { View } from "react-native";
 import { Button } from "../../../components/Button";
 import { ChipButton } from "../../../components/Chip";
+import { RadioRow } from "../../../components/RadioRow";
 import { Sheet } from "../../../components/Sheet";
 import { useHaptics } from "../../../hooks/useHaptics";
-import { useTheme } from "../../../theme/useTheme";
 import { useSetting } from "../../settings/useSetting";
 import { getScooterNames } from "../core/scooterNames";
 import { getScooterPath } from "../core/scooterTabs";
@@ -25,27 +22,20 @@ interface ScooterOptionProps {
 
 function ScooterOption({ scooter, isSelected, onSelect, onOpen }: ScooterOptionProps) {
   const { t } = useTranslation("garage");
-  const { colors } = useTheme();
   const { formatKilometres } = useKilometreFormatters();
   const { title, subtitle } = getScooterNames(scooter);
-  const RadioIcon = isSelected ? CircleCheck : Circle;
   return (
     <View
-      className={`flex-row items-center rounded-control border pr-3 ${isSelected ? "border-primary" : "border-outline"}`}
+      className={`flex-row items-center gap-3 rounded-control border py-1.5 pl-4 pr-3 ${isSelected ? "border-primary" : "border-outline"}`}
     >
-      <Pressable
-        role="radio"
-        aria-label={title}
-        aria-checked={isSelected}
-        onPress={onSelect}
-        className="min-h-16 flex-1 flex-row items-center gap-3 p-3 active:opacity-60"
-      >
-        <RadioIcon size={24} color={isSelected ? colors.primary : colors.onSurfaceVariant} />
-        <View className="flex-1">
-          <AppText variant="strong">{title}</AppText>
-          <AppText variant="caption">{`${subtitle} · ${formatKilometres(scooter.totalDistanceKm)}`}</AppText>
-        </View>
-      </Pressable>
+      <View className="flex-1">
+        <RadioRow
+          title={title}
+          subtitle={`${subtitle} · ${formatKilometres(scooter.totalDistanceKm)}`}
+          isSelected={isSelected}
+          onPress={onSelect}
+        />
+      </View>
       <ChipButton
         tone="onSurface"
         label={t("selection.details")}

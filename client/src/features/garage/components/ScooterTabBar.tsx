@@ -56,7 +56,7 @@ export function ScooterTabBar({ selectedTab, onSelect }: ScooterTabBarProps) {
               className="py-1 active:opacity-70"
             >
               <View
-                className="min-h-10 justify-center rounded-full px-4 py-1"
+                className="min-h-10 justify-center rounded-full px-3.5 py-1"
                 style={{ backgroundColor: background }}
               >
                 <AppText variant="strong" style={{ color: foreground, fontSize: 14 }}>

@@ -9,7 +9,9 @@ test.each([
   ["1,200", 1200],
   ["1.200", 1200],
 ])("reads the odometer %j as %d km", (odometerStartKm, expectedKm) => {
-  expect(createScooterFormSchema("km").parse({ nickname: "", odometerStartKm }).odometerStartKm).toBe(expectedKm);
+  expect(createScooterFormSchema("km").parse({ nickname: "", odometerStartKm }).odometerStartKm).toBe(
+    expectedKm,
+  );
 });
 
 test("converts an odometer in miles to kilometres", () => {

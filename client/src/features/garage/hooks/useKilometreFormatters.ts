@@ -6,9 +6,8 @@ import { useFormatters } from "../../../format/useFormatters";
 export function useKilometreFormatters() {
   const { units, formatNumber, formatDistanceLabel } = useFormatters();
   return useMemo(() => {
-    /** Returns the rider's units, without the floating-point error of a conversion from miles and back. */
-    const convertKilometres = (distanceKm: number) =>
-      roundToDecimals(convertDistance(distanceKm * METRES_PER_UNIT.km, units), 3);
+    /** Returns the distance in the rider's units. */
+    const convertKilometres = (distanceKm: number) => convertDistance(distanceKm * METRES_PER_UNIT.km, units);
 
     return {
       convertKilometres,

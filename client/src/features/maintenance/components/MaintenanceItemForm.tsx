@@ -2,7 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { MAX_INTERVAL_DAYS, MAX_INTERVAL_KM, type MaintenanceItem } from "@kickwatt/core/schemas/maintenance";
 import { MAX_SERVICE_KIND_LENGTH } from "@kickwatt/core/schemas/serviceEntry";
 import BellRing from "lucide-react-native/icons/bell-ring";
-import { useForm } from "react-hook-form";
+import { useEffect } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
@@ -35,7 +36,14 @@ export function MaintenanceItemForm({ scooterId, item }: MaintenanceItemFormProp
       intervalDays: item?.intervalDays?.toString() ?? "",
     },
   });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, isSubmitted } = form.formState;
+
+  // The error for two blank intervals is shown on intervalKm, so typing days must validate that field again.
+  const intervalDays = useWatch({ control: form.control, name: "intervalDays" });
+  const { trigger } = form;
+  useEffect(() => {
+    if (isSubmitted) void trigger("intervalKm");
+  }, [intervalDays, isSubmitted, trigger]);
 
   const submitForm = form.handleSubmit((request) => {
     // The field shows a rounded value, which must not replace the stored one unless the rider edits it.

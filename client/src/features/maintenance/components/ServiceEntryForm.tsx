@@ -8,7 +8,7 @@ import {
 } from "@kickwatt/core/schemas/serviceEntry";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { ChipButton } from "../../../components/Chip";
 import { ErrorNotice } from "../../../components/ErrorNotice";
@@ -61,7 +61,13 @@ export function ServiceEntryForm({ scooterId, entry, defaultCurrency }: ServiceE
           placeholder={t("entryForm.kindPlaceholder")}
           invalidMessage={t("textInvalid", { max: MAX_SERVICE_KIND_LENGTH })}
         />
-        <View className="flex-row flex-wrap gap-x-2">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ marginHorizontal: -16 }}
+          contentContainerStyle={{ paddingHorizontal: 16, gap: 8 }}
+        >
           {STANDARD_KINDS.map((kind) => (
             <ChipButton
               key={kind}
@@ -71,7 +77,7 @@ export function ServiceEntryForm({ scooterId, entry, defaultCurrency }: ServiceE
               onPress={() => kindField.onChange(getKindName(kind))}
             />
           ))}
-        </View>
+        </ScrollView>
       </View>
       <DateField
         label={t("entryForm.date")}

@@ -1,4 +1,4 @@
-import { WARRANTY_REMINDER_DAYS } from "@kickwatt/core/maintenance/warrantyStatus";
+import { computeWarrantyStatus, WARRANTY_REMINDER_DAYS } from "@kickwatt/core/maintenance/warrantyStatus";
 import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from "@kickwatt/core/schemas/calendarDate";
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import Calendar from "lucide-react-native/icons/calendar";
@@ -78,7 +78,7 @@ export function WarrantyTab({ scooter }: { scooter: Scooter }) {
               className="flex-1"
             />
           </View>
-          <RemindersOffNotice />
+          {computeWarrantyStatus(warrantyEnd, today).state === "covered" && <RemindersOffNotice />}
         </>
       )}
 

@@ -26,5 +26,7 @@ test.each([
   ["intervalKm", { intervalKm: "far" }],
   ["intervalDays", { intervalDays: "1,5" }],
 ])("reports %s for %j", (field, overrides) => {
-  expect(customSchema.safeParse({ ...FIELDS, ...overrides }).error?.issues).toMatchObject([{ path: [field] }]);
+  expect(customSchema.safeParse({ ...FIELDS, ...overrides }).error?.issues).toMatchObject([
+    { path: [field] },
+  ]);
 });

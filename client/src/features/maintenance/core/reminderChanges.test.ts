@@ -10,7 +10,9 @@ function createReminder(id: string, fireAtMs: number) {
 test("schedules a new reminder whose time has passed", () => {
   const plannedReminders = [createReminder("brakes", 500)];
 
-  expect(computeReminderChanges({ ...STATE, plannedReminders }).remindersToSchedule).toEqual(plannedReminders);
+  expect(computeReminderChanges({ ...STATE, plannedReminders }).remindersToSchedule).toEqual(
+    plannedReminders,
+  );
 });
 
 test("schedules a pending reminder again under the same id", () => {
@@ -24,13 +26,20 @@ test("schedules a pending reminder again under the same id", () => {
 test.each([true, false])("leaves a fired reminder alone when isEnabled is %s", (isEnabled) => {
   const plannedReminders = [createReminder("brakes", 1000)];
 
-  const changes = computeReminderChanges({ ...STATE, plannedReminders, isEnabled, scheduledTimes: { brakes: 900 } });
+  const changes = computeReminderChanges({
+    ...STATE,
+    plannedReminders,
+    isEnabled,
+    scheduledTimes: { brakes: 900 },
+  });
 
   expect(changes).toEqual({ remindersToSchedule: [], idsToCancel: [] });
 });
 
 test("cancels a reminder that is no longer planned", () => {
-  expect(computeReminderChanges({ ...STATE, scheduledTimes: { brakes: 2000 } }).idsToCancel).toEqual(["brakes"]);
+  expect(computeReminderChanges({ ...STATE, scheduledTimes: { brakes: 2000 } }).idsToCancel).toEqual([
+    "brakes",
+  ]);
 });
 
 test("cancels a pending reminder when isEnabled is false", () => {
@@ -42,7 +51,9 @@ test("cancels a pending reminder when isEnabled is false", () => {
 });
 
 test("schedules only the 56 earliest of 100 reminders", () => {
-  const plannedReminders = Array.from({ length: 100 }, (_, index) => createReminder(`item${index}`, 2100 - index));
+  const plannedReminders = Array.from({ length: 100 }, (_, index) =>
+    createReminder(`item${index}`, 2100 - index),
+  );
 
   const { remindersToSchedule } = computeReminderChanges({ ...STATE, plannedReminders });
 

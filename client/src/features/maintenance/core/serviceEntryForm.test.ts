@@ -1,7 +1,12 @@
 import { expect, test } from "vitest";
 import { createEntryFormSchema } from "./serviceEntryForm";
 
-const KIND_NAMES = { tyrePressure: "Reifendruck", brakes: "Bremsen", screws: "Schrauben", tyreWear: "Profil" };
+const KIND_NAMES = {
+  tyrePressure: "Reifendruck",
+  brakes: "Bremsen",
+  screws: "Schrauben",
+  tyreWear: "Profil",
+};
 const FIELDS = { date: "2026-05-01", kind: "Neuer Akku", note: "", costCents: "", currency: "eur" };
 const schema = createEntryFormSchema((kind) => KIND_NAMES[kind]);
 

@@ -30,16 +30,16 @@ export function useMaintenanceTexts() {
         : t("interval.both", { distance, count });
     }
 
-    /** "due in 3 days" or "12 km overdue". Rounds up, so that an item that is not due never reads "0 km". */
-    function formatRemaining({ remaining, remainingUnit }: MaintenanceStatus): string {
+    /** "due in 3 days" or "12 km overdue". An item that is not due has at least 1 km or 1 mi left. */
+    function formatRemaining({ isDue, remaining, remainingUnit }: MaintenanceStatus): string {
       if (remainingUnit === "days") {
         if (remaining === 0) return t("status.dueToday");
         return t(remaining > 0 ? "status.daysLeft" : "status.daysOverdue", { count: Math.abs(remaining) });
       }
-      const wholeDistance = Math.ceil(convertKilometres(remaining));
-      if (wholeDistance === 0) return t("status.dueNow");
-      const distance = formatWholeDistance(Math.abs(wholeDistance));
-      return t(wholeDistance > 0 ? "status.distanceLeft" : "status.distanceOverdue", { distance });
+      const distance = Math.round(convertKilometres(Math.abs(remaining)));
+      if (!isDue) return t("status.distanceLeft", { distance: formatWholeDistance(Math.max(1, distance)) });
+      if (distance === 0) return t("status.dueNow");
+      return t("status.distanceOverdue", { distance: formatWholeDistance(distance) });
     }
 
     return {

@@ -1,0 +1,14 @@
+import { expect, test } from "@playwright/test";
+import { clickButton, createUniqueHandle, signInAs } from "./support/preview";
+
+test("an item that is marked as done appears in the service log", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await clickButton(page, /^Commuter,/);
+  await clickButton(page, /^Screws,/);
+
+  await clickButton(page, "Mark as done");
+  await page.getByRole("alert").waitFor();
+  await page.getByRole("tab", { name: "Service log" }).click();
+
+  await expect(page.getByRole("button", { name: /^Edit Screws,/ })).toBeVisible();
+});
