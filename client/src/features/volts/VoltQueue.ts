@@ -1,6 +1,6 @@
 import { voltStateSchema } from "@kickwatt/core/schemas/volt";
 import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
-import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
+import { focusManager, onlineManager, type Query, type QueryClient } from "@tanstack/react-query";
 import { isFinalRefusal, ResponseError, type ApiClient } from "../../api/ApiClient";
 import type { AppServices } from "../../composition/createAppServices";
 import { NetworkError } from "../../ports/HttpClient";
@@ -12,8 +12,6 @@ import { VoltSnapshotCache } from "./VoltSnapshotCache";
 
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
-/** Lists of givers, volts received and the Supporter badge change with a volt. */
-const DEPENDENT_QUERY_KEYS = [["volts"], ["profiles"], ["achievements"], ["activity"]];
 
 interface QueueDependencies extends Pick<AppServices, "crashReporter"> {
   profileId: string;
@@ -23,6 +21,11 @@ interface QueueDependencies extends Pick<AppServices, "crashReporter"> {
 
 interface QueueState {
   intentsByRideId: Record<string, VoltIntent>;
+}
+
+/** A volt changes a profile's total and can earn a badge. Lists of rides need no refetch: they read the snapshot. */
+function isAffectedByVolt({ queryKey: [name, ...parameters] }: Query): boolean {
+  return name === "profiles" ? parameters.length === 1 : name === "achievements" || name === "activity";
 }
 
 /** Stores the rider's last intent for each ride and sends it, one request a ride at a time, until it is answered. */
@@ -113,8 +116,8 @@ export class VoltQueue {
       if (this.isStopped) return;
       await this.snapshots.recordVoltResponse(rideId, voltState);
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      if (!this.removeIntent(rideId, intent)) return;
-      for (const queryKey of DEPENDENT_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+      if (this.removeIntent(rideId, intent))
+        void queryClient.invalidateQueries({ predicate: isAffectedByVolt });
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
       if (!this.removeIntent(rideId, intent)) return;

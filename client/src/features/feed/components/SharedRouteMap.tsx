@@ -7,6 +7,7 @@ import { computeRegion } from "../../../components/map/projection";
 import { useServices } from "../../../composition/useServices";
 import { useTheme } from "../../../theme/useTheme";
 
+const MAP_ASPECT_RATIO = 1.2;
 const MARGIN_FACTOR = 1.4;
 
 export function SharedRouteMap({ route }: { route: Coordinate[] }) {
@@ -23,8 +24,8 @@ export function SharedRouteMap({ route }: { route: Coordinate[] }) {
     strokeWidth: 5,
   };
   return (
-    <View className="grow gap-2">
-      <View className="min-h-52 grow overflow-hidden rounded-card">
+    <View className="gap-2">
+      <View className="overflow-hidden rounded-card" style={{ aspectRatio: MAP_ASPECT_RATIO }}>
         <MapView accessibilityLabel={t("route.map")} initialRegion={region} polylines={[polyline]} />
       </View>
       <View className="flex-row items-center justify-center gap-1.5">

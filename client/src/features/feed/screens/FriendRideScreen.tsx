@@ -11,11 +11,12 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useFormatters } from "../../../format/useFormatters";
 import { useServerRide } from "../../rides/api/rides";
+import { RideStatsCard } from "../../rides/components/RideStatsCard";
 import { WeatherAttribution } from "../../rides/components/WeatherAttribution";
+import { WeatherStat } from "../../rides/components/WeatherStat";
 import { getTimeOfDay } from "../../rides/core/rideSummary";
 import { useOpenInMapApp } from "../../share/hooks/useOpenInMapApp";
 import { VoltBar } from "../../volts/components/VoltBar";
-import { FriendRideStats } from "../components/FriendRideStats";
 import { RideOwnerRow } from "../components/RideOwnerRow";
 import { SharedRouteImage } from "../components/SharedRouteImage";
 import { SharedRouteMap } from "../components/SharedRouteMap";
@@ -51,7 +52,9 @@ export function FriendRideScreen({ ride }: { ride: Ride }) {
           <VoltBar key={ride.id} ride={ride} />
         </Card>
         {hasRoute && <SharedRouteMap route={route} />}
-        <FriendRideStats ride={ride} />
+        <RideStatsCard metrics={ride}>
+          <WeatherStat ride={ride} />
+        </RideStatsCard>
         {ride.weather && <WeatherAttribution />}
       </ScrollContent>
     </Screen>

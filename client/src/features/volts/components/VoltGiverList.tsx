@@ -10,6 +10,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { Notice } from "../../../components/Notice";
 import { Skeleton } from "../../../components/Skeleton";
 import { useRider } from "../../../composition/useRider";
+import { useIsOnline } from "../../../hooks/useIsOnline";
 import type { useVoltGivers } from "../api/voltGivers";
 import { VoltGiverRow } from "./VoltGiverRow";
 
@@ -29,6 +30,7 @@ interface VoltGiverListProps {
 export function VoltGiverList({ query, volts, onSelectGiver }: VoltGiverListProps) {
   const { t } = useTranslation(["volts", "common"]);
   const { profileId } = useRider();
+  const isOnline = useIsOnline();
   const { height: windowHeight } = useWindowDimensions();
   const givers = flattenPages(query.data).filter((giver) => giver.id !== profileId);
 
@@ -44,6 +46,7 @@ export function VoltGiverList({ query, volts, onSelectGiver }: VoltGiverListProp
   function renderFooter() {
     if (query.isFetchingNextPage) return <ActivityIndicator />;
     if (!query.isError) return null;
+    if (!isOnline) return <Notice icon={CloudOff} tone="onSurfaceVariant" message={t("giversOffline")} />;
     const retryRequest = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
     return (
       <Notice
