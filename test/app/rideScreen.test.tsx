@@ -1,33 +1,16 @@
+import * as statModule from "@kickwatt/client/src/components/Stat";
 import { TRACK_ORIGIN } from "@kickwatt/core/testing/syntheticTrack";
 import { listCrossedCells } from "@kickwatt/core/territory/cells";
 import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { advanceTime, pressButton, pressControl } from "./support/interactions";
-import { simulateDowntime, startRide } from "./support/rideControls";
+import { launchRunningRide, simulateDowntime, startRide } from "./support/rideControls";
 import { launchSignedInApp, TestPhone } from "./support/TestPhone";
-
-const mockWakeLock = { isHeld: false };
-
-jest.mock("expo-keep-awake", () => ({
-  useKeepAwake: () =>
-    jest.requireActual("react").useEffect(() => {
-      mockWakeLock.isHeld = true;
-      return () => {
-        mockWakeLock.isHeld = false;
-      };
-    }, []),
-}));
 
 const RIDING = { seconds: 11, speedKmh: 18 };
 const STOP = { seconds: 7, speedKmh: 0 };
 const TILE_LABEL_PATTERN = /^(Distance|Elapsed time|Average speed|Top speed|Moving time|Climb|Clock): /;
-
-async function launchRunningRide(...launchArguments: Parameters<typeof launchSignedInApp>) {
-  const phone = await launchSignedInApp(...launchArguments);
-  await startRide();
-  return phone;
-}
 
 function listTileLabels(): string[] {
   return screen.getAllByLabelText(TILE_LABEL_PATTERN).map((tile) => tile.props["aria-label"]);
@@ -50,6 +33,16 @@ describe("states", () => {
       "Average speed: 18.0 km/h",
       "Top speed: 18.0 km/h",
     ]);
+  });
+
+  test("a fix renders only the tiles whose text changed", async () => {
+    const renderSpy = jest.spyOn(statModule, "Stat");
+    const phone = await launchRunningRide();
+    await phone.rideLegs(RIDING, STOP);
+    renderSpy.mockClear();
+    await phone.rideLegs({ ...STOP, seconds: 1 });
+    const renderedTiles = renderSpy.mock.calls.map(([{ label, value }]) => `${label}: ${value}`);
+    expect(renderedTiles.filter((text) => TILE_LABEL_PATTERN.test(text))).toEqual(["Elapsed time: 0:19"]);
   });
 
   test("shows mph to a rider who uses miles", async () => {
@@ -116,8 +109,7 @@ describe("states", () => {
     const phone = await launchRunningRide();
     await phone.rideLegs(RIDING);
     const expectedLabels = listTileLabels();
-    simulateDowntime(phone, 0);
-    await phone.launchApp();
+    await phone.restartApp();
     expect(listTileLabels()).toEqual(expectedLabels);
   });
 
@@ -137,102 +129,6 @@ describe("states", () => {
   });
 });
 
-describe("manual pause", () => {
-  async function moveOffWhilePaused() {
-    const phone = await launchRunningRide();
-    await pressButton("Pause");
-    await phone.rideLegs(RIDING);
-    return phone;
-  }
-
-  test("asks a rider who moves off, and stays paused", async () => {
-    await moveOffWhilePaused();
-    expect(screen.getByText("Still paused. Resume?")).toBeOnTheScreen();
-    expect(screen.getByText("Manual pause")).toBeOnTheScreen();
-  });
-
-  test("resumes from the question", async () => {
-    await moveOffWhilePaused();
-    await pressButton("Resume ride");
-    expect(screen.getByText("Recording")).toBeOnTheScreen();
-  });
-
-  test("asks only once", async () => {
-    const phone = await moveOffWhilePaused();
-    await pressButton("Stay paused");
-    await phone.rideLegs(STOP, RIDING);
-    expect(screen.queryByText("Still paused. Resume?")).toBeNull();
-  });
-});
-
-describe("on the handlebar", () => {
-  test("the touch lock withstands a tap and the back gesture", async () => {
-    await launchRunningRide();
-    await pressButton("Lock the screen");
-    await pressButton("Hold to unlock");
-    act(() => router.back());
-    expect(screen.getAllByRole("button", { disabled: false })).toEqual([
-      screen.getByRole("button", { name: "Hold to unlock" }),
-    ]);
-  });
-
-  test("holding the button unlocks the screen", async () => {
-    await launchRunningRide();
-    await pressButton("Lock the screen");
-    fireEvent(screen.getByRole("button", { name: "Hold to unlock" }), "longPress");
-    expect(screen.getByRole("button", { name: "Finish" })).toBeOnTheScreen();
-  });
-
-  test("the screen stays awake only while it is in front", async () => {
-    await launchRunningRide();
-    await pressButton("Minimize the ride");
-    expect(mockWakeLock.isHeld).toBe(false);
-    await pressButton("Open the running ride");
-    expect(mockWakeLock.isHeld).toBe(true);
-  });
-
-  test("shows the speed alert that the rider set", async () => {
-    const phone = await launchRunningRide();
-    await pressButton("Ride options");
-    fireEvent(screen.getByLabelText("Speed alert"), "valueChange", true);
-    await pressButton("Lower the limit");
-    await pressButton("Done");
-    await phone.rideLegs({ seconds: 3, speedKmh: 25 });
-    expect(screen.getByText("Above 24 km/h")).toBeOnTheScreen();
-  });
-});
-
-describe("Finish sheet", () => {
-  test("says that a ride of 29 points is too short", async () => {
-    const phone = await launchRunningRide();
-    await phone.rideLegs({ seconds: 29, speedKmh: 18 });
-    await pressButton("Finish");
-    expect(screen.getByText("Too short to be verified")).toBeOnTheScreen();
-  });
-
-  test.each(["Keep riding", "Discard"])("'%s' alone leaves the ride running", async (label) => {
-    const phone = await launchRunningRide();
-    await pressButton("Finish");
-    await pressButton(label);
-    expect(await phone.services.localRides.findRunningRide()).not.toBeNull();
-  });
-
-  test("a confirmed Discard returns to Home without a ride", async () => {
-    await launchRunningRide();
-    for (const label of ["Finish", "Discard", "Discard ride"]) await pressButton(label);
-    expect(await screen.findByRole("button", { name: "Start ride" })).toBeOnTheScreen();
-  });
-
-  test("explains a save that fails", async () => {
-    const phone = await launchRunningRide();
-    jest.spyOn(await phone.database, "runAsync").mockRejectedValue(new Error("SQLITE_FULL"));
-    await phone.rideLegs(RIDING);
-    expect(screen.getByText("Your phone can't save right now")).toBeOnTheScreen();
-    for (const label of ["Finish", "Save ride"]) await pressButton(label);
-    expect(await screen.findByText(/couldn't be saved and is still running/)).toBeOnTheScreen();
-  });
-});
-
 describe("tile layout", () => {
   test("a Pro rider's layout is kept across a restart", async () => {
     const phone = await launchRunningRide({ isPro: true });
@@ -245,8 +141,7 @@ describe("tile layout", () => {
     });
     await advanceTime(0);
 
-    simulateDowntime(phone, 0);
-    await phone.launchApp();
+    await phone.restartApp();
 
     expect(listTileLabels()).toEqual([
       "Distance: 0.00 km",

@@ -1,10 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { pressButton } from "./interactions";
-import type { TestPhone } from "./TestPhone";
+import { launchSignedInApp, type TestPhone } from "./TestPhone";
 
 export async function startRide() {
   await pressButton("Start ride");
   await screen.findByRole("button", { name: "Finish" });
+}
+
+export async function launchRunningRide(...launchArguments: Parameters<typeof launchSignedInApp>) {
+  const phone = await launchSignedInApp(...launchArguments);
+  await startRide();
+  return phone;
 }
 
 export async function finishRide() {

@@ -40,14 +40,14 @@ export function RideControls({ isCompact, onLock, onFinish }: RideControlsProps)
           icon={hasIcons ? pauseIcon : undefined}
           label={t(isPaused ? "resume" : "pause")}
           onPress={() => recorder.setManuallyPaused(!isPaused).catch(showErrorToast)}
-          className="flex-1"
+          className="min-w-[42%] grow"
         />
         <Button
           size="large"
           icon={hasIcons ? Flag : undefined}
           label={t("finish")}
           onPress={onFinish}
-          className="min-w-[48%]"
+          className="min-w-[42%] grow"
         />
       </View>
     </View>

@@ -1,0 +1,130 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { pressButton } from "./support/interactions";
+import { launchRunningRide } from "./support/rideControls";
+
+const mockWakeLock = { isHeld: false };
+
+jest.mock("expo-keep-awake", () => ({
+  useKeepAwake: () =>
+    jest.requireActual("react").useEffect(() => {
+      mockWakeLock.isHeld = true;
+      return () => {
+        mockWakeLock.isHeld = false;
+      };
+    }, []),
+}));
+
+const RIDING = { seconds: 11, speedKmh: 18 };
+const STOP = { seconds: 7, speedKmh: 0 };
+
+test("Start asks for the notification permission", async () => {
+  const phone = await launchRunningRide();
+  expect(phone.fakes.push.store.getState().permission).toBe("granted");
+});
+
+describe("manual pause", () => {
+  async function moveOffWhilePaused() {
+    const phone = await launchRunningRide();
+    await pressButton("Pause");
+    await phone.rideLegs(RIDING);
+    return phone;
+  }
+
+  test("asks a rider who moves off, and stays paused", async () => {
+    await moveOffWhilePaused();
+    expect(screen.getByText("Still paused. Resume?")).toBeOnTheScreen();
+    expect(screen.getByText("Manual pause")).toBeOnTheScreen();
+  });
+
+  test("resumes from the question", async () => {
+    await moveOffWhilePaused();
+    await pressButton("Resume ride");
+    expect(screen.getByText("Recording")).toBeOnTheScreen();
+  });
+
+  test("asks only once", async () => {
+    const phone = await moveOffWhilePaused();
+    await pressButton("Stay paused");
+    await phone.rideLegs(STOP, RIDING);
+    expect(screen.queryByText("Still paused. Resume?")).toBeNull();
+  });
+});
+
+describe("on the handlebar", () => {
+  test("the touch lock withstands a tap and the back gesture", async () => {
+    await launchRunningRide();
+    await pressButton("Lock the screen");
+    await pressButton("Hold to unlock");
+    act(() => router.back());
+    expect(screen.getAllByRole("button", { disabled: false })).toEqual([
+      screen.getByRole("button", { name: "Hold to unlock" }),
+    ]);
+  });
+
+  test("the touch lock stays on when the phone turns to landscape", async () => {
+    await launchRunningRide();
+    await pressButton("Lock the screen");
+    fireEvent(screen.getByText("Recording"), "layout", {
+      nativeEvent: { layout: { width: 844, height: 390 } },
+    });
+    expect(screen.getByRole("button", { name: "Hold to unlock" })).toBeOnTheScreen();
+  });
+
+  test("holding the button unlocks the screen", async () => {
+    await launchRunningRide();
+    await pressButton("Lock the screen");
+    fireEvent(screen.getByRole("button", { name: "Hold to unlock" }), "longPress");
+    expect(screen.getByRole("button", { name: "Finish" })).toBeOnTheScreen();
+  });
+
+  test("the screen stays awake only while it is in front", async () => {
+    await launchRunningRide();
+    await pressButton("Minimize the ride");
+    expect(mockWakeLock.isHeld).toBe(false);
+    await pressButton("Open the running ride");
+    expect(mockWakeLock.isHeld).toBe(true);
+  });
+
+  test("shows the speed alert that the rider set", async () => {
+    const phone = await launchRunningRide();
+    await pressButton("Ride options");
+    fireEvent(screen.getByLabelText("Speed alert"), "valueChange", true);
+    await pressButton("Lower the limit");
+    await pressButton("Done");
+    await phone.rideLegs({ seconds: 3, speedKmh: 25 });
+    expect(screen.getByText("Above 24 km/h")).toBeOnTheScreen();
+  });
+});
+
+describe("Finish sheet", () => {
+  test("says that a ride of 29 points is too short", async () => {
+    const phone = await launchRunningRide();
+    await phone.rideLegs({ seconds: 29, speedKmh: 18 });
+    await pressButton("Finish");
+    expect(screen.getByText("Too short to be verified")).toBeOnTheScreen();
+  });
+
+  test.each(["Keep riding", "Discard"])("'%s' alone leaves the ride running", async (label) => {
+    const phone = await launchRunningRide();
+    await pressButton("Finish");
+    await pressButton(label);
+    expect(await phone.services.localRides.findRunningRide()).not.toBeNull();
+  });
+
+  test("a confirmed Discard returns to Home without a ride", async () => {
+    await launchRunningRide();
+    for (const label of ["Finish", "Discard", "Discard ride"]) await pressButton(label);
+    expect(await screen.findByRole("button", { name: "Start ride" })).toBeOnTheScreen();
+  });
+
+  test("explains a save that fails", async () => {
+    const phone = await launchRunningRide();
+    jest.spyOn(await phone.database, "runAsync").mockRejectedValue(new Error("SQLITE_FULL"));
+    await phone.rideLegs(RIDING);
+    expect(screen.getByText("Your phone can't save right now")).toBeOnTheScreen();
+    for (const label of ["Finish", "Save ride"]) await pressButton(label);
+    expect(await screen.findByText(/couldn't be saved and is still running/)).toBeOnTheScreen();
+  });
+});
+
