@@ -127,4 +127,3 @@ describe("Finish sheet", () => {
     expect(await screen.findByText(/couldn't be saved and is still running/)).toBeOnTheScreen();
   });
 });
-
