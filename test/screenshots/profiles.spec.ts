@@ -39,6 +39,11 @@ test("own profile and its lists", async ({ page }) => {
   await openRoute(page, "/follow-requests");
   await getVisibleText(page, "emil").waitFor();
   await captureScreen(page, "follow-requests");
+
+  const ownId = await page.evaluate(() => kickwattDev.services.session.store.getState().rider.profileId);
+  await openRoute(page, `/riders/${ownId}`);
+  await page.getByRole("heading", { name: "Last ride" }).waitFor();
+  await captureScreen(page, "rider-own");
 });
 
 test("find riders and their profiles", async ({ page }) => {
