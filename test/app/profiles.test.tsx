@@ -9,7 +9,7 @@ describe("a rider's profile", () => {
     await launchWithRider("/riders/:id");
 
     expect(await screen.findByText("mara")).toBeOnTheScreen();
-    expect(screen.getByText("#12 worldwide this season")).toBeOnTheScreen();
+    expect(screen.getByText("World #12 this season")).toBeOnTheScreen();
     expect(screen.queryByText(/Distance|Followers|Recent rides/)).toBeNull();
   });
 

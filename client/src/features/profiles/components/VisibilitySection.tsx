@@ -25,7 +25,7 @@ export function VisibilityChip() {
     <Chip
       tone="onSurfaceVariant"
       icon={VISIBILITY_ICONS[visibility]}
-      label={t(`visibility.${visibility}.title`)}
+      label={t(`visibility.${visibility}.status`)}
     />
   );
 }
