@@ -34,6 +34,10 @@ export class FakeSharingService implements SharingService {
     this.store.setState(({ files }) => ({ files: [...files, file] }));
   }
 
+  async deleteSharedFiles(): Promise<void> {
+    this.store.setState({ files: [] });
+  }
+
   async openMapApp(request: MapDirections): Promise<void> {
     this.store.setState(({ directions }) => ({ directions: [...directions, request] }));
   }

@@ -10,10 +10,24 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
+  Directory: class {
+    readonly uri: string;
+    constructor(parentUri: string, name: string) {
+      this.uri = `${parentUri}/${name}/`;
+    }
+    get exists() {
+      return [...mockContentsByUri.keys()].some((uri) => uri.startsWith(this.uri));
+    }
+    create() {}
+    delete() {
+      if (!this.exists) throw new Error(`${this.uri} does not exist`);
+      for (const uri of mockContentsByUri.keys()) if (uri.startsWith(this.uri)) mockContentsByUri.delete(uri);
+    }
+  },
   File: class {
     readonly uri: string;
-    constructor(...pathSegments: string[]) {
-      this.uri = pathSegments.join("/");
+    constructor(directory: { uri: string }, name: string) {
+      this.uri = directory.uri + name;
     }
     create(options?: { overwrite?: boolean }) {
       if (mockContentsByUri.has(this.uri) && !options?.overwrite) throw new Error(`${this.uri} exists`);
@@ -61,18 +75,30 @@ test.each(["/tmp/ride.png", "file:///tmp/ride.png"])("shares the capture %s as a
 test("shares a text file from the cache directory with its types", async () => {
   await expoSharingService.shareTextFile(GPX_FILE);
 
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/ride.gpx", {
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/exports/ride.gpx", {
     mimeType: "application/gpx+xml",
     UTI: "com.topografix.gpx",
   });
 });
 
 test("replaces an earlier file of the same name", async () => {
-  mockContentsByUri.set("file:///cache/ride.gpx", "<previous/>");
+  mockContentsByUri.set("file:///cache/exports/ride.gpx", "<previous/>");
 
   await expoSharingService.shareTextFile(GPX_FILE);
 
-  expect(mockContentsByUri.get("file:///cache/ride.gpx")).toBe("<gpx/>");
+  expect(mockContentsByUri.get("file:///cache/exports/ride.gpx")).toBe("<gpx/>");
+});
+
+test("deleteSharedFiles deletes a shared text file", async () => {
+  await expoSharingService.shareTextFile(GPX_FILE);
+
+  await expoSharingService.deleteSharedFiles();
+
+  expect([...mockContentsByUri.keys()]).toEqual([]);
+});
+
+test("deleteSharedFiles resolves when nothing was shared", async () => {
+  await expect(expoSharingService.deleteSharedFiles()).resolves.toBeUndefined();
 });
 
 test("opens cycling directions between the coordinates when only a browser is installed", async () => {

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { PixelRatio, Platform } from "react-native";
 import { showLocation, type MapId } from "react-native-map-link";
@@ -7,6 +7,10 @@ import type { SharingService } from "../ports/SharingService";
 
 /** Android offers the apps in an Alert, which has room for two beside Cancel. */
 const MAP_APP_IDS: MapId[] = ["apple-maps", "google-maps", "osmand"];
+
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, "exports");
+}
 
 export const expoSharingService: SharingService = {
   async shareViewImage({ viewRef, widthPx, heightPx }) {
@@ -22,11 +26,18 @@ export const expoSharingService: SharingService = {
   },
 
   async shareTextFile({ fileName, content, mimeType, uniformTypeIdentifier }) {
-    // The receiving app may read the file after shareAsync resolves, so its removal is left to the system.
-    const file = new File(Paths.cache, fileName);
+    const directory = getExportDirectory();
+    directory.create({ idempotent: true });
+    // The file is kept, because the receiving app may read it after shareAsync resolves.
+    const file = new File(directory, fileName);
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifier });
+  },
+
+  async deleteSharedFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
   },
 
   async openMapApp({ origin, destination, labels }) {

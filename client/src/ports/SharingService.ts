@@ -29,5 +29,7 @@ export interface SharingService {
   /** Captures a view as a PNG and opens the share sheet. */
   shareViewImage(image: ViewImage): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
+  /** Deletes the phone's copies of the shared text files. */
+  deleteSharedFiles(): Promise<void>;
   openMapApp(directions: MapDirections): Promise<void>;
 }

@@ -8,4 +8,5 @@ export async function deleteLocalRiderData(services: AppServices, profileId: str
   await services.database.runStatement("DELETE FROM rides WHERE profile_id = ?", [profileId]);
   await services.database.runStatement("DELETE FROM cached_responses WHERE profile_id = ?", [profileId]);
   await deleteRiderDocuments(services, profileId);
+  await services.sharing.deleteSharedFiles();
 }
