@@ -14,6 +14,7 @@ export default defineConfig(
   {
     linterOptions: { noInlineConfig: true },
     rules: {
+      curly: ["error", "multi-line"],
       eqeqeq: "error",
       "max-lines": ["error", { max: 300 }],
       "no-nested-ternary": "error",

@@ -6,8 +6,9 @@ const DISABLE_SPM_LINE = "$RNFirebaseDisableSPM = true";
 function withFirebasePods(config) {
   return withPodfile(config, (podfileConfig) => {
     const podfile = podfileConfig.modResults;
-    if (!podfile.contents.includes(DISABLE_SPM_LINE))
+    if (!podfile.contents.includes(DISABLE_SPM_LINE)) {
       podfile.contents = `${DISABLE_SPM_LINE}\n${podfile.contents}`;
+    }
     return podfileConfig;
   });
 }

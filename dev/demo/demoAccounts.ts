@@ -83,12 +83,13 @@ export async function createDemoSession(
   handle: string | null,
 ): Promise<SignInResponse> {
   const { pool } = dependencies;
-  if (handle === null)
+  if (handle === null) {
     return createSession(
       pool,
       await upsertAccount(pool, `rider-${randomUUID().slice(0, 8)}@kickwatt.example`),
       "email",
     );
+  }
   const profile = await queryOptionalRow<{ id: string }>(pool, "SELECT id FROM profiles WHERE handle = $1", [
     handle,
   ]);

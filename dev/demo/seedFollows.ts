@@ -49,8 +49,9 @@ export async function seedFollows(dependencies: Dependencies, riders: SeededRide
     .reverse()
     .entries()) {
     const { followState } = await followRider(dependencies, follower, followee.id);
-    if (followState === "pending")
+    if (followState === "pending") {
       await acceptFollower(dependencies, followee, follower.id, { shouldShareRides: false });
+    }
     await backdateFollow(dependencies, follower.id, followee.id, 24 + index * 12);
   }
   for (const [index, { follower, followee }] of listRiderPairs(riders, PENDING_FOLLOWS).entries()) {

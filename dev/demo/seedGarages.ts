@@ -60,8 +60,9 @@ async function seedProGarage(dependencies: Dependencies, rider: SeededRider): Pr
     ["tyreWear", 52, 284],
     ["custom", 24, 84],
   ]);
-  for (const { ageDays, ...entry } of SERVICE_LOG)
+  for (const { ageDays, ...entry } of SERVICE_LOG) {
     await createServiceEntry(dependencies, rider, scooter.id, { ...entry, date: addDays(today, -ageDays) });
+  }
 
   const modelId = await getModelId(dependencies, "NIU KQi3 Pro");
   await createScooter(dependencies, rider, { modelId, nickname: "Weekender", odometerStartKm: 236 });

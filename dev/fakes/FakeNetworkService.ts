@@ -14,8 +14,9 @@ export class FakeNetworkService implements NetworkService {
   wrapHttpClient(http: HttpClient): HttpClient {
     return {
       sendRequest: async (request) => {
-        if (!this.store.getState().isOnline)
+        if (!this.store.getState().isOnline) {
           throw new NetworkError(`${request.method} ${request.path} failed: offline`);
+        }
         return http.sendRequest(request);
       },
     };

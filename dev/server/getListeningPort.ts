@@ -5,7 +5,8 @@ import type { Server } from "node:net";
 export async function getListeningPort(server: Server): Promise<number> {
   if (!server.listening) await once(server, "listening");
   const address = server.address();
-  if (address === null || typeof address === "string")
+  if (address === null || typeof address === "string") {
     throw new Error(`Expected a TCP address, received ${address}`);
+  }
   return address.port;
 }

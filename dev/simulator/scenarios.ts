@@ -27,8 +27,9 @@ export function createCityScenario(
     const stepM = Math.min(remainingM, random.drawBetween(120, 480));
     steps.push({ speedKmh, seconds: Math.ceil(stepM / (speedKmh / KMH_PER_MS)) });
     remainingM -= stepM;
-    if (remainingM > 0 && random.drawChance(0.25))
+    if (remainingM > 0 && random.drawChance(0.25)) {
       steps.push({ speedKmh: 0, seconds: Math.round(random.drawBetween(12, 40)) });
+    }
   }
   return [...steps, { speedKmh: 0, seconds: 6 }];
 }

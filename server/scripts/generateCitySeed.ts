@@ -21,8 +21,9 @@ const COLUMNS = {
 };
 
 const [citiesPath, regionsPath] = process.argv.slice(2);
-if (!citiesPath || !regionsPath)
+if (!citiesPath || !regionsPath) {
   throw new Error("Usage: tsx server/scripts/generateCitySeed.ts cities500.txt admin1.json");
+}
 
 const regions = z
   .array(z.object({ code: z.string(), name: z.string() }))
@@ -37,8 +38,9 @@ const seedLines = readFileSync(citiesPath, "utf8")
     if (
       Number(getField("population")) < MIN_POPULATION ||
       EXCLUDED_FEATURE_CODES.includes(getField("featureCode"))
-    )
+    ) {
       return [];
+    }
 
     const alternateNames = getField("alternateNames")
       .split(",")

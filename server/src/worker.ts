@@ -8,7 +8,11 @@ async function runWorker(): Promise<void> {
   const worker = await createWorker(dependencies);
   dependencies.logger.info("Worker is running");
 
-  await waitForShutdownSignal();
+  const isSignalled = await Promise.race([
+    waitForShutdownSignal().then(() => true),
+    worker.exit.then(() => false),
+  ]);
+  if (!isSignalled) throw new Error("A job runner ended without a shutdown signal");
   await worker.stop();
   await dependencies.pool.end();
 }

@@ -103,10 +103,11 @@ describe("password", () => {
   async function launchWithOldSession({ hasPassword }: { hasPassword: boolean }) {
     const { phone, sessionToken: oldToken } = await launchRoute("/settings", { hasPassword });
     phone.server.overrideRoute(ROUTE, ({ state, sessionToken, body }) => {
-      if (body.currentPassword)
+      if (body.currentPassword) {
         return body.currentPassword === CURRENT_PASSWORD
           ? createResponse("", 204)
           : createErrorResponse("wrong_password");
+      }
       if (sessionToken === oldToken) return createErrorResponse("reauthentication_required");
       state.accountsBySessionToken.delete(oldToken);
       return createResponse("", 204);

@@ -15,8 +15,9 @@ function findRidePoints(state: ServerState, rideId: string) {
 function verifyIfComplete(state: ServerState, rideId: string) {
   const ride = state.rides.get(rideId);
   const ridePoints = findRidePoints(state, rideId);
-  if (!ride || !ridePoints || ridePoints.points.length !== state.uploads.get(rideId)?.request.pointCount)
+  if (!ride || !ridePoints || ridePoints.points.length !== state.uploads.get(rideId)?.request.pointCount) {
     return;
+  }
   const { metrics, rejectReason, sections } = verifyRide(parseRideRecording(ride, ridePoints));
   const status = rejectReason ? "rejected" : "verified";
   state.rides.set(rideId, {
@@ -56,8 +57,9 @@ export const RIDE_ROUTES: SessionRoutes = {
     const { startIndex, points } = pointBatchRequestSchema.parse(body);
     const upload = state.uploads.get(id);
     if (!upload) return createErrorResponse(state.deletedRideIds.has(id) ? "ride_deleted" : "not_found");
-    if (startIndex + points.length > upload.request.pointCount)
+    if (startIndex + points.length > upload.request.pointCount) {
       return createErrorResponse("validation_failed");
+    }
     points.forEach((point, offset) => upload.pointsByIndex.set(startIndex + offset, point));
     verifyIfComplete(state, id);
     return createResponse({ receivedPointCount: upload.pointsByIndex.size });

@@ -14,8 +14,9 @@ async function prebuildCopy(variables: Record<string, string>) {
   const directory = mkdtempSync(path.join(parentDirectory, "prebuild-"));
   afterAll(() => rmSync(directory, { recursive: true }));
 
-  for (const name of PREBUILD_INPUTS)
+  for (const name of PREBUILD_INPUTS) {
     cpSync(path.join(CLIENT_DIRECTORY, name), path.join(directory, name), { recursive: true });
+  }
   writeFileSync(path.join(directory, "firebase-android.json"), "{}");
   writeFileSync(
     path.join(directory, "firebase-ios.plist"),

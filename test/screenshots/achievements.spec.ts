@@ -8,8 +8,9 @@ function overrideBadges(page: Page, getOverrides: (badge: Badge) => Partial<Badg
   return page.route("**/achievements", async (route) => {
     const response = await route.fetch();
     const json = await response.json();
-    for (const achievement of json.items)
+    for (const achievement of json.items) {
       achievement.badges = achievement.badges.map((badge: Badge) => ({ ...badge, ...getOverrides(badge) }));
+    }
     await route.fulfill({ response, json });
   });
 }

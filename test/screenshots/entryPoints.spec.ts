@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { test } from "@playwright/test";
-import { clickButton, createUniqueHandle, getVisibleText, openRoute, signInAs } from "../browser/support/preview";
+import {
+  clickButton,
+  createUniqueHandle,
+  getVisibleText,
+  openRoute,
+  signInAs,
+} from "../browser/support/preview";
 import { startRide } from "../browser/support/rideControls";
 import { captureScreen } from "./captureScreen";
 
@@ -12,7 +18,8 @@ const STICKER_STATES = {
 };
 
 test("writing a sticker", async ({ page }) => {
-  const setNfcState = (nfcState) => page.evaluate((state) => kickwattDev.fakes.nfc.store.setState(state), nfcState);
+  const setNfcState = (nfcState) =>
+    page.evaluate((state) => kickwattDev.fakes.nfc.store.setState(state), nfcState);
   await signInAs(page, createUniqueHandle());
   await openRoute(page, "/garage");
   await setNfcState({ outcome: "cancelled" });

@@ -46,8 +46,9 @@ async function countRiderRows() {
      ) SELECT id::text AS name FROM rider_tables`,
   );
   const rowCounts: Record<string, number> = {};
-  for (const { name } of tables)
+  for (const { name } of tables) {
     rowCounts[name] = (await server.queryRows(`SELECT count(*) FROM ${name}`))[0].count;
+  }
   return rowCounts;
 }
 

@@ -13,24 +13,46 @@ const resourceIds = {
   scooter: owner.scooterId,
   ride: (await server.uploadRide(owner, createSteadyRecording())).id,
   maintenanceItem: (await server.sendRequest(owner, `GET ${scooterPath}/maintenance`)).body.items[0].id,
-  serviceEntry: (await server.sendRequest(owner, `POST ${scooterPath}/service-entries`, SERVICE_ENTRY)).body.id,
+  serviceEntry: (await server.sendRequest(owner, `POST ${scooterPath}/service-entries`, SERVICE_ENTRY)).body
+    .id,
 };
 const stranger = await server.createRider({ isPro: true });
 
 const samples = Object.entries(ROUTE_SAMPLES).map(([route, sample]) => ({ route, ...sample }));
-const bodyFields = samples.flatMap((sample) => Object.keys(sample.body ?? {}).map((field) => ({ ...sample, field })));
-const queryFields = samples.flatMap((sample) => Object.keys(sample.query ?? {}).map((field) => ({ ...sample, field })));
+const bodyFields = samples.flatMap((sample) =>
+  Object.keys(sample.body ?? {}).map((field) => ({ ...sample, field })),
+);
+const queryFields = samples.flatMap((sample) =>
+  Object.keys(sample.query ?? {}).map((field) => ({ ...sample, field })),
+);
 
 /** These fields are hashed or handed to the verifier, so any character is valid in them. */
 const OPAQUE_FIELDS = ["password", "currentPassword", "receipt"];
-const EXTREME_VALUES = [null, "", "\ud800", 0, -1, 0.5, 2 ** 31, "0000-01-01", "2026-06-01T08:00:00+23:59", "9999-12-31T23:59:59-23:59"];
+const EXTREME_VALUES = [
+  null,
+  "",
+  "\ud800",
+  0,
+  -1,
+  0.5,
+  2 ** 31,
+  "0000-01-01",
+  "2026-06-01T08:00:00+23:59",
+  "9999-12-31T23:59:59-23:59",
+];
 
-function sendSample({ route, resource, query, body, id = resourceIds[resource] ?? owner.id }, sender = owner) {
+function sendSample(
+  { route, resource, query, body, id = resourceIds[resource] ?? owner.id },
+  sender = owner,
+) {
   return server.sendRequest(sender, `${route.replace(":id", id)}?${new URLSearchParams(query)}`, body);
 }
 
 function expectRefusal(response, field) {
-  expect(response).toMatchObject({ status: 400, body: { error: { code: "validation_failed", message: expect.stringContaining(field) } } });
+  expect(response).toMatchObject({
+    status: 400,
+    body: { error: { code: "validation_failed", message: expect.stringContaining(field) } },
+  });
 }
 
 beforeEach(() => server.queryRows("DELETE FROM rate_limits"));
@@ -48,12 +70,18 @@ test.each(samples.filter(({ isPublic }) => !isPublic))("$route needs a session",
 });
 
 test.each(samples.filter(({ resource }) => resource))("$route refuses another rider's id", async (sample) => {
-  expect(await sendSample(sample, stranger)).toMatchObject({ status: 404, body: { error: { code: "not_found" } } });
+  expect(await sendSample(sample, stranger)).toMatchObject({
+    status: 404,
+    body: { error: { code: "not_found" } },
+  });
 });
 
-test.each(samples.filter(({ route }) => route.includes(":id")))("$route names a malformed id", async (sample) => {
-  expectRefusal(await sendSample({ ...sample, id: "1%00" }), "id");
-});
+test.each(samples.filter(({ route }) => route.includes(":id")))(
+  "$route names a malformed id",
+  async (sample) => {
+    expectRefusal(await sendSample({ ...sample, id: "1%00" }), "id");
+  },
+);
 
 test("names a path with invalid percent-encoding", async () => {
   expectRefusal(await server.sendRequest(owner, "GET /rides/%E0%A4%A"), "path");
@@ -82,26 +110,37 @@ test.each(bodyFields)("$route names $field past its limit", async ({ field, ...s
   expectRefusal(await sendSample({ ...sample, body: { ...sample.body, [field]: value } }), field);
 });
 
-test.each(bodyFields.filter(({ field }) => !OPAQUE_FIELDS.includes(field)))("$route names $field with a NUL character", async ({ field, ...sample }) => {
-  expectRefusal(await sendSample({ ...sample, body: { ...sample.body, [field]: "ab\0cd" } }), field);
-});
+test.each(bodyFields.filter(({ field }) => !OPAQUE_FIELDS.includes(field)))(
+  "$route names $field with a NUL character",
+  async ({ field, ...sample }) => {
+    expectRefusal(await sendSample({ ...sample, body: { ...sample.body, [field]: "ab\0cd" } }), field);
+  },
+);
 
 test.each(bodyFields)("$route answers no extreme $field with a 5xx", async ({ field, ...sample }) => {
-  const responses = await Promise.all(EXTREME_VALUES.map((value) => sendSample({ ...sample, body: { ...sample.body, [field]: value } })));
+  const responses = await Promise.all(
+    EXTREME_VALUES.map((value) => sendSample({ ...sample, body: { ...sample.body, [field]: value } })),
+  );
 
   expect(EXTREME_VALUES.filter((_value, index) => responses[index].status >= 500)).toEqual([]);
 });
 
-test.each(queryFields)("$route names the query's $field with a NUL character", async ({ field, ...sample }) => {
-  expectRefusal(await sendSample({ ...sample, query: { ...sample.query, [field]: "ab\0cd" } }), field);
-});
+test.each(queryFields)(
+  "$route names the query's $field with a NUL character",
+  async ({ field, ...sample }) => {
+    expectRefusal(await sendSample({ ...sample, query: { ...sample.query, [field]: "ab\0cd" } }), field);
+  },
+);
 
 test.each(samples.filter(({ query }) => query?.limit))("$route names a limit of 101", async (sample) => {
   expectRefusal(await sendSample({ ...sample, query: { ...sample.query, limit: 101 } }), "limit");
 });
 
-test.each(queryFields.filter(({ field }) => field === "cursor"))("$route names the cursor of another list", async (sample) => {
-  const cursor = Buffer.from('{"offset":20}').toString("base64url");
+test.each(queryFields.filter(({ field }) => field === "cursor"))(
+  "$route names the cursor of another list",
+  async (sample) => {
+    const cursor = Buffer.from('{"offset":20}').toString("base64url");
 
-  expectRefusal(await sendSample({ ...sample, query: { ...sample.query, cursor } }), "cursor");
-});
+    expectRefusal(await sendSample({ ...sample, query: { ...sample.query, cursor } }), "cursor");
+  },
+);

@@ -173,8 +173,9 @@ describe("volt badges", () => {
     const giver = await createRider();
     const ride = await uploadShortRide(await createRider({ visibility: "public" }));
 
-    for (const method of ["POST", "DELETE", "POST"])
+    for (const method of ["POST", "DELETE", "POST"]) {
       await sendRequest(giver, `${method} /rides/${ride.id}/volt`);
+    }
 
     expect((await getAchievement(giver, "voltsGiven")).value).toBe(1);
   });

@@ -83,8 +83,9 @@ async function runOperation({ type, visibility }: ValueOf<typeof operationArbitr
   if (type === "upload") {
     ride.isUploaded = true;
     await sendRequest("POST /rides", createRideRequest(id, rider.scooterId, recording));
-    for (const batch of createPointBatches(recording.points))
+    for (const batch of createPointBatches(recording.points)) {
       await sendRequest(`POST /rides/${id}/points`, batch);
+    }
   } else if (type === "delete") {
     ride.isDeleted = true;
     await sendRequest(`DELETE /rides/${id}`);

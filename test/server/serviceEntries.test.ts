@@ -21,8 +21,9 @@ async function getServiceLog(rider: DemoRider, query = "") {
 
 test("pages through the log by date, newest first, across entries that share a date", async () => {
   const rider = await server.createRider();
-  for (const date of ["2026-03-01", "2026-05-01", "2026-01-01", "2026-03-01"])
+  for (const date of ["2026-03-01", "2026-05-01", "2026-01-01", "2026-03-01"]) {
     await addEntry(rider, { date });
+  }
 
   const firstPage = await getServiceLog(rider, "limit=2");
   const secondPage = await getServiceLog(rider, `limit=2&cursor=${firstPage.nextCursor}`);

@@ -42,8 +42,8 @@ export const expoHaptics: Haptics = {
   async playEffect(effect) {
     const pulseCount = BACKGROUND_PULSE_COUNTS[effect];
     // iOS plays haptics only in the foreground, and they are too faint for a pocket.
-    if (pulseCount && AppState.currentState !== "active")
+    if (pulseCount && AppState.currentState !== "active") {
       Vibration.vibrate(createVibrationPattern(pulseCount));
-    else await EFFECT_PLAYERS[effect]();
+    } else await EFFECT_PLAYERS[effect]();
   },
 };

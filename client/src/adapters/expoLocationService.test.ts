@@ -124,8 +124,9 @@ test("delivers display fixes on Android only", async () => {
   const handler = jest.fn();
   expoLocationService.setDisplayFixHandler(handler);
   await expoLocationService.startTracking(NOTIFICATION);
-  for (const [, onLocation] of jest.mocked(Location.watchPositionAsync).mock.calls)
+  for (const [, onLocation] of jest.mocked(Location.watchPositionAsync).mock.calls) {
     onLocation({ timestamp: 1000, coords: COORDS });
+  }
   expect(handler.mock.calls).toEqual(Platform.select({ android: [[FIX]], ios: [] }));
 });
 

@@ -38,8 +38,9 @@ function convertLocation({ timestamp, coords }: Location.LocationObject): Locati
 
 async function determineAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return "servicesOff";
-  if (!permission.granted)
+  if (!permission.granted) {
     return permission.status === Location.PermissionStatus.UNDETERMINED ? "undetermined" : "denied";
+  }
   return permission.android?.accuracy === "fine" || permission.ios?.accuracy === "full"
     ? "granted"
     : "approximate";
@@ -104,7 +105,8 @@ export const expoLocationService: LocationService = {
   async stopTracking() {
     displayWatcher?.remove();
     displayWatcher = null;
-    if (await TaskManager.isTaskRegisteredAsync(LOCATION_TASK_NAME))
+    if (await TaskManager.isTaskRegisteredAsync(LOCATION_TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
+    }
   },
 };

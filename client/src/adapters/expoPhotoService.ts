@@ -23,8 +23,9 @@ async function storePickedFile(pickedFile: File): Promise<string> {
 export const expoPhotoService: PhotoService = {
   async importPhoto(source) {
     // The system's library picker needs no permission.
-    if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
+    if (source === "camera" && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
       return { outcome: "cameraDenied" };
+    }
 
     const launchPicker =
       source === "camera" ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;

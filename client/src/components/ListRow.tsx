@@ -10,7 +10,9 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** Outside the pressable area, so it may hold a control. A pressable row shows a chevron while it is undefined. */
+  /** A mark at the end of the pressable area. Without it and without trailing, a pressable row shows a chevron. */
+  accessory?: ReactNode;
+  /** Outside the pressable area, so it may hold a control. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
@@ -23,6 +25,7 @@ export function ListRow({
   subtitle,
   icon: Icon,
   leading,
+  accessory,
   trailing,
   onPress,
   isDestructive,
@@ -38,6 +41,7 @@ export function ListRow({
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
       </View>
+      {accessory}
     </>
   );
 
@@ -51,7 +55,9 @@ export function ListRow({
           className={`${ROW_CLASSES} active:opacity-60`}
         >
           {content}
-          {trailing === undefined && <ChevronRight size={20} color={colors.onSurfaceVariant} />}
+          {accessory === undefined && trailing === undefined && (
+            <ChevronRight size={20} color={colors.onSurfaceVariant} />
+          )}
         </Pressable>
       ) : (
         <View className={ROW_CLASSES}>{content}</View>

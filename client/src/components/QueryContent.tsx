@@ -11,8 +11,9 @@ interface QueryContentProps<Data> {
 
 /** Renders a query's data, or its loading or error state. Cached data that could not be refreshed gets a notice. */
 export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
-  if (query.data === undefined)
+  if (query.data === undefined) {
     return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
+  }
   return (
     <>
       <StaleDataNotice query={query} />

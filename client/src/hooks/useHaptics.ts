@@ -9,8 +9,9 @@ export function useHaptics(): (effect: HapticEffect) => void {
   const { settingsStore } = useRider();
   return useCallback(
     (effect) => {
-      if (settingsStore.getState().isHapticsEnabled)
+      if (settingsStore.getState().isHapticsEnabled) {
         haptics.playEffect(effect).catch(crashReporter.reportError);
+      }
     },
     [haptics, crashReporter, settingsStore],
   );

@@ -10,8 +10,9 @@ async function migrateDatabase(database: SqliteDatabase): Promise<SqliteDatabase
     await database.getAllAsync("PRAGMA user_version", []),
   );
   for (const [index, migration] of SQLITE_MIGRATIONS.entries()) {
-    if (index >= version)
+    if (index >= version) {
       await database.execAsync(`BEGIN; ${migration} PRAGMA user_version = ${index + 1}; COMMIT`);
+    }
   }
   return database;
 }

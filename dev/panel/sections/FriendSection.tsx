@@ -22,18 +22,20 @@ export function FriendSection({ services, fakes }: DevTools) {
 
   async function finishRide() {
     const action = await requestAction("/dev/friends/rides");
-    if (!action)
+    if (!action) {
       return setResultText("Nobody in your feed is free to ride. Follow a demo rider, such as mara.");
+    }
     setResultText(`${action.handle} finished a ride.`);
     await getRider().queryClient.invalidateQueries({ queryKey: ["feed"] });
   }
 
   async function giveVolt() {
     const action = await requestAction("/dev/friends/volts");
-    if (!action)
+    if (!action) {
       return setResultText(
         "No demo rider sees a ride of yours to give a volt. Finish a ride and make your profile public.",
       );
+    }
     setResultText(`${action.handle} gave you a volt.`);
     fakes.push.messages.emitEvent({ path: `/rides/${action.rideId}`, isOpened: false });
   }

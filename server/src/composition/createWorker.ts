@@ -1,4 +1,4 @@
-import { parseCronItems, run, type Runner } from "graphile-worker";
+import { parseCronItems, run } from "graphile-worker";
 import { createJobLogger } from "../workers/jobLogger";
 import { createTaskList, createWeatherTaskList, SCHEDULED_TASKS } from "../workers/taskList";
 import type { Dependencies } from "./dependencies";
@@ -6,30 +6,41 @@ import type { Dependencies } from "./dependencies";
 /** For each of the two runners. With their LISTEN connections they use at most the pool's 10. */
 const CONCURRENT_JOB_COUNT = 4;
 
-export type Worker = Pick<Runner, "stop">;
+/** A job slot exits when its connection drops while it releases a job. By default that stops the whole runner. */
+const REPLACE_EXITED_SLOT: GraphileConfig.Plugin = {
+  name: "ReplaceExitedSlot",
+  worker: { middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() } },
+};
 
-/** Starts processing jobs. stop() waits for the running ones. */
+interface Worker {
+  /** Settles when a runner has ended, after stop or after an error. */
+  exit: Promise<void>;
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
+
+/** Starts processing jobs. */
 export async function createWorker(dependencies: Dependencies): Promise<Worker> {
   const options = {
     pgPool: dependencies.pool,
     logger: createJobLogger(dependencies.logger),
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
+    preset: { plugins: [REPLACE_EXITED_SLOT] },
   };
-  const mainRunner = await run({
-    ...options,
-    taskList: createTaskList(dependencies),
-    parsedCronItems: parseCronItems(SCHEDULED_TASKS),
-  });
-  // A runner of its own, so that jobs waiting for a slow weather host never take the slots of verification.
-  const weatherRunner = await run({
-    ...options,
-    taskList: createWeatherTaskList(dependencies),
-    parsedCronItems: [],
-  });
+  const runners = [
+    await run({
+      ...options,
+      taskList: createTaskList(dependencies),
+      parsedCronItems: parseCronItems(SCHEDULED_TASKS),
+    }),
+    // A runner of its own, so that jobs waiting for a slow weather host never take the slots of verification.
+    await run({ ...options, taskList: createWeatherTaskList(dependencies), parsedCronItems: [] }),
+  ];
   return {
+    exit: Promise.race(runners.map((runner) => runner.promise)),
     async stop() {
-      await Promise.all([mainRunner.stop(), weatherRunner.stop()]);
+      await Promise.all(runners.map((runner) => runner.stop()));
     },
   };
 }

@@ -22,7 +22,8 @@ export function getViewer(request: Request): Viewer {
 }
 
 export const requireProfile: RequestHandler = (request, _response, next) => {
-  if (!getViewer(request).hasProfile)
+  if (!getViewer(request).hasProfile) {
     throw new ApiError("profile_required", "POST /profile must be called first");
+  }
   next();
 };

@@ -42,8 +42,9 @@ export async function listProfileBadges(
   viewer: Viewer,
   profileId: string,
 ): Promise<Page<EarnedBadge>> {
-  if (!(await canViewProfile(pool, viewer.id, profileId)))
+  if (!(await canViewProfile(pool, viewer.id, profileId))) {
     throw new ApiError("not_found", "profile not found");
+  }
   return { items: await findEarnedBadges(pool, profileId), nextCursor: null };
 }
 

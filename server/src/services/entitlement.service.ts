@@ -23,8 +23,9 @@ export async function redeemReceipt(
   receipt: string,
 ): Promise<EntitlementResponse> {
   const { pool, purchaseVerifier } = dependencies;
-  if (!purchaseVerifier)
+  if (!purchaseVerifier) {
     throw new ApiError("invalid_receipt", "receipt: this server has no purchase verifier");
+  }
   const purchase = await purchaseVerifier.verifyReceipt(receipt);
   if (!purchase) throw new ApiError("invalid_receipt", "receipt: not accepted by the store");
 

@@ -46,8 +46,9 @@ export function acceptFollower(
       await approveFollow(client, { followerId, followeeId: viewer.id }),
       "follow request",
     );
-    if (shouldShareRides && (await findProfile(client, viewer.id))?.visibility === "private")
+    if (shouldShareRides && (await findProfile(client, viewer.id))?.visibility === "private") {
       await updateProfileFields(client, viewer.id, { visibility: "followers" });
+    }
     return follow;
   });
 }

@@ -71,8 +71,9 @@ export function createCustomItem(
     await lockProfile(client, viewer.id);
     const scooter = await requireActiveScooter(client, viewer, scooterId);
     requirePro(viewer, "customMaintenance");
-    if ((await findMaintenanceRows(client, scooterId)).length >= MAX_MAINTENANCE_ITEM_COUNT)
+    if ((await findMaintenanceRows(client, scooterId)).length >= MAX_MAINTENANCE_ITEM_COUNT) {
       throw new ApiError("validation_failed", `items: a scooter has at most ${MAX_MAINTENANCE_ITEM_COUNT}`);
+    }
 
     const name = requireName(request);
     const itemId = await insertMaintenanceRow(client, scooter, { ...request, kind: "custom", name });
@@ -113,8 +114,9 @@ export function markItemDone(
 
     const date = await getLocalDate(client, viewer.id);
     const entry = { date, kind: name ?? kind, note: "", costCents: null, currency: null };
-    if (!(await hasServiceEntry(client, scooterId, entry)))
+    if (!(await hasServiceEntry(client, scooterId, entry))) {
       await insertServiceEntry(client, scooterId, entry);
+    }
     return getItem(client, viewer, scooter, itemId);
   });
 }
@@ -124,8 +126,9 @@ export function deleteCustomItem({ pool }: Dependencies, viewer: Viewer, itemId:
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     const { kind } = await requireOwnRow(client, viewer, itemId);
-    if (kind !== "custom")
+    if (kind !== "custom") {
       throw new ApiError("validation_failed", `id: the standard item ${kind} cannot be deleted`);
+    }
     await deleteMaintenanceRow(client, itemId);
   });
 }

@@ -16,12 +16,15 @@ import {
 import type { Viewer } from "../repositories/session.repository";
 
 function rethrowAsApiError(error: unknown): never {
-  if (isConstraintViolation(error, "profiles_pkey"))
+  if (isConstraintViolation(error, "profiles_pkey")) {
     throw new ApiError("profile_exists", "the account has a profile");
-  if (isConstraintViolation(error, "profiles_handle_key"))
+  }
+  if (isConstraintViolation(error, "profiles_handle_key")) {
     throw new ApiError("handle_taken", "handle is in use");
-  if (isConstraintViolation(error, "profiles_city_id_fkey"))
+  }
+  if (isConstraintViolation(error, "profiles_city_id_fkey")) {
     throw new ApiError("validation_failed", "cityId: unknown city");
+  }
   throw error;
 }
 

@@ -27,8 +27,9 @@ const MAX_CLOCK_SKEW_HOURS = 24;
 /** The profile lock orders an upload call against the ride's deletion and against its other batches. */
 async function lockUndeletedRide(client: PoolClient, viewer: Viewer, rideId: string): Promise<void> {
   await lockProfile(client, viewer.id);
-  if (await hasRideTombstone(client, viewer.id, rideId))
+  if (await hasRideTombstone(client, viewer.id, rideId)) {
     throw new ApiError("ride_deleted", `ride ${rideId} was deleted`);
+  }
 }
 
 async function completeUpload(client: PoolClient, rideId: string): Promise<void> {
@@ -52,8 +53,9 @@ export async function createRide(
 
   return runTransaction(pool, async (client) => {
     await lockUndeletedRide(client, viewer, ride.id);
-    if (!(await isScooterOwner(client, ride.scooterId, viewer.id)))
+    if (!(await isScooterOwner(client, ride.scooterId, viewer.id))) {
       throw new ApiError("not_found", "scooterId: scooter not found");
+    }
 
     const isCreated = await insertRideUpload(client, viewer.id, ride);
     if (isCreated && ride.pointCount === 0) await completeUpload(client, ride.id);

@@ -81,7 +81,8 @@ export async function listProfileRides(
   profileId: string,
   query: PageQuery,
 ): Promise<Page<Ride>> {
-  if (!(await canViewProfile(dependencies.pool, viewer.id, profileId)))
+  if (!(await canViewProfile(dependencies.pool, viewer.id, profileId))) {
     throw new ApiError("not_found", "profile not found");
+  }
   return listRides(dependencies, viewer, profileId, query);
 }

@@ -16,8 +16,9 @@ export async function runPairTransaction<Result>(
 ): Promise<Result> {
   if (profileId === viewer.id) throw new ApiError("own_profile", "id: must be another rider's profile id");
   return runTransaction(pool, async (client) => {
-    if (!(await lockProfilePair(client, viewer.id, profileId)))
+    if (!(await lockProfilePair(client, viewer.id, profileId))) {
       throw new ApiError("not_found", "profile not found");
+    }
     return runQueries(client);
   });
 }

@@ -58,8 +58,9 @@ export async function requireActiveScooter(
 }
 
 async function requireKnownModel(db: Queryable, modelId: string): Promise<void> {
-  if (!(await hasScooterModel(db, modelId)))
+  if (!(await hasScooterModel(db, modelId))) {
     throw new ApiError("validation_failed", "modelId: unknown model");
+  }
 }
 
 /** Also creates the standard maintenance items. The profile lock applies the limits to concurrent requests. */
@@ -72,13 +73,15 @@ export function createScooter(
     await lockProfile(client, viewer.id);
     const scooterCount = (await findScooters(client, viewer.id)).length;
     if (scooterCount > 0) requirePro(viewer, "multipleScooters");
-    if (scooterCount >= MAX_SCOOTER_COUNT)
+    if (scooterCount >= MAX_SCOOTER_COUNT) {
       throw new ApiError("validation_failed", `scooters: a rider has at most ${MAX_SCOOTER_COUNT}`);
+    }
     await requireKnownModel(client, request.modelId);
 
     const scooter = await requireOwnScooter(client, viewer, await insertScooter(client, viewer.id, request));
-    for (const kind of STANDARD_KINDS)
+    for (const kind of STANDARD_KINDS) {
       await insertMaintenanceRow(client, scooter, { kind, name: null, ...DEFAULT_INTERVALS[kind] });
+    }
     return scooter;
   });
 }
@@ -96,8 +99,9 @@ export function updateScooter(
     // A rewritten sticker no longer starts the scooter that it was written for before.
     if (changes.nfcTagId) await clearNfcTagId(client, viewer.id, changes.nfcTagId);
     // An odometer correction is not distance ridden, so every maintenance item keeps its progress.
-    if (changes.odometerStartKm !== undefined)
+    if (changes.odometerStartKm !== undefined) {
       await offsetLastDoneKm(client, scooterId, changes.odometerStartKm - scooter.odometerStartKm);
+    }
 
     await updateScooterRow(client, { ...scooter, ...changes });
     return requireOwnScooter(client, viewer, scooterId);
@@ -108,8 +112,9 @@ export function updateScooter(
 export function removeScooter({ pool }: Dependencies, viewer: Viewer, scooterId: string): Promise<void> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
-    if (!(await isScooterOwner(client, scooterId, viewer.id)))
+    if (!(await isScooterOwner(client, scooterId, viewer.id))) {
       throw new ApiError("not_found", "scooter not found");
+    }
     await markScooterRemoved(client, scooterId);
     await deleteMaintenanceRowsByScooter(client, scooterId);
     await deleteServiceEntriesByScooter(client, scooterId);

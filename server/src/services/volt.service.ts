@@ -24,8 +24,9 @@ async function authorizeVolt(db: Queryable, viewer: Viewer, rideId: string): Pro
 export function giveVolt({ pool }: Dependencies, viewer: Viewer, rideId: string): Promise<VoltState> {
   return runTransaction(pool, async (client) => {
     const ownerId = await authorizeVolt(client, viewer, rideId);
-    if (!(await lockProfilePair(client, viewer.id, ownerId)))
+    if (!(await lockProfilePair(client, viewer.id, ownerId))) {
       throw new ApiError("not_found", "ride not found");
+    }
     // A block or a deletion can have committed while this transaction waited for the locks.
     await authorizeVolt(client, viewer, rideId);
 

@@ -8,8 +8,9 @@ import { TestPhone } from "./TestPhone";
 export async function launchFeed(...rides: Ride[]) {
   const phone = new TestPhone();
   await phone.createSignedInRider();
-  for (const [routeKey, handler] of Object.entries(VOLT_ROUTES))
+  for (const [routeKey, handler] of Object.entries(VOLT_ROUTES)) {
     phone.server.overrideRoute(routeKey, handler);
+  }
   for (const ride of rides) phone.server.state.rides.set(ride.id, ride);
   await phone.launchApp("/feed");
   await screen.findByText(rides.length > 0 ? "You're all caught up." : "Follow riders to fill your feed");

@@ -4,7 +4,13 @@ const PAGE = { cursor: "", limit: 20 };
 const PROFILE = { handle: "robin", cityId: 2950159, units: "km" };
 const SCOOTER = { modelId: UNKNOWN_ID, nickname: "Commuter", odometerStartKm: 0 };
 const MAINTENANCE_ITEM = { name: "Bearings", intervalKm: 500, intervalDays: 30 };
-export const SERVICE_ENTRY = { date: "2026-06-01", kind: "brakes", note: "", costCents: 100, currency: "EUR" };
+export const SERVICE_ENTRY = {
+  date: "2026-06-01",
+  kind: "brakes",
+  note: "",
+  costCents: 100,
+  currency: "EUR",
+};
 
 interface RouteSample {
   body?: object;
@@ -35,7 +41,16 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "GET /entitlement": {},
   "POST /entitlement": { body: { receipt: "receipt" } },
 
-  "POST /rides": { body: { id: UNKNOWN_ID, scooterId: UNKNOWN_ID, startedAt: TIMESTAMP, endedAt: TIMESTAMP, pointCount: 1, manualPauses: [] } },
+  "POST /rides": {
+    body: {
+      id: UNKNOWN_ID,
+      scooterId: UNKNOWN_ID,
+      startedAt: TIMESTAMP,
+      endedAt: TIMESTAMP,
+      pointCount: 1,
+      manualPauses: [],
+    },
+  },
   "POST /rides/:id/points": { resource: "ride", body: { startIndex: 0, points: [] } },
   "GET /rides": { query: PAGE },
   "GET /rides/:id": { resource: "ride" },
@@ -77,7 +92,10 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "GET /scooter-models": {},
   "GET /scooters": {},
   "POST /scooters": { body: SCOOTER },
-  "PATCH /scooters/:id": { resource: "scooter", body: { ...SCOOTER, warrantyEnd: "2027-01-01", nfcTagId: "04AB" } },
+  "PATCH /scooters/:id": {
+    resource: "scooter",
+    body: { ...SCOOTER, warrantyEnd: "2027-01-01", nfcTagId: "04AB" },
+  },
   "DELETE /scooters/:id": { resource: "scooter" },
   "GET /scooters/:id/discount-codes": { resource: "scooter" },
   "GET /scooters/:id/maintenance": { resource: "scooter" },

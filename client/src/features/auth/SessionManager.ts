@@ -47,8 +47,9 @@ export class SessionManager {
     try {
       await this.deletion.loadRecord();
       const session = await readStoredSession(sessionTokenStore);
-      if (this.deletion.getStatus(session?.profile?.id) === "confirmed")
+      if (this.deletion.getStatus(session?.profile?.id) === "confirmed") {
         return await this.closeSession("accountDeleted");
+      }
       await this.deletion.finishCleanup().catch(crashReporter.reportError);
       if (session) return await this.openSession(session);
     } catch (error) {
@@ -64,8 +65,9 @@ export class SessionManager {
 
   /** Continues the open session with the token of a new sign-in by the same rider. */
   async renewSession({ sessionToken, profile }: SignInResponse): Promise<void> {
-    if (!profile || profile.id !== this.getRider()?.profileId)
+    if (!profile || profile.id !== this.getRider()?.profileId) {
       throw new Error("renewSession requires a session of the signed-in profile");
+    }
     await this.dependencies.sessionTokenStore.writeToken(sessionToken);
     this.getApi()?.replaceToken(sessionToken);
   }

@@ -14,8 +14,9 @@ export async function readStoredSession(tokenStore: SessionTokenStore): Promise<
     tokenStore.readToken(),
     AsyncStorage.getItem(SESSION_KEY),
   ]);
-  if (sessionToken && recordJson)
+  if (sessionToken && recordJson) {
     return { sessionToken, profile: sessionRecordSchema.parse(JSON.parse(recordJson)).profile };
+  }
   await deleteStoredSession(tokenStore);
   return null;
 }

@@ -65,8 +65,9 @@ export class RecordingSession {
     const { localRides, getNowMs } = this.dependencies;
     await this.saveProgress();
     const row = this.ride.getRow();
-    if (this.isStorageFailing)
+    if (this.isStorageFailing) {
       throw new Error(`Ride ${row.id} cannot be finished with ${this.unsavedPoints.length} unsaved points`);
+    }
 
     const { result, finishedAtMs, lastMovedAtMs } = this.ride.finishRide(getNowMs());
     try {

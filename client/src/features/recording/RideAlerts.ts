@@ -57,8 +57,9 @@ export class RideAlerts {
     else this.speedAlert = new SpeedAlertTrigger();
 
     const isResumeSuggested = ride?.isResumeSuggested ?? false;
-    if (isResumeSuggested !== (previous.ride?.isResumeSuggested ?? false))
+    if (isResumeSuggested !== (previous.ride?.isResumeSuggested ?? false)) {
       this.reportResumeSuggestion(isResumeSuggested);
+    }
     if (fault !== previous.fault) this.reportFault(fault);
     if (autoFinishedRide !== previous.autoFinishedRide) this.reportAutoFinish(autoFinishedRide);
   }
@@ -77,22 +78,23 @@ export class RideAlerts {
       );
     }
     // A paused ride may be on a train.
-    if (ride.state !== "manualPause" && this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units))
+    if (ride.state !== "manualPause" && this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units)) {
       this.playEffect("alert");
+    }
   }
 
   private reportResumeSuggestion(isSuggested: boolean): void {
     const id = REMINDER_IDS.resumeSuggestion;
-    if (isSuggested)
+    if (isSuggested) {
       this.raiseAlert({ id, title: this.t("resumePrompt.title"), body: this.t("resumePrompt.message") });
-    else this.cancelNotification(id);
+    } else this.cancelNotification(id);
   }
 
   private reportFault(fault: RecordingFault | null): void {
     const id = REMINDER_IDS.fault;
-    if (fault)
+    if (fault) {
       this.raiseAlert({ id, title: this.t(`fault.${fault}.title`), body: this.t(`fault.${fault}.message`) });
-    else this.cancelNotification(id);
+    } else this.cancelNotification(id);
   }
 
   private reportAutoFinish(ride: AutoFinishedRide | null): void {
@@ -138,8 +140,9 @@ export class RideAlerts {
 
   private playEffect(effect: HapticEffect): void {
     const { haptics, settingsStore, crashReporter } = this.dependencies;
-    if (settingsStore.getState().isHapticsEnabled)
+    if (settingsStore.getState().isHapticsEnabled) {
       haptics.playEffect(effect).catch(crashReporter.reportError);
+    }
   }
 
   private scheduleNotification(reminder: Omit<LocalReminder, "fireAtMs">, delayMs = 0): void {

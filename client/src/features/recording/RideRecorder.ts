@@ -98,10 +98,11 @@ export class RideRecorder {
   /** For a return to the foreground: the access can have changed, and the platform can have ended the task. */
   refreshTracking(): Promise<void> {
     return this.runExclusively(async () => {
-      if (this.session)
+      if (this.session) {
         await this.tracker.checkAccess({
           isRestartForced: this.session.createSnapshot().gpsState !== "good",
         });
+      }
     });
   }
 
@@ -129,8 +130,9 @@ export class RideRecorder {
       const { session } = this;
       if (!session) return;
       if (session.isStorageFailing) await session.saveProgress();
-      if (this.tracker.fault || session.createSnapshot().gpsState !== "good")
+      if (this.tracker.fault || session.createSnapshot().gpsState !== "good") {
         await this.tracker.checkAccess();
+      }
 
       // Two checks must agree, which leaves the next fixes time to reveal a jump of the phone's clock.
       const finishReason = session.ride.getFinishReason(this.dependencies.getNowMs());

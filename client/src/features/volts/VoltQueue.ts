@@ -94,11 +94,13 @@ export class VoltQueue {
     if (this.inFlightRideIds.has(rideId)) return;
     this.inFlightRideIds.add(rideId);
     try {
-      for (let intent = this.getIntent(rideId); intent; intent = this.getIntent(rideId))
+      for (let intent = this.getIntent(rideId); intent; intent = this.getIntent(rideId)) {
         await this.sendIntent(rideId, intent);
+      }
     } catch (error) {
-      if (!(error instanceof NetworkError || error instanceof ResponseError))
+      if (!(error instanceof NetworkError || error instanceof ResponseError)) {
         this.dependencies.crashReporter.reportError(error);
+      }
       this.scheduleRetry();
     } finally {
       this.inFlightRideIds.delete(rideId);
@@ -116,8 +118,9 @@ export class VoltQueue {
       if (this.isStopped) return;
       await this.snapshots.recordVoltResponse(rideId, voltState);
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      if (this.removeIntent(rideId, intent))
+      if (this.removeIntent(rideId, intent)) {
         void queryClient.invalidateQueries({ predicate: isAffectedByVolt });
+      }
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
       if (!this.removeIntent(rideId, intent)) return;

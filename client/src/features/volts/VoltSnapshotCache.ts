@@ -85,8 +85,9 @@ export class VoltSnapshotCache {
     if (rides.length === 0) return;
     const snapshotsByRideId = { ...this.store.getState().snapshotsByRideId };
     for (const { id, voltCount, hasVolted, recentVoltGivers } of rides) {
-      if (version > (snapshotsByRideId[id]?.version ?? 0))
+      if (version > (snapshotsByRideId[id]?.version ?? 0)) {
         snapshotsByRideId[id] = { version, volts: { voltCount, hasVolted, recentVoltGivers } };
+      }
     }
     void persistState(this.store, { snapshotsByRideId }, this.crashReporter);
   }

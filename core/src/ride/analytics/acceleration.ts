@@ -40,8 +40,9 @@ function listSpeedSamples(recording: RideRecording): SpeedSample[] {
   const estimator = new SpeedEstimator();
   const samples: SpeedSample[] = [];
   for (const point of filterRecordingPoints(recording)) {
-    if (point.t - (samples.at(-1)?.point.t ?? -Infinity) >= MIN_INTERVAL_MS)
+    if (point.t - (samples.at(-1)?.point.t ?? -Infinity) >= MIN_INTERVAL_MS) {
       samples.push(estimator.estimateSpeed(point));
+    }
   }
   return samples;
 }

@@ -28,8 +28,9 @@ export class RideVerifier {
     if (this.sampleCount <= IGNORED_SAMPLE_COUNT + 1) return;
 
     if (!previousPoint || !interval) {
-      for (const check of [this.receiverSpeed, this.positionSpeed, this.teleport, this.speedStep])
+      for (const check of [this.receiverSpeed, this.positionSpeed, this.teleport, this.speedStep]) {
         check.clearHistory();
+      }
       return;
     }
 

@@ -24,10 +24,11 @@ function useSwingStyle(unreadCount: number) {
   const previousCount = useRef(unreadCount);
 
   useEffect(() => {
-    if (unreadCount > previousCount.current)
+    if (unreadCount > previousCount.current) {
       angleDeg.set(
         withSequence(...SWING_ANGLES_DEG.map((angle) => withTiming(angle, { duration: SWING_STEP_MS }))),
       );
+    }
     previousCount.current = unreadCount;
   }, [unreadCount, angleDeg]);
 

@@ -29,8 +29,9 @@ function invalidateAffectedQueries(queryClient: QueryClient, events: ActivityEve
     ["ride", rideId],
     ["volts", rideId],
   ]);
-  for (const queryKey of [ACTIVITY_LIST_KEY, ["profiles"], ["achievements"], ["rides"], ...rideKeys])
+  for (const queryKey of [ACTIVITY_LIST_KEY, ["profiles"], ["achievements"], ["rides"], ...rideKeys]) {
     void queryClient.invalidateQueries({ queryKey });
+  }
 }
 
 /** Polls for activity, and announces each new event once. During a ride it does neither. */

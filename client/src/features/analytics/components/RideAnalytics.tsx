@@ -20,8 +20,9 @@ export function RideAnalytics({ ride }: { ride: RideSummary }) {
   const { data: track, error, refetch } = useRideTrack(ride);
 
   if (!isPro) return <AnalyticsUpsell />;
-  if (!track)
+  if (!track) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[240, 280]} />;
+  }
   if (track.metrics.distanceM === 0 || track.metrics.topSpeedKmh === 0) {
     return (
       <EmptyState

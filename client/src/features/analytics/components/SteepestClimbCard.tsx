@@ -22,13 +22,14 @@ export function SteepestClimbCard({ track }: { track: RideTrack }) {
   const title = t("climb.title");
 
   if (!elevation) return <ReportCard title={title} caption={t("rides:elevation.missing")} />;
-  if (!climb)
+  if (!climb) {
     return (
       <ReportCard
         title={title}
         caption={t("climb.flat", { minRise: joinQuantity(formatElevation(MIN_CLIMB_RISE_M)) })}
       />
     );
+  }
   return (
     <ReportCard
       title={title}

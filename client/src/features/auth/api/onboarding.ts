@@ -8,8 +8,9 @@ async function createProfile(api: ApiClient, body: CreateProfileRequest): Promis
     return await api.sendRequest(profileSchema, { method: "POST", path: "/profile", body });
   } catch (error) {
     // An earlier response was lost, or the rider finished onboarding on another phone.
-    if (hasErrorCode(error, "profile_exists"))
+    if (hasErrorCode(error, "profile_exists")) {
       return api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
+    }
     throw error;
   }
 }

@@ -9,8 +9,9 @@ import { formatPrice } from "../core/pricing";
 /** Buys product and states its terms. While a purchase is unfinished, it offers no second one. */
 export function PurchaseButton({ product, checkout }: { product: BillingProduct; checkout: Checkout }) {
   const { t, i18n } = useTranslation(["billing", "common"]);
-  if (checkout.data === "pending" || checkout.data === "unconfirmed")
+  if (checkout.data === "pending" || checkout.data === "unconfirmed") {
     return <Button variant="secondary" label={t("common:continue")} onPress={navigateBack} />;
+  }
 
   const hasTrial = product.trialDays > 0;
   const rate = t(`plans.${product.period}.rate`, { price: formatPrice(product, i18n.language) });

@@ -16,9 +16,10 @@ export function TrialReminderNotice({ trialEndsAt }: { trialEndsAt: string }) {
   const reminderTimeMs = getTrialReminderTimeMs(trialEndsAt);
 
   if (permission === undefined || reminderTimeMs <= Date.now()) return null;
-  if (permission === "denied" || mutedNotifications.includes("trial"))
+  if (permission === "denied" || mutedNotifications.includes("trial")) {
     return <Notice icon={BellOff} tone="onSurfaceVariant" message={t("trialReminder.off")} />;
-  if (permission === "granted")
+  }
+  if (permission === "granted") {
     return (
       <Notice
         icon={BellRing}
@@ -26,6 +27,7 @@ export function TrialReminderNotice({ trialEndsAt }: { trialEndsAt: string }) {
         message={t("trialReminder.scheduled", { date: formatDate(reminderTimeMs) })}
       />
     );
+  }
   return (
     <Notice
       icon={BellRing}

@@ -13,8 +13,9 @@ export function useReceiptSync(): void {
 
   useEffect(() => {
     function reportUnexpectedError(error: unknown) {
-      if (!(error instanceof NetworkError || error instanceof ResponseError))
+      if (!(error instanceof NetworkError || error instanceof ResponseError)) {
         crashReporter.reportError(error);
+      }
     }
 
     function retryStoredReceipt() {

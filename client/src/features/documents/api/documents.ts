@@ -30,8 +30,9 @@ export function useAddDocument(scooterId: string, type: DocumentType) {
   return useMutation({
     mutationFn: async (source: PhotoSource) => {
       const photo = await photos.importPhoto(source);
-      if (photo.outcome === "stored")
+      if (photo.outcome === "stored") {
         await repository.addDocument({ scooterId, type, fileName: photo.fileName });
+      }
       return photo.outcome;
     },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: DOCUMENTS_QUERY_KEY }),

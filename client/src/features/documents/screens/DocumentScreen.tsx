@@ -27,8 +27,9 @@ export function DocumentScreen() {
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   // A deleted document stays on screen until the screen has closed.
   const document = query.data?.find(({ id }) => id === params.id) ?? deleteDocument.variables;
-  if (!document)
+  if (!document) {
     return <MissingRecordScreen title={t("title")} query={query} notFoundTitle={t("notFound")} />;
+  }
 
   function closeScreen() {
     setIsDeleteSheetOpen(false);

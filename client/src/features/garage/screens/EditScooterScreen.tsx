@@ -11,7 +11,7 @@ export function EditScooterScreen() {
   const updateScooter = useUpdateScooter(scooterId);
   const scooter = query.data?.find(({ id }) => id === scooterId);
 
-  if (!scooter)
+  if (!scooter) {
     return (
       <MissingRecordScreen
         navigation="close"
@@ -20,6 +20,7 @@ export function EditScooterScreen() {
         notFoundTitle={t("notFound")}
       />
     );
+  }
   return (
     <ScooterForm
       title={t("editTitle")}

@@ -33,8 +33,9 @@ export function ScooterScreen() {
   const params = useLocalSearchParams<{ id: string; tab?: string }>();
   const query = useScooters();
   const scooter = query.data?.find(({ id }) => id === params.id);
-  if (!scooter)
+  if (!scooter) {
     return <MissingRecordScreen title={t("scooterTitle")} query={query} notFoundTitle={t("notFound")} />;
+  }
 
   const selectedTab = SCOOTER_TABS.find((tab) => tab === params.tab) ?? "maintenance";
   const TabContent = TAB_COMPONENTS[selectedTab];

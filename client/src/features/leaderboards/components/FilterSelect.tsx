@@ -69,7 +69,7 @@ export function FilterSelect<Value extends string>({
                 icon={option.icon}
                 title={option.label}
                 subtitle={option.description}
-                trailing={
+                accessory={
                   option.isLocked ? (
                     <ProChip />
                   ) : (

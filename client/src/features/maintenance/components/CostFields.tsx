@@ -38,7 +38,7 @@ function LockedCost({ control }: CostFieldsProps) {
           icon={Wallet}
           title={t("entryForm.costLocked")}
           subtitle={t("entryForm.costLockedMessage")}
-          trailing={<ProChip />}
+          accessory={<ProChip />}
         />
       </PressableCard>
     );
@@ -49,7 +49,7 @@ function LockedCost({ control }: CostFieldsProps) {
         icon={Wallet}
         title={`${costField.value} ${currency}`}
         subtitle={t("entryForm.costKeptMessage")}
-        trailing={
+        accessory={
           <ChipButton tone="error" label={t("entryForm.removeCost")} onPress={() => costField.onChange("")} />
         }
       />

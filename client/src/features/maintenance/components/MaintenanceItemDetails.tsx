@@ -26,10 +26,11 @@ function EditItemChip({ item }: { item: MaintenanceItem }) {
   const { t } = useTranslation("maintenance");
   const isPro = useIsPro();
   const label = t(item.kind === "custom" ? "item.edit" : "item.changeInterval");
-  if (!isPro)
+  if (!isPro) {
     return (
       <ChipButton icon={Lock} tone="volt" label={label} onPress={() => openPaywall("customMaintenance")} />
     );
+  }
 
   const params = { scooterId: item.scooterId, itemId: item.id };
   return (

@@ -15,7 +15,7 @@ export function MaintenanceItemScreen() {
   const query = useMaintenanceItems(scooterId);
   const item = query.data?.find(({ id }) => id === itemId);
 
-  if (itemId && !item)
+  if (itemId && !item) {
     return (
       <MissingRecordScreen
         navigation="close"
@@ -24,6 +24,7 @@ export function MaintenanceItemScreen() {
         notFoundTitle={t("item.notFound")}
       />
     );
+  }
   return (
     <Screen>
       <ScreenHeader navigation="close" title={item ? getItemName(item) : t("itemForm.addTitle")} />

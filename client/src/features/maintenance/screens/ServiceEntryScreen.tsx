@@ -17,10 +17,11 @@ export function ServiceEntryScreen() {
   const query = useServiceLog(scooterId);
   const entry = flattenPages(query.data).find(({ id }) => id === entryId);
   const title = t(entryId ? "entryForm.editTitle" : "entryForm.addTitle");
-  if (entryId && !entry)
+  if (entryId && !entry) {
     return (
       <MissingRecordScreen navigation="close" title={title} query={query} notFoundTitle={t("log.notFound")} />
     );
+  }
 
   const mostUsedCurrency = query.data?.pages[0]?.costTotals[0]?.currency;
   const defaultCurrency = mostUsedCurrency ?? getLocales()[0].currencyCode ?? FALLBACK_CURRENCY;

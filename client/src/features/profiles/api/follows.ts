@@ -51,8 +51,9 @@ export function useRelationshipMutation<Result, Variables = void>(
 export function useSetFollow(profileId: string) {
   const path = `/follows/${profileId}`;
   return useRelationshipMutation(async (api, shouldFollow: boolean): Promise<FollowState> => {
-    if (shouldFollow)
+    if (shouldFollow) {
       return (await api.sendRequest(followResponseSchema, { method: "PUT", path })).followState;
+    }
     await api.sendRequest(emptyResponseSchema, { method: "DELETE", path });
     return "none";
   });

@@ -21,9 +21,9 @@ export function useFollow(profileId: string, queriedState: FollowState) {
   }, [queriedState]);
 
   function showFollowError(error: Error) {
-    if (hasErrorCode(error, "not_found"))
+    if (hasErrorCode(error, "not_found")) {
       showToast(t("follow.refused"), { icon: CircleAlert, tone: "error" });
-    else showErrorToast(error);
+    } else showErrorToast(error);
   }
 
   function setFollow(shouldFollow: boolean) {

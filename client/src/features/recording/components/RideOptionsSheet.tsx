@@ -24,7 +24,7 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }) {
         icon={LayoutGrid}
         title={t("layout.open")}
         subtitle={t("layout.summary")}
-        trailing={isPro ? undefined : <ProChip />}
+        accessory={isPro ? undefined : <ProChip />}
         onPress={openLayoutEditor}
       />
       <Button variant="secondary" size="large" label={t("done", { ns: "common" })} onPress={onClose} />

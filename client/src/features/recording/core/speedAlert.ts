@@ -14,8 +14,9 @@ export class SpeedAlertTrigger {
 
   /** True once for each crossing of limitKmh. */
   detectCrossing(speedKmh: number | null, limitKmh: number | null, units: Units): boolean {
-    if (limitKmh === null || (speedKmh !== null && speedKmh <= limitKmh - REARM_MARGIN_KMH))
+    if (limitKmh === null || (speedKmh !== null && speedKmh <= limitKmh - REARM_MARGIN_KMH)) {
       this.isArmed = true;
+    }
     if (!this.isArmed || !exceedsSpeedAlert(speedKmh, limitKmh, units)) return false;
     this.isArmed = false;
     return true;

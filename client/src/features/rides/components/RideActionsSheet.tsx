@@ -53,11 +53,11 @@ function RouteActions({ onClose, ...ownRide }: RideActionsProps) {
 
   return (
     <>
-      <ListRow icon={MapPinned} title={t("mapApp.open")} trailing={spinner} onPress={handleMapApp} />
+      <ListRow icon={MapPinned} title={t("mapApp.open")} accessory={spinner} onPress={handleMapApp} />
       <ListRow
         icon={FileDown}
         title={t("gpx.export")}
-        trailing={isPro ? spinner : <ProChip />}
+        accessory={isPro ? spinner : <ProChip />}
         onPress={isPro ? handleExport : handleLockedExport}
       />
     </>
@@ -87,7 +87,7 @@ export function RideActionsSheet(props: RideActionsProps) {
             icon={Trash2}
             title={t("deletion.action")}
             isDestructive
-            trailing={null}
+            accessory={null}
             onPress={() => setIsConfirmingDeletion(true)}
           />
         </View>

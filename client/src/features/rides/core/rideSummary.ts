@@ -36,8 +36,9 @@ function summarizeServerRide(ride: Ride): RideSummary {
 export function mergeRides(localRides: RideSummary[], serverRides: Ride[]): RideSummary[] {
   const ridesById = new Map(localRides.map((ride) => [ride.id, ride]));
   for (const ride of serverRides) {
-    if (ride.status !== "uploading" || !ridesById.has(ride.id))
+    if (ride.status !== "uploading" || !ridesById.has(ride.id)) {
       ridesById.set(ride.id, summarizeServerRide(ride));
+    }
   }
   return [...ridesById.values()].sort((a, b) => b.startedAtMs - a.startedAtMs);
 }

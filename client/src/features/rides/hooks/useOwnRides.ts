@@ -24,8 +24,9 @@ export function useOwnRides() {
 
   const isServerListCurrent = query.isSuccess && query.isFetchedAfterMount && !query.isFetching;
   useEffect(() => {
-    if (localRides && isServerListCurrent)
+    if (localRides && isServerListCurrent) {
       uploadQueue.recheckRides(listMissingRideIds(localRides, serverRides, loadedUntilMs));
+    }
   }, [isServerListCurrent, loadedUntilMs, localRides, serverRides, uploadQueue]);
 
   const rides = useMemo(() => {

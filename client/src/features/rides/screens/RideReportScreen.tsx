@@ -10,8 +10,9 @@ export function RideReportScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const lookup = useRideLookup(id);
 
-  if (lookup.status === "own")
+  if (lookup.status === "own") {
     return <OwnRideScreen key={id} ride={lookup.ride} serverRide={lookup.serverRide} />;
+  }
   if (lookup.status === "otherRider") return <FriendRideScreen ride={lookup.ride} />;
   return <RideFallbackScreen title={t("report")} lookup={lookup} />;
 }

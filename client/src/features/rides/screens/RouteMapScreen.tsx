@@ -18,14 +18,16 @@ import { RideFallbackScreen } from "./RideFallbackScreen";
 function RouteMapContent({ ride }: { ride: RideSummary }) {
   const { t } = useTranslation("rides");
   const { data: track, error, refetch } = useRideTrack(ride);
-  if (ride.metrics.distanceM === 0)
+  if (ride.metrics.distanceM === 0) {
     return <EmptyState icon={RouteOff} tone="onSurfaceVariant" title={t("map.noRoute")} />;
-  if (!track)
+  }
+  if (!track) {
     return (
       <ScrollContent>
         {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[420]} />}
       </ScrollContent>
     );
+  }
   return (
     <>
       <RouteMap track={track} mode="interactive" />

@@ -29,7 +29,7 @@ export function RidingSection() {
         icon={LayoutGrid}
         title={t("rideLayout.title")}
         subtitle={t("rideLayout.subtitle")}
-        trailing={isPro ? undefined : <ProChip />}
+        accessory={isPro ? undefined : <ProChip />}
         onPress={() => (isPro ? router.push("/ride-layout") : openPaywall("customRideScreen"))}
       />
     </SettingsSection>

@@ -25,8 +25,9 @@ function StartLinkContent({ scooterId }: { scooterId: string | undefined }) {
   // A cached scooter starts at once. Any refusal waits for the refetch, since the cache may be outdated.
   if (scooter?.active) return <AutomaticStart scooterId={scooter.id} />;
   if (scooters.isFetching) return <Skeleton heights={[240]} />;
-  if (scooters.error && !scooters.data)
+  if (scooters.error && !scooters.data) {
     return <ErrorState error={scooters.error} onRetry={scooters.refetch} />;
+  }
   if (!scooterId) return <AutomaticStart scooterId={null} />;
 
   if (!scooter) {

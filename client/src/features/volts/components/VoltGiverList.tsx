@@ -35,8 +35,9 @@ export function VoltGiverList({ query, volts, onSelectGiver }: VoltGiverListProp
   const givers = flattenPages(query.data).filter((giver) => giver.id !== profileId);
 
   function renderPlaceholder() {
-    if (!query.isPending)
+    if (!query.isPending) {
       return volts?.voltCount === 0 ? <EmptyState icon={Zap} tone="volt" title={t("noneYet")} /> : null;
+    }
     // One block for each expected row keeps the sheet's height when the rows arrive.
     const rowCount = volts ? volts.voltCount - (volts.hasVolted ? 1 : 0) : DEFAULT_SKELETON_ROW_COUNT;
     const length = Math.min(rowCount, MAX_SKELETON_ROW_COUNT);

@@ -43,8 +43,9 @@ export class TestRide {
   deliverFixes(fixes: RidePoint[]): void {
     this.timeMs = Math.max(this.timeMs, fixes.at(-1)?.t ?? 0);
     const stampedFixes = fixes.map((fix) => ({ ...fix, t: fix.t + this.clockErrors.fixMs }));
-    for (const point of this.activeRide.addFixes(stampedFixes, this.getDeviceNowMs()).points)
+    for (const point of this.activeRide.addFixes(stampedFixes, this.getDeviceNowMs()).points) {
       this.storedPoints.push(point);
+    }
   }
 
   rideLegs(...legs: TrackLeg[]): void {
