@@ -144,6 +144,18 @@ describe("password", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test("the return key does not repeat a pending change", async () => {
+    const phone = await launchWithOldSession({ hasPassword: true });
+    phone.server.overrideRoute(ROUTE, () => new Promise(() => undefined));
+    await enterText("Current password", CURRENT_PASSWORD);
+    await pressButton("Save password");
+
+    fireEvent(screen.getByLabelText("New password"), "submitEditing");
+    await advanceTime(0);
+
+    expect(phone.server.listRequests(ROUTE)).toHaveLength(1);
+  });
+
   test("a mailed code replaces a forgotten password", async () => {
     const phone = await launchWithOldSession({ hasPassword: true });
     await pressButton("I forgot my current password");

@@ -1,7 +1,8 @@
 import { simulateReturnToForeground } from "@kickwatt/dev/fakes/simulateForeground";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { createErrorResponse } from "../inMemoryServer/state";
-import { enterText, pressButton } from "./support/interactions";
+import { advanceTime, enterText, pressButton } from "./support/interactions";
 import { startRide } from "./support/rideControls";
 import { launchSignedInApp, TestPhone } from "./support/TestPhone";
 
@@ -19,6 +20,13 @@ async function openSignInLink(phone = new TestPhone()) {
   return phone;
 }
 
+async function completeOnboarding() {
+  await enterText("Handle", "robin");
+  await enterText("City", "berl");
+  await pressButton("Berlin, Berlin, DE");
+  await pressButton("Continue");
+}
+
 test("signs a rider in with the pasted code", async () => {
   const phone = new TestPhone();
   phone.server.createRider({ handle: "robin" });
@@ -27,6 +35,15 @@ test("signs a rider in with the pasted code", async () => {
   await enterText("6-digit code", ` ${phone.server.state.mails[0].code} `);
 
   expect(await screen.findByText("Start ride")).toBeOnTheScreen();
+});
+
+test("empties the code field when the mail is sent again", async () => {
+  await requestMail(new TestPhone());
+  await enterText("6-digit code", "999999");
+
+  await pressButton("Send the mail again");
+
+  expect(screen.getByLabelText("6-digit code")).toHaveDisplayValue("");
 });
 
 test("says that the mail could not be sent", async () => {
@@ -49,6 +66,21 @@ test("signs a rider in with a password", async () => {
   await pressButton("Sign in");
 
   expect(await screen.findByText("Start ride")).toBeOnTheScreen();
+});
+
+test("ignores the return key while a password sign-in is pending", async () => {
+  const phone = new TestPhone();
+  phone.server.overrideRoute("POST /auth/password", () => new Promise(() => undefined));
+  await phone.launchApp();
+  await pressButton("Use a password");
+  await enterText("Email", "robin@example.com");
+  await enterText("Password", "correct horse");
+  await pressButton("Sign in");
+
+  fireEvent(screen.getByLabelText("Password"), "submitEditing");
+  await advanceTime(0);
+
+  expect(phone.server.listRequests("POST /auth/password")).toHaveLength(1);
 });
 
 test("explains a link that was already used", async () => {
@@ -79,12 +111,25 @@ test("shows that a typed handle is taken", async () => {
 test("moves from onboarding to Garage setup", async () => {
   await openSignInLink();
 
-  await enterText("Handle", "robin");
-  await enterText("City", "berl");
-  await pressButton("Berlin, Berlin, DE");
-  await pressButton("Continue");
+  await completeOnboarding();
 
   expect(await screen.findByLabelText("Search brand or model")).toBeOnTheScreen();
+});
+
+test("does not repeat Garage setup when the screens mount again in the same process", async () => {
+  const phone = await openSignInLink();
+  await completeOnboarding();
+  await screen.findByLabelText("Search brand or model");
+  const { store } = phone.services.session;
+  const signedInState = store.getState();
+  // AppProviders mounts no screen while the status is "restoring".
+  act(() => store.setState({ status: "restoring" }, true));
+  const pushRoute = jest.spyOn(router, "push");
+
+  act(() => store.setState(signedInState, true));
+  await advanceTime(0);
+
+  expect(pushRoute).not.toHaveBeenCalled();
 });
 
 test("returns to Sign-in when the server has ended the session", async () => {

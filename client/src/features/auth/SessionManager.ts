@@ -79,6 +79,11 @@ export class SessionManager {
     await this.openRiderSession(state.api, profile, { isNewRider: true });
   }
 
+  clearNewRiderFlag(): void {
+    const state = this.store.getState();
+    if (state.status === "signedIn") this.store.setState({ ...state, isNewRider: false }, true);
+  }
+
   async signOut(): Promise<void> {
     const api = this.getApi();
     // The token is the only way to learn whether an unanswered deletion succeeded. A 401 closes the session.

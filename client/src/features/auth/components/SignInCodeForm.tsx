@@ -31,8 +31,10 @@ export function SignInCodeForm({ email, hint, submitLabel, onSubmit, mutation }:
     else mutation.reset();
   }
 
-  function resendMail() {
-    sendMail.mutate(email, { onSuccess: () => showToast(t("checkMail.resent")), onError: showErrorToast });
+  function confirmResend() {
+    // A full field would ignore a pasted or autofilled code.
+    changeCode("");
+    showToast(t("checkMail.resent"));
   }
 
   return (
@@ -61,7 +63,7 @@ export function SignInCodeForm({ email, hint, submitLabel, onSubmit, mutation }:
       <Button
         variant="text"
         label={t("checkMail.resend")}
-        onPress={resendMail}
+        onPress={() => sendMail.mutate(email, { onSuccess: confirmResend, onError: showErrorToast })}
         isLoading={sendMail.isPending}
       />
     </>

@@ -19,8 +19,11 @@ export function SignInForm() {
   });
   const sendMail = useSendSignInMail();
   const signIn = useSignIn();
+  // A loading button is disabled, but the keyboard's return key still submits.
+  const isRequestPending = sendMail.isPending || signIn.isPending;
 
   async function submitEmail() {
+    if (isRequestPending) return;
     signIn.reset();
     if (!(await form.trigger("email"))) return;
     const email = form.getValues("email").trim();
@@ -28,6 +31,7 @@ export function SignInForm() {
   }
 
   const submitPassword = form.handleSubmit((credentials) => {
+    if (isRequestPending) return;
     sendMail.reset();
     signIn.mutate(credentials);
   });

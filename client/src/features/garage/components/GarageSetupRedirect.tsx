@@ -1,13 +1,18 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { useServices } from "../../../composition/useServices";
 import { useSession } from "../../auth/hooks/useSession";
 
 /** Continues from onboarding to Garage setup. */
 export function GarageSetupRedirect() {
-  const session = useSession();
-  const isNewRider = session.status === "signedIn" && session.isNewRider;
+  const { session } = useServices();
+  const state = useSession();
+  const isNewRider = state.status === "signedIn" && state.isNewRider;
   useEffect(() => {
-    if (isNewRider) router.push("/add-scooter");
-  }, [isNewRider]);
+    if (!isNewRider) return;
+    router.push("/add-scooter");
+    // The session outlives this component when Android recreates the activity.
+    session.clearNewRiderFlag();
+  }, [isNewRider, session]);
   return null;
 }

@@ -42,11 +42,12 @@ export function PasswordForm({ onSaved }: { onSaved: () => void }) {
   const inputProps = { secureTextEntry: !isTextVisible, autoCapitalize: "none", autoCorrect: false } as const;
   const rule = t("password.rule", { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH });
 
-  const submitForm = form.handleSubmit(({ password, currentPassword }) =>
-    setPassword.mutate(usesCurrentPassword ? { password, currentPassword } : { password }, {
-      onSuccess: onSaved,
-    }),
-  );
+  const submitForm = form.handleSubmit(({ password, currentPassword }) => {
+    // The keyboard's return key can repeat the request, whose currentPassword would then be wrong.
+    if (setPassword.isPending) return;
+    const request = usesCurrentPassword ? { password, currentPassword } : { password };
+    setPassword.mutate(request, { onSuccess: onSaved });
+  });
 
   return (
     <>
