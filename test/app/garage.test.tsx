@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { DocumentRepository } from "@kickwatt/client/src/features/documents/DocumentRepository";
 import { deleteRiderDocuments } from "@kickwatt/client/src/features/documents/deleteRiderDocuments";
 import { act, screen } from "@testing-library/react-native";
@@ -28,6 +29,42 @@ describe("Garage", () => {
     expect(await screen.findByText("Room for every scooter")).toBeOnTheScreen();
   });
 
+  test("the server's refusal of a second scooter loads the first one", async () => {
+    const { phone, scooter } = await createGaragePhone();
+    phone.server.state.scooters = [];
+    await phone.launchApp("/garage");
+    await pressButton("Add scooter");
+    await pressButton(/^Max G30,/);
+    phone.server.state.scooters = [scooter];
+
+    await pressButton("Add scooter");
+
+    expect(await screen.findByLabelText("Edit Commuter", { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("the name of a speed class follows the language", async () => {
+    const { phone, scooter } = await createGaragePhone();
+    scooter.model = { ...scooter.model, brand: "Other", model: "Up to 45 km/h", ratedTopSpeedKmh: 45 };
+    await phone.launchApp("/garage");
+
+    await act(() => phone.rider.settingsStore.setState({ language: "de" }));
+
+    expect(await screen.findByText("Bis 45 km/h")).toBeOnTheScreen();
+  });
+
+  test("closing the form after a change of model asks first", async () => {
+    const { phone, scooter } = await createGaragePhone();
+    scooter.model = { ...scooter.model, id: randomUUID(), model: "F2" };
+    await phone.launchApp("/garage");
+    await pressButton("Edit Commuter");
+    await pressButton("Change");
+    await pressButton(/^Max G30,/);
+
+    await pressButton("Close");
+
+    expect(screen.getByRole("button", { name: "Keep editing" })).toBeOnTheScreen();
+  });
+
   test("editing the nickname keeps the odometer start that the field shows rounded", async () => {
     const { phone, scooter, listRequestBodies } = await createGaragePhone({ units: "mi" });
     scooter.odometerStartKm = 1200;
@@ -41,7 +78,7 @@ describe("Garage", () => {
     expect(listRequestBodies("PATCH /scooters/:id")).toMatchObject([{ odometerStartKm: 1200 }]);
   });
 
-  test("a read-only scooter can be removed, and neither chosen nor edited", async () => {
+  test("removal is the only action on a read-only scooter", async () => {
     const { phone, addSecondScooter } = await createGaragePhone();
     addSecondScooter();
 

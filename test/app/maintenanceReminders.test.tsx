@@ -21,7 +21,7 @@ async function createReminderPhone() {
   return { ...garage, push, brakes, expectReminders };
 }
 
-test("a day interval's reminder is scheduled for its date and opens the Scooter page", async () => {
+test("a tap on a reminder opens the Scooter page", async () => {
   const { phone, push, expectReminders } = await createReminderPhone();
   await phone.launchApp();
   await expectReminders([TYRE_REMINDER]);

@@ -2,13 +2,26 @@ import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { useServices } from "../../../composition/useServices";
 import { useTheme } from "../../../theme/useTheme";
 import type { LocalDocument } from "../core/localDocument";
 
-/** Fills its parent. The full variant keeps every pixel, so that small print is legible when zoomed in. */
+/**
+ * expo-image decodes a photo at its layout size, so twice the parent's size keeps small print legible when zoomed in.
+ * allowDownscaling={false} is no substitute: Android crashes on drawing a bitmap above about 26 megapixels.
+ */
+const DOUBLE_RESOLUTION_STYLE: ViewStyle = {
+  position: "absolute",
+  left: "-50%",
+  top: "-50%",
+  width: "200%",
+  height: "200%",
+  transform: [{ scale: 0.5 }],
+};
+
+/** Fills its parent. */
 export function DocumentPhoto({
   document,
   variant,
@@ -35,15 +48,16 @@ export function DocumentPhoto({
     );
   }
   return (
-    <Image
-      source={{ uri: photos.getPhotoUri(document.fileName) }}
-      accessibilityLabel={t(`types.${document.type}`)}
-      contentFit={isThumbnail ? "cover" : "contain"}
-      allowDownscaling={isThumbnail}
-      // A disk cache would keep a copy of a deleted document.
-      cachePolicy="memory"
-      onError={() => setHasFailed(true)}
-      style={{ flex: 1 }}
-    />
+    <View style={isThumbnail ? { flex: 1 } : DOUBLE_RESOLUTION_STYLE}>
+      <Image
+        source={{ uri: photos.getPhotoUri(document.fileName) }}
+        accessibilityLabel={t(`types.${document.type}`)}
+        contentFit={isThumbnail ? "cover" : "contain"}
+        // A disk cache would keep a copy of a deleted document.
+        cachePolicy="memory"
+        onError={() => setHasFailed(true)}
+        style={{ flex: 1 }}
+      />
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import {
   type UpdateScooterRequest,
 } from "@kickwatt/core/schemas/scooter";
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { hasErrorCode } from "../../../api/ApiClient";
 import { useRider } from "../../../composition/useRider";
 import { useDocumentRepository } from "../../documents/api/documents";
 
@@ -46,6 +47,10 @@ export function useAddScooter() {
     mutationFn: (body: CreateScooterRequest) =>
       api.sendRequest(scooterSchema, { method: "POST", path: "/scooters", body }),
     onSuccess: refreshScooters,
+    onError: (error) => {
+      // The garage holds a scooter that the cached list lacks: another phone added it, or a response was lost.
+      if (hasErrorCode(error, "pro_required")) void refreshScooters();
+    },
   });
 }
 

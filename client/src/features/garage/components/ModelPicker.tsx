@@ -11,11 +11,25 @@ import { Skeleton } from "../../../components/Skeleton";
 import { useContentPadding } from "../../../components/useContentPadding";
 import { useFormatters } from "../../../format/useFormatters";
 import { useScooterModels } from "../api/scooters";
-import { GENERIC_BRAND, searchModels } from "../core/searchModels";
+import { GENERIC_BRAND, getModelNames } from "../core/scooterNames";
+import { searchModels } from "../core/searchModels";
+
+function ModelRow({ model, onPress }: { model: ScooterModel; onPress: () => void }) {
+  const { formatSpeedLabel } = useFormatters();
+  const { title, subtitle } = getModelNames(model);
+  return (
+    <View className="border-t border-outline py-1">
+      <ListRow
+        title={title}
+        subtitle={`${subtitle} · ${formatSpeedLabel(model.ratedTopSpeedKmh, 0)}`}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
 
 export function ModelPicker({ onSelect }: { onSelect: (model: ScooterModel) => void }) {
   const { t } = useTranslation("garage");
-  const { formatSpeedLabel } = useFormatters();
   const { paddingBottom } = useContentPadding();
   const modelsQuery = useScooterModels();
   const [text, setText] = useState("");
@@ -42,18 +56,11 @@ export function ModelPicker({ onSelect }: { onSelect: (model: ScooterModel) => v
               key={query}
               data={matches.length > 0 ? matches : models.filter((model) => model.brand === GENERIC_BRAND)}
               keyExtractor={(model) => model.id}
+              automaticallyAdjustKeyboardInsets
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               contentContainerStyle={{ paddingBottom }}
-              renderItem={({ item: model }) => (
-                <View className="border-t border-outline py-1">
-                  <ListRow
-                    title={model.model}
-                    subtitle={`${model.brand} · ${formatSpeedLabel(model.ratedTopSpeedKmh, 0)}`}
-                    onPress={() => onSelect(model)}
-                  />
-                </View>
-              )}
+              renderItem={({ item: model }) => <ModelRow model={model} onPress={() => onSelect(model)} />}
             />
           </>
         )}

@@ -37,6 +37,7 @@ export function ScooterForm({ title, submitLabel, scooter, onSubmit, mutation }:
     },
   });
   const { isDirty, dirtyFields } = form.formState;
+  const isModelReplaced = scooter !== undefined && model !== null && model.id !== scooter.model.id;
 
   const submitForm = form.handleSubmit(({ nickname, odometerStartKm }) => {
     if (!model) return;
@@ -67,7 +68,7 @@ export function ScooterForm({ title, submitLabel, scooter, onSubmit, mutation }:
       ) : (
         <ModelPicker onSelect={setModel} />
       )}
-      <UnsavedChangesGuard hasChanges={isDirty} isSaved={mutation.isSuccess} />
+      <UnsavedChangesGuard hasChanges={isDirty || isModelReplaced} isSaved={mutation.isSuccess} />
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from "../../../components/Card";
 import { ChipButton } from "../../../components/Chip";
 import { ListRow } from "../../../components/ListRow";
 import { useTheme } from "../../../theme/useTheme";
+import { getModelNames } from "../core/scooterNames";
 
 export function SelectedModelCard({ model, onChange }: { model: ScooterModel; onChange: () => void }) {
   const { t } = useTranslation("garage");
@@ -13,8 +14,7 @@ export function SelectedModelCard({ model, onChange }: { model: ScooterModel; on
     <Card>
       <ListRow
         leading={<ScooterIcon size={40} color={colors.primary} />}
-        title={model.model}
-        subtitle={model.brand}
+        {...getModelNames(model)}
         trailing={<ChipButton label={t("changeModel")} onPress={onChange} />}
       />
     </Card>

@@ -1,8 +1,25 @@
-import type { Scooter } from "@kickwatt/core/schemas/scooter";
+import type { Scooter, ScooterModel } from "@kickwatt/core/schemas/scooter";
+import { t } from "i18next";
+
+/** The brand of the catalogue rows for unlisted scooters. */
+export const GENERIC_BRAND = "Other";
+
+interface DisplayNames {
+  title: string;
+  subtitle: string;
+}
+
+/** The model above the brand. A GENERIC_BRAND row is a speed class, not a proper name, so it is translated. */
+export function getModelNames({ brand, model, ratedTopSpeedKmh }: ScooterModel): DisplayNames {
+  if (brand !== GENERIC_BRAND) return { title: model, subtitle: brand };
+  return {
+    title: t("genericModel.name", { ns: "garage", speedKmh: ratedTopSpeedKmh }),
+    subtitle: t("genericModel.brand", { ns: "garage" }),
+  };
+}
 
 /** The nickname above the model, or without a nickname the model above the brand. */
-export function getScooterNames({ nickname, model }: Scooter): { title: string; subtitle: string } {
-  return nickname
-    ? { title: nickname, subtitle: model.model }
-    : { title: model.model, subtitle: model.brand };
+export function getScooterNames({ nickname, model }: Scooter): DisplayNames {
+  const modelNames = getModelNames(model);
+  return nickname ? { title: nickname, subtitle: modelNames.title } : modelNames;
 }

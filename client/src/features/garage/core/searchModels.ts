@@ -1,9 +1,6 @@
 import type { ScooterModel } from "@kickwatt/core/schemas/scooter";
 import { createSearchKey, splitSearchWords } from "@kickwatt/core/text/searchText";
 
-/** The brand of the catalogue rows for unlisted scooters. */
-export const GENERIC_BRAND = "Other";
-
 /** Splits "pro4" into "pro" and "4", which also matches "4 Pro". */
 function splitLettersFromDigits(words: string[]): string[] {
   return words.flatMap((word) => word.match(/\d+|\D+/g) ?? []);

@@ -17,7 +17,7 @@ import { ReadOnlyNotice } from "../components/ReadOnlyNotice";
 import { ScooterActions } from "../components/ScooterActions";
 import { ScooterSummary } from "../components/ScooterSummary";
 import { ScooterTabBar } from "../components/ScooterTabBar";
-import { getScooterNames } from "../core/scooterNames";
+import { getModelNames, getScooterNames } from "../core/scooterNames";
 import { SCOOTER_TABS, type ScooterTab } from "../core/scooterTabs";
 
 const TAB_COMPONENTS: Record<ScooterTab, ComponentType<{ scooter: Scooter }>> = {
@@ -46,7 +46,7 @@ export function ScooterScreen() {
       </ScreenHeader>
       <View className="gap-3 px-4 pb-3 pt-4">
         <Card className="flex-row">
-          <ScooterSummary scooter={scooter} title={scooter.model.model} subtitle={scooter.model.brand} />
+          <ScooterSummary scooter={scooter} {...getModelNames(scooter.model)} />
         </Card>
         {!scooter.active && <ReadOnlyNotice message={t("readOnly.scooterMessage")} />}
       </View>
