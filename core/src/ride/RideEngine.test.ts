@@ -166,7 +166,7 @@ describe("elevation gain", () => {
   });
 
   test("counts a 30 m climb in full", () => {
-    expect(measureGainM([MINUTE, MINUTE], (index) => Math.min(30, index / 2))).toBe(30);
+    expect(measureGainM([MINUTE, MINUTE], (index) => Math.min(30, Math.max(0, index - 10) / 2))).toBe(30);
   });
 
   test("does not count a descent", () => {
@@ -181,6 +181,29 @@ describe("elevation gain", () => {
 
   test("ignores two readings that are 230 m too high", () => {
     expect(measureGainM([MINUTE], (index) => (index === 30 || index === 31 ? 270 : 40))).toBe(0);
+  });
+
+  test.each([
+    { readingCount: 1, errorM: 20 },
+    { readingCount: 1, errorM: 50 },
+    { readingCount: 3, errorM: 500 },
+    { readingCount: 40, errorM: 40 },
+  ])("is 0 when the first $readingCount readings are $errorM m too low", ({ readingCount, errorM }) => {
+    expect(measureGainM([MINUTE, MINUTE], (index) => (index < readingCount ? 500 - errorM : 500))).toBe(0);
+  });
+
+  test("counts a 30 m climb that follows a wrong first reading", () => {
+    const getAltitudeM = (index: number) =>
+      index === 0 ? 0 : 500 + Math.min(30, Math.max(0, index - 10) / 2);
+    expect(measureGainM([MINUTE, MINUTE], getAltitudeM)).toBe(30);
+  });
+
+  test("ignores a wrong first reading after a tunnel", () => {
+    expect(measureGainM([MINUTE, TUNNEL, MINUTE], (index) => (index === 61 ? 140 : 40))).toBe(0);
+  });
+
+  test("counts 30 m gained inside a tunnel", () => {
+    expect(measureGainM([MINUTE, TUNNEL, MINUTE], (index) => (index > 60 ? 70 : 40))).toBe(30);
   });
 
   test("leaves out the altitude gained between two sections", () => {

@@ -68,10 +68,11 @@ export class RideEngine {
   finishRide(): RideResult {
     this.flushPipeline();
     const metrics = this.getMetrics();
+    // With fixes too sparse for any 3-second mean, the average is the best lower bound of the top speed.
+    const topSpeedKmh = metrics.topSpeedKmh || roundToDecimals(metrics.avgSpeedKmh, 1);
     return {
-      rejectReason: this.verifier.getRejectReason(this.pointCount),
-      // With fixes too sparse for any 3-second mean, the average is the best lower bound of the top speed.
-      metrics: { ...metrics, topSpeedKmh: metrics.topSpeedKmh || roundToDecimals(metrics.avgSpeedKmh, 1) },
+      rejectReason: this.verifier.getRejectReason(this.pointCount, topSpeedKmh),
+      metrics: { ...metrics, topSpeedKmh },
       splits: [...this.track.splits.km.listSplits(), ...this.track.splits.mi.listSplits()],
       sections: this.track.sections,
     };

@@ -32,7 +32,7 @@ export interface TrackPoint extends Coordinate {
   distanceM: number;
   movingSeconds: number;
   speedKmh: number;
-  /** Rolling mean of the altitude. */
+  /** Rolling mean of the altitude. Null where the altitude is missing or uncertain. */
   altitudeM: number | null;
 }
 

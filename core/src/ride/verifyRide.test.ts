@@ -51,6 +51,13 @@ describe("speed_too_high", () => {
     );
   });
 
+  test("rejects a top speed of 200 km/h in a 10 Hz ride that is too short for any median", () => {
+    const points = createStraightTrack([
+      { seconds: 40, speedKmh: 20, overrides: { speedMs: 200 / 3.6 } },
+    ]).map((point, index) => ({ ...point, t: TRACK_START_MS + index * 100 }));
+    expect(verifyPoints(points)).toBe("speed_too_high");
+  });
+
   test("accepts a receiver speed above 120 km/h on two fixes", () => {
     expect(verifyLegs(MINUTE, { seconds: 2, speedKmh: 18, overrides: { speedMs: 40 } }, MINUTE)).toBeNull();
   });

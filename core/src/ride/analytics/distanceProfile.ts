@@ -1,4 +1,4 @@
-import type { TrackPoint, TrackSection } from "../types";
+import type { TrackSection } from "../types";
 
 export interface ProfilePoint {
   distanceM: number;
@@ -27,24 +27,18 @@ function averageByDistance(points: ProfilePoint[]): ProfilePoint[] {
   }));
 }
 
-function createProfile(
-  sections: readonly TrackSection[],
-  getValue: (point: TrackPoint) => number | null,
-): ProfilePoint[] {
-  return averageByDistance(
-    sections.flat().flatMap((point) => {
-      const value = getValue(point);
-      return value === null ? [] : { distanceM: point.distanceM, value };
-    }),
-  );
-}
-
 /** Altitude in metres over distance. Empty for a ride without altitude. */
 export function createElevationProfile(sections: readonly TrackSection[]): ProfilePoint[] {
-  return createProfile(sections, (point) => point.altitudeM);
+  const points = sections
+    .flat()
+    .flatMap(({ distanceM, altitudeM }) => (altitudeM === null ? [] : { distanceM, value: altitudeM }));
+  // A ride's first fixes have no mean altitude yet, so the profile starts at the first that is known.
+  return points[0] ? averageByDistance([{ distanceM: 0, value: points[0].value }, ...points]) : [];
 }
 
 /** Speed in km/h over distance, capped at topSpeedKmh. */
 export function createSpeedProfile(sections: readonly TrackSection[], topSpeedKmh: number): ProfilePoint[] {
-  return createProfile(sections, (point) => Math.min(point.speedKmh, topSpeedKmh));
+  return averageByDistance(
+    sections.flat().map(({ distanceM, speedKmh }) => ({ distanceM, value: Math.min(speedKmh, topSpeedKmh) })),
+  );
 }

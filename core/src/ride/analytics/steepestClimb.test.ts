@@ -46,6 +46,7 @@ test.each([
   ["a descent", (second: number) => 400 - second * 0.4],
   ["2 m of noise on a flat road", (second: number) => 2 * Math.sin(second / 20)],
   ["a first altitude that is 40 m too low", (second: number) => 40 * computeProgress(second, 0, 20)],
+  ["an altitude that steps up by 80 m", (second: number) => (second < 300 ? 40 : 120)],
   ["a ride without altitude", () => null],
 ])("returns null for %s", (_description, getAltitudeM) => {
   expect(findClimbOfTrack(getAltitudeM)).toBeNull();

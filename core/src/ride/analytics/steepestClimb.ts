@@ -23,7 +23,7 @@ interface AltitudeSample {
   altitudeM: number;
 }
 
-/** The stretches between a section's stops, each without its holdoff. */
+/** The stretches between a section's stops and its points without altitude, each without its holdoff. */
 function listAltitudeRuns(section: TrackSection): AltitudeSample[][] {
   const runs: AltitudeSample[][] = [];
   let ignoredUntilMs = 0;
@@ -33,7 +33,8 @@ function listAltitudeRuns(section: TrackSection): AltitudeSample[][] {
       runs.push([]);
       ignoredUntilMs = Math.max(ignoredUntilMs, t + (isAfterStop ? STOP_HOLDOFF_MS : START_HOLDOFF_MS));
     }
-    if (t >= ignoredUntilMs && altitudeM !== null) runs.at(-1)?.push({ distanceM, altitudeM });
+    if (altitudeM === null) runs.push([]);
+    else if (t >= ignoredUntilMs) runs.at(-1)?.push({ distanceM, altitudeM });
   }
   return runs;
 }

@@ -43,9 +43,11 @@ export class RideVerifier {
   }
 
   /** pointCount is the number of stored points, including those that were skipped as outliers. */
-  getRejectReason(pointCount: number): RejectReason | null {
+  getRejectReason(pointCount: number, topSpeedKmh: number): RejectReason | null {
     if (pointCount < MIN_POINT_COUNT) return "too_few_points";
-    if (this.hasExcessiveSpeed || this.teleport.hasDetected) return "speed_too_high";
+    if (topSpeedKmh > MAX_SPEED_KMH || this.hasExcessiveSpeed || this.teleport.hasDetected) {
+      return "speed_too_high";
+    }
     const hasExcessiveAcceleration =
       this.receiverSpeed.hasExcessiveAcceleration ||
       this.positionSpeed.hasExcessiveAcceleration ||
