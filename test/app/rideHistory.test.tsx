@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from "@kickwatt/core/units/conversions";
 import { screen } from "@testing-library/react-native";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
 import { advanceTime, pressButton } from "./support/interactions";
+import { launchWithRider, PROFILE_DETAILS } from "./support/riderFixtures";
 import {
   createFinishedRecording,
   openRoute,
@@ -9,7 +10,7 @@ import {
   storeLocalRide,
   uploadRemoteRide,
 } from "./support/storedRides";
-import { launchSignedInApp } from "./support/TestPhone";
+import { launchSignedInApp, TestPhone } from "./support/TestPhone";
 
 /** Longer than the time for which a fetched list counts as fresh. */
 const STALE_LIST_DELAY_MS = 20_000;
@@ -116,6 +117,30 @@ describe("Rides list", () => {
     expect(phone.server.state.rides.get(rideId)).toMatchObject({ status: "verified", distanceM: 1000 });
   });
 });
+
+test("Home does not say No rides yet when the rides cannot be loaded", async () => {
+  const phone = new TestPhone();
+  await phone.createSignedInRider();
+  phone.server.overrideRoute("GET /rides", simulateTimeout);
+
+  await phone.launchApp();
+  await screen.findByRole("button", { name: "Start ride" });
+  await advanceTime(1000);
+
+  expect(screen.queryByText("No rides yet")).not.toBeOnTheScreen();
+});
+
+test.each([
+  { path: "/", expectedText: "No rides in the last 14 days" },
+  { path: "/rides", expectedText: "Older rides are kept. Pro shows 180 days." },
+])(
+  "$path tells a rider whose rides have left the history window: $expectedText",
+  async ({ path, expectedText }) => {
+    await launchWithRider(path, { profileDetails: PROFILE_DETAILS });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 describe("deletion", () => {
   test("removes the points from the phone and the server", async () => {

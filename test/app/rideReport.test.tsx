@@ -61,6 +61,14 @@ describe("overview", () => {
     expect(await screen.findByText("No route was recorded")).toBeOnTheScreen();
   });
 
+  test("says nothing about hexagons for a verified ride without a route", async () => {
+    await openRemoteReport({ distanceM: 0, newCellCount: 0 });
+
+    await screen.findByText("No route was recorded");
+
+    expect(screen.queryByText("No new hexagons")).not.toBeOnTheScreen();
+  });
+
   test("opens another phone's ride offline once it has been downloaded", async () => {
     const { phone, rideId } = await openRemoteReport();
     await screen.findByText("Splits");

@@ -129,6 +129,17 @@ describe("states", () => {
   });
 });
 
+test("a start that fails after the permission prompt returns to Home", async () => {
+  const phone = await launchSignedInApp();
+  phone.fakes.location.store.setState({ access: "undetermined" });
+  jest.spyOn(phone.fakes.location, "startTracking").mockRejectedValue(new Error("E_LOCATION_UNAVAILABLE"));
+  await pressButton("Start ride");
+
+  await pressButton("Continue");
+
+  expect(await screen.findByRole("button", { name: "Start ride" })).toBeOnTheScreen();
+});
+
 describe("tile layout", () => {
   test("a Pro rider's layout is kept across a restart", async () => {
     const phone = await launchRunningRide({ isPro: true });

@@ -71,6 +71,7 @@ export function FinishSheet({ save, discard, onClose }: FinishSheetProps) {
           size="large"
           label={t("discard")}
           onPress={() => setIsConfirmingDiscard(true)}
+          isDisabled={save.isPending}
           className="grow"
         />
         <Button variant="secondary" size="large" label={t("keepRiding")} onPress={onClose} className="grow" />

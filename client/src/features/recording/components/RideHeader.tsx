@@ -10,7 +10,7 @@ import { Chip } from "../../../components/Chip";
 import { navigateBack } from "../../../navigation/navigateBack";
 import { getScooterNames } from "../../garage/core/scooterNames";
 import { useLiveRide } from "../hooks/useLiveRide";
-import { useRideScooter } from "../hooks/useRideScooter";
+import { useRunningRideScooter } from "../hooks/useRunningRideScooter";
 import { RideIconButton } from "./RideIconButton";
 
 const GPS_APPEARANCES = {
@@ -22,7 +22,7 @@ const GPS_APPEARANCES = {
 
 export function RideHeader({ isLocked = false }: { isLocked?: boolean }) {
   const { t } = useTranslation("recording");
-  const scooter = useRideScooter();
+  const scooter = useRunningRideScooter();
   const gpsState = useLiveRide((ride) => ride.gpsState);
   const names = scooter && getScooterNames(scooter);
   return (

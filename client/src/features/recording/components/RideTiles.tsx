@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { Stat } from "../../../components/Stat";
 import { useServices } from "../../../composition/useServices";
 import { formatDuration, type Quantity } from "../../../format/quantities";
@@ -7,7 +8,6 @@ import type { LiveRide } from "../core/liveRide";
 import type { RideTileKind } from "../core/rideTiles";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useRideTiles, useTileLabel } from "../hooks/useRideTiles";
-import { useShallow } from "zustand/react/shallow";
 
 function RideTile({ kind, isCompact }: { kind: RideTileKind; isCompact: boolean }) {
   const { getNowMs } = useServices();

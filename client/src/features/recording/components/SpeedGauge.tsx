@@ -6,7 +6,7 @@ import { useProfile } from "../../../composition/useRider";
 import { useTheme } from "../../../theme/useTheme";
 import { computeGaugeMax, createRadialPath, GAUGE } from "../core/gauge";
 import { useLiveRide } from "../hooks/useLiveRide";
-import { useRideScooter } from "../hooks/useRideScooter";
+import { useRunningRideScooter } from "../hooks/useRunningRideScooter";
 import { GaugeArc } from "./GaugeArc";
 import { GaugeDial } from "./GaugeDial";
 import { SpeedReadout } from "./SpeedReadout";
@@ -19,7 +19,10 @@ export function SpeedGauge() {
   const { colors } = useTheme();
   const { units } = useProfile();
   const { size, onLayout } = useLayoutSize();
-  const ratedSpeed = convertSpeed(useRideScooter()?.model.ratedTopSpeedKmh ?? DEFAULT_RATED_SPEED_KMH, units);
+  const ratedSpeed = convertSpeed(
+    useRunningRideScooter()?.model.ratedTopSpeedKmh ?? DEFAULT_RATED_SPEED_KMH,
+    units,
+  );
   const topSpeed = useLiveRide((ride) => convertSpeed(ride.topSpeedKmh, units)) ?? 0;
   const maxSpeed = computeGaugeMax(ratedSpeed, topSpeed);
   const scale = size ? Math.min(size.width / GAUGE.width, size.height / GAUGE.height) : 1;

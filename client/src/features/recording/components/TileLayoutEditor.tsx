@@ -93,7 +93,6 @@ export function TileLayoutEditor() {
               key={kind}
               icon={TILE_ICONS[kind]}
               title={getLabel(kind)}
-
               onPress={() => setTiles(replaceTile(tiles, selectedKind, kind))}
             />
           ))}

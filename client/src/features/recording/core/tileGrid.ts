@@ -10,7 +10,6 @@ export interface TilePosition {
 }
 
 export function getSlotPosition(index: number, tileWidth: number): TilePosition {
-  "worklet";
   return {
     x: (index % GRID_SIZE) * (tileWidth + TILE_GAP),
     y: Math.floor(index / GRID_SIZE) * (TILE_HEIGHT + TILE_GAP),

@@ -16,6 +16,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { showErrorToast } from "../../../components/showToast";
 import { useServices } from "../../../composition/useServices";
+import { navigateBack } from "../../../navigation/navigateBack";
 import { useLocationAccess } from "../hooks/useLocationAccess";
 import { useStartRide } from "../hooks/useStartRide";
 
@@ -30,7 +31,8 @@ export function LocationAccessScreen() {
   const { mutate: startRide } = useStartRide("replace");
 
   useEffect(() => {
-    if (access === "granted") startRide(scooterId ?? null);
+    // With access this screen has nothing to show, so a failed start returns to the Start button.
+    if (access === "granted") startRide(scooterId ?? null, { onError: navigateBack });
   }, [access, scooterId, startRide]);
 
   return (

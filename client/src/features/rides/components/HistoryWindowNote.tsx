@@ -4,14 +4,17 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText";
 import { ProUpsell } from "../../billing/components/ProUpsell";
 import { useIsPro } from "../../billing/hooks/useIsPro";
+import { useHistoryDays } from "../hooks/useHistoryDays";
 
 /** Ends the Rides list with how far back it reaches. */
-export function HistoryWindowNote() {
+export function HistoryWindowNote({ hasUpsell = true }: { hasUpsell?: boolean }) {
   const { t } = useTranslation("rides");
-  if (useIsPro()) {
+  const isPro = useIsPro();
+  const title = t("list.historyWindow", { days: useHistoryDays() });
+  if (isPro || !hasUpsell) {
     return (
       <AppText variant="caption" className="py-2 text-center">
-        {t("list.historyWindow", { days: HISTORY_DAYS.pro })}
+        {title}
       </AppText>
     );
   }
@@ -19,7 +22,7 @@ export function HistoryWindowNote() {
     <ProUpsell
       feature="longHistory"
       icon={CalendarClock}
-      title={t("list.historyWindow", { days: HISTORY_DAYS.free })}
+      title={title}
       message={t("list.historyUpsell", { days: HISTORY_DAYS.pro })}
     />
   );

@@ -6,13 +6,33 @@ import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { Skeleton } from "../../../components/Skeleton";
+import { useHasEverRidden } from "../hooks/useHasEverRidden";
+import { useHistoryDays } from "../hooks/useHistoryDays";
 import { useOwnRides } from "../hooks/useOwnRides";
 import { RideRow } from "./RideRow";
+
+function NoRideCard() {
+  const { t } = useTranslation("rides");
+  const historyDays = useHistoryDays();
+  const hasEverRidden = useHasEverRidden();
+  return (
+    <Card>
+      <ListRow
+        leading={<HexagonIcon icon={Route} size={48} />}
+        title={hasEverRidden ? t("empty.noRecentRides", { days: historyDays }) : t("empty.title")}
+        subtitle={t("empty.message")}
+      />
+    </Card>
+  );
+}
 
 export function LastRideSection() {
   const { t } = useTranslation("rides");
   const { rides, query } = useOwnRides();
   const [lastRide] = rides;
+  // "No rides yet" would be untrue for a rider whose rides could not be loaded.
+  if (!lastRide && query.isLoadingError) return null;
+
   return (
     <>
       <SectionHeader
@@ -21,15 +41,7 @@ export function LastRideSection() {
       />
       {lastRide && <RideRow ride={lastRide} />}
       {!lastRide && query.isPending && <Skeleton heights={[100]} />}
-      {!lastRide && !query.isPending && (
-        <Card>
-          <ListRow
-            leading={<HexagonIcon icon={Route} size={48} />}
-            title={t("empty.title")}
-            subtitle={t("empty.message")}
-          />
-        </Card>
-      )}
+      {!lastRide && !query.isPending && <NoRideCard />}
     </>
   );
 }

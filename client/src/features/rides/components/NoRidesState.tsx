@@ -1,15 +1,15 @@
 import Play from "lucide-react-native/icons/play";
 import Route from "lucide-react-native/icons/route";
 import { useTranslation } from "react-i18next";
-import { AppText } from "../../../components/AppText";
 import { EmptyState } from "../../../components/EmptyState";
 import { useSelectedScooter } from "../../garage/hooks/useSelectedScooter";
 import { useStartRide } from "../../recording/hooks/useStartRide";
-import { useHistoryDays } from "../hooks/useHistoryDays";
+import { useHasEverRidden } from "../hooks/useHasEverRidden";
+import { HistoryWindowNote } from "./HistoryWindowNote";
 
 export function NoRidesState() {
   const { t } = useTranslation("rides");
-  const historyDays = useHistoryDays();
+  const hasEverRidden = useHasEverRidden();
   const scooter = useSelectedScooter();
   const startRide = useStartRide();
   return (
@@ -26,9 +26,7 @@ export function NoRidesState() {
           onPress: () => startRide.mutate(scooter?.id ?? null),
         }}
       />
-      <AppText variant="caption" className="text-center">
-        {t("list.historyWindow", { days: historyDays })}
-      </AppText>
+      <HistoryWindowNote hasUpsell={hasEverRidden} />
     </>
   );
 }

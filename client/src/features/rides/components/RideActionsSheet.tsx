@@ -17,7 +17,7 @@ import { useOpenInMapApp } from "../../share/hooks/useOpenInMapApp";
 import { useRideTrack } from "../api/rideTrack";
 import { useDeleteRide } from "../hooks/useDeleteRide";
 import type { OwnRide } from "../hooks/useRideLookup";
-import { useRideScooter } from "../hooks/useRideScooter";
+import { useRideScooterNames } from "../hooks/useRideScooterNames";
 
 interface RideActionsProps extends OwnRide {
   onClose: () => void;
@@ -28,7 +28,7 @@ function RouteActions({ onClose, ...ownRide }: RideActionsProps) {
   const { t } = useTranslation("share");
   const isPro = useIsPro();
   const { data: track, error, isPending } = useRideTrack(ownRide.ride);
-  const scooterNickname = useRideScooter(ownRide).nickname;
+  const scooterNickname = useRideScooterNames(ownRide).nickname;
   const openInMapApp = useOpenInMapApp();
   const exportGpx = useExportGpx();
   const isBusy = isPending || openInMapApp.isPending || exportGpx.isPending;

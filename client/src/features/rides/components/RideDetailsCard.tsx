@@ -5,7 +5,7 @@ import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { formatDuration } from "../../../format/quantities";
 import { useFormatters } from "../../../format/useFormatters";
-import { useRideScooter } from "../hooks/useRideScooter";
+import { useRideScooterNames } from "../hooks/useRideScooterNames";
 import type { OwnRide } from "../hooks/useRideLookup";
 
 function DetailRow({ label, value }: { label: string; value: string }) {
@@ -23,7 +23,7 @@ export function RideDetailsCard(ownRide: OwnRide) {
   const { t } = useTranslation(["rides", "common"]);
   const { formatTime } = useFormatters();
   const { startedAtMs, endedAtMs } = ownRide.ride;
-  const { nickname, modelName } = useRideScooter(ownRide);
+  const { nickname, modelName } = useRideScooterNames(ownRide);
   const scooterName = nickname ?? modelName;
   return (
     <Card className="gap-2.5">

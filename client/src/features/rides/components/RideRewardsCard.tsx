@@ -16,13 +16,19 @@ export function RideRewardsCard({ ride }: { ride: Ride }) {
     <Card>
       <View className="-my-1.5 gap-2">
         <VoltBar ride={ride} />
-        <View className="h-px bg-outline" />
-        <ListRow
-          leading={<HexagonIcon icon={Flag} tone={hasNewCells ? "primary" : "onSurfaceVariant"} size={40} />}
-          title={hasNewCells ? t("hexagons.unlocked", { count: ride.newCellCount }) : t("hexagons.none")}
-          subtitle={t(hasNewCells ? "hexagons.unlockedMessage" : "hexagons.noneMessage")}
-          onPress={() => router.dismissTo("/territory")}
-        />
+        {ride.distanceM > 0 && (
+          <>
+            <View className="h-px bg-outline" />
+            <ListRow
+              leading={
+                <HexagonIcon icon={Flag} tone={hasNewCells ? "primary" : "onSurfaceVariant"} size={40} />
+              }
+              title={hasNewCells ? t("hexagons.unlocked", { count: ride.newCellCount }) : t("hexagons.none")}
+              subtitle={t(hasNewCells ? "hexagons.unlockedMessage" : "hexagons.noneMessage")}
+              onPress={() => router.dismissTo("/territory")}
+            />
+          </>
+        )}
       </View>
     </Card>
   );

@@ -2,7 +2,7 @@ import { useScooters } from "../../garage/api/scooters";
 import type { OwnRide } from "./useRideLookup";
 
 /** The names of a ride's scooter, where known. A scooter that has left the garage has no nickname. */
-export function useRideScooter({ ride, serverRide }: OwnRide): {
+export function useRideScooterNames({ ride, serverRide }: OwnRide): {
   nickname: string | null;
   modelName: string | null;
 } {

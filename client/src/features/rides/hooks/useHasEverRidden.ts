@@ -1,0 +1,8 @@
+import { useRider } from "../../../composition/useRider";
+import { useRiderProfile } from "../../profiles/api/riders";
+
+/** True when the rider has a verified ride of any age. False while that is unknown. */
+export function useHasEverRidden(): boolean {
+  const totals = useRiderProfile(useRider().profileId).data?.profileDetails?.totals;
+  return totals !== undefined && totals.rideCount > 0;
+}
