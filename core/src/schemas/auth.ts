@@ -11,7 +11,7 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .max(50)
   .transform((code) => code.replace(/[\s-]/g, ""))

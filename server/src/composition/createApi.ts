@@ -66,7 +66,8 @@ export function createApi(dependencies: Dependencies): Express {
   api.use(
     createRequestLogger(dependencies),
     helmet(),
-    compression(),
+    // On a large territory, level 1 takes under half the time of the default for a tenth more bytes.
+    compression({ level: 1 }),
     express.json({ limit: MAX_BODY_BYTES }),
   );
   api.use((_request, response, next) => {

@@ -6,12 +6,6 @@ import type { Dependencies } from "./dependencies";
 /** For each of the two runners. With their LISTEN connections they use at most the pool's 10. */
 const CONCURRENT_JOB_COUNT = 4;
 
-/** A job slot exits when its connection drops while it releases a job. By default that stops the whole runner. */
-const REPLACE_EXITED_SLOT: GraphileConfig.Plugin = {
-  name: "ReplaceExitedSlot",
-  worker: { middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() } },
-};
-
 interface Worker {
   /** Settles when a runner has ended, after stop or after an error. */
   exit: Promise<void>;
@@ -26,7 +20,6 @@ export async function createWorker(dependencies: Dependencies): Promise<Worker> 
     logger: createJobLogger(dependencies.logger),
     concurrency: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
-    preset: { plugins: [REPLACE_EXITED_SLOT] },
   };
   const runners = [
     await run({

@@ -25,11 +25,12 @@ const SELECT_VOLTS_ITEMS = `
       )
     ) FROM rides WHERE rides.id = latest.ride_id
   ) AS fields
-  FROM active_volt_notifications AS latest
-  WHERE latest.owner_id = $1 AND NOT EXISTS (
-    SELECT FROM active_volt_notifications
-    WHERE ride_id = latest.ride_id AND (created_at, giver_id) > (latest.created_at, latest.giver_id)
-  )`;
+  FROM rides AS own_rides
+  CROSS JOIN LATERAL (
+    SELECT created_at, ride_id FROM active_volt_notifications
+    WHERE ride_id = own_rides.id ORDER BY created_at DESC LIMIT 1
+  ) AS latest
+  WHERE own_rides.owner_id = $1`;
 
 const FOLLOW_KIND = "CASE follows.state WHEN 'pending' THEN 'followRequest' ELSE 'newFollower' END";
 

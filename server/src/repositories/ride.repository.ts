@@ -4,7 +4,7 @@ import type { TimeKeyset } from "../http/pagination";
 import { CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START, IS_BLOCKED } from "./visibility.sql";
 
 /** Selects the rides that viewer $1 may see, as Ride objects. Append further conditions with AND. */
-export const SELECT_VISIBLE_RIDES = `
+const SELECT_VISIBLE_RIDES = `
   SELECT rides.id, owner.id AS "ownerId", owner.handle AS "ownerHandle", scooter_id AS "scooterId",
     (
       SELECT brand || ' ' || model FROM scooter_models

@@ -15,20 +15,21 @@ export function findTerritorySummary(
   db: Queryable,
   profileId: string,
 ): Promise<Omit<Territory, "cellIds"> | null> {
+  // node-postgres parses JSON several times faster than an array literal.
   return queryOptionalRow(
     db,
     `SELECT owner.cell_count AS "cellCount", ranks.*,
-       ARRAY(
+       to_json(ARRAY(
          SELECT cell_id FROM hex_cells WHERE first_ride_id = ANY(ARRAY(
            SELECT id FROM rides WHERE owner_id = $1
              AND date_trunc('week', local_date::timestamp) = date_trunc('week', now() AT TIME ZONE cities.time_zone)
          ))
-       ) AS "weekCellIds",
-       ARRAY(
+       )) AS "weekCellIds",
+       to_json(ARRAY(
          SELECT cell_id FROM hex_cells WHERE first_ride_id = (
            SELECT id FROM rides WHERE owner_id = $1 AND new_cell_count > 0 ORDER BY started_at DESC LIMIT 1
          )
-       ) AS "latestCellIds"
+       )) AS "latestCellIds"
      FROM profiles AS owner
      JOIN cities ON cities.id = owner.city_id
      LEFT JOIN LATERAL (
