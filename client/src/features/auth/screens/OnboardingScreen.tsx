@@ -1,9 +1,7 @@
 import LogOut from "lucide-react-native/icons/log-out";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { IconButton } from "../../../components/IconButton";
-import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
@@ -27,7 +25,6 @@ export function OnboardingScreen() {
         />
       </ScreenHeader>
       <ScrollContent gap={20}>
-        <Notice icon={ShieldCheck} tone="primary" message={t("onboarding.privacy")} />
         {state.status === "onboarding" && <OnboardingForm api={state.api} />}
       </ScrollContent>
     </Screen>

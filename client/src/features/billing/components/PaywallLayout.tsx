@@ -7,8 +7,14 @@ import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { navigateBack } from "../../../navigation/navigateBack";
 
+interface PaywallLayoutProps {
+  footer: ReactNode;
+  /** Set when children are likely to scroll under the footer. */
+  hasDivider?: boolean;
+}
+
 /** children scroll. The close button and footer stay in view on a small phone. */
-export function PaywallLayout({ footer, children }: PropsWithChildren<{ footer: ReactNode }>) {
+export function PaywallLayout({ footer, hasDivider, children }: PropsWithChildren<PaywallLayoutProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -25,7 +31,9 @@ export function PaywallLayout({ footer, children }: PropsWithChildren<{ footer: 
         <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "center", gap: 14, padding: 16 }}>
           {children}
         </ScrollView>
-        <View className="gap-2 px-4 pb-1 pt-2">{footer}</View>
+        <View className={`gap-2 px-4 pb-1 pt-2 ${hasDivider ? "border-t border-outline" : ""}`}>
+          {footer}
+        </View>
       </View>
     </Screen>
   );

@@ -30,6 +30,7 @@ export function ProOffer({ feature, checkout }: { feature?: ProFeature; checkout
 
   return (
     <PaywallLayout
+      hasDivider={isCompact}
       footer={
         <>
           <CheckoutNotice checkout={checkout} />

@@ -25,9 +25,10 @@ interface MaintenanceItemFormProps {
 export function MaintenanceItemForm({ scooterId, item }: MaintenanceItemFormProps) {
   const { t } = useTranslation(["maintenance", "common"]);
   const { units, formatNumber } = useFormatters();
-  const { formatKilometres, formatKilometresInput } = useKilometreFormatters();
+  const { convertKilometres, formatKilometresInput } = useKilometreFormatters();
   const saveItem = useSaveMaintenanceItem(scooterId, item?.id);
   const isCustom = !item || item.kind === "custom";
+  const maxDistance = formatNumber(Math.floor(convertKilometres(MAX_INTERVAL_KM)));
   const form = useForm({
     resolver: zodResolver(createItemFormSchema({ units, isCustom })),
     defaultValues: {
@@ -66,7 +67,7 @@ export function MaintenanceItemForm({ scooterId, item }: MaintenanceItemFormProp
         control={form.control}
         name="intervalKm"
         label={t("itemForm.distance")}
-        invalidMessage={t("itemForm.distanceInvalid", { max: formatKilometres(MAX_INTERVAL_KM) })}
+        invalidMessage={t("itemForm.distanceInvalid", { max: `${maxDistance} ${units}` })}
         unit={units}
         inputMode="decimal"
       />
