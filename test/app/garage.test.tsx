@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { DocumentRepository } from "@kickwatt/client/src/features/documents/DocumentRepository";
 import { deleteRiderDocuments } from "@kickwatt/client/src/features/documents/deleteRiderDocuments";
 import { act, screen } from "@testing-library/react-native";
+import { createTestPage } from "../inMemoryServer/fixtures";
 import { createGaragePhone } from "./support/garageFixtures";
 import { advanceTime, enterText, pressButton, pressControl } from "./support/interactions";
 import { startRide } from "./support/rideControls";
@@ -174,6 +175,28 @@ describe("documents", () => {
 
     expect(await repository.listDocuments()).toMatchObject([{ fileName: "other.jpg" }]);
     expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);
+  });
+
+  test("a scooter that another phone removed loses its photos at the next fetch", async () => {
+    const { phone, scooter } = await openDocuments();
+    await addInvoice();
+    phone.server.stubResponse("GET /scooters", { ...createTestPage([]), removedIds: [scooter.id] });
+
+    await act(() => phone.rider.queryClient.invalidateQueries());
+    await screen.findByText("This scooter isn't in your garage");
+
+    expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);
+  });
+
+  test("a scooter that is only absent from a response keeps its photos", async () => {
+    const { phone } = await openDocuments();
+    await addInvoice();
+    phone.server.stubResponse("GET /scooters", { ...createTestPage([]), removedIds: [] });
+
+    await act(() => phone.rider.queryClient.invalidateQueries());
+    await screen.findByText("This scooter isn't in your garage");
+
+    expect(phone.fakes.photos.store.getState().fileNames).toEqual(["Invoice-1.svg"]);
   });
 
   test("deleteRiderDocuments deletes the rider's photos and keeps another account's", async () => {

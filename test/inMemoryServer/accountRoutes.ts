@@ -100,7 +100,10 @@ export const ACCOUNT_ROUTES: SessionRoutes = {
 
   "GET /scooter-models": () => createResponse(createTestPage(SCOOTER_MODELS)),
   "GET /scooters": ({ state, account }) =>
-    createResponse(createTestPage(state.scooters.filter(({ ownerId }) => ownerId === account.id))),
+    createResponse({
+      ...createTestPage(state.scooters.filter(({ ownerId }) => ownerId === account.id)),
+      removedIds: [],
+    }),
 
   "POST /scooters": ({ state, account, body }) => {
     const request = createScooterRequestSchema.parse(body);

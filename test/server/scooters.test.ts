@@ -202,6 +202,18 @@ describe("after a downgrade", () => {
   });
 });
 
+test("GET /scooters lists only the viewer's removed scooters in removedIds", async () => {
+  const rider = await server.createRider({ isPro: true });
+  const otherRider = await server.createRider();
+  await addScooter(rider);
+  await server.sendRequest(rider, `DELETE /scooters/${rider.scooterId}`);
+  await server.sendRequest(otherRider, `DELETE /scooters/${otherRider.scooterId}`);
+
+  const { body } = await server.sendRequest(rider, "GET /scooters");
+
+  expect(body.removedIds).toEqual([rider.scooterId]);
+});
+
 test("GET /scooters/:id/discount-codes returns the brand's codes up to their last valid day", async () => {
   const rider = await server.createRider({ modelName: "NIU KQi3 Pro" });
   await server.queryRows(

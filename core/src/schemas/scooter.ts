@@ -33,7 +33,11 @@ export const scooterSchema = z.object({
   createdAt: timestampSchema,
 });
 export type Scooter = z.infer<typeof scooterSchema>;
-export const scooterPageSchema = createPageSchema(scooterSchema);
+export const scooterPageSchema = createPageSchema(scooterSchema).extend({
+  /** Every scooter that the rider has removed. A removal is permanent. */
+  removedIds: z.array(idSchema),
+});
+export type ScooterPage = z.infer<typeof scooterPageSchema>;
 
 export const createScooterRequestSchema = z.object({
   modelId: idSchema,

@@ -24,6 +24,15 @@ export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]>
   );
 }
 
+export async function findRemovedScooterIds(db: Queryable, ownerId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    "SELECT id FROM scooters WHERE owner_id = $1 AND removed_at IS NOT NULL",
+    [ownerId],
+  );
+  return rows.map(({ id }) => id);
+}
+
 /** Returns the new scooter's id. */
 export async function insertScooter(
   db: Queryable,

@@ -6,6 +6,7 @@ import {
   type DiscountCode,
   type Scooter,
   type ScooterModel,
+  type ScooterPage,
   type UpdateScooterRequest,
 } from "@kickwatt/core/schemas/scooter";
 import type { Dependencies } from "../composition/dependencies";
@@ -21,6 +22,7 @@ import {
 import { lockProfile } from "../repositories/profile.repository";
 import {
   clearNfcTagId,
+  findRemovedScooterIds,
   findScooters,
   insertScooter,
   isScooterOwner,
@@ -36,8 +38,12 @@ export async function listScooterModels({ pool }: Dependencies): Promise<Page<Sc
   return { items: await findScooterModels(pool), nextCursor: null };
 }
 
-export async function listScooters({ pool }: Dependencies, viewer: Viewer): Promise<Page<Scooter>> {
-  return { items: await findScooters(pool, viewer.id), nextCursor: null };
+export async function listScooters({ pool }: Dependencies, viewer: Viewer): Promise<ScooterPage> {
+  return {
+    items: await findScooters(pool, viewer.id),
+    nextCursor: null,
+    removedIds: await findRemovedScooterIds(pool, viewer.id),
+  };
 }
 
 /** Throws not_found for a removed scooter and for another rider's. */

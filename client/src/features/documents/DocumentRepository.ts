@@ -38,9 +38,9 @@ export class DocumentRepository {
     await this.services.database.runStatement("DELETE FROM documents WHERE id = ?", [id]);
   }
 
-  async deleteScooterDocuments(scooterId: string): Promise<void> {
+  async deleteScooterDocuments(scooterIds: string[]): Promise<void> {
     for (const document of await this.listDocuments()) {
-      if (document.scooterId === scooterId) await this.deleteDocument(document);
+      if (scooterIds.includes(document.scooterId)) await this.deleteDocument(document);
     }
   }
 }

@@ -10,6 +10,7 @@ import {
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { hasErrorCode } from "../../../api/ApiClient";
 import { useRider } from "../../../composition/useRider";
+import { useServices } from "../../../composition/useServices";
 import { useDocumentRepository } from "../../documents/api/documents";
 
 /** Also the prefix of every query about one scooter. */
@@ -24,13 +25,19 @@ export function useScooterModels() {
   });
 }
 
-/** The rider's scooters, the most recently used first. */
+/** The rider's scooters, the most recently used first. A fetch also deletes the documents of removed scooters. */
 export function useScooters() {
   const { api } = useRider();
+  const { crashReporter } = useServices();
+  const documentRepository = useDocumentRepository();
   return useQuery({
     queryKey: SCOOTERS_QUERY_KEY,
-    queryFn: async () =>
-      (await api.sendRequest(scooterPageSchema, { method: "GET", path: "/scooters" })).items,
+    queryFn: async () => {
+      const page = await api.sendRequest(scooterPageSchema, { method: "GET", path: "/scooters" });
+      // Absence from items does not prove a removal: an outdated response also lacks a new scooter.
+      documentRepository.deleteScooterDocuments(page.removedIds).catch(crashReporter.reportError);
+      return page.items;
+    },
   });
 }
 
@@ -72,7 +79,7 @@ export function useRemoveScooter(scooterId: string) {
   return useMutation({
     mutationFn: async () => {
       await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/scooters/${scooterId}` });
-      await documentRepository.deleteScooterDocuments(scooterId);
+      await documentRepository.deleteScooterDocuments([scooterId]);
     },
     onSuccess: refreshScooters,
   });
