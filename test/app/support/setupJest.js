@@ -1,5 +1,6 @@
 const AsyncStorage = require("@react-native-async-storage/async-storage");
-const { configure } = require("@testing-library/react-native");
+const { notifyManager } = require("@tanstack/react-query");
+const { act, configure } = require("@testing-library/react-native");
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -24,6 +25,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// A query can notify its observers between two steps of a test.
+notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
 
 configure({ asyncUtilTimeout: 3000 });
 
