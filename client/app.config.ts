@@ -44,6 +44,7 @@ const PERMISSION_PLUGINS: Plugins = [
 
 const ENTRY_POINT_PLUGINS: Plugins = [
   ["./plugins/withRideEntryPoints", { linkHost }],
+  "./plugins/withReplayedIntentFlag",
   [
     "expo-widgets",
     {

@@ -5,7 +5,14 @@ import { APP_ID, APP_SCHEME } from "@kickwatt/core/links/startLink";
 import { afterAll, describe, expect, test } from "vitest";
 import { CLIENT_DIRECTORY, LINK_HOST, runExpo } from "./runExpo";
 
-const PREBUILD_INPUTS = ["package.json", "app.config.ts", "index.ts", "assets", "plugins"];
+const PREBUILD_INPUTS = [
+  "package.json",
+  "app.config.ts",
+  "react-native.config.js",
+  "index.ts",
+  "assets",
+  "plugins",
+];
 
 /** Prebuilds a copy of the client, so that a developer's own android/ and ios/ stay untouched. */
 async function prebuildCopy(variables: Record<string, string>) {
@@ -23,7 +30,26 @@ async function prebuildCopy(variables: Record<string, string>) {
     '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
   );
   await runExpo(directory, ["prebuild", "--no-install"], variables);
-  return { readFile: (filePath: string) => readFileSync(path.join(directory, filePath), "utf8") };
+  return { directory, readFile: (filePath: string) => readFileSync(path.join(directory, filePath), "utf8") };
+}
+
+function runAutolinking(projectDirectory: string, command: string, platform: string): string {
+  const cliArguments = [
+    "--no-install",
+    "expo-modules-autolinking",
+    command,
+    "--json",
+    "--platform",
+    platform,
+  ];
+  return execFileSync("npx", [...cliArguments, "--project-root", projectDirectory], { encoding: "utf8" });
+}
+
+function listCrashlyticsPhaseNames(projectDirectory: string): string[] {
+  const { dependencies } = JSON.parse(runAutolinking(projectDirectory, "react-native-config", "ios"));
+  return dependencies["@react-native-firebase/crashlytics"].platforms.ios.scriptPhases.map(
+    (phase: { name: string }) => phase.name,
+  );
 }
 
 const plainBuild = await prebuildCopy({});
@@ -79,6 +105,11 @@ describe("a build without keys", () => {
       MANIFEST,
       new RegExp(`autoVerify="true"[^>]*>\\s*<action[^>]*VIEW"/>\\s*<data[^>]*${LINK_HOST}`),
     ],
+    [
+      "the flag on a recreated activity's intent",
+      "android/app/src/main/java/app/kickwatt/MainActivity.kt",
+      /savedInstanceState != null\) intent\.addFlags\([\w.]+LAUNCHED_FROM_HISTORY\)[^]*super\.onCreate/,
+    ],
     ["the backup rules up to Android 11", MANIFEST, 'fullBackupContent="@xml/secure_store_backup_rules"'],
     [
       "the backup rules from Android 12",
@@ -106,18 +137,11 @@ describe("a build without keys", () => {
     ["android", "app.kickwatt.device.LaunchLinkModule"],
     ["apple", "BackupExclusionSubscriber"],
   ])("links the local module on %s", (platform, expectedClass) => {
-    const cliArguments = [
-      "--no-install",
-      "expo-modules-autolinking",
-      "resolve",
-      "--json",
-      "--platform",
-      platform,
-    ];
+    expect(runAutolinking(CLIENT_DIRECTORY, "resolve", platform)).toContain(expectedClass);
+  });
 
-    expect(execFileSync("npx", cliArguments, { cwd: CLIENT_DIRECTORY, encoding: "utf8" })).toContain(
-      expectedClass,
-    );
+  test("has no Crashlytics symbol upload, which would fail the iOS build", () => {
+    expect(listCrashlyticsPhaseNames(plainBuild.directory)).toEqual([]);
   });
 });
 
@@ -130,5 +154,11 @@ describe("a build with Maps keys and Firebase files", () => {
     ["Firebase's pods without Swift Package Manager", "ios/Podfile", "$RNFirebaseDisableSPM = true"],
   ])("has %s", (_name, filePath, expectedContent) => {
     expect(configuredBuild.readFile(filePath)).toContain(expectedContent);
+  });
+
+  test("has the Crashlytics symbol upload", () => {
+    expect(listCrashlyticsPhaseNames(configuredBuild.directory)).toEqual([
+      "[RNFB] Crashlytics Configuration",
+    ]);
   });
 });
