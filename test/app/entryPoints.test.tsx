@@ -181,6 +181,16 @@ describe("writing a sticker", () => {
     expect(phone.fakes.nfc.store.getState().stickerUrl).toBeNull();
   });
 
+  test("closes its sheet when the new sticker starts a ride", async () => {
+    await openStickerSheet();
+    await advanceTime(STICKER_DELAY_MS);
+
+    act(() => router.navigate(`/link/start?scooter=${rider.scooter.id}`));
+
+    await screen.findByText("Finish");
+    expect(screen.queryByText("Your sticker is ready", { includeHiddenElements: true })).toBeNull();
+  });
+
   test("is not offered without NFC hardware", async () => {
     phone.fakes.nfc.store.setState({ hardware: "absent" });
 

@@ -10,6 +10,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.fn(() => null),
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+jest.mock("expo-router", () => ({ useNavigation: () => ({ addListener: jest.fn() }) }));
 
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
 // A timestamp without an offset is parsed in the local time zone.
