@@ -48,9 +48,11 @@ export function TextField({
           style={{ backgroundColor: colors.surface }}
         />
         {unit ? (
-          <AppText variant="strong" color="onSurfaceVariant" className="pointer-events-none absolute right-4">
-            {unit}
-          </AppText>
+          <View className="pointer-events-none absolute right-4">
+            <AppText variant="strong" color="onSurfaceVariant">
+              {unit}
+            </AppText>
+          </View>
         ) : null}
         {Icon && (
           <View className="pointer-events-none absolute left-4">
