@@ -6,8 +6,10 @@ jest.mock("expo-notifications", () => ({
   SchedulableTriggerInputTypes: { DATE: "date" },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -64,6 +66,14 @@ test("cancels a reminder only after its scheduling has finished", async () => {
   await Promise.all([push.schedule(REMINDER), push.cancelReminder("brakes")]);
   expect(library.scheduleNotificationAsync.mock.invocationCallOrder[0]).toBeLessThan(
     library.cancelScheduledNotificationAsync.mock.invocationCallOrder[0],
+  );
+});
+
+test("cancels all reminders only after a pending scheduling has finished", async () => {
+  const push = createExpoPushService();
+  await Promise.all([push.schedule(REMINDER), push.cancelAllReminders()]);
+  expect(library.scheduleNotificationAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    library.cancelAllScheduledNotificationsAsync.mock.invocationCallOrder[0],
   );
 });
 

@@ -32,6 +32,11 @@ async function scheduleReminder({ id, title, body, fireAtMs, path }: LocalRemind
   });
 }
 
+async function removeAllNotifications(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
 function subscribeToMessages(handler: (message: PushMessage) => void): () => void {
   function reportNotification(notification: Notifications.Notification, isOpened: boolean): void {
     const path = notification.request.content.data?.path;
@@ -79,15 +84,11 @@ export function createExpoPushService(): PushService {
     schedule: (reminder) => runInOrder(() => scheduleReminder(reminder)),
     cancelReminder: (reminderId) =>
       runInOrder(() => Notifications.cancelScheduledNotificationAsync(reminderId)),
+    cancelAllReminders: () => runInOrder(removeAllNotifications),
 
     async requestPermission() {
       await createChannel();
       return convertPermission(await Notifications.requestPermissionsAsync());
-    },
-
-    async cancelAllReminders() {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
     },
   };
 }
