@@ -1,5 +1,5 @@
 import { router, type ErrorBoundaryProps } from "expo-router";
-import ZapOff from "lucide-react-native/icons/zap-off";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/EmptyState";
@@ -27,7 +27,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <Screen>
       <EmptyState
-        icon={ZapOff}
+        icon={TriangleAlert}
         tone="warning"
         title={t("title")}
         message={t(isRideRunning ? "rideRunning" : "message")}
