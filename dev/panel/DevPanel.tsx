@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 import type { DevTools } from "../entry/DevTools";
+import { PanelSection, PanelText } from "./controls";
 import { DeviceSection } from "./sections/DeviceSection";
 import { EntryPointSection } from "./sections/EntryPointSection";
 import { LoginSection } from "./sections/LoginSection";
@@ -27,6 +28,12 @@ const SECTIONS = [
 export function DevPanel(tools: DevTools) {
   return (
     <ScrollView>
+      <PanelSection title="Development tools">
+        <PanelText>
+          Choose Pro rider, then Start ride in the app. In a browser, the ride simulator supplies the GPS. A
+          release build has none of this.
+        </PanelText>
+      </PanelSection>
       {SECTIONS.map((Section, index) => (
         <Section key={index} {...tools} />
       ))}

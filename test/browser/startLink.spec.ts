@@ -13,5 +13,4 @@ test("a sticker that the app wrote starts a ride", async ({ page }) => {
   await clickButton(page, "Tap written sticker");
 
   await expect(getVisibleText(page, "Recording")).toBeVisible();
-  await page.screenshot({ path: "/tmp/wide.png" });
 });
