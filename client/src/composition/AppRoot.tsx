@@ -5,9 +5,8 @@ import { useEffect, useState } from "react";
 import { getLaunchPath } from "../features/startLink/core/launchPath";
 import { AppProviders } from "./AppProviders";
 import type { AppServices } from "./createAppServices";
+import { routeContext } from "./routeContext";
 import { useServices } from "./useServices";
-
-const routeContext = require.context("../../app", true, /\.tsx?$/);
 
 void preventAutoHideAsync();
 

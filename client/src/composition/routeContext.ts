@@ -1,0 +1,2 @@
+/** The route files. Metro resolves the directory while it bundles. */
+export const routeContext = require.context("../../app", true, /\.tsx?$/);
