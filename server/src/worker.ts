@@ -7,7 +7,9 @@ async function runWorker(): Promise<void> {
   const dependencies = createDependencies(readEnvironment(environmentSchema));
   // graphile-worker does not await the query that releases a job, so a dropped connection would end the process.
   // The job stays locked, and requeue_stalled_rides enqueues its ride again.
-  process.on("unhandledRejection", (error) => dependencies.logger.error({ err: error }, "Unhandled rejection"));
+  process.on("unhandledRejection", (error) =>
+    dependencies.logger.error({ err: error }, "Unhandled rejection"),
+  );
   const worker = await createWorker(dependencies);
   dependencies.logger.info("Worker is running");
 
