@@ -48,6 +48,15 @@ describe("overview", () => {
     expect(await listLabels(/^(Kilometre|Mile|Last) \d/)).toEqual(expectedLabels);
   });
 
+  test("names a fastest partial split by its distance", async () => {
+    await openOfflineReport({}, [
+      { seconds: 200, speedKmh: 18 },
+      { seconds: 120, speedKmh: 24 },
+    ]);
+
+    expect(await screen.findByText("Fastest: last 0.80 km")).toBeOnTheScreen();
+  });
+
   test("shows the climb as unknown for a ride without altitude", async () => {
     await openOfflineReport({}, [{ seconds: 200, speedKmh: 18, overrides: { alt: null } }]);
 

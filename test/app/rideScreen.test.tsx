@@ -105,6 +105,14 @@ describe("states", () => {
     expect(phone.fakes.location.openedSettingsCount).toBe(1);
   });
 
+  test("shows No GPS as soon as location is found switched off", async () => {
+    const phone = await launchRunningRide();
+    await phone.rideLegs({ seconds: 3, speedKmh: 18 });
+    phone.fakes.location.store.setState({ access: "servicesOff" });
+    await act(() => phone.services.recorder.refreshTracking());
+    expect(screen.getByText("No GPS")).toBeOnTheScreen();
+  });
+
   test("R9: opens into the same figures after process death", async () => {
     const phone = await launchRunningRide();
     await phone.rideLegs(RIDING);

@@ -9,7 +9,7 @@ import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
 import { navigateBack } from "../../../navigation/navigateBack";
 import { getScooterNames } from "../../garage/core/scooterNames";
-import { useLiveRide } from "../hooks/useLiveRide";
+import { useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { useRunningRideScooter } from "../hooks/useRunningRideScooter";
 import { RideIconButton } from "./RideIconButton";
 
@@ -23,7 +23,9 @@ const GPS_APPEARANCES = {
 export function RideHeader({ isLocked = false }: { isLocked?: boolean }) {
   const { t } = useTranslation("recording");
   const scooter = useRunningRideScooter();
-  const gpsState = useLiveRide((ride) => ride.gpsState);
+  const fault = useRecordingFault();
+  const isLocationUnavailable = fault !== null && fault !== "storage";
+  const gpsState = useLiveRide((ride) => (isLocationUnavailable ? "none" : ride.gpsState));
   const names = scooter && getScooterNames(scooter);
   return (
     <View className="-my-2.5 flex-row items-center">

@@ -7,14 +7,15 @@ import Radar from "lucide-react-native/icons/radar";
 import Timer from "lucide-react-native/icons/timer";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { EmptyState } from "../../../components/EmptyState";
 import { ListRow } from "../../../components/ListRow";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { ScrollContent } from "../../../components/ScrollContent";
 import { showErrorToast } from "../../../components/showToast";
+import { useContentPadding } from "../../../components/useContentPadding";
 import { useServices } from "../../../composition/useServices";
 import { navigateBack } from "../../../navigation/navigateBack";
 import { useLocationAccess } from "../hooks/useLocationAccess";
@@ -27,6 +28,7 @@ export function LocationAccessScreen() {
   const { t } = useTranslation("recording", { keyPrefix: "locationAccess" });
   const { scooterId } = useLocalSearchParams<{ scooterId?: string }>();
   const { location } = useServices();
+  const padding = useContentPadding();
   const { access, requestAccess } = useLocationAccess();
   const { mutate: startRide } = useStartRide("replace");
 
@@ -39,21 +41,23 @@ export function LocationAccessScreen() {
     <Screen>
       <ScreenHeader title={t("title")} />
       {access && access !== "granted" && (
-        <ScrollContent>
-          <EmptyState
-            icon={ACCESS_ICONS[access]}
-            tone={access === "undetermined" ? "primary" : "warning"}
-            title={t(`${access}.title`)}
-            message={t(`${access}.message`)}
-          />
-          <Card className="gap-1">
-            <ListRow
-              icon={Timer}
-              title={t("onlyWhileRiding.title")}
-              subtitle={t("onlyWhileRiding.message")}
+        <View className="flex-1 gap-3" style={padding}>
+          <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+            <EmptyState
+              icon={ACCESS_ICONS[access]}
+              tone={access === "undetermined" ? "primary" : "warning"}
+              title={t(`${access}.title`)}
+              message={t(`${access}.message`)}
             />
-            <ListRow icon={EyeOff} title={t("privateRoutes.title")} subtitle={t("privateRoutes.message")} />
-          </Card>
+            <Card className="gap-1">
+              <ListRow
+                icon={Timer}
+                title={t("onlyWhileRiding.title")}
+                subtitle={t("onlyWhileRiding.message")}
+              />
+              <ListRow icon={EyeOff} title={t("privateRoutes.title")} subtitle={t("privateRoutes.message")} />
+            </Card>
+          </ScrollView>
           {access === "undetermined" ? (
             <Button label={t("request")} onPress={requestAccess} />
           ) : (
@@ -62,7 +66,7 @@ export function LocationAccessScreen() {
               onPress={() => location.openSettings(access).catch(showErrorToast)}
             />
           )}
-        </ScrollContent>
+        </View>
       )}
     </Screen>
   );

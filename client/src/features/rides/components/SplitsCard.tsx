@@ -31,6 +31,12 @@ export function SplitsCard({ splits }: { splits: Split[] }) {
     .sort((a, b) => b.avgSpeedKmh - a.avgSpeedKmh);
   const fastestSplit = rankedSplits.length > 1 ? rankedSplits[0] : undefined;
 
+  function formatFastestLabel(split: Split): string {
+    return isCompleteSplit(split)
+      ? t("splits.fastest", { unit: units, number: split.index + 1 })
+      : t("splits.fastestPartial", { distance: joinQuantity(formatDistance(split.distanceM, 2)) });
+  }
+
   function createRow(split: Split): BarTableRow {
     const number = split.index + 1;
     const distance = formatDistance(split.distanceM, 2);
@@ -51,10 +57,7 @@ export function SplitsCard({ splits }: { splits: Split[] }) {
   const isCollapsible = unitSplits.length > MAX_ROW_COUNT;
   const visibleSplits = isCollapsible && !isExpanded ? unitSplits.slice(0, COLLAPSED_ROW_COUNT) : unitSplits;
   return (
-    <ReportCard
-      title={t("splits.title")}
-      detail={fastestSplit && t("splits.fastest", { unit: units, number: fastestSplit.index + 1 })}
-    >
+    <ReportCard title={t("splits.title")} detail={fastestSplit && formatFastestLabel(fastestSplit)}>
       <BarTable rows={visibleSplits.map(createRow)} />
       {isCollapsible && (
         <Button
