@@ -10,6 +10,8 @@ import { useSetting } from "../useSetting";
 import { ThemePreview } from "./ThemePreview";
 
 const THEMES = ["system", "dark", "light", "highContrast"] as const;
+/** At a larger scale, "Kontrast" is wider than its tile on a 360 pt screen. */
+const MAX_LABEL_SCALE = 1.2;
 const BADGE_CLASSES = "absolute -right-1 -top-1 h-6 w-6 items-center justify-center rounded-full";
 
 export function ThemePicker() {
@@ -50,7 +52,11 @@ export function ThemePicker() {
                 <Lock size={13} strokeWidth={2.6} color={colors.background} />
               </View>
             )}
-            <AppText variant={isSelected ? "label" : "caption"} className="text-center">
+            <AppText
+              variant={isSelected ? "label" : "caption"}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className="text-center"
+            >
               {label}
             </AppText>
           </Pressable>
