@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
-import { launchHeadlessApp } from "./testing/launchHeadlessApp";
-import { ManualVoltServer, RIDE_IDS } from "./testing/ManualVoltServer";
+import { launchHeadlessApp } from "./support/launchHeadlessApp";
+import { ManualVoltServer, RIDE_IDS } from "./support/ManualVoltServer";
 
-vi.mock("@react-native-async-storage/async-storage", () => import("./testing/memoryAsyncStorage"));
-vi.mock("./showRefusalToast", () => ({ showRefusalToast: vi.fn() }));
+vi.mock("@react-native-async-storage/async-storage", () => import("./support/memoryAsyncStorage"));
+vi.mock("@kickwatt/client/src/features/volts/showRefusalToast", () => ({ showRefusalToast: vi.fn() }));
 vi.useFakeTimers();
 
 const OTHER_VOLT_COUNT = 3;
@@ -62,11 +62,11 @@ async function runSteps(steps: Step[]) {
       case "refetchRide":
         return app.refetchRide(rideId);
       case "executeRequest":
-        return request?.execute();
+        return request?.executeRequest();
       case "deliverResponse":
         return request?.deliverResponse();
       case "failRequest":
-        return request?.fail();
+        return request?.failRequest();
       case "waitForRetry":
         return vi.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
       case "saveQueryCache":

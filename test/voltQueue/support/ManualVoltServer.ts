@@ -4,7 +4,7 @@ import {
   type HttpClient,
   type HttpRequest,
   type HttpResponse,
-} from "../../../ports/HttpClient";
+} from "@kickwatt/client/src/ports/HttpClient";
 
 export const RIDE_IDS = [
   "00000000-0000-4000-8000-000000000001",
@@ -14,11 +14,11 @@ const OWNER_ID = "00000000-0000-4000-8000-000000000009";
 
 interface OpenRequest extends HttpRequest {
   /** The request reaches the server. Its response is computed now and stays undelivered. */
-  execute(): void;
+  executeRequest(): void;
   /** Delivers the server's response, executing the request first if needed. */
   deliverResponse(): void;
   /** Ends the request with errorResponse or a timeout, whether or not it was executed. */
-  fail(errorResponse?: HttpResponse): void;
+  failRequest(errorResponse?: HttpResponse): void;
 }
 
 /** A server for unit tests, which decide when each request arrives and how it ends. A feed page holds one ride. */
@@ -30,17 +30,17 @@ export class ManualVoltServer implements HttpClient {
   sendRequest(request: HttpRequest): Promise<HttpResponse> {
     return new Promise((resolve, reject) => {
       let response: HttpResponse | undefined;
-      const execute = () => (response ??= { status: 200, body: this.routeRequest(request) });
+      const executeRequest = () => (response ??= { status: 200, body: this.routeRequest(request) });
       const closeRequest = (result: HttpResponse | undefined) => {
-        this.openRequests = this.openRequests.filter((other) => other.execute !== execute);
+        this.openRequests = this.openRequests.filter((other) => other.executeRequest !== executeRequest);
         if (result) resolve(result);
         else reject(new NetworkError(`${request.method} ${request.path} timed out`));
       };
       this.openRequests.push({
         ...request,
-        execute,
-        deliverResponse: () => closeRequest(execute()),
-        fail: closeRequest,
+        executeRequest,
+        deliverResponse: () => closeRequest(executeRequest()),
+        failRequest: closeRequest,
       });
     });
   }

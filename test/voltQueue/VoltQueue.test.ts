@@ -1,11 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
-import { launchHeadlessApp } from "./testing/launchHeadlessApp";
-import { ManualVoltServer, RIDE_IDS } from "./testing/ManualVoltServer";
+import { launchHeadlessApp } from "./support/launchHeadlessApp";
+import { ManualVoltServer, RIDE_IDS } from "./support/ManualVoltServer";
 
-vi.mock("@react-native-async-storage/async-storage", () => import("./testing/memoryAsyncStorage"));
-vi.mock("./showRefusalToast", () => ({ showRefusalToast: vi.fn() }));
+vi.mock("@react-native-async-storage/async-storage", () => import("./support/memoryAsyncStorage"));
+vi.mock("@kickwatt/client/src/features/volts/showRefusalToast", () => ({ showRefusalToast: vi.fn() }));
 
 const [RIDE_ID] = RIDE_IDS;
 const VOLTED = { voltCount: 1, hasVolted: true };
@@ -78,7 +78,7 @@ test.each([
   { description: "a proxy's 403", response: { status: 403, body: "<html>" } },
 ])("retries 2 s after $description", async ({ response }) => {
   const { server } = await launchWithVoltInFlight();
-  server.getOpenRequest("POST").fail(response);
+  server.getOpenRequest("POST").failRequest(response);
 
   await vi.advanceTimersByTimeAsync(1999);
   expect(await listOpenMethods(server)).toEqual([]);
@@ -93,7 +93,7 @@ test.each([
 ])("retries at once on $description", async ({ setState }) => {
   const { server } = await launchWithVoltInFlight();
   setState(false);
-  server.getOpenRequest("POST").fail();
+  server.getOpenRequest("POST").failRequest();
   await flushPromises();
 
   setState(true);
@@ -126,7 +126,7 @@ test("sends a volt once when storage is full", async () => {
 test("a response that was requested before a volt and arrives after it does not undo it", async () => {
   const { server, app } = await launchApp();
   app.refetchFeed();
-  server.getOpenRequest("GET").execute();
+  server.getOpenRequest("GET").executeRequest();
   app.giveVolt(RIDE_ID);
   await deliverResponse(server, "POST");
 
@@ -137,7 +137,7 @@ test("a response that was requested before a volt and arrives after it does not 
 
 test("a response that already includes the volt in flight does not count it twice", async () => {
   const { server, app } = await launchWithVoltInFlight();
-  server.getOpenRequest("POST").execute();
+  server.getOpenRequest("POST").executeRequest();
 
   app.refetchFeed();
   await deliverResponse(server, "GET");

@@ -1,3 +1,8 @@
+import { createApiClient } from "@kickwatt/client/src/api/ApiClient";
+import { CURSOR_PAGING } from "@kickwatt/client/src/api/paging";
+import { findRideVolts } from "@kickwatt/client/src/features/volts/core/findRideVolts";
+import { deriveRideVolts } from "@kickwatt/client/src/features/volts/core/voltState";
+import { VoltQueue } from "@kickwatt/client/src/features/volts/VoltQueue";
 import { createPageSchema } from "@kickwatt/core/schemas/common";
 import { rideVoltsSchema, voltStateSchema, type VoltState } from "@kickwatt/core/schemas/volt";
 import {
@@ -8,11 +13,6 @@ import {
   QueryObserver,
   type DehydratedState,
 } from "@tanstack/react-query";
-import { createApiClient } from "../../../api/ApiClient";
-import { CURSOR_PAGING } from "../../../api/paging";
-import { findRideVolts } from "../core/findRideVolts";
-import { deriveRideVolts } from "../core/voltState";
-import { VoltQueue } from "../VoltQueue";
 import type { ManualVoltServer } from "./ManualVoltServer";
 
 /** The volt queue and the queries around it, without components. */
