@@ -19,7 +19,7 @@ test("a card shows the rider, the figures and the new hexagons", async () => {
 
   expect(screen.getByText("1 h ago · Segway-Ninebot Max G30")).toBeOnTheScreen();
   expect(screen.getByLabelText("Ride by mara: 5.0 km in 15:00, top speed 25.0 km/h")).toBeOnTheScreen();
-  expect(screen.getByLabelText("11 new hexagons")).toHaveTextContent("+11");
+  expect(screen.getByRole("button", { name: /^mara, .*, 11 new hexagons$/ })).toHaveTextContent(/\+11/);
 });
 
 test("a card says that a hidden route is shared with friends only", async () => {

@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
-import { enterText, pressButton, pressControl } from "./support/interactions";
+import { createResponse } from "../inMemoryServer/state";
+import { advanceTime, enterText, pressButton, pressControl } from "./support/interactions";
 import { launchWithRider, PROFILE_DETAILS } from "./support/riderFixtures";
 
 describe("a rider's profile", () => {
@@ -103,6 +104,20 @@ describe("the visibility control", () => {
     await pressControl("radio", /^Followers/);
 
     expect(phone.rider.profileStore.getState().visibility).toBe("followers");
+  });
+
+  test("keeps the saved value when an earlier profile request answers late", async () => {
+    const latencyMs = 8000;
+    const { phone, server } = await launchWithRider("/profile", {}, "private");
+    const staleResponse = createResponse(phone.rider.profileStore.getState());
+    server.overrideRoute("GET /profile", () => {
+      server.restoreRoute("GET /profile");
+      return new Promise((resolve) => setTimeout(() => resolve(staleResponse), latencyMs));
+    });
+    act(() => void phone.rider.queryClient.refetchQueries({ queryKey: ["ownProfile"] }));
+    await pressControl("radio", /^Followers/);
+    await advanceTime(latencyMs);
+    expect(screen.getByRole("radio", { name: /^Followers/ })).toBeChecked();
   });
 
   test("saves Public only after a confirmation", async () => {

@@ -172,6 +172,15 @@ describe("the season card on Home", () => {
     expect(await screen.findByRole("timer", { name: /^7 days, 1 hour,/ })).toBeOnTheScreen();
   });
 
+  test("refetches a stale rank when the rider returns to the tab", async () => {
+    const phone = await openHome();
+    await pressControl("tab", "Feed");
+    phone.server.stubResponse("GET /seasons/current", { season: SPRING, cityRank: 15 });
+    await phone.rider.queryClient.invalidateQueries({ refetchType: "none" });
+    await pressControl("tab", "Home");
+    expect(await screen.findByText("#15 in Berlin")).toBeOnTheScreen();
+  });
+
   test("the rank opens the city's season board", async () => {
     const phone = await openHome();
 

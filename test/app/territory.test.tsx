@@ -74,6 +74,15 @@ test("shows the stored territory after a restart without signal", async () => {
   expect(screen.getByText(/^You're offline/)).toBeOnTheScreen();
 });
 
+test("shows a fetched territory that cannot be stored", async () => {
+  const phone = await openTerritory();
+  jest.spyOn(phone.rider.responseCache, "writeResponse").mockRejectedValue(new Error("disk is full"));
+  jest.spyOn(phone.fakes.crashReporter, "reportError").mockImplementation();
+  phone.server.stubResponse("GET /territory", { ...TERRITORY, cityRank: 8 });
+  act(() => void phone.rider.queryClient.refetchQueries({ queryKey: ["territory"] }));
+  expect(await screen.findByLabelText("In Berlin: #8")).toBeOnTheScreen();
+});
+
 test("invites a rider without cells to ride", async () => {
   await openTerritory({}, { cellCount: 0, worldRank: null, cityRank: null, cellIds: [] });
 

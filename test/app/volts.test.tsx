@@ -140,6 +140,18 @@ test("the sheet loads more givers at the end of its list", async () => {
   expect(await screen.findByText("ines")).toBeOnTheScreen();
 });
 
+test("the sheet stays open when a refetch pushes its ride out of the feed's loaded page", async () => {
+  const phone = await launchFeed(createTestRide({ voltCount: 1, hasVolted: true }));
+  await pressButton("You gave a volt");
+  phone.server.stubResponse("GET /feed", {
+    items: [createTestRide({ ownerHandle: "jonas" })],
+    nextCursor: null,
+  });
+  await refetchFeed(phone);
+  await screen.findByText("jonas");
+  expect(getButton("Take back volt")).toBeOnTheScreen();
+});
+
 test("an own ride shows its count and no volt button", async () => {
   await openOwnRide(createGiver("jonas"));
 

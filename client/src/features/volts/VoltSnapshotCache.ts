@@ -27,7 +27,7 @@ function getPages(pagedData: unknown): unknown[] {
   return pagedDataSchema.safeParse(pagedData).data?.pages ?? [];
 }
 
-/** Must be true for every query whose rides reach a VoltBar. Other responses, such as tracks, are too large to search. */
+/** Must be true for every query whose rides reach VoltControls. Other responses, such as tracks, are too large to search. */
 function isRideQuery([name, ...parameters]: QueryKey): boolean {
   return name === "ride" ? parameters.length === 1 : RIDE_LIST_QUERY_NAMES.includes(name);
 }

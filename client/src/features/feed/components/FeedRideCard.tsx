@@ -1,4 +1,5 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
+import type { RideVolts } from "@kickwatt/core/schemas/volt";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,11 +9,19 @@ import { Stat } from "../../../components/Stat";
 import { useRider } from "../../../composition/useRider";
 import { formatDuration, joinQuantity } from "../../../format/quantities";
 import { useFormatters } from "../../../format/useFormatters";
-import { VoltBar } from "../../volts/components/VoltBar";
+import { VoltControls } from "../../volts/components/VoltControls";
 import { RideOwnerRow } from "./RideOwnerRow";
 import { SharedRouteImage } from "./SharedRouteImage";
 
-export const FeedRideCard = memo(function FeedRideCard({ ride }: { ride: Ride }) {
+/** The usual height, for skeletons. */
+export const FEED_CARD_HEIGHT = 322;
+
+interface FeedRideCardProps {
+  ride: Ride;
+  onShowGivers: (ride: RideVolts) => void;
+}
+
+export const FeedRideCard = memo(function FeedRideCard({ ride, onShowGivers }: FeedRideCardProps) {
   const { t } = useTranslation(["feed", "common"]);
   const { queryClient } = useRider();
   const { formatDistance, formatSpeed } = useFormatters();
@@ -48,7 +57,7 @@ export const FeedRideCard = memo(function FeedRideCard({ ride }: { ride: Ride })
           <Stat className="flex-1" label={t("common:metrics.topSpeed")} {...topSpeed} />
         </View>
       </Pressable>
-      <VoltBar key={ride.id} ride={ride} />
+      <VoltControls key={ride.id} ride={ride} onShowGivers={onShowGivers} />
     </Card>
   );
 });

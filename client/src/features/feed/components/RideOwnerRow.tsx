@@ -17,29 +17,33 @@ export function RideOwnerRow({ ride }: { ride: Ride }) {
   // Keeps "12 min ago" current.
   useNowMs(MINUTE_MS);
   const subtitle = `${formatTimeAgo(ride.startedAt)} · ${ride.scooterModelName}`;
+  const hasNewCells = ride.newCellCount > 0;
+  const label = `${ride.ownerHandle}, ${subtitle}`;
 
   return (
-    <View className="flex-row items-center gap-2">
-      <Pressable
-        role="button"
-        aria-label={`${ride.ownerHandle}, ${subtitle}`}
-        accessibilityHint={t("openProfile")}
-        onPress={() => router.navigate(`/riders/${ride.ownerId}`)}
-        className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
-      >
-        <Avatar handle={ride.ownerHandle} />
-        <View className="flex-1">
-          <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+    <Pressable
+      role="button"
+      aria-label={hasNewCells ? `${label}, ${t("newHexagons", { count: ride.newCellCount })}` : label}
+      accessibilityHint={t("openProfile")}
+      onPress={() => router.navigate(`/riders/${ride.ownerId}`)}
+      className="min-h-11 flex-row items-center gap-3 active:opacity-60"
+    >
+      <Avatar handle={ride.ownerHandle} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="strong" numberOfLines={1} className="flex-1">
             {ride.ownerHandle}
           </AppText>
-          <AppText variant="caption">{subtitle}</AppText>
+          {hasNewCells && (
+            <View className="-mt-1.5 mb-px">
+              <Chip icon={Hexagon} label={`+${formatNumber(ride.newCellCount)}`} />
+            </View>
+          )}
         </View>
-      </Pressable>
-      {ride.newCellCount > 0 && (
-        <View accessible aria-label={t("newHexagons", { count: ride.newCellCount })}>
-          <Chip icon={Hexagon} label={`+${formatNumber(ride.newCellCount)}`} />
-        </View>
-      )}
-    </View>
+        <AppText variant="caption" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+      </View>
+    </Pressable>
   );
 }

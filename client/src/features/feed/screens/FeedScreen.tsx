@@ -2,20 +2,16 @@ import { router } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { flattenPages } from "../../../api/paging";
 import { AppText } from "../../../components/AppText";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
-import { PagedList } from "../../../components/PagedList";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { Skeleton } from "../../../components/Skeleton";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { ActivityBell } from "../../activity/components/ActivityBell";
-import { PendingRequestsNotice } from "../../profiles/components/PendingRequestsNotice";
+import { SentRequestsNotice } from "../../profiles/components/SentRequestsNotice";
 import { useFeed } from "../api/feed";
-import { FeedRideCard } from "../components/FeedRideCard";
-
-const CARD_HEIGHT = 322;
+import { FeedRideList } from "../components/FeedRideList";
 
 function openRiderSearch() {
   router.push("/find-riders");
@@ -24,6 +20,7 @@ function openRiderSearch() {
 export function FeedScreen() {
   const { t } = useTranslation("feed");
   const query = useFeed();
+  useRefetchOnFocus("feed");
   return (
     <Screen>
       <ScreenHeader title={t("title")} navigation="none">
@@ -35,15 +32,11 @@ export function FeedScreen() {
         />
         <ActivityBell />
       </ScreenHeader>
-      <PagedList
+      <FeedRideList
         query={query}
-        items={flattenPages(query.data)}
-        keyExtractor={(ride) => ride.id}
-        renderItem={(ride) => <FeedRideCard ride={ride} />}
-        skeleton={<Skeleton heights={[CARD_HEIGHT, CARD_HEIGHT]} />}
         emptyState={
           <>
-            <PendingRequestsNotice />
+            <SentRequestsNotice />
             <EmptyState
               icon={Users}
               title={t("empty.title")}

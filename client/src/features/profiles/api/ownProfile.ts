@@ -1,13 +1,23 @@
 import { profileSchema, type UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
-import { useMutation } from "@tanstack/react-query";
-import type { RiderServices } from "../../../composition/createRiderServices";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { MEMORY_ONLY } from "../../../api/queryClient";
 import { useRider } from "../../../composition/useRider";
 
+const OWN_PROFILE_KEY = ["ownProfile"];
+
 /** Fetches the own profile into the store that useProfile reads. */
-export async function refreshOwnProfile({ api, profileStore }: RiderServices) {
-  const profile = await api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
-  profileStore.setState(profile);
-  return profile;
+export function useOwnProfileRefresh(): void {
+  const { api, profileStore } = useRider();
+  useQuery({
+    queryKey: OWN_PROFILE_KEY,
+    queryFn: async ({ signal }) => {
+      const profile = await api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
+      // A cancelled request can return the profile from before an update.
+      if (!signal.aborted) profileStore.setState(profile);
+      return profile;
+    },
+    ...MEMORY_ONLY,
+  });
 }
 
 export function useUpdateProfile() {
@@ -15,7 +25,8 @@ export function useUpdateProfile() {
   return useMutation({
     mutationFn: (body: UpdateProfileRequest) =>
       api.sendRequest(profileSchema, { method: "PATCH", path: "/profile", body }),
-    onSuccess: (profile) => {
+    onSuccess: async (profile) => {
+      await queryClient.cancelQueries({ queryKey: OWN_PROFILE_KEY });
       profileStore.setState(profile);
       // The handle and the city appear in most responses.
       void queryClient.invalidateQueries();

@@ -12,7 +12,7 @@ import { PagedList } from "../../../components/PagedList";
 import { useProfile } from "../../../composition/useRider";
 import { useFollowList } from "../api/follows";
 import { FollowListRow } from "./FollowListRow";
-import { PendingRequestsNotice } from "./PendingRequestsNotice";
+import { SentRequestsNotice } from "./SentRequestsNotice";
 import { ReceivedRequestsNotice } from "./ReceivedRequestsNotice";
 import { RiderActionsSheet } from "./RiderActionsSheet";
 import { RiderListSkeleton } from "./RiderRow";
@@ -20,7 +20,7 @@ import { RiderListSkeleton } from "./RiderRow";
 function FollowListNotices({ direction }: { direction: FollowDirection }) {
   const { t } = useTranslation("profiles");
   const isPrivate = useProfile().visibility === "private";
-  if (direction === "outgoing") return <PendingRequestsNotice className="mb-3" />;
+  if (direction === "outgoing") return <SentRequestsNotice className="mb-3" />;
   return (
     <>
       <ReceivedRequestsNotice className="mb-3" />

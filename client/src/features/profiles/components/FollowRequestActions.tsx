@@ -24,12 +24,12 @@ function RequestButtons({ profileId, handle }: FollowRequestActionsProps) {
   const { queryClient } = useRider();
   const isPrivate = useProfile().visibility === "private";
   const playHaptic = useHaptics();
-  const acceptance = useAcceptFollower(profileId);
-  const refusal = useRemoveFollower(profileId);
+  const acceptMutation = useAcceptFollower(profileId);
+  const declineMutation = useRemoveFollower(profileId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isSaving = acceptance.isPending || refusal.isPending;
+  const isSaving = acceptMutation.isPending || declineMutation.isPending;
 
-  function showAcceptance() {
+  function handleAcceptSuccess() {
     playHaptic("success");
     showToast(t("request.acceptedToast", { handle }));
   }
@@ -42,15 +42,15 @@ function RequestButtons({ profileId, handle }: FollowRequestActionsProps) {
 
   function acceptRequest(request: AcceptFollowerRequest) {
     setIsSheetOpen(false);
-    acceptance.mutateAsync(request).then(showAcceptance, handleAcceptError);
+    acceptMutation.mutateAsync(request).then(handleAcceptSuccess, handleAcceptError);
   }
 
   function declineRequest() {
-    if (!isSaving) refusal.mutateAsync().catch(showErrorToast);
+    if (!isSaving) declineMutation.mutateAsync().catch(showErrorToast);
   }
 
-  if (acceptance.isSuccess) return <Chip icon={Check} label={t("request.accepted")} />;
-  if (refusal.isSuccess) return <Chip tone="onSurfaceVariant" label={t("request.declined")} />;
+  if (acceptMutation.isSuccess) return <Chip icon={Check} label={t("request.accepted")} />;
+  if (declineMutation.isSuccess) return <Chip tone="onSurfaceVariant" label={t("request.declined")} />;
 
   return (
     <View className="-mr-2 flex-row items-center">

@@ -7,13 +7,15 @@ import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { Skeleton } from "../../../components/Skeleton";
-import { FeedRideCard } from "../../feed/components/FeedRideCard";
+import { FEED_CARD_HEIGHT, FeedRideCard } from "../../feed/components/FeedRideCard";
+import { useVoltsSheet } from "../../volts/hooks/useVoltsSheet";
 import { useRecentRides } from "../api/riders";
 
 /** Another rider's latest rides. The profile around it shows the offline notice. */
 export function RecentRides({ profileId }: { profileId: string }) {
   const { t } = useTranslation("profiles");
   const { data: page, error, isPending, refetch } = useRecentRides(profileId);
+  const { voltsSheet, openVoltsSheet } = useVoltsSheet();
   const allRidesAction = {
     label: t("profile.allRides"),
     onPress: () => router.push(`/riders/${profileId}/rides`),
@@ -24,10 +26,10 @@ export function RecentRides({ profileId }: { profileId: string }) {
         title={t("profile.recentRides")}
         action={page?.nextCursor ? allRidesAction : undefined}
       />
-      {isPending && <Skeleton heights={[300]} />}
+      {isPending && <Skeleton heights={[FEED_CARD_HEIGHT]} />}
       {!page && error && <ErrorState error={error} onRetry={refetch} />}
       {page?.items.map((ride) => (
-        <FeedRideCard key={ride.id} ride={ride} />
+        <FeedRideCard key={ride.id} ride={ride} onShowGivers={openVoltsSheet} />
       ))}
       {page?.items.length === 0 && (
         <Card>
@@ -38,6 +40,7 @@ export function RecentRides({ profileId }: { profileId: string }) {
           />
         </Card>
       )}
+      {voltsSheet}
     </>
   );
 }

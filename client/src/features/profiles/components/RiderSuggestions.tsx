@@ -7,7 +7,7 @@ import { useFormatters } from "../../../format/useFormatters";
 import { useSuggestedRiders } from "../api/riders";
 import { FollowableRiderRow } from "./FollowableRiderRow";
 import { OwnHandleCard } from "./OwnHandleCard";
-import { PendingRequestsNotice } from "./PendingRequestsNotice";
+import { SentRequestsNotice } from "./SentRequestsNotice";
 import { RiderListSkeleton } from "./RiderRow";
 
 function SuggestedRiderRow({ rider }: { rider: SuggestedRider }) {
@@ -32,7 +32,7 @@ export function RiderSuggestions() {
   return (
     <ScrollContent onRefresh={query.refetch}>
       <OwnHandleCard />
-      <PendingRequestsNotice />
+      <SentRequestsNotice />
       <QueryContent query={query} skeleton={<RiderListSkeleton />}>
         {(riders) => (
           <>

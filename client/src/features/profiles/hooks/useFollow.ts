@@ -12,11 +12,11 @@ export function useFollow(profileId: string, queriedState: FollowState) {
   const { t } = useTranslation("profiles");
   const playHaptic = useHaptics();
   const mutation = useSetFollow(profileId);
-  const [answeredState, setAnsweredState] = useState<FollowState | null>(null);
+  const [responseState, setResponseState] = useState<FollowState | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
 
   useEffect(() => {
-    setAnsweredState(null);
+    setResponseState(null);
     if (queriedState === "none") setIsConfirming(false);
   }, [queriedState]);
 
@@ -29,10 +29,10 @@ export function useFollow(profileId: string, queriedState: FollowState) {
   function setFollow(shouldFollow: boolean) {
     setIsConfirming(false);
     playHaptic("selection");
-    mutation.mutateAsync(shouldFollow).then(setAnsweredState, showFollowError);
+    mutation.mutateAsync(shouldFollow).then(setResponseState, showFollowError);
   }
 
-  const followState = answeredState ?? queriedState;
+  const followState = responseState ?? queriedState;
   return {
     followState,
     isSaving: mutation.isPending,

@@ -1,7 +1,6 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
@@ -10,6 +9,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useProfile, useRider } from "../../../composition/useRider";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { ProfileBadges } from "../../achievements/components/ProfileBadges";
 import { ActivityBell } from "../../activity/components/ActivityBell";
 import { useRiderProfile } from "../api/riders";
@@ -28,16 +28,7 @@ export function OwnProfileScreen() {
   const profile = useProfile();
   const query = useRiderProfile(profile.id);
   const details = query.data?.profileDetails;
-
-  // A tab stays mounted, so returning to it would otherwise refetch nothing.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries(
-        { queryKey: ["profiles"], type: "active", stale: true },
-        { cancelRefetch: false },
-      );
-    }, [queryClient]),
-  );
+  useRefetchOnFocus("profiles");
 
   return (
     <Screen>

@@ -2,6 +2,7 @@ import { SECOND_MS } from "@kickwatt/core/units/conversions";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { useRider } from "../../../composition/useRider";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useCurrentSeason } from "../api/seasons";
 import { computeSeasonStatus, hasSeasonChanged, type SeasonStatus } from "../core/countdown";
 
@@ -27,6 +28,7 @@ export function useSeasonStatus(): { status: SeasonStatus | undefined; isPending
   const { data, isPending } = useCurrentSeason();
   const nowMs = useFocusedNowMs();
   const isOutdated = data !== undefined && hasSeasonChanged(data, nowMs);
+  useRefetchOnFocus("seasons");
 
   useFocusEffect(
     useCallback(() => {

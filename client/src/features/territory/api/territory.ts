@@ -3,12 +3,14 @@ import { MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
 import { useRider } from "../../../composition/useRider";
+import { useServices } from "../../../composition/useServices";
 
 const RESPONSE_CACHE_KEY = "territory";
 
 /** The rider's cells and ranks. The copy in SQLite is shown while the request runs, and stays if it fails. */
 export function useTerritory() {
   const { api, responseCache } = useRider();
+  const { crashReporter } = useServices();
   return useQuery({
     queryKey: ["territory", "own"],
     queryFn: async ({ client, queryKey }) => {
@@ -17,7 +19,7 @@ export function useTerritory() {
         if (cachedTerritory) client.setQueryData(queryKey, cachedTerritory, { updatedAt: 0 });
       }
       const territory = await api.sendRequest(territorySchema, { method: "GET", path: "/territory" });
-      await responseCache.writeResponse(RESPONSE_CACHE_KEY, territory);
+      await responseCache.writeResponse(RESPONSE_CACHE_KEY, territory).catch(crashReporter.reportError);
       return territory;
     },
     ...MEMORY_ONLY,

@@ -1,5 +1,4 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryContent } from "../../../components/QueryContent";
 import { Screen } from "../../../components/Screen";
@@ -7,7 +6,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
-import { useRider } from "../../../composition/useRider";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useIsPro } from "../../billing/hooks/useIsPro";
 import { useTerritory } from "../api/territory";
 import { EmptyTerritory } from "../components/EmptyTerritory";
@@ -17,22 +16,12 @@ import { selectFocusCellId } from "../core/mapFocus";
 
 export function TerritoryScreen() {
   const { t } = useTranslation();
-  const { queryClient } = useRider();
   const query = useTerritory();
   const territory = query.data;
   const focusCellId = useMemo(() => territory && selectFocusCellId(territory), [territory]);
   const [isHeatMapSelected, setIsHeatMapSelected] = useState(false);
   const isHeatMapOn = useIsPro() && isHeatMapSelected;
-
-  // A map has no pull to refresh, and the tab stays mounted.
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries(
-        { queryKey: ["territory"], type: "active", stale: true },
-        { cancelRefetch: false },
-      );
-    }, [queryClient]),
-  );
+  useRefetchOnFocus("territory");
 
   return (
     <Screen>

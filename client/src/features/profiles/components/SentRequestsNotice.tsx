@@ -5,7 +5,7 @@ import { Notice } from "../../../components/Notice";
 import { SENT_REQUESTS, useFollowCount } from "../api/follows";
 
 /** Says how many of the follow requests that the rider sent are pending. Renders nothing for none. */
-export function PendingRequestsNotice({ className }: { className?: string }) {
+export function SentRequestsNotice({ className }: { className?: string }) {
   const { t } = useTranslation("profiles");
   const count = useFollowCount(SENT_REQUESTS);
   if (!count) return null;
