@@ -24,7 +24,7 @@ describe("a rider's profile", () => {
   });
 
   test("has no follow button and no menu for the own id", async () => {
-    const { phone, rider } = await launchWithRider("/", { profileDetails: PROFILE_DETAILS });
+    const { phone, rider } = await launchWithRider("/feed", { profileDetails: PROFILE_DETAILS });
     rider.id = phone.rider.profileId;
 
     act(() => router.push(`/riders/${rider.id}`));

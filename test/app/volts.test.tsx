@@ -152,6 +152,14 @@ test("the sheet stays open when a refetch pushes its ride out of the feed's load
   expect(getButton("Take back volt")).toBeOnTheScreen();
 });
 
+test("a giver's row replaces the sheet with that rider's profile", async () => {
+  await openOwnRide(createGiver("jonas"));
+  await pressButton("jonas gave a volt");
+  fireEvent.press(await screen.findByText("jonas"));
+  expect(await screen.findByRole("heading", { name: "Profile" })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Riders who gave a volt", { includeHiddenElements: true })).toBeNull();
+});
+
 test("an own ride shows its count and no volt button", async () => {
   await openOwnRide(createGiver("jonas"));
 

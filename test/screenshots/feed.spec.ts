@@ -36,8 +36,9 @@ test("feed and volts sheet", async ({ page }) => {
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 600);
-    await giverSummary.click({ timeout: 1000 });
+    await giverSummary.waitFor({ timeout: 1000 });
   }).toPass({ intervals: [0] });
+  await giverSummary.click();
   await getVisibleText(page, "Take back volt").waitFor();
   await captureScreen(page, "volts-sheet");
 });

@@ -20,7 +20,7 @@ export function BadgeList({ badges }: { badges: EarnedBadge[] }) {
           className="w-1/3 items-center"
         >
           <BadgeArtwork code={badge.code} tier={badge.tier} size={68} />
-          <AppText variant="label" className="mt-1 text-center">
+          <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit className="mt-1">
             {t(`badges.${badge.code}.name`)}
           </AppText>
           <AppText variant="caption">{t(`tiers.${badge.tier}`)}</AppText>

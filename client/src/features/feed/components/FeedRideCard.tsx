@@ -13,9 +13,6 @@ import { VoltControls } from "../../volts/components/VoltControls";
 import { RideOwnerRow } from "./RideOwnerRow";
 import { SharedRouteImage } from "./SharedRouteImage";
 
-/** The usual height, for skeletons. */
-export const FEED_CARD_HEIGHT = 322;
-
 interface FeedRideCardProps {
   ride: Ride;
   onShowGivers: (ride: RideVolts) => void;

@@ -2,11 +2,12 @@ import type { Page } from "@kickwatt/core/schemas/common";
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import { flattenPages } from "../../../api/paging";
 import { PagedList } from "../../../components/PagedList";
-import { Skeleton } from "../../../components/Skeleton";
 import { useVoltsSheet } from "../../volts/hooks/useVoltsSheet";
-import { FEED_CARD_HEIGHT, FeedRideCard } from "./FeedRideCard";
+import { FeedCardSkeleton } from "./FeedCardSkeleton";
+import { FeedRideCard } from "./FeedRideCard";
 
 interface FeedRideListProps {
   query: UseInfiniteQueryResult<InfiniteData<Page<Ride>>>;
@@ -24,7 +25,12 @@ export function FeedRideList({ query, emptyState, footer }: FeedRideListProps) {
         items={flattenPages(query.data)}
         keyExtractor={(ride) => ride.id}
         renderItem={(ride) => <FeedRideCard ride={ride} onShowGivers={openVoltsSheet} />}
-        skeleton={<Skeleton heights={[FEED_CARD_HEIGHT, FEED_CARD_HEIGHT]} />}
+        skeleton={
+          <View className="gap-3">
+            <FeedCardSkeleton />
+            <FeedCardSkeleton />
+          </View>
+        }
         emptyState={emptyState}
         footer={footer}
       />

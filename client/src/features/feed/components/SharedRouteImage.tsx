@@ -14,7 +14,7 @@ export function SharedRouteImage({ ride }: { ride: Ride }) {
   const hasRoute = ride.trimmedPolyline !== null;
   const Icon = ride.isRouteHidden ? Lock : RouteOff;
   return (
-    <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={324} height={hasRoute ? 120 : 80}>
+    <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={324} height={hasRoute ? 120 : 92}>
       {!hasRoute && (
         <View className="items-center gap-1.5 px-4">
           <Icon size={20} color={colors.onSurfaceVariant} />

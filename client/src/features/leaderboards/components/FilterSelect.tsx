@@ -45,7 +45,13 @@ export function FilterSelect<Value extends string>({
         onPress={() => setIsOpen(true)}
         className="min-h-11 flex-1 flex-row items-center gap-1 rounded-full border border-outline pl-4 pr-3 active:opacity-60"
       >
-        <AppText variant="strong" numberOfLines={1} className="flex-1" style={{ fontSize: 14 }}>
+        <AppText
+          variant="strong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="flex-1"
+          style={{ fontSize: 14 }}
+        >
           {selectedLabel}
         </AppText>
         <ChevronDown size={18} color={colors.onSurface} />

@@ -6,8 +6,8 @@ import { ErrorState } from "../../../components/ErrorState";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
-import { Skeleton } from "../../../components/Skeleton";
-import { FEED_CARD_HEIGHT, FeedRideCard } from "../../feed/components/FeedRideCard";
+import { FeedCardSkeleton } from "../../feed/components/FeedCardSkeleton";
+import { FeedRideCard } from "../../feed/components/FeedRideCard";
 import { useVoltsSheet } from "../../volts/hooks/useVoltsSheet";
 import { useRecentRides } from "../api/riders";
 
@@ -26,7 +26,7 @@ export function RecentRides({ profileId }: { profileId: string }) {
         title={t("profile.recentRides")}
         action={page?.nextCursor ? allRidesAction : undefined}
       />
-      {isPending && <Skeleton heights={[FEED_CARD_HEIGHT]} />}
+      {isPending && <FeedCardSkeleton />}
       {!page && error && <ErrorState error={error} onRetry={refetch} />}
       {page?.items.map((ride) => (
         <FeedRideCard key={ride.id} ride={ride} onShowGivers={openVoltsSheet} />

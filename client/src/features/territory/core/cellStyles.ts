@@ -43,8 +43,10 @@ export function getTerritoryStyle(
       strokeWidth,
     };
   }
+  // A coarse cell can be in both layers, so this week's is nearly opaque to keep one colour.
+  const mergedOpacity = tone === "volt" ? 0.9 : 0.55;
   return {
-    fillColor: addOpacity(palette[tone], isDetailed ? 0.3 : 0.55),
+    fillColor: addOpacity(palette[tone], isDetailed ? 0.3 : mergedOpacity),
     strokeColor: addOpacity(palette[tone], 0.9),
     strokeWidth,
   };

@@ -23,11 +23,10 @@ interface VoltGiverListProps {
   query: ReturnType<typeof useVoltGivers>;
   /** Undefined until the ride is known. */
   volts: RideVolts | undefined;
-  onSelectGiver: (profileId: string) => void;
 }
 
 /** Every giver but the rider. A FlatList, because the sheet takes its height from the rows and a FlashList has none. */
-export function VoltGiverList({ query, volts, onSelectGiver }: VoltGiverListProps) {
+export function VoltGiverList({ query, volts }: VoltGiverListProps) {
   const { t } = useTranslation(["volts", "common"]);
   const { profileId } = useRider();
   const isOnline = useIsOnline();
@@ -68,7 +67,7 @@ export function VoltGiverList({ query, volts, onSelectGiver }: VoltGiverListProp
       aria-label={t("givers")}
       data={givers}
       keyExtractor={(giver) => giver.id}
-      renderItem={({ item }) => <VoltGiverRow giver={item} onPress={() => onSelectGiver(item.id)} />}
+      renderItem={({ item }) => <VoltGiverRow giver={item} />}
       onEndReached={loadNextPage}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}

@@ -1,5 +1,4 @@
 import type { RideVolts } from "@kickwatt/core/schemas/volt";
-import { router } from "expo-router";
 import Zap from "lucide-react-native/icons/zap";
 import ZapOff from "lucide-react-native/icons/zap-off";
 import { useTranslation } from "react-i18next";
@@ -33,7 +32,7 @@ function OwnVoltRow({ ride, onTakenBack }: { ride: RideVolts; onTakenBack: () =>
     <View className="px-4 pb-2">
       <ListRow
         title={t("you")}
-        leading={<Avatar handle={handle} />}
+        leading={<Avatar handle={handle} size={44} />}
         trailing={
           <ChipButton label={t("takeBack")} icon={ZapOff} tone="onSurfaceVariant" onPress={takeBackVolt} />
         }
@@ -57,11 +56,6 @@ export function VoltsSheet({ rideId, cachedRide, onClose }: VoltsSheetProps) {
   const ride = query.data?.pages[0]?.ride ?? cachedRide;
   const volts = ride && deriveRideVolts(ride, storedVolts);
 
-  function openProfile(profileId: string) {
-    onClose();
-    router.push(`/riders/${profileId}`);
-  }
-
   return (
     <Sheet
       title={volts ? t("count", { count: volts.voltCount }) : t("title")}
@@ -70,7 +64,7 @@ export function VoltsSheet({ rideId, cachedRide, onClose }: VoltsSheetProps) {
       hasOwnScroll
     >
       {volts?.hasVolted && <OwnVoltRow ride={volts} onTakenBack={onClose} />}
-      <VoltGiverList query={query} volts={volts} onSelectGiver={openProfile} />
+      <VoltGiverList query={query} volts={volts} />
     </Sheet>
   );
 }
