@@ -36,6 +36,14 @@ test.each([true, false])("leaves a fired reminder alone when isEnabled is %s", (
   expect(changes).toEqual({ remindersToSchedule: [], idsToCancel: [] });
 });
 
+test("cancels the pending time of a reminder that has become due early", () => {
+  const plannedReminders = [createReminder("brakes", 1000)];
+
+  const changes = computeReminderChanges({ ...STATE, plannedReminders, scheduledTimes: { brakes: 2000 } });
+
+  expect(changes).toEqual({ remindersToSchedule: plannedReminders, idsToCancel: ["brakes"] });
+});
+
 test("cancels a reminder that is no longer planned", () => {
   expect(computeReminderChanges({ ...STATE, scheduledTimes: { brakes: 2000 } }).idsToCancel).toEqual([
     "brakes",

@@ -29,7 +29,9 @@ export function computeReminderChanges({
     .sort((a, b) => a.fireAtMs - b.fireAtMs);
 
   const remindersToSchedule = isEnabled ? pendingReminders.slice(0, MAX_PENDING_REMINDER_COUNT) : [];
-  const keptIds = [...plannedReminders.filter(hasFired), ...remindersToSchedule].map(({ id }) => id);
+  // On Android, a reminder that fires at once does not replace the pending alarm of its id.
+  const futureReminders = remindersToSchedule.filter(({ fireAtMs }) => fireAtMs > nowMs);
+  const keptIds = [...plannedReminders.filter(hasFired), ...futureReminders].map(({ id }) => id);
   return {
     remindersToSchedule,
     idsToCancel: Object.keys(scheduledTimes).filter((id) => !keptIds.includes(id)),
