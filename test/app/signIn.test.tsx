@@ -141,6 +141,17 @@ test("returns to Sign-in when the server has ended the session", async () => {
   expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
 });
 
+test("leaves a legal page for Sign-in when the server has ended the session", async () => {
+  const phone = await launchSignedInApp();
+  act(() => router.push("/privacy"));
+  await screen.findByText("Location and motion");
+  phone.server.state.accountsBySessionToken.clear();
+
+  await act(() => phone.rider.queryClient.invalidateQueries());
+
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+});
+
 test("keeps a running ride on screen when the server has ended the session", async () => {
   const phone = await launchSignedInApp();
   await startRide();
