@@ -92,6 +92,12 @@ describe("speed_too_high", () => {
     expect(verifyPoints(points)).toBe(expected);
   });
 
+  test("rejects a jump of 5 km that returns only 40 m", () => {
+    const offsetsM = [...Array(30).fill(0), 5000, 5000];
+    const points = displacePoints(createStraightTrack([MINUTE]), (index) => offsetsM[index] ?? 4960);
+    expect(verifyPoints(points)).toBe("speed_too_high");
+  });
+
   test("accepts a train journey inside a manual pause", () => {
     const points = createStraightTrack([MINUTE, { seconds: 60, speedKmh: 200, isGap: true }, MINUTE]);
     const pause = { startedAtMs: TRACK_START_MS + 60_000, endedAtMs: TRACK_START_MS + 120_000 };
