@@ -139,6 +139,15 @@ async function readStoredRankings() {
   };
 }
 
+const STORED_BUCKETS = `
+  SELECT leaderboard_id, upper_bound, entry_count, ride_count, value_sum FROM leaderboard_buckets
+  WHERE metric = 'distance' AND (entry_count, ride_count, value_sum) <> (0, 0, 0) ORDER BY 1, 2`;
+
+const REBUILT_BUCKETS = `
+  SELECT leaderboard_id, ceil(distance_m / 1000) * 1000 AS upper_bound, count(*) AS entry_count,
+    sum(ride_count) AS ride_count, sum(distance_m::numeric) AS value_sum
+  FROM leaderboard_entries GROUP BY 1, 2 ORDER BY 1, 2`;
+
 async function waitForVerdicts() {
   const sql = "SELECT FROM rides WHERE status = 'uploading'";
   await expect.poll(() => server.queryRows(sql), { interval: 10 }).toEqual([]);
@@ -166,6 +175,7 @@ test("cells, leaderboard entries and the heat map equal a rebuild after any orde
     expect(await readStoredRankings()).toEqual(
       rebuildRankings(await Promise.all(countedRides.map(describeRide)), seasons),
     );
+    expect(await server.queryRows(STORED_BUCKETS)).toEqual(await server.queryRows(REBUILT_BUCKETS));
   });
 
   // A failure that depends on timing does not shrink reliably.

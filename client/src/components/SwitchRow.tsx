@@ -12,7 +12,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     <ListRow
       {...rowProps}
       trailing={
-        <Switch
+        <Switch accessible
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}

@@ -64,6 +64,15 @@ function createBoardCte(metric: LeaderboardMetric): string {
   )`;
 }
 
+/** Counts the entries of the board above valueSql: the higher buckets whole, and the value's own bucket by entry. */
+function createHigherCountSql(metric: LeaderboardMetric, valueSql: string): string {
+  const bound = `get_bucket_bound('${metric}', ${valueSql})`;
+  return `(
+    SELECT coalesce(sum(entry_count), 0) FROM leaderboard_buckets
+    WHERE leaderboard_id = $2 AND metric = '${metric}' AND upper_bound > ${bound}
+  ) + (SELECT count(*) FROM board WHERE ${valueSql} < ${bound} AND value > ${valueSql} AND value <= ${bound})`;
+}
+
 interface EntryPageQuery {
   viewerId: string;
   after: Pick<LeaderboardEntry, "value" | "profileId"> | null;
@@ -89,7 +98,7 @@ export function findEntries(
        GROUP BY value
      )
      SELECT
-       1 + (SELECT count(*) FROM board WHERE value > (SELECT max(value) FROM page))
+       1 + ${createHigherCountSql(metric, "(SELECT max(value) FROM page)")}
          + (SELECT coalesce(sum(entry_count), 0) FROM value_counts WHERE value > page.value) AS rank,
        profile_id AS "profileId", handle, value
      FROM page ORDER BY value DESC, profile_id DESC`,
@@ -105,7 +114,7 @@ export function findRiderEntry(
   return queryOptionalRow(
     db,
     `WITH ${createBoardCte(metric)}
-     SELECT 1 + (SELECT count(*) FROM board WHERE value > own.value) AS rank, profile_id AS "profileId", handle, value
+     SELECT 1 + ${createHigherCountSql(metric, "own.value")} AS rank, profile_id AS "profileId", handle, value
      FROM board AS own JOIN profiles ON profiles.id = profile_id
      WHERE profile_id = $1 AND value > 0`,
     [profileId, leaderboardId],

@@ -29,9 +29,12 @@ export async function findWorldLeaderboardId(db: Queryable, seasonId: string): P
 export function getSeasonTotals(db: Queryable, leaderboardId: number | null): Promise<SeasonTotals> {
   return queryRow(
     db,
-    `SELECT count(*) AS "riderCount", coalesce(round(sum(distance_m)), 0) AS "distanceM",
-       coalesce(sum(ride_count), 0) AS "rideCount", coalesce(sum(new_cell_count), 0) AS "cellCount"
-     FROM leaderboard_entries WHERE leaderboard_id = $1 AND distance_m > 0`,
+    `SELECT coalesce(sum(entry_count), 0) AS "riderCount", coalesce(round(sum(value_sum)), 0) AS "distanceM",
+       coalesce(sum(ride_count), 0) AS "rideCount",
+       (
+         SELECT coalesce(sum(value_sum), 0) FROM leaderboard_buckets WHERE leaderboard_id = $1 AND metric = 'explorers'
+       ) AS "cellCount"
+     FROM leaderboard_buckets WHERE leaderboard_id = $1 AND metric = 'distance'`,
     [leaderboardId],
   );
 }

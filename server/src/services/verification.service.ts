@@ -44,10 +44,11 @@ async function storeVerification(client: PoolClient, ride: RideUpload): Promise<
   await insertSplits(client, ride.id, result.splits);
   if (rejectReason !== null) return;
 
+  // Computed first: the writes below hold a lock that all riders share, until the commit.
+  const sharedCellIds = listCrossedCells([decodePolyline(trimmedPolyline ?? "")]);
   await addRideToRankings(client, ride, listCrossedCells(result.sections));
+  await addSharedCells(client, ride.id, sharedCellIds);
   await awardRideBadges(client, ride.ownerId);
-  // Last, because it locks heat map rows that other riders share.
-  await addSharedCells(client, ride.id, listCrossedCells([decodePolyline(trimmedPolyline ?? "")]));
 }
 
 /** Recomputes a ride from its raw points. Does nothing for a ride that has a verdict or was deleted. */

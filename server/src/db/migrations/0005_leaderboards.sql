@@ -47,9 +47,7 @@ CREATE TABLE leaderboard_entries (
 -- Ranks are counted with index-only scans, which are fast only while the visibility map is current.
 -- Starting parallel workers takes longer than such a scan.
 WITH (parallel_workers = 0, autovacuum_vacuum_scale_factor = 0.005, autovacuum_vacuum_insert_scale_factor = 0.005);
--- The included columns let the season recap sum a board from this index alone.
-CREATE INDEX leaderboard_entries_distance_idx ON leaderboard_entries (leaderboard_id, distance_m, profile_id)
-  INCLUDE (new_cell_count, ride_count);
+CREATE INDEX leaderboard_entries_distance_idx ON leaderboard_entries (leaderboard_id, distance_m, profile_id);
 CREATE INDEX leaderboard_entries_top_speed_idx ON leaderboard_entries (leaderboard_id, top_speed_kmh, profile_id);
 CREATE INDEX leaderboard_entries_explorers_idx ON leaderboard_entries (leaderboard_id, new_cell_count, profile_id);
 

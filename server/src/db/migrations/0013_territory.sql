@@ -22,10 +22,11 @@ CREATE TABLE heat_cells (
   rider_count integer NOT NULL
 );
 
--- Call it once in a transaction: rows are locked in cell_id order, so concurrent calls cannot deadlock.
 CREATE FUNCTION adjust_heat_cells(cell_ids text[], delta integer) RETURNS void LANGUAGE sql AS $$
+  SELECT lock_shared_counts();
+
   INSERT INTO heat_cells (cell_id, rider_count)
-  SELECT cell_id, delta FROM unnest(cell_ids) AS cell_id ORDER BY cell_id COLLATE "C"
+  SELECT cell_id, delta FROM unnest(cell_ids) AS cell_id
   ON CONFLICT (cell_id) DO UPDATE SET rider_count = heat_cells.rider_count + delta;
 
   DELETE FROM heat_cells WHERE cell_id = ANY(cell_ids) AND rider_count = 0;
