@@ -12,7 +12,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     <ListRow
       {...rowProps}
       trailing={
-        <Switch accessible
+        <Switch
+          accessible
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}

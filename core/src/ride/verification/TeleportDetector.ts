@@ -13,8 +13,13 @@ export class TeleportDetector {
   addInterval(from: RidePoint, to: RidePoint, interval: Interval): void {
     const isJump = interval.speedKmh > MAX_SPEED_KMH;
     if (!this.jump) {
-      if (isJump && interval.distanceM > MAX_CORRECTION_M) { this.jump = { origin: from, landedAtMs: to.t, distanceM: interval.distanceM }; }
-    } else if (isJump && computeDistanceM(this.jump.origin, to) < Math.max(MAX_CORRECTION_M, this.jump.distanceM / 2)) {
+      if (isJump && interval.distanceM > MAX_CORRECTION_M) {
+        this.jump = { origin: from, landedAtMs: to.t, distanceM: interval.distanceM };
+      }
+    } else if (
+      isJump &&
+      computeDistanceM(this.jump.origin, to) < Math.max(MAX_CORRECTION_M, this.jump.distanceM / 2)
+    ) {
       this.jump = null;
     } else if (to.t - this.jump.landedAtMs >= CONFIRMATION_MS) {
       this.hasDetected = true;
