@@ -30,6 +30,8 @@ function createProject(platform) {
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
       "/plugin/",
       "/babel-preset/",
+      // Jest's main process loads this resolver. Transforming it there makes Babel transform its own preset.
+      "/jest-expo/src/snapshot/",
     ],
     // The preset resolves axios to its browser build, which needs a real XMLHttpRequest.
     moduleNameMapper: { "^axios$": require.resolve("axios") },
