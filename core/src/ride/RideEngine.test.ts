@@ -33,6 +33,11 @@ describe("distance and moving time", () => {
     expect(measureLegs(leg, { seconds: 300, speedKmh: 0 }, leg).movingSeconds).toBe(120);
   });
 
+  test.each([null, 0])("R1: the same holds while the receiver's speed is always %s", (speedMs) => {
+    const leg = { seconds: 60, speedKmh: 20, overrides: { speedMs } };
+    expect(measureLegs(leg, { ...leg, seconds: 300, speedKmh: 0 }, leg).movingSeconds).toBe(120);
+  });
+
   test("a stop under 5 s counts as moving time", () => {
     expect(measureLegs(MINUTE, { seconds: 4, speedKmh: 0 }, MINUTE).movingSeconds).toBe(124);
   });
@@ -107,6 +112,21 @@ describe("outliers", () => {
   test("a lasting position correction is counted at the previous speed", () => {
     const points = displacePoints(createStraightTrack([MINUTE]), (index) => (index >= 30 ? 100 : 0));
     expect(measurePoints(points).metrics.distanceM).toBe(300);
+  });
+
+  test("a lasting 150 m correction during a stop changes no figure", () => {
+    const points = displacePoints(createStraightTrack([MINUTE, STOP, MINUTE]), (index) =>
+      index >= 70 ? 150 : 0,
+    );
+    expect(measurePoints(points).metrics).toMatchObject({ distanceM: 600, movingSeconds: 120 });
+  });
+
+  test("a 50 m jump that drifts back during a stop changes no figure", () => {
+    const points = displacePoints(
+      createStraightTrack([MINUTE, { ...STOP, seconds: 120 }, MINUTE]),
+      (index) => (index >= 70 ? Math.max(0, 50 - (index - 70) / 2) : 0),
+    );
+    expect(measurePoints(points).metrics).toMatchObject({ distanceM: 600, movingSeconds: 120 });
   });
 
   test("R12: a 150 m correction with a decaying receiver spike leaves the top speed at 20 km/h", () => {

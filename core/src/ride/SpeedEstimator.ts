@@ -1,3 +1,4 @@
+import { computeDistanceM, computePathLengthM } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { getReceiverSpeedKmh, isGap, isStationaryGap, measureInterval } from "./interval";
 import { RestDetector } from "./RestDetector";
@@ -56,8 +57,17 @@ export class SpeedEstimator {
     if (isDrift) return { point, interval, speedKmh: 0, source: "displacement", thresholdSpeedKmh: 0 };
 
     // The 5 s window would delay a pause by up to 5 s more, so auto-pause reads the last interval.
-    const thresholdSpeedKmh = receiverKmh === null ? (interval?.speedKmh ?? 0) : displacementKmh;
+    const thresholdSpeedKmh = receiverKmh
+      ? displacementKmh
+      : (interval?.speedKmh ?? 0) * this.computeStraightness(point);
     return { point, interval, speedKmh: displacementKmh, source: "displacement", thresholdSpeedKmh };
+  }
+
+  /** Displacement divided by path length over the window: 1 on a straight line, near 0 for position noise. */
+  private computeStraightness(point: RidePoint): number {
+    const { entries } = this.recentPoints;
+    const pathLengthM = computePathLengthM(entries);
+    return pathLengthM === 0 ? 0 : computeDistanceM(entries[0] ?? point, point) / pathLengthM;
   }
 
   /** Android reports an unknown speed as 0. True when the position has advanced since the zeros began. */

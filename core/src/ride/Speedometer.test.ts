@@ -70,9 +70,26 @@ describe("auto-pause thresholds", () => {
     expect(stoppedAtMs).toBe(lastTimeMs - 10_000);
   });
 
-  test("pauses after 5 s without receiver speed", () => {
-    const overrides = { speedMs: null };
+  test.each([null, 0])("pauses after 5 s while the receiver's speed is always %s", (speedMs) => {
+    const overrides = { speedMs };
     expect(replayLegs({ ...RIDING, overrides }, { seconds: 5, speedKmh: 0, overrides }).isPaused).toBe(true);
+  });
+
+  test("resumes after 3 s at 5.1 km/h without receiver speed", () => {
+    const overrides = { speedMs: null };
+    expect(replayLegs({ ...STOP, overrides }, { seconds: 3, speedKmh: 5.1, overrides }).isPaused).toBe(false);
+  });
+
+  test("pauses without receiver speed while the position jitters by 2 m", () => {
+    const legs = [RIDING, STOP].map((leg) => ({ ...leg, overrides: { speedMs: null } }));
+    const points = displacePoints(createStraightTrack(legs), (index) => 2 * (index % 2));
+    expect(replayPoints(points).isPaused).toBe(true);
+  });
+
+  test("does not pause in a U-turn at 7 km/h without receiver speed", () => {
+    const standingPoints = createStraightTrack([{ seconds: 15, speedKmh: 0, overrides: { speedMs: null } }]);
+    const points = displacePoints(standingPoints, (index) => 2 * Math.abs(index - 10));
+    expect(replayPoints(points).isPaused).toBe(false);
   });
 
   test("R2: pauses while the accelerometer reports shaking", () => {

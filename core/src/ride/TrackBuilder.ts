@@ -1,4 +1,4 @@
-import { computeDistanceM } from "../geo/coordinates";
+import { computeDistanceM, offsetCoordinate, projectCoordinate, type Coordinate } from "../geo/coordinates";
 import { KMH_PER_MS, SECOND_MS } from "../units/conversions";
 import { ElevationTracker } from "./ElevationTracker";
 import { SplitTracker } from "./SplitTracker";
@@ -17,6 +17,8 @@ export class TrackBuilder {
   movingSeconds = 0;
   private openSection: TrackSection | null = null;
   private previous: SpeedSample | null = null;
+  /** Where the current stop began, moved by each position jump since. Null without such a jump. */
+  private correctedStopPosition: Coordinate | null = null;
 
   addSample(sample: SpeedSample, isMoving: boolean): void {
     const { previous } = this;
@@ -26,6 +28,7 @@ export class TrackBuilder {
 
     if (!previous || !interval || (isJump && interval.distanceM > MAX_CORRECTION_M)) this.closeSection();
     else if (isMoving) this.connectSection(previous);
+    else if (isJump) this.correctStopPosition(previous.point, point);
     if (point.alt !== null) this.elevation.addAltitude(point.t, point.alt);
     if (!interval || !isMoving) return;
 
@@ -39,6 +42,12 @@ export class TrackBuilder {
     this.elevation.resetBaseline();
   }
 
+  private correctStopPosition(jumpStart: Coordinate, jumpEnd: Coordinate): void {
+    const stopPosition = this.correctedStopPosition ?? this.openSection?.at(-1);
+    if (!stopPosition) return;
+    this.correctedStopPosition = offsetCoordinate(stopPosition, projectCoordinate(jumpStart, jumpEnd));
+  }
+
   /** Makes the open section end at start. After a stop, this counts the straight line from where it began. */
   private connectSection(start: SpeedSample): void {
     const lastPoint = this.openSection?.at(-1);
@@ -49,7 +58,11 @@ export class TrackBuilder {
 
   /** Distance without time would inflate the average, so a long line counts the least time that it can have taken. */
   private addStopDisplacement(stopPoint: TrackPoint, { point }: SpeedSample): void {
-    const displacementM = computeDistanceM(stopPoint, point);
+    // A jump either lasts or drifts back, and the shorter line is right in both cases.
+    const displacementM = Math.min(
+      computeDistanceM(stopPoint, point),
+      computeDistanceM(this.correctedStopPosition ?? stopPoint, point),
+    );
     this.distanceM += displacementM;
     if (displacementM <= MAX_STOP_DISPLACEMENT_M) return;
     const stopSeconds = (point.t - stopPoint.t) / SECOND_MS;
@@ -61,6 +74,7 @@ export class TrackBuilder {
       this.openSection = [];
       this.sections.push(this.openSection);
     }
+    this.correctedStopPosition = null;
     const { t, lat, lon, alt } = point;
     const { distanceM, movingSeconds } = this;
     const altitudeM = alt === null ? null : this.elevation.updateGain();
