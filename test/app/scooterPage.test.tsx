@@ -110,6 +110,21 @@ describe("Service log", () => {
     expect(screen.getByDisplayValue("New bell")).toBeOnTheScreen();
   });
 
+  test("a retry after a lost response repeats the entry's id", async () => {
+    const { phone, openScooterPage, listRequestBodies } = await createGaragePhone();
+    phone.server.overrideRoute("POST /scooters/:id/service-entries", simulateTimeout);
+    await openScooterPage("serviceLog");
+    await pressButton("Add entry");
+    await enterText("What was done", "New bell");
+    await pressButton("Save");
+    await screen.findByText(/can't be reached/);
+
+    await pressButton("Save");
+
+    const ids = listRequestBodies("POST /scooters/:id/service-entries").map(({ id }) => id);
+    expect(ids).toEqual([expect.any(String), ids[0]]);
+  });
+
   test("a free rider's edit keeps a cost from before the downgrade", async () => {
     const { phone, addEntry, openScooterPage, listRequestBodies } = await createGaragePhone();
     const cost = { costCents: 123_450, currency: "CHF" };

@@ -6,6 +6,8 @@ const DEFAULT_PAGE_SIZE = 20;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
+/** An id that the client gives to what it creates, so that a repeated request updates it and adds no second one. */
+export const creationIdSchema = idSchema.optional();
 export const unitsSchema = z.enum(UNITS);
 
 export const timestampSchema = z.iso

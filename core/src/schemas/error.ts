@@ -17,6 +17,7 @@ export const ERROR_STATUSES = {
   profile_required: 409,
   profile_exists: 409,
   handle_taken: 409,
+  id_conflict: 409,
   ride_conflict: 409,
   ride_deleted: 409,
   receipt_in_use: 409,

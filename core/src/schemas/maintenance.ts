@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { STANDARD_KINDS } from "../maintenance/defaultIntervals";
-import { createPageSchema, idSchema, timestampSchema } from "./common";
+import { createPageSchema, creationIdSchema, idSchema, timestampSchema } from "./common";
 import { serviceKindSchema } from "./serviceEntry";
 
 export const MAX_INTERVAL_KM = 50_000;
@@ -39,3 +39,8 @@ export const maintenanceItemRequestSchema = z
     message: "is required when intervalDays is null",
   });
 export type MaintenanceItemRequest = z.infer<typeof maintenanceItemRequestSchema>;
+
+export const createCustomItemRequestSchema = maintenanceItemRequestSchema.safeExtend({
+  id: creationIdSchema,
+});
+export type CreateCustomItemRequest = z.infer<typeof createCustomItemRequestSchema>;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema } from "./calendarDate";
-import { createPageSchema, createTextSchema, idSchema, timestampSchema } from "./common";
+import { createPageSchema, createTextSchema, creationIdSchema, idSchema, timestampSchema } from "./common";
 
 export const MAX_NICKNAME_LENGTH = 40;
 export const MAX_ODOMETER_KM = 200_000;
@@ -40,6 +40,7 @@ export const scooterPageSchema = createPageSchema(scooterSchema).extend({
 export type ScooterPage = z.infer<typeof scooterPageSchema>;
 
 export const createScooterRequestSchema = z.object({
+  id: creationIdSchema,
   modelId: idSchema,
   nickname: createTextSchema(MAX_NICKNAME_LENGTH),
   odometerStartKm: z.number().min(0).max(MAX_ODOMETER_KM),
@@ -47,6 +48,7 @@ export const createScooterRequestSchema = z.object({
 export type CreateScooterRequest = z.infer<typeof createScooterRequestSchema>;
 
 export const updateScooterRequestSchema = createScooterRequestSchema
+  .omit({ id: true })
   .extend({
     warrantyEnd: calendarDateSchema.nullable(),
     nfcTagId: createTextSchema(MAX_NFC_TAG_ID_LENGTH).min(1).nullable(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { calendarDateSchema } from "./calendarDate";
-import { createPageSchema, createTextSchema, idSchema, timestampSchema } from "./common";
+import { createPageSchema, createTextSchema, creationIdSchema, idSchema, timestampSchema } from "./common";
 
 export const MAX_SERVICE_KIND_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 2000;
@@ -51,3 +51,6 @@ export const serviceEntryRequestSchema = z
     message: "must be set exactly when costCents is set",
   });
 export type ServiceEntryRequest = z.infer<typeof serviceEntryRequestSchema>;
+
+export const createServiceEntryRequestSchema = serviceEntryRequestSchema.safeExtend({ id: creationIdSchema });
+export type CreateServiceEntryRequest = z.infer<typeof createServiceEntryRequestSchema>;

@@ -15,3 +15,9 @@ export function requireFound<Value>(value: Value | null, resourceName: string): 
   if (value === null) throw new ApiError("not_found", `${resourceName} not found`);
   return value;
 }
+
+/** Returns the result of an insert, or throws id_conflict when it is null because another row has the id. */
+export function requireInserted<Value>(value: Value | null): Value {
+  if (value === null) throw new ApiError("id_conflict", "id: is in use");
+  return value;
+}

@@ -1,6 +1,11 @@
-import type { MaintenanceItem, MaintenanceItemRequest } from "@kickwatt/core/schemas/maintenance";
+import { randomUUID } from "node:crypto";
+import type {
+  CreateCustomItemRequest,
+  MaintenanceItem,
+  MaintenanceItemRequest,
+} from "@kickwatt/core/schemas/maintenance";
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
-import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
 
 export type MaintenanceRow = Omit<MaintenanceItem, "distanceSinceDoneKm" | "isDue">;
 
@@ -26,19 +31,18 @@ export function findOwnMaintenanceRow(
   return queryOptionalRow(db, `${SELECT_ITEMS} WHERE owner_id = $1 AND items.id = $2`, [ownerId, itemId]);
 }
 
-/** Inserts an item that counts from now and from the scooter's total distance. Returns its id. */
+/** The item counts from now and from the scooter's total distance. Returns its id, or null when that id is in use. */
 export async function insertMaintenanceRow(
   db: Queryable,
   scooter: Scooter,
-  item: MaintenanceItemRequest & Pick<MaintenanceItem, "kind">,
-): Promise<string> {
-  const { id } = await queryRow<{ id: string }>(
-    db,
-    `INSERT INTO maintenance_items (scooter_id, last_done_km, kind, name, interval_km, interval_days)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING id`,
-    [scooter.id, scooter.totalDistanceKm, item.kind, item.name, item.intervalKm, item.intervalDays],
+  { id = randomUUID(), ...item }: CreateCustomItemRequest & Pick<MaintenanceItem, "kind">,
+): Promise<string | null> {
+  const { rowCount } = await db.query(
+    `INSERT INTO maintenance_items (id, scooter_id, last_done_km, kind, name, interval_km, interval_days)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING`,
+    [id, scooter.id, scooter.totalDistanceKm, item.kind, item.name, item.intervalKm, item.intervalDays],
   );
-  return id;
+  return rowCount === 1 ? id : null;
 }
 
 export async function updateMaintenanceRow(

@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import type { CreateScooterRequest, Scooter } from "@kickwatt/core/schemas/scooter";
-import { queryExists, queryRow, queryRows, type Queryable } from "../db/database";
+import { queryExists, queryRows, type Queryable } from "../db/database";
 
 /** Returns a rider's scooters, the most recently used first. Without Pro, only that one is active. */
 export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]> {
@@ -34,17 +35,18 @@ export async function findRemovedScooterIds(db: Queryable, ownerId: string): Pro
 }
 
 /** Returns the new scooter's id. */
+/** Returns the scooter's id, or null when that id is in use. */
 export async function insertScooter(
   db: Queryable,
   ownerId: string,
-  scooter: CreateScooterRequest,
-): Promise<string> {
-  const { id } = await queryRow<{ id: string }>(
-    db,
-    "INSERT INTO scooters (owner_id, model_id, nickname, odometer_start_km) VALUES ($1, $2, $3, $4) RETURNING id",
-    [ownerId, scooter.modelId, scooter.nickname, scooter.odometerStartKm],
+  { id = randomUUID(), modelId, nickname, odometerStartKm }: CreateScooterRequest,
+): Promise<string | null> {
+  const { rowCount } = await db.query(
+    `INSERT INTO scooters (id, owner_id, model_id, nickname, odometer_start_km) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (id) DO NOTHING`,
+    [id, ownerId, modelId, nickname, odometerStartKm],
   );
-  return id;
+  return rowCount === 1 ? id : null;
 }
 
 /** Also true for a removed scooter. */

@@ -1,4 +1,10 @@
-import type { CostTotal, ServiceEntry, ServiceEntryRequest } from "@kickwatt/core/schemas/serviceEntry";
+import { randomUUID } from "node:crypto";
+import type {
+  CostTotal,
+  CreateServiceEntryRequest,
+  ServiceEntry,
+  ServiceEntryRequest,
+} from "@kickwatt/core/schemas/serviceEntry";
 import { queryExists, queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 
@@ -58,16 +64,17 @@ export function hasServiceEntry(
   return queryExists(db, sql, [scooterId, date, kind]);
 }
 
+/** Returns null when the id is in use. */
 export function insertServiceEntry(
   db: Queryable,
   scooterId: string,
-  entry: ServiceEntryRequest,
-): Promise<ServiceEntry> {
-  return queryRow(
+  { id = randomUUID(), ...entry }: CreateServiceEntryRequest,
+): Promise<ServiceEntry | null> {
+  return queryOptionalRow(
     db,
-    `INSERT INTO service_entries (scooter_id, date, kind, note, cost_cents, currency)
-     VALUES ($1, $2, $3, $4, $5, $6) RETURNING ${ENTRY_COLUMNS}`,
-    [scooterId, entry.date, entry.kind, entry.note, entry.costCents, entry.currency],
+    `INSERT INTO service_entries (id, scooter_id, date, kind, note, cost_cents, currency)
+     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING RETURNING ${ENTRY_COLUMNS}`,
+    [id, scooterId, entry.date, entry.kind, entry.note, entry.costCents, entry.currency],
   );
 }
 

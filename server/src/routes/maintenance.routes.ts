@@ -1,5 +1,8 @@
 import { idParamsSchema } from "@kickwatt/core/schemas/common";
-import { maintenanceItemRequestSchema } from "@kickwatt/core/schemas/maintenance";
+import {
+  createCustomItemRequestSchema,
+  maintenanceItemRequestSchema,
+} from "@kickwatt/core/schemas/maintenance";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
@@ -22,7 +25,7 @@ export function createMaintenanceRouter(dependencies: Dependencies): Router {
 
   router.post("/scooters/:id/maintenance", async (request, response) => {
     const { id } = parseInput(idParamsSchema, request.params);
-    const item = parseInput(maintenanceItemRequestSchema, request.body);
+    const item = parseInput(createCustomItemRequestSchema, request.body);
     response.status(201).json(await createCustomItem(dependencies, getViewer(request), id, item));
   });
 

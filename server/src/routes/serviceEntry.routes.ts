@@ -1,5 +1,8 @@
 import { idParamsSchema, pageQuerySchema } from "@kickwatt/core/schemas/common";
-import { serviceEntryRequestSchema } from "@kickwatt/core/schemas/serviceEntry";
+import {
+  createServiceEntryRequestSchema,
+  serviceEntryRequestSchema,
+} from "@kickwatt/core/schemas/serviceEntry";
 import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
@@ -22,7 +25,7 @@ export function createServiceEntryRouter(dependencies: Dependencies): Router {
 
   router.post("/scooters/:id/service-entries", async (request, response) => {
     const { id } = parseInput(idParamsSchema, request.params);
-    const entry = parseInput(serviceEntryRequestSchema, request.body);
+    const entry = parseInput(createServiceEntryRequestSchema, request.body);
     response.status(201).json(await createServiceEntry(dependencies, getViewer(request), id, entry));
   });
 

@@ -3,13 +3,14 @@ import { computeMaintenanceStatus } from "@kickwatt/core/maintenance/maintenance
 import type { Page } from "@kickwatt/core/schemas/common";
 import {
   MAX_MAINTENANCE_ITEM_COUNT,
+  type CreateCustomItemRequest,
   type MaintenanceItem,
   type MaintenanceItemRequest,
 } from "@kickwatt/core/schemas/maintenance";
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
-import { ApiError, requireFound } from "../http/ApiError";
+import { ApiError, requireFound, requireInserted } from "../http/ApiError";
 import { getLocalDate } from "../repositories/localDate.repository";
 import {
   deleteMaintenanceRow,
@@ -65,18 +66,25 @@ export function createCustomItem(
   { pool }: Dependencies,
   viewer: Viewer,
   scooterId: string,
-  request: MaintenanceItemRequest,
+  request: CreateCustomItemRequest,
 ): Promise<MaintenanceItem> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     const scooter = await requireActiveScooter(client, viewer, scooterId);
     requirePro(viewer, "customMaintenance");
-    if ((await findMaintenanceRows(client, scooterId)).length >= MAX_MAINTENANCE_ITEM_COUNT) {
-      throw new ApiError("validation_failed", `items: a scooter has at most ${MAX_MAINTENANCE_ITEM_COUNT}`);
+    const item = { ...request, kind: "custom", name: requireName(request) } as const;
+
+    const rows = await findMaintenanceRows(client, scooterId);
+    const existingRow = rows.find((row) => row.id === request.id);
+    if (existingRow?.kind === "custom") {
+      await updateMaintenanceRow(client, existingRow.id, item);
+      return getItem(client, viewer, scooter, existingRow.id);
     }
 
-    const name = requireName(request);
-    const itemId = await insertMaintenanceRow(client, scooter, { ...request, kind: "custom", name });
+    if (rows.length >= MAX_MAINTENANCE_ITEM_COUNT) {
+      throw new ApiError("validation_failed", `items: a scooter has at most ${MAX_MAINTENANCE_ITEM_COUNT}`);
+    }
+    const itemId = requireInserted(await insertMaintenanceRow(client, scooter, item));
     return getItem(client, viewer, scooter, itemId);
   });
 }

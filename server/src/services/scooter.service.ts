@@ -11,7 +11,7 @@ import {
 } from "@kickwatt/core/schemas/scooter";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
-import { ApiError, requireFound } from "../http/ApiError";
+import { ApiError, requireFound, requireInserted } from "../http/ApiError";
 import { findDiscountCodes } from "../repositories/discountCode.repository";
 import { getLocalDate } from "../repositories/localDate.repository";
 import {
@@ -69,6 +69,25 @@ async function requireKnownModel(db: Queryable, modelId: string): Promise<void> 
   }
 }
 
+async function applyScooterChanges(
+  db: Queryable,
+  viewer: Viewer,
+  scooterId: string,
+  changes: UpdateScooterRequest,
+): Promise<Scooter> {
+  const scooter = await requireActiveScooter(db, viewer, scooterId);
+  if (changes.modelId) await requireKnownModel(db, changes.modelId);
+  // A rewritten sticker no longer starts the scooter that it was written for before.
+  if (changes.nfcTagId) await clearNfcTagId(db, viewer.id, changes.nfcTagId);
+  // An odometer correction is not distance ridden, so every maintenance item keeps its progress.
+  if (changes.odometerStartKm !== undefined) {
+    await offsetLastDoneKm(db, scooterId, changes.odometerStartKm - scooter.odometerStartKm);
+  }
+
+  await updateScooterRow(db, { ...scooter, ...changes });
+  return requireOwnScooter(db, viewer, scooterId);
+}
+
 /** Also creates the standard maintenance items. The profile lock applies the limits to concurrent requests. */
 export function createScooter(
   { pool }: Dependencies,
@@ -77,14 +96,18 @@ export function createScooter(
 ): Promise<Scooter> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
-    const scooterCount = (await findScooters(client, viewer.id)).length;
-    if (scooterCount > 0) requirePro(viewer, "multipleScooters");
-    if (scooterCount >= MAX_SCOOTER_COUNT) {
+    const scooters = await findScooters(client, viewer.id);
+    const existingScooter = scooters.find((scooter) => scooter.id === request.id);
+    if (existingScooter) return applyScooterChanges(client, viewer, existingScooter.id, request);
+
+    if (scooters.length > 0) requirePro(viewer, "multipleScooters");
+    if (scooters.length >= MAX_SCOOTER_COUNT) {
       throw new ApiError("validation_failed", `scooters: a rider has at most ${MAX_SCOOTER_COUNT}`);
     }
     await requireKnownModel(client, request.modelId);
 
-    const scooter = await requireOwnScooter(client, viewer, await insertScooter(client, viewer.id, request));
+    const scooterId = requireInserted(await insertScooter(client, viewer.id, request));
+    const scooter = await requireOwnScooter(client, viewer, scooterId);
     for (const kind of STANDARD_KINDS) {
       await insertMaintenanceRow(client, scooter, { kind, name: null, ...DEFAULT_INTERVALS[kind] });
     }
@@ -100,17 +123,7 @@ export function updateScooter(
 ): Promise<Scooter> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
-    const scooter = await requireActiveScooter(client, viewer, scooterId);
-    if (changes.modelId) await requireKnownModel(client, changes.modelId);
-    // A rewritten sticker no longer starts the scooter that it was written for before.
-    if (changes.nfcTagId) await clearNfcTagId(client, viewer.id, changes.nfcTagId);
-    // An odometer correction is not distance ridden, so every maintenance item keeps its progress.
-    if (changes.odometerStartKm !== undefined) {
-      await offsetLastDoneKm(client, scooterId, changes.odometerStartKm - scooter.odometerStartKm);
-    }
-
-    await updateScooterRow(client, { ...scooter, ...changes });
-    return requireOwnScooter(client, viewer, scooterId);
+    return applyScooterChanges(client, viewer, scooterId, changes);
   });
 }
 

@@ -1,9 +1,14 @@
 import { calendarDateSchema } from "@kickwatt/core/schemas/calendarDate";
 import type { PageQuery } from "@kickwatt/core/schemas/common";
-import type { ServiceEntry, ServiceEntryRequest, ServiceLog } from "@kickwatt/core/schemas/serviceEntry";
+import type {
+  CreateServiceEntryRequest,
+  ServiceEntry,
+  ServiceEntryRequest,
+  ServiceLog,
+} from "@kickwatt/core/schemas/serviceEntry";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
-import { requireFound } from "../http/ApiError";
+import { requireFound, requireInserted } from "../http/ApiError";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
 import { lockProfile } from "../repositories/profile.repository";
 import {
@@ -43,13 +48,17 @@ export function createServiceEntry(
   { pool }: Dependencies,
   viewer: Viewer,
   scooterId: string,
-  request: ServiceEntryRequest,
+  request: CreateServiceEntryRequest,
 ): Promise<ServiceEntry> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     await requireActiveScooter(client, viewer, scooterId);
     if (request.costCents !== null) requirePro(viewer, "costTracking");
-    return insertServiceEntry(client, scooterId, request);
+
+    const existingEntry = request.id ? await findOwnServiceEntry(client, viewer.id, request.id) : null;
+    if (existingEntry?.scooterId === scooterId)
+      return updateServiceEntryRow(client, existingEntry.id, request);
+    return requireInserted(await insertServiceEntry(client, scooterId, request));
   });
 }
 

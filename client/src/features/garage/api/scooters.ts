@@ -11,6 +11,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { hasErrorCode } from "../../../api/ApiClient";
 import { useRider } from "../../../composition/useRider";
 import { useServices } from "../../../composition/useServices";
+import { useCreationId } from "../../../hooks/useCreationId";
 import { useDocumentRepository } from "../../documents/api/documents";
 
 /** Also the prefix of every query about one scooter. */
@@ -50,9 +51,10 @@ export function useRefreshScooters(): () => Promise<void> {
 export function useAddScooter() {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
+  const id = useCreationId();
   return useMutation({
     mutationFn: (body: CreateScooterRequest) =>
-      api.sendRequest(scooterSchema, { method: "POST", path: "/scooters", body }),
+      api.sendRequest(scooterSchema, { method: "POST", path: "/scooters", body: { ...body, id } }),
     onSuccess: refreshScooters,
     onError: (error) => {
       // The garage holds a scooter that the cached list lacks: another phone added it, or a response was lost.

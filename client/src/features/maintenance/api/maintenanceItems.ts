@@ -8,6 +8,7 @@ import {
 import { queryOptions, useMutation, useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ApiClient } from "../../../api/ApiClient";
 import { useRider } from "../../../composition/useRider";
+import { useCreationId } from "../../../hooks/useCreationId";
 import { SCOOTERS_QUERY_KEY, useRefreshScooters } from "../../garage/api/scooters";
 
 function createItemsQueryOptions(api: ApiClient, scooterId: string) {
@@ -39,13 +40,18 @@ export function useAllMaintenanceItems(scooterIds: string[]): MaintenanceItem[] 
 export function useSaveMaintenanceItem(scooterId: string, itemId: string | undefined) {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
+  const id = useCreationId();
   return useMutation({
     mutationFn: (body: MaintenanceItemRequest) =>
       api.sendRequest(
         maintenanceItemSchema,
         itemId
           ? { method: "PUT", path: `/maintenance-items/${itemId}`, body }
-          : { method: "POST", path: `/scooters/${encodeURIComponent(scooterId)}/maintenance`, body },
+          : {
+              method: "POST",
+              path: `/scooters/${encodeURIComponent(scooterId)}/maintenance`,
+              body: { ...body, id },
+            },
       ),
     onSuccess: refreshScooters,
   });

@@ -7,6 +7,7 @@ import {
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { CURSOR_PAGING } from "../../../api/paging";
 import { useRider } from "../../../composition/useRider";
+import { useCreationId } from "../../../hooks/useCreationId";
 import { SCOOTERS_QUERY_KEY, useRefreshScooters } from "../../garage/api/scooters";
 
 function getLogPath(scooterId: string): string {
@@ -32,13 +33,14 @@ export function useServiceLog(scooterId: string) {
 export function useSaveServiceEntry(scooterId: string, entryId: string | undefined) {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
+  const id = useCreationId();
   return useMutation({
     mutationFn: (body: ServiceEntryRequest) =>
       api.sendRequest(
         serviceEntrySchema,
         entryId
           ? { method: "PUT", path: `/service-entries/${entryId}`, body }
-          : { method: "POST", path: getLogPath(scooterId), body },
+          : { method: "POST", path: getLogPath(scooterId), body: { ...body, id } },
       ),
     onSuccess: refreshScooters,
   });
