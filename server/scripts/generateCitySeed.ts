@@ -7,12 +7,16 @@ const MIN_POPULATION = 15_000;
 /** City districts, and historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = ["PPLX", "PPLH", "PPLQ", "PPLW"];
 const AIRPORT_CODE = /^[A-Z]{3}$/;
+/** About 1 km. */
+const COORDINATE_DECIMAL_COUNT = 2;
 /** Indexes into a row of a GeoNames dump. */
 const COLUMNS = {
   id: 0,
   name: 1,
   asciiName: 2,
   alternateNames: 3,
+  lat: 4,
+  lon: 5,
   featureCode: 7,
   countryCode: 8,
   admin1Code: 10,
@@ -55,11 +59,23 @@ const seedLines = readFileSync(citiesPath, "utf8")
       getField("countryCode"),
       getField("timeZone"),
       getField("population"),
+      Number(getField("lat")).toFixed(COORDINATE_DECIMAL_COUNT),
+      Number(getField("lon")).toFixed(COORDINATE_DECIMAL_COUNT),
       searchKeys.join(" "),
     ];
     return [row.join("\t")];
   });
 
-const header = ["id", "name", "region", "country_code", "time_zone", "population", "search_keys"].join("\t");
+const header = [
+  "id",
+  "name",
+  "region",
+  "country_code",
+  "time_zone",
+  "population",
+  "lat",
+  "lon",
+  "search_keys",
+].join("\t");
 writeFileSync(CITY_SEED_PATH, `${[header, ...seedLines].join("\n")}\n`);
 console.log(`Wrote ${seedLines.length} cities to ${CITY_SEED_PATH}`);

@@ -6,6 +6,7 @@ import { act, screen } from "expo-router/testing-library";
 import { advanceTime, pressControl } from "./support/interactions";
 import { TestPhone } from "./support/TestPhone";
 
+const BERLIN_CENTRE = { lat: 52.52, lon: 13.41 };
 const PARIS_CELL_IDS = h3.gridDisk(h3.latLngToCell(48.86, 2.35, 9), 1);
 const TERRITORY: Territory = {
   cellCount: 7,
@@ -14,6 +15,14 @@ const TERRITORY: Territory = {
   cellIds: PARIS_CELL_IDS,
   weekCellIds: PARIS_CELL_IDS.slice(0, 2),
   latestCellIds: PARIS_CELL_IDS.slice(0, 1),
+  cityCentre: BERLIN_CENTRE,
+};
+const EMPTY_TERRITORY = {
+  cellCount: 0,
+  worldRank: null,
+  cityRank: null,
+  cellIds: [],
+  cityCentre: BERLIN_CENTRE,
 };
 
 async function openTerritory(profile: Partial<Profile> = {}, territory: Partial<Territory> = TERRITORY) {
@@ -83,8 +92,22 @@ test("shows a fetched territory that cannot be stored", async () => {
   expect(await screen.findByLabelText("In Berlin: #8")).toBeOnTheScreen();
 });
 
+test("shows a territory that release 1.0.0 stored without cityCentre", async () => {
+  const phone = await openTerritory();
+  await phone.rider.responseCache.writeResponse("territory", {
+    ...TERRITORY,
+    cityRank: 3,
+    cityCentre: undefined,
+  });
+  act(() => phone.fakes.network.store.setState({ isOnline: false }));
+
+  await phone.restartApp("/territory");
+
+  expect(await screen.findByLabelText("In Berlin: #3")).toBeOnTheScreen();
+});
+
 test("invites a rider without cells to ride", async () => {
-  await openTerritory({}, { cellCount: 0, worldRank: null, cityRank: null, cellIds: [] });
+  await openTerritory({}, EMPTY_TERRITORY);
 
   expect(await screen.findByText("Claim your first hexagon")).toBeOnTheScreen();
 });
@@ -107,6 +130,14 @@ describe("heat map", () => {
 
     await pressControl("switch", "Heat map");
     expect(getMapProps(phone).polygons).toHaveLength(7);
+  });
+
+  test("opens on the city of a rider without cells", async () => {
+    const phone = await openTerritory({ isPro: true }, EMPTY_TERRITORY);
+
+    await pressControl("switch", "Heat map");
+
+    expect(phone.server.listRequests("GET /territory/heat-map").at(-1).query).toMatchObject(BERLIN_CENTRE);
   });
 
   test("loads the area that the map was moved to", async () => {

@@ -1,6 +1,7 @@
 import { test } from "@playwright/test";
 import { pinchMap } from "../browser/support/mapGestures";
 import {
+  clickButton,
   createUniqueHandle,
   getVisibleText,
   openRoute,
@@ -39,4 +40,14 @@ test("empty territory", async ({ page }) => {
   await openRoute(page, "/territory");
   await getVisibleText(page, "Claim your first hexagon").waitFor();
   await captureScreen(page, "territory-empty");
+});
+
+test("heat map of a new Pro rider", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await openRoute(page, "/territory");
+  await page.getByRole("switch", { name: "Heat map" }).click();
+  await clickButton(page, "Start 7-day free trial");
+  await clickButton(page, "Continue");
+  await getVisibleText(page, "Popular").waitFor();
+  await captureScreen(page, "territory-empty-heat-map");
 });

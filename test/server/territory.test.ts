@@ -32,6 +32,7 @@ test("a rider without rides has no cells and no rank", async () => {
     cellIds: [],
     weekCellIds: [],
     latestCellIds: [],
+    cityCentre: { lat: 52.52, lon: 13.41 },
   });
 });
 

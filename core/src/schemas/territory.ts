@@ -12,6 +12,8 @@ export const territorySchema = z.object({
   weekCellIds: cellIdsSchema.default([]),
   /** The cells of the last ride that unlocked any. */
   latestCellIds: cellIdsSchema.default([]),
+  /** The centre of the rider's city. */
+  cityCentre: z.object({ lat: z.number(), lon: z.number() }).nullable().default(null),
 });
 export type Territory = z.infer<typeof territorySchema>;
 

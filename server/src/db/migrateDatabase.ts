@@ -6,18 +6,22 @@ import { createJobLogger } from "../workers/jobLogger";
 import { createPool } from "./database";
 import { seedCities } from "./seedCities";
 
+export const SQL_MIGRATION_OPTIONS = {
+  dir: path.join(__dirname, "migrations"),
+  direction: "up",
+  migrationsTable: "schema_migrations",
+  singleTransaction: true,
+  advisoryLockMode: "wait",
+} as const;
+
 /** Applies the pending migrations of the job queue and the application. Safe to repeat. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   const pool = createPool(databaseUrl, logger);
   try {
     await migrateJobQueue({ pgPool: pool, logger: createJobLogger(logger) });
     const migrations = await runSqlMigrations({
+      ...SQL_MIGRATION_OPTIONS,
       databaseUrl,
-      dir: path.join(__dirname, "migrations"),
-      direction: "up",
-      migrationsTable: "schema_migrations",
-      singleTransaction: true,
-      advisoryLockMode: "wait",
       log: (message) => logger.debug(message),
     });
     await seedCities(pool);

@@ -1,20 +1,21 @@
 import type { City } from "@kickwatt/core/schemas/city";
 import { queryExists, queryRows, type Queryable } from "../db/database";
 
-export function hasCities(db: Queryable): Promise<boolean> {
-  return queryExists(db, "SELECT FROM cities", []);
+export function hasCityCentres(db: Queryable): Promise<boolean> {
+  return queryExists(db, "SELECT FROM cities WHERE lat IS NOT NULL", []);
 }
 
-/** The first of a row's space-separated search_keys is that of its name. */
-export async function insertCities(db: Queryable, seedRows: Record<string, string>[]): Promise<void> {
+/** An existing city gets only its centre. The first of a row's space-separated search_keys is that of its name. */
+export async function upsertCities(db: Queryable, seedRows: Record<string, string>[]): Promise<void> {
   await db.query(
     `WITH seed AS (
        SELECT * FROM json_to_recordset($1) AS seed (
-         id integer, name text, region text, country_code text, time_zone text, population integer, search_keys text
+         id integer, name text, region text, country_code text, time_zone text, population integer,
+         lat double precision, lon double precision, search_keys text
        )
      ), inserted_cities AS (
-       INSERT INTO cities SELECT id, name, region, country_code, time_zone, population FROM seed
-       ON CONFLICT DO NOTHING
+       INSERT INTO cities SELECT id, name, region, country_code, time_zone, population, lat, lon FROM seed
+       ON CONFLICT (id) DO UPDATE SET lat = excluded.lat, lon = excluded.lon
      )
      INSERT INTO city_search_keys (search_key, city_id, is_primary)
      SELECT search_key, id, position = 1

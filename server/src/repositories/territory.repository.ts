@@ -19,6 +19,7 @@ export function findTerritorySummary(
   return queryOptionalRow(
     db,
     `SELECT owner.cell_count AS "cellCount", ranks.*,
+       CASE WHEN lat IS NOT NULL THEN json_build_object('lat', lat, 'lon', lon) END AS "cityCentre",
        to_json(ARRAY(
          SELECT cell_id FROM hex_cells WHERE first_ride_id = ANY(ARRAY(
            SELECT id FROM rides WHERE owner_id = $1

@@ -58,7 +58,7 @@ export function TerritoryMap({
         <View className="mt-auto self-end rounded-full border border-outline bg-surface">
           <IconButton
             icon={Focus}
-            accessibilityLabel={t("showLatest")}
+            accessibilityLabel={t(territory.cellCount > 0 ? "showLatest" : "showCity")}
             onPress={() => setTargetRegion(createFocusViewport(focusCellId))}
           />
         </View>

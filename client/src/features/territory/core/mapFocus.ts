@@ -1,6 +1,7 @@
 import { computeDistanceM, offsetCoordinate, projectCoordinate } from "@kickwatt/core/geo/coordinates";
 import type { Territory } from "@kickwatt/core/schemas/territory";
 import { getCellCentre } from "@kickwatt/core/territory/cellGeometry";
+import { CELL_RESOLUTION } from "@kickwatt/core/territory/cells";
 import { h3 } from "@kickwatt/core/territory/h3";
 import { createViewport, type Viewport } from "@kickwatt/core/territory/viewport";
 
@@ -22,15 +23,18 @@ function findCentralCellId(cellIds: string[]): string | undefined {
 }
 
 /**
- * Returns the cell that the map opens on, or undefined without cells. The latest cells lie at a territory's edge, so
- * the focus moves from them towards the rider's cells nearby.
+ * Returns the cell that the map opens on: without cells, that of cityCentre. The latest cells lie at a territory's
+ * edge, so the focus moves from them towards the rider's cells nearby.
  */
 export function selectFocusCellId({
   latestCellIds,
   cellIds,
-}: Pick<Territory, "latestCellIds" | "cellIds">): string | undefined {
+  cityCentre,
+}: Pick<Territory, "latestCellIds" | "cellIds" | "cityCentre">): string | undefined {
   const latestCellId = findCentralCellId(latestCellIds) ?? cellIds[0];
-  if (!latestCellId) return undefined;
+  if (!latestCellId) {
+    return cityCentre ? h3.latLngToCell(cityCentre.lat, cityCentre.lon, CELL_RESOLUTION) : undefined;
+  }
   const neighbourhood = new Set(h3.gridDisk(latestCellId, NEIGHBOURHOOD_RING_COUNT));
   return findCentralCellId(cellIds.filter((cellId) => neighbourhood.has(cellId)));
 }

@@ -28,7 +28,7 @@ export function TerritoryScreen() {
       <ScreenHeader navigation="none" title={t("tabs.territory")}>
         {focusCellId ? <HeatMapSwitch isOn={isHeatMapOn} onChange={setIsHeatMapSelected} /> : null}
       </ScreenHeader>
-      {territory && focusCellId ? (
+      {territory && focusCellId && (territory.cellCount > 0 || isHeatMapOn) ? (
         // The key opens the map on the new cells after a ride.
         <TerritoryMap
           key={focusCellId}
