@@ -1,4 +1,4 @@
-import { XMLBuilder } from "fast-xml-parser";
+import XMLBuilder from "fast-xml-builder";
 import { wrapLongitude } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { roundToDecimals } from "../units/conversions";
