@@ -22,6 +22,12 @@ test("a card shows the rider, the figures and the new hexagons", async () => {
   expect(screen.getByRole("button", { name: /^mara, .*, 11 new hexagons$/ })).toHaveTextContent(/\+11/);
 });
 
+test("a card names an unlisted scooter by its speed class", async () => {
+  await launchFeed(createTestRide({ scooterModelName: "Other Up to 25 km/h" }));
+
+  expect(screen.getByText("1 h ago · Scooter up to 25 km/h")).toBeOnTheScreen();
+});
+
 test("a card says that a hidden route is shared with friends only", async () => {
   await launchFeed(createTestRide({ isRouteHidden: true }));
 

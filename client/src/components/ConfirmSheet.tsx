@@ -26,7 +26,9 @@ export function Confirmation({
   const { t } = useTranslation();
   return (
     <>
-      <AppText color="onSurfaceVariant">{message}</AppText>
+      <AppText color="onSurfaceVariant" className="mb-1">
+        {message}
+      </AppText>
       <ErrorNotice error={mutation?.error ?? null} />
       <Button variant="danger" label={confirmLabel} onPress={onConfirm} isLoading={mutation?.isPending} />
       <Button variant="secondary" label={cancelLabel ?? t("cancel")} onPress={onCancel} />

@@ -1,10 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { getTintedColors } from "../theme/colors";
 import type { ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
-import { ChipButton } from "./Chip";
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -31,7 +30,20 @@ export function Notice({ icon: Icon, tone, message, title, action, className = "
           {message}
         </AppText>
       </View>
-      {action && <ChipButton {...action} tone="onSurface" />}
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={() => action.onPress()}
+          className="min-h-11 justify-center active:opacity-60"
+        >
+          <View className="rounded-full border border-outline bg-background px-3 py-1">
+            <AppText variant="label" color="onSurface">
+              {action.label}
+            </AppText>
+          </View>
+        </Pressable>
+      )}
     </View>
   );
 }

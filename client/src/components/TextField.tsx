@@ -42,7 +42,7 @@ export function TextField({
           mode="outlined"
           accessibilityLabel={label}
           error={errorMessage !== undefined}
-          placeholderTextColor={colors.onSurfaceVariant}
+          placeholderTextColor={colors.placeholder}
           outlineStyle={{ borderRadius: RADII.control }}
           contentStyle={[Icon && { paddingLeft: 46 }, contentStyle]}
           style={{ backgroundColor: colors.surface }}

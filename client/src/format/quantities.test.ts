@@ -25,3 +25,7 @@ test.each([
 ])("formats %d s as %s", (seconds, expectedText) => {
   expect(formatDuration(seconds)).toBe(expectedText);
 });
+
+test("a three-digit speed has no decimal", () => {
+  expect(createQuantityFormatters("km", "en").formatSpeed(117.7).value).toBe("118");
+});

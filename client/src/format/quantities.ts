@@ -8,8 +8,8 @@ export interface Quantity {
 
 export const SPEED_UNITS: Record<Units, string> = { km: "km/h", mi: "mph" };
 
-/** From this many kilometres or miles on, a distance has no decimal by default. */
-const MIN_WHOLE_DISTANCE = 100;
+/** From this value on, a distance or a speed has no decimal by default. */
+const MIN_WHOLE_VALUE = 100;
 
 export function joinQuantity({ value, unit }: Quantity): string {
   return unit ? `${value} ${unit}` : value;
@@ -41,16 +41,19 @@ export function createQuantityFormatters(units: Units, language: string) {
     return numberFormat.format(Number(value.toFixed(decimalCount)) + 0);
   }
 
-  function formatDistance(distanceM: number, decimalCount?: number): Quantity {
-    const distance = convertDistance(distanceM, units);
-    return {
-      value: formatNumber(distance, decimalCount ?? (distance < MIN_WHOLE_DISTANCE ? 1 : 0)),
-      unit: units,
-    };
+  function formatMeasurement(value: number, decimalCount = value < MIN_WHOLE_VALUE ? 1 : 0): string {
+    return formatNumber(value, decimalCount);
   }
 
-  function formatSpeed(speedKmh: number, decimalCount = 1): Quantity {
-    return { value: formatNumber(convertSpeed(speedKmh, units), decimalCount), unit: SPEED_UNITS[units] };
+  function formatDistance(distanceM: number, decimalCount?: number): Quantity {
+    return { value: formatMeasurement(convertDistance(distanceM, units), decimalCount), unit: units };
+  }
+
+  function formatSpeed(speedKmh: number, decimalCount?: number): Quantity {
+    return {
+      value: formatMeasurement(convertSpeed(speedKmh, units), decimalCount),
+      unit: SPEED_UNITS[units],
+    };
   }
 
   function formatElevation(elevationM: number): Quantity {

@@ -5,6 +5,7 @@ import { PALETTES } from "./tokens";
 const TEXT_TOKENS = [
   "onSurface",
   "onSurfaceVariant",
+  "placeholder",
   "primary",
   "volt",
   "warning",

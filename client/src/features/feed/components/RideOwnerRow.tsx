@@ -9,6 +9,7 @@ import { Avatar } from "../../../components/Avatar";
 import { Chip } from "../../../components/Chip";
 import { useFormatters } from "../../../format/useFormatters";
 import { useNowMs } from "../../../hooks/useNowMs";
+import { formatModelName } from "../../garage/core/scooterNames";
 
 /** Who rode, when and on what, and the hexagons that the ride unlocked. */
 export function RideOwnerRow({ ride }: { ride: Ride }) {
@@ -16,7 +17,7 @@ export function RideOwnerRow({ ride }: { ride: Ride }) {
   const { formatTimeAgo, formatNumber } = useFormatters();
   // Keeps "12 min ago" current.
   useNowMs(MINUTE_MS);
-  const subtitle = `${formatTimeAgo(ride.startedAt)} · ${ride.scooterModelName}`;
+  const subtitle = `${formatTimeAgo(ride.startedAt)} · ${formatModelName(ride.scooterModelName)}`;
   const hasNewCells = ride.newCellCount > 0;
   const label = `${ride.ownerHandle}, ${subtitle}`;
 

@@ -3,6 +3,7 @@ import { t } from "i18next";
 
 /** The brand of the catalogue rows for unlisted scooters. */
 export const GENERIC_BRAND = "Other";
+const GENERIC_NAME_PATTERN = new RegExp(`^${GENERIC_BRAND} Up to (\\d+) km/h$`);
 
 interface DisplayNames {
   title: string;
@@ -22,4 +23,10 @@ export function getModelNames({ brand, model, ratedTopSpeedKmh }: ScooterModel):
 export function getScooterNames({ nickname, model }: Scooter): DisplayNames {
   const modelNames = getModelNames(model);
   return nickname ? { title: nickname, subtitle: modelNames.title } : modelNames;
+}
+
+/** Takes a name in the API's form, "brand model", and translates that of a speed class. */
+export function formatModelName(scooterModelName: string): string {
+  const speedKmh = GENERIC_NAME_PATTERN.exec(scooterModelName)?.[1];
+  return speedKmh ? t("genericModel.fullName", { ns: "garage", speedKmh }) : scooterModelName;
 }

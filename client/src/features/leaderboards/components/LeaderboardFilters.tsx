@@ -19,6 +19,7 @@ import { useProfile } from "../../../composition/useRider";
 import { useIsPro } from "../../billing/hooks/useIsPro";
 import { openPaywall } from "../../billing/openPaywall";
 import { useScooters } from "../../garage/api/scooters";
+import { getModelNames } from "../../garage/core/scooterNames";
 import { FilterSelect } from "./FilterSelect";
 
 const METRIC_ICONS = { distance: Route, topSpeed: Gauge, explorers: Hexagon };
@@ -34,7 +35,7 @@ export function LeaderboardFilters({ filter, onChange }: LeaderboardFiltersProps
   const { city } = useProfile();
   const isPro = useIsPro();
   const lastUsedScooter = useScooters().data?.[0];
-  const model = lastUsedScooter?.model.model ?? t("unknownModel");
+  const model = lastUsedScooter ? getModelNames(lastUsedScooter.model).title : t("unknownModel");
 
   return (
     <View className="mb-4 gap-2.5">

@@ -7,6 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { Card } from "../../../components/Card";
 import { useTheme } from "../../../theme/useTheme";
+import { formatModelName } from "../../garage/core/scooterNames";
 import { HoneycombBanner } from "./HoneycombBanner";
 
 function ProfileFact({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
@@ -47,7 +48,9 @@ export function ProfileCard({
         {city ? (
           <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1 self-stretch">
             <ProfileFact icon={MapPin} text={city} />
-            {scooterModelName ? <ProfileFact icon={ScooterIcon} text={scooterModelName} /> : null}
+            {scooterModelName ? (
+              <ProfileFact icon={ScooterIcon} text={formatModelName(scooterModelName)} />
+            ) : null}
           </View>
         ) : null}
       </View>

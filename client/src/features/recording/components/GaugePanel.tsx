@@ -63,7 +63,7 @@ export function GaugePanel({ isLocked, isLandscape, onOpenOptions }: GaugePanelP
 
   return (
     <View className="flex-1 justify-center">
-      <View className={`-mx-5 -mt-2 items-center ${isLandscape ? "flex-row-reverse" : "flex-row"}`}>
+      <View className={`-mx-4 -mt-2 items-center ${isLandscape ? "flex-row-reverse" : "flex-row"}`}>
         {/* Balances the button, and gives way when the chip needs the space. */}
         <View className="w-16 shrink" />
         <View className="grow flex-row justify-center">

@@ -34,7 +34,7 @@ export function RideHeader({ isLocked = false }: { isLocked?: boolean }) {
         accessibilityLabel={t("minimize")}
         onPress={navigateBack}
         isDisabled={isLocked}
-        className="-ml-5 -mr-2"
+        className="-ml-4 -mr-3"
       />
       <View className="flex-1 pr-2">
         {names && (

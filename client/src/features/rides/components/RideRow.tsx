@@ -27,7 +27,7 @@ export function RideRow({ ride }: { ride: RideSummary }) {
         <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={108} height={84} />
       </View>
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="mb-0.5 flex-row flex-wrap items-start justify-between gap-x-2">
           <Figure {...distance} />
           <UploadStatusChip status={ride.status} hasIcon={false} />
         </View>

@@ -1,4 +1,5 @@
 import { useScooters } from "../../garage/api/scooters";
+import { formatModelName } from "../../garage/core/scooterNames";
 import type { OwnRide } from "./useRideLookup";
 
 /** The names of a ride's scooter, where known. A scooter that has left the garage has no nickname. */
@@ -8,5 +9,6 @@ export function useRideScooterNames({ ride, serverRide }: OwnRide): {
 } {
   const scooter = useScooters().data?.find(({ id }) => id === ride.scooterId);
   const garageModelName = scooter ? `${scooter.model.brand} ${scooter.model.model}` : null;
-  return { nickname: scooter?.nickname || null, modelName: serverRide?.scooterModelName ?? garageModelName };
+  const modelName = serverRide?.scooterModelName ?? garageModelName;
+  return { nickname: scooter?.nickname || null, modelName: modelName && formatModelName(modelName) };
 }
