@@ -1,7 +1,10 @@
+import { h3 } from "@kickwatt/core/territory/h3";
+import { listCellRanges } from "@kickwatt/core/territory/heatMap";
 import { deriveDatabaseUrl, dropDatabase, ensureDatabase } from "@kickwatt/dev/server/databases";
 import { createLogger } from "@kickwatt/server/composition/createLogger";
 import { createPool } from "@kickwatt/server/db/database";
 import { migrateDatabase, SQL_MIGRATION_OPTIONS } from "@kickwatt/server/db/migrateDatabase";
+import { findHeatCells } from "@kickwatt/server/repositories/heatMap.repository";
 import { findProfile } from "@kickwatt/server/repositories/profile.repository";
 import { findTerritorySummary } from "@kickwatt/server/repositories/territory.repository";
 import { runner as runSqlMigrations } from "node-pg-migrate";
@@ -9,6 +12,9 @@ import { afterAll, describe, expect, test } from "vitest";
 import { createUniqueName } from "./support/startTestServer";
 
 const PROFILE_ID = "00000000-0000-4000-8000-000000000001";
+const MUNICH_CENTRE = { lat: 48.14, lon: 11.58 };
+const PARENT_ID = h3.latLngToCell(MUNICH_CENTRE.lat, MUNICH_CENTRE.lon, 8);
+const CELL_IDS = h3.cellToChildren(PARENT_ID, 9);
 
 /** Applies the first migrationCount migrations, runs insertSql, and then migrates as `npm run migrate` does. */
 async function upgradeDatabase(migrationCount: number, insertSql: string) {
@@ -33,7 +39,8 @@ describe("a database of release 1.0.0", async () => {
     `INSERT INTO cities VALUES (2867714, 'München', 'Bavaria', 'DE', 'Europe/Berlin', 1260391);
      INSERT INTO city_search_keys VALUES ('munich', 2867714, true);
      INSERT INTO accounts (id, email) VALUES ('${PROFILE_ID}', 'robin@example.com');
-     INSERT INTO profiles (id, handle, city_id, units) VALUES ('${PROFILE_ID}', 'robin', 2867714, 'km');`,
+     INSERT INTO profiles (id, handle, city_id, units) VALUES ('${PROFILE_ID}', 'robin', 2867714, 'km');
+     INSERT INTO heat_cells VALUES ('${CELL_IDS[0]}', 5), ('${CELL_IDS[6]}', 12);`,
   );
 
   test("keeps a profile and the stored name of its city", async () => {
@@ -42,7 +49,21 @@ describe("a database of release 1.0.0", async () => {
 
   test("gains the centre of that city", async () => {
     expect(await findTerritorySummary(pool, PROFILE_ID)).toMatchObject({
-      cityCentre: { lat: 48.14, lon: 11.58 },
+      cityCentre: MUNICH_CENTRE,
     });
+  });
+
+  test.each([
+    {
+      radiusM: 6000,
+      cells: [
+        { cellId: CELL_IDS[0], level: 1 },
+        { cellId: CELL_IDS[6], level: 2 },
+      ],
+    },
+    { radiusM: 16_000, cells: [{ cellId: PARENT_ID, level: 2 }] },
+    { radiusM: 25_000, cells: [{ cellId: h3.cellToParent(PARENT_ID, 7), level: 2 }] },
+  ])("keeps its heat map for a radius of $radiusM m", async ({ radiusM, cells }) => {
+    expect(await findHeatCells(pool, listCellRanges({ ...MUNICH_CENTRE, radiusM }))).toEqual(cells);
   });
 });

@@ -38,10 +38,10 @@ test("one range holds each cell on the circle's edge, anywhere on the globe", ()
         x: radiusM * Math.cos(angle),
         y: radiusM * Math.sin(angle),
       });
-      const cellId = h3.latLngToCell(lat, lon, 9);
 
       const ranges = listCellRanges({ ...centre, radiusM });
 
+      const cellId = h3.latLngToCell(lat, lon, h3.getResolution(ranges[0].firstCellId));
       expect(
         ranges.filter((range) => range.firstCellId <= cellId && cellId <= range.lastCellId),
       ).toHaveLength(1);

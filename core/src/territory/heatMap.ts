@@ -1,7 +1,6 @@
 import { computeDistanceM } from "../geo/coordinates";
 import { MAX_HEAT_MAP_RADIUS_M, type HeatMapQuery } from "../schemas/territory";
 import { getCellCentre, getMaxCellRadiusM } from "./cellGeometry";
-import { CELL_RESOLUTION } from "./cells";
 import { h3 } from "./h3";
 import { measureViewport, type Viewport } from "./viewport";
 
@@ -10,11 +9,12 @@ export const MIN_HEAT_RIDER_COUNT = 5;
 /** The rider count from which each level applies, starting with level 1. */
 export const HEAT_LEVEL_THRESHOLDS = [MIN_HEAT_RIDER_COUNT, 10, 20, 50];
 
-/** A larger area gets coarser cells, which keeps a response under 2,000 cells. */
+/** A larger area gets coarser cells, which keeps a response to about 2,000 cells. heat_cells holds these resolutions. */
 const WIDEST_ZOOM_STEP = { radiusM: MAX_HEAT_MAP_RADIUS_M, resolution: 7 };
 const ZOOM_STEPS = [{ radiusM: 6000, resolution: 9 }, { radiusM: 16_000, resolution: 8 }, WIDEST_ZOOM_STEP];
 
-const RANGE_RESOLUTION = 7;
+/** A range holds the 49 descendants of a cell that is this many resolutions coarser. */
+const RANGE_DEPTH = 2;
 /** Rounding the centre lets small pans share a request. It moves the centre by at most MAX_ROUNDING_ERROR_M. */
 const CENTRE_DECIMAL_COUNT = 2;
 const MAX_ROUNDING_ERROR_M = 800;
@@ -32,7 +32,7 @@ export function createHeatMapQuery(viewport: Viewport): HeatMapQuery | null {
   };
 }
 
-export function getHeatMapResolution(radiusM: number): number {
+function getHeatMapResolution(radiusM: number): number {
   return (ZOOM_STEPS.find((step) => step.radiusM >= radiusM) ?? WIDEST_ZOOM_STEP).resolution;
 }
 
@@ -41,18 +41,23 @@ export interface CellRange {
   lastCellId: string;
 }
 
-/** Covers a circle with inclusive id ranges. The descendants of an H3 cell are consecutive in id order. */
+/**
+ * Covers a circle with inclusive id ranges, at the resolution for its radius. The descendants of an H3 cell are
+ * consecutive in id order.
+ */
 export function listCellRanges({ radiusM, ...centre }: HeatMapQuery): CellRange[] {
-  const maxDistanceM = radiusM + getMaxCellRadiusM(RANGE_RESOLUTION);
-  const ringCount = Math.ceil(maxDistanceM / h3.getHexagonEdgeLengthAvg(RANGE_RESOLUTION, "m"));
+  const resolution = getHeatMapResolution(radiusM);
+  const rangeResolution = resolution - RANGE_DEPTH;
+  const maxDistanceM = radiusM + getMaxCellRadiusM(rangeResolution);
+  const ringCount = Math.ceil(maxDistanceM / h3.getHexagonEdgeLengthAvg(rangeResolution, "m"));
   return h3
-    .gridDisk(h3.latLngToCell(centre.lat, centre.lon, RANGE_RESOLUTION), ringCount)
+    .gridDisk(h3.latLngToCell(centre.lat, centre.lon, rangeResolution), ringCount)
     .filter((parentId) => computeDistanceM(centre, getCellCentre(parentId)) <= maxDistanceM)
     .map((parentId) => {
-      const lastIndex = h3.cellToChildrenSize(parentId, CELL_RESOLUTION) - 1;
+      const lastIndex = h3.cellToChildrenSize(parentId, resolution) - 1;
       return {
-        firstCellId: h3.childPosToCell(0, parentId, CELL_RESOLUTION),
-        lastCellId: h3.childPosToCell(lastIndex, parentId, CELL_RESOLUTION),
+        firstCellId: h3.childPosToCell(0, parentId, resolution),
+        lastCellId: h3.childPosToCell(lastIndex, parentId, resolution),
       };
     });
 }

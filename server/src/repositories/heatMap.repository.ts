@@ -45,27 +45,19 @@ export async function removeSharedCells(db: Queryable, rideId: string): Promise<
   );
 }
 
-/** Written as 15 hexadecimal digits, an H3 id has 15 header bits and then 3 bits for each resolution. */
-function getParentPrefixBitCount(resolution: number): number {
-  return 15 + 3 * resolution;
-}
-
-/** Returns one row for each parent at resolution: the id of one of its shown cells, and their highest level. */
-export function findHeatCells(db: Queryable, ranges: CellRange[], resolution: number): Promise<HeatCell[]> {
+/** The cells in ranges that enough riders have crossed. */
+export function findHeatCells(db: Queryable, ranges: CellRange[]): Promise<HeatCell[]> {
   return queryRows(
     db,
-    `SELECT cells.* FROM unnest($1::text[], $2::text[]) AS ranges (first_cell_id, last_cell_id)
-     CROSS JOIN LATERAL (
-       SELECT min(cell_id) AS "cellId", width_bucket(max(rider_count), $3::integer[]) AS level
-       FROM heat_cells WHERE cell_id BETWEEN first_cell_id AND last_cell_id AND rider_count >= $4
-       GROUP BY substring(('x' || cell_id)::bit(60) FOR $5)
-     ) AS cells`,
+    `SELECT cell_id AS "cellId", width_bucket(rider_count, $3::integer[]) AS level
+     FROM unnest($1::text[], $2::text[]) AS ranges (first_cell_id, last_cell_id)
+     JOIN heat_cells ON cell_id BETWEEN first_cell_id AND last_cell_id
+     WHERE rider_count >= $4`,
     [
       ranges.map((range) => range.firstCellId),
       ranges.map((range) => range.lastCellId),
       HEAT_LEVEL_THRESHOLDS,
       MIN_HEAT_RIDER_COUNT,
-      getParentPrefixBitCount(resolution),
     ],
   );
 }

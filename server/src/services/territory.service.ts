@@ -1,6 +1,5 @@
 import type { HeatMap, HeatMapQuery, Territory } from "@kickwatt/core/schemas/territory";
-import { h3 } from "@kickwatt/core/territory/h3";
-import { getHeatMapResolution, listCellRanges } from "@kickwatt/core/territory/heatMap";
+import { listCellRanges } from "@kickwatt/core/territory/heatMap";
 import type { Dependencies } from "../composition/dependencies";
 import { requireFound } from "../http/ApiError";
 import { findHeatCells } from "../repositories/heatMap.repository";
@@ -22,9 +21,5 @@ export async function getHeatMap(
   query: HeatMapQuery,
 ): Promise<HeatMap> {
   requirePro(viewer, "heatMap");
-  const resolution = getHeatMapResolution(query.radiusM);
-  const cells = await findHeatCells(pool, listCellRanges(query), resolution);
-  return {
-    cells: cells.map(({ cellId, level }) => ({ cellId: h3.cellToParent(cellId, resolution), level })),
-  };
+  return { cells: await findHeatCells(pool, listCellRanges(query)) };
 }

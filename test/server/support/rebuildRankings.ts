@@ -1,3 +1,4 @@
+import { h3 } from "@kickwatt/core/territory/h3";
 import moment from "moment";
 
 /** What a test knows about a verified, undeleted ride. The rebuild below shares no code with the server's SQL. */
@@ -68,8 +69,11 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
     for (const cellId of ride.sharedCellIds) (heatRiderIds[cellId] ??= new Set()).add(ride.ownerId);
   }
 
-  const heatRiderCounts = Object.fromEntries(
-    Object.entries(heatRiderIds).map(([cellId, ids]) => [cellId, ids.size]),
-  );
+  const heatRiderCounts: Record<string, number> = {};
+  for (const [cellId, riderIds] of Object.entries(heatRiderIds)) {
+    for (const id of [cellId, h3.cellToParent(cellId, 8), h3.cellToParent(cellId, 7)]) {
+      heatRiderCounts[id] = Math.max(heatRiderCounts[id] ?? 0, riderIds.size);
+    }
+  }
   return { firstRideIds, newCellCounts, cellCounts, entries, heatRiderCounts };
 }
