@@ -96,29 +96,35 @@ export function findRidersByHandlePrefix(
   );
 }
 
-/** Bounds the number of riders whose recent rides are summed, for the city and for the world. */
+/** Bounds the number of riders whose recent rides are summed. */
 const MAX_CANDIDATE_COUNT = 100;
 
-/** A rider stays suggested for a while after a follow, so that the row does not disappear as it is tapped. */
-const SELECT_CANDIDATES = `
-  SELECT id, handle, city_id FROM profiles AS owner
-  WHERE visibility = 'public' AND id <> $1 AND NOT ${IS_BLOCKED} AND NOT EXISTS (
-    SELECT FROM follows
-    WHERE follower_id = $1 AND followee_id = owner.id AND follows.created_at < now() - interval '15 minutes'
-  )`;
+const SELECT_PUBLIC_RIDERS =
+  "SELECT id, handle, city_id, created_at FROM profiles WHERE visibility = 'public'";
 
-/** The newest public riders: those of the viewer's city first, each group by recent distance. */
+/**
+ * The newest public riders: those of the viewer's city first, each group by recent distance. A rider stays suggested
+ * for a while after a follow, so that the row does not disappear as it is tapped.
+ */
 export function findSuggestedRiders(
   db: Queryable,
   viewerId: string,
   limit: number,
 ): Promise<SuggestedRider[]> {
+  // With the filters inside newest_riders, the planner sorts a whole city in place of reading its index in order.
   return queryRows(
     db,
-    `WITH viewer AS (SELECT city_id FROM profiles WHERE id = $1), candidates AS (
-       (${SELECT_CANDIDATES} AND city_id = (SELECT city_id FROM viewer) ORDER BY created_at DESC LIMIT $2)
+    `WITH viewer AS (SELECT city_id FROM profiles WHERE id = $1), newest_riders AS (
+       (${SELECT_PUBLIC_RIDERS} AND city_id = (SELECT city_id FROM viewer) ORDER BY created_at DESC LIMIT $2)
        UNION
-       (${SELECT_CANDIDATES} ORDER BY created_at DESC LIMIT $2)
+       (${SELECT_PUBLIC_RIDERS} ORDER BY created_at DESC LIMIT $2)
+     ), candidates AS (
+       SELECT *, city_id = (SELECT city_id FROM viewer) AS is_local FROM newest_riders AS owner
+       WHERE id <> $1 AND NOT ${IS_BLOCKED} AND NOT EXISTS (
+         SELECT FROM follows
+         WHERE follower_id = $1 AND followee_id = owner.id AND follows.created_at < now() - interval '15 minutes'
+       )
+       ORDER BY is_local DESC, created_at DESC LIMIT $2
      )
      SELECT ${RIDER_SUMMARY_COLUMNS}, (SELECT name FROM cities WHERE id = owner.city_id) AS city,
        (
@@ -126,7 +132,7 @@ export function findSuggestedRiders(
          WHERE owner_id = owner.id AND status = 'verified' AND started_at >= now() - make_interval(days => $3)
        ) AS "recentDistanceM"
      FROM candidates AS owner
-     ORDER BY owner.city_id = (SELECT city_id FROM viewer) DESC, "recentDistanceM" DESC, owner.handle
+     ORDER BY is_local DESC, "recentDistanceM" DESC, owner.handle
      LIMIT $4`,
     [viewerId, MAX_CANDIDATE_COUNT, RECENT_DISTANCE_DAYS, limit],
   );
