@@ -130,6 +130,13 @@ async function readStoredRankings() {
     firstRideIds: await queryRecord("SELECT owner_id || '/' || cell_id, first_ride_id FROM hex_cells"),
     newCellCounts: await queryRecord("SELECT id, new_cell_count FROM rides WHERE status = 'verified'"),
     cellCounts: await queryRecord("SELECT id, cell_count FROM profiles WHERE cell_count > 0"),
+    territoryKeys: (
+      await server.queryRows(
+        "SELECT owner_id || '/' || json_array_elements_text(cell_ids) AS key FROM territories",
+      )
+    )
+      .map(({ key }) => key)
+      .sort(),
     heatRiderCounts: await queryRecord("SELECT cell_id, rider_count FROM heat_cells"),
     entries: await queryRecord(
       `SELECT concat_ws('/', profile_id, period, period_key, scope, scope_key), json_build_object(

@@ -6,7 +6,7 @@ import { createPool } from "@kickwatt/server/db/database";
 import { migrateDatabase, SQL_MIGRATION_OPTIONS } from "@kickwatt/server/db/migrateDatabase";
 import { findHeatCells } from "@kickwatt/server/repositories/heatMap.repository";
 import { findProfile } from "@kickwatt/server/repositories/profile.repository";
-import { findTerritorySummary } from "@kickwatt/server/repositories/territory.repository";
+import { findTerritoryJson } from "@kickwatt/server/repositories/territory.repository";
 import { runner as runSqlMigrations } from "node-pg-migrate";
 import { afterAll, describe, expect, test } from "vitest";
 import { createUniqueName } from "./support/startTestServer";
@@ -39,7 +39,12 @@ describe("a database of release 1.0.0", async () => {
     `INSERT INTO cities VALUES (2867714, 'München', 'Bavaria', 'DE', 'Europe/Berlin', 1260391);
      INSERT INTO city_search_keys VALUES ('munich', 2867714, true);
      INSERT INTO accounts (id, email) VALUES ('${PROFILE_ID}', 'robin@example.com');
-     INSERT INTO profiles (id, handle, city_id, units) VALUES ('${PROFILE_ID}', 'robin', 2867714, 'km');
+     INSERT INTO profiles (id, handle, city_id, units, cell_count) VALUES ('${PROFILE_ID}', 'robin', 2867714, 'km', 1);
+     INSERT INTO scooters (owner_id, model_id, nickname, odometer_start_km)
+       SELECT '${PROFILE_ID}', id, '', 0 FROM scooter_models LIMIT 1;
+     INSERT INTO rides (id, owner_id, scooter_id, started_at, ended_at, point_count)
+       SELECT gen_random_uuid(), owner_id, id, now(), now(), 0 FROM scooters;
+     INSERT INTO hex_cells SELECT owner_id, '${CELL_IDS[0]}', id, started_at FROM rides;
      INSERT INTO heat_cells VALUES ('${CELL_IDS[0]}', 5), ('${CELL_IDS[6]}', 12);`,
   );
 
@@ -47,10 +52,14 @@ describe("a database of release 1.0.0", async () => {
     expect(await findProfile(pool, PROFILE_ID)).toMatchObject({ handle: "robin", city: "München" });
   });
 
+  const getTerritory = async () => JSON.parse(await findTerritoryJson(pool, PROFILE_ID));
+
   test("gains the centre of that city", async () => {
-    expect(await findTerritorySummary(pool, PROFILE_ID)).toMatchObject({
-      cityCentre: MUNICH_CENTRE,
-    });
+    expect((await getTerritory()).cityCentre).toEqual(MUNICH_CENTRE);
+  });
+
+  test("keeps the rider's territory", async () => {
+    expect(await getTerritory()).toMatchObject({ cellCount: 1, cellIds: [CELL_IDS[0]] });
   });
 
   test.each([

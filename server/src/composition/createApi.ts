@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from "node:zlib";
 import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
@@ -67,7 +68,7 @@ export function createApi(dependencies: Dependencies): Express {
     createRequestLogger(dependencies),
     helmet(),
     // On a large territory, level 1 takes under half the time of the default for a tenth more bytes.
-    compression({ level: 1 }),
+    compression({ level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } }),
     express.json({ limit: MAX_BODY_BYTES }),
   );
   api.use((_request, response, next) => {

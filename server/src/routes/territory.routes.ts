@@ -3,13 +3,13 @@ import { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
-import { getHeatMap, getTerritory } from "../services/territory.service";
+import { getHeatMap, getTerritoryJson } from "../services/territory.service";
 
 export function createTerritoryRouter(dependencies: Dependencies): Router {
   const router = Router();
 
   router.get("/territory", async (request, response) => {
-    response.json(await getTerritory(dependencies, getViewer(request)));
+    response.type("json").send(await getTerritoryJson(dependencies, getViewer(request)));
   });
 
   router.get("/territory/heat-map", async (request, response) => {

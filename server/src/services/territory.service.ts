@@ -1,18 +1,14 @@
-import type { HeatMap, HeatMapQuery, Territory } from "@kickwatt/core/schemas/territory";
+import type { HeatMap, HeatMapQuery } from "@kickwatt/core/schemas/territory";
 import { listCellRanges } from "@kickwatt/core/territory/heatMap";
 import type { Dependencies } from "../composition/dependencies";
 import { requireFound } from "../http/ApiError";
 import { findHeatCells } from "../repositories/heatMap.repository";
 import type { Viewer } from "../repositories/session.repository";
-import { findCellIds, findTerritorySummary } from "../repositories/territory.repository";
+import { findTerritoryJson } from "../repositories/territory.repository";
 import { requirePro } from "./proAccess";
 
-export async function getTerritory({ pool }: Dependencies, viewer: Viewer): Promise<Territory> {
-  const [summary, cellIds] = await Promise.all([
-    findTerritorySummary(pool, viewer.id),
-    findCellIds(pool, viewer.id),
-  ]);
-  return { ...requireFound(summary, "profile"), cellIds };
+export async function getTerritoryJson({ pool }: Dependencies, viewer: Viewer): Promise<string> {
+  return requireFound(await findTerritoryJson(pool, viewer.id), "profile");
 }
 
 export async function getHeatMap(

@@ -75,5 +75,6 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
       heatRiderCounts[id] = Math.max(heatRiderCounts[id] ?? 0, riderIds.size);
     }
   }
-  return { firstRideIds, newCellCounts, cellCounts, entries, heatRiderCounts };
+  const territoryKeys = Object.keys(firstRideIds).sort();
+  return { firstRideIds, newCellCounts, cellCounts, territoryKeys, entries, heatRiderCounts };
 }
