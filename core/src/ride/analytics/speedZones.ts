@@ -8,7 +8,7 @@ const ZONE_BOUNDS: Record<Units, number[]> = {
   mi: [0, 5, 10, 15, 20, 25, 30],
 };
 
-export interface SpeedZone {
+interface SpeedZone {
   /** Inclusive, in km/h or mph. */
   minSpeed: number;
   /** Exclusive. Null for the highest zone. */

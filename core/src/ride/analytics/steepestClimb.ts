@@ -11,7 +11,7 @@ const START_HOLDOFF_MS = 60 * SECOND_MS;
 /** The altitude drifts during a stop, and that drift stays in the rolling mean for 30 s. */
 const STOP_HOLDOFF_MS = 30 * SECOND_MS;
 
-export interface Climb {
+interface Climb {
   startDistanceM: number;
   lengthM: number;
   riseM: number;

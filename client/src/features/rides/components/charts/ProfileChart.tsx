@@ -11,7 +11,7 @@ const DISTANCE_AXIS_HEIGHT = 18;
 const VALUE_AXIS_WIDTH = 26;
 const MIN_HIGHLIGHT_WIDTH = 4;
 
-export interface DistanceRange {
+interface DistanceRange {
   startDistanceM: number;
   lengthM: number;
 }
