@@ -25,7 +25,7 @@ export function CheckMailScreen() {
           <AppText color="onSurfaceVariant" className="mt-3 text-center">
             {t("checkMail.sentTo")}
           </AppText>
-          <AppText variant="heading" className="text-center">
+          <AppText variant="heading" className="max-w-full text-center">
             {email}
           </AppText>
         </View>

@@ -13,7 +13,7 @@ export function PaywallHero({ title, message, icon }: PaywallHeroProps) {
   return (
     <View className="items-center gap-1.5" aria-live="polite">
       <HexagonIcon icon={icon} tone="volt" size={76} />
-      <AppText role="heading" variant="display" className="text-center">
+      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.1} className="text-center">
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" className="text-center">
