@@ -86,10 +86,11 @@ export function findEntries(
   { viewerId, after, limit }: EntryPageQuery,
 ): Promise<LeaderboardEntry[]> {
   // The entries above the page are counted once, and those within its value range once for each distinct value.
+  // With a join to profiles inside page, the planner reads every profile for a medium-sized board.
   return queryRows(
     db,
     `WITH ${createBoardCte(metric)}, page AS (
-       SELECT profile_id, handle, value FROM board JOIN profiles AS owner ON owner.id = profile_id
+       SELECT profile_id, value FROM board, LATERAL (SELECT profile_id AS id) AS owner
        WHERE value > 0 AND ($3::uuid IS NULL OR (value, profile_id) < ($4, $3)) AND NOT ${IS_BLOCKED}
        ORDER BY value DESC, profile_id DESC LIMIT $5
      ), value_counts AS MATERIALIZED (
@@ -100,7 +101,7 @@ export function findEntries(
      SELECT
        1 + ${createHigherCountSql(metric, "(SELECT max(value) FROM page)")}
          + (SELECT coalesce(sum(entry_count), 0) FROM value_counts WHERE value > page.value) AS rank,
-       profile_id AS "profileId", handle, value
+       profile_id AS "profileId", (SELECT handle FROM profiles WHERE id = profile_id) AS handle, value
      FROM page ORDER BY value DESC, profile_id DESC`,
     [viewerId, leaderboardId, after?.profileId, after?.value, limit],
   );
