@@ -38,7 +38,7 @@ async function saveStableScreenshot(page: Page, filePath: string) {
     const image = await page.screenshot({
       path: filePath,
       animations: "disabled",
-      style: '[aria-label="Dev panel"] { display: none }',
+      style: '[aria-label="Dev panel"], .__expo_fast_refresh { display: none }',
     });
     if (image.equals(previousImage)) return;
     previousImage = image;

@@ -70,6 +70,7 @@ export function RunningRideBar() {
       <AppText
         variant="strong"
         color={warning ? "warning" : "onSurface"}
+        maxFontSizeMultiplier={1.1}
         className="flex-1 text-right"
         style={{ fontVariant: ["tabular-nums"] }}
       >
