@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+export const MAX_LATEST_CELL_COUNT = 200;
+
 const cellIdsSchema = z.array(z.string());
 
 export const territorySchema = z.object({
@@ -10,7 +12,7 @@ export const territorySchema = z.object({
   cellIds: cellIdsSchema,
   /** The cells that were unlocked in the current ISO week. */
   weekCellIds: cellIdsSchema.default([]),
-  /** The cells of the last ride that unlocked any. */
+  /** Up to MAX_LATEST_CELL_COUNT cells of the last ride that unlocked any. The map opens on them. */
   latestCellIds: cellIdsSchema.default([]),
   /** The centre of the rider's city. */
   cityCentre: z.object({ lat: z.number(), lon: z.number() }).nullable().default(null),

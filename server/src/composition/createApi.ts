@@ -60,6 +60,16 @@ const RIDER_ROUTERS = [
   createServiceEntryRouter,
 ];
 
+/**
+ * Tuned for a large territory. Level and quality 1 take under half the time of the defaults for a tenth more bytes,
+ * and each chunk costs a round trip through the thread pool.
+ */
+const COMPRESSION_OPTIONS = {
+  level: 1,
+  chunkSize: 128 * 1024,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export function createApi(dependencies: Dependencies): Express {
   const api = express();
   api.set("trust proxy", dependencies.environment.TRUSTED_PROXY_COUNT);
@@ -67,8 +77,7 @@ export function createApi(dependencies: Dependencies): Express {
   api.use(
     createRequestLogger(dependencies),
     helmet(),
-    // On a large territory, level 1 takes under half the time of the default for a tenth more bytes.
-    compression({ level: 1, brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } }),
+    compression(COMPRESSION_OPTIONS),
     express.json({ limit: MAX_BODY_BYTES }),
   );
   api.use((_request, response, next) => {

@@ -1,3 +1,4 @@
+import { MAX_LATEST_CELL_COUNT } from "@kickwatt/core/schemas/territory";
 import { queryOptionalRow, type Queryable } from "../db/database";
 
 const SELECT_TERRITORY = `
@@ -12,6 +13,7 @@ const SELECT_TERRITORY = `
       SELECT cell_id FROM hex_cells WHERE first_ride_id = (
         SELECT id FROM rides WHERE owner_id = $1 AND new_cell_count > 0 ORDER BY started_at DESC LIMIT 1
       )
+      LIMIT ${MAX_LATEST_CELL_COUNT}
     ) AS "latestCellIds",
     CASE WHEN lat IS NOT NULL THEN json_build_object('lat', lat, 'lon', lon) END AS "cityCentre"
   FROM profiles AS owner
