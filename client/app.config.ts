@@ -82,7 +82,7 @@ const config: ExpoConfig = {
   name: "Kickwatt",
   slug: "kickwatt",
   scheme: "kickwatt",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   // The navigator locks every screen but Ride to portrait.
   orientation: "default",
