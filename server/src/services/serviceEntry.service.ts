@@ -56,8 +56,9 @@ export function createServiceEntry(
     if (request.costCents !== null) requirePro(viewer, "costTracking");
 
     const existingEntry = request.id ? await findOwnServiceEntry(client, viewer.id, request.id) : null;
-    if (existingEntry?.scooterId === scooterId)
+    if (existingEntry?.scooterId === scooterId) {
       return updateServiceEntryRow(client, existingEntry.id, request);
+    }
     return requireInserted(await insertServiceEntry(client, scooterId, request));
   });
 }
