@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { getTintedColors } from "../theme/colors";
 import type { ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
+import { TouchTarget } from "./TouchTarget";
 
 interface ChipProps {
   label: string;
@@ -59,14 +60,12 @@ interface ChipButtonProps extends ChipProps {
 /** A chip inside a 44 pt touch target. */
 export function ChipButton({ onPress, accessibilityLabel, isDisabled, ...chipProps }: ChipButtonProps) {
   return (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel ?? chipProps.label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      className="min-h-11 justify-center active:opacity-60"
+    <TouchTarget
+      accessibilityLabel={accessibilityLabel ?? chipProps.label}
+      onPress={onPress}
+      isDisabled={isDisabled}
     >
       <Chip {...chipProps} />
-    </Pressable>
+    </TouchTarget>
   );
 }

@@ -1,9 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { getTintedColors } from "../theme/colors";
 import type { ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
+import { TouchTarget } from "./TouchTarget";
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -31,18 +32,13 @@ export function Notice({ icon: Icon, tone, message, title, action, className = "
         </AppText>
       </View>
       {action && (
-        <Pressable
-          role="button"
-          aria-label={action.label}
-          onPress={() => action.onPress()}
-          className="min-h-11 justify-center active:opacity-60"
-        >
+        <TouchTarget accessibilityLabel={action.label} onPress={action.onPress}>
           <View className="rounded-full border border-outline bg-background px-3 py-1">
             <AppText variant="label" color="onSurface">
               {action.label}
             </AppText>
           </View>
-        </Pressable>
+        </TouchTarget>
       )}
     </View>
   );

@@ -1,5 +1,6 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "./AppText";
+import { TouchTarget } from "./TouchTarget";
 
 interface SectionHeaderProps {
   title: string;
@@ -13,16 +14,11 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
         {title}
       </AppText>
       {action && (
-        <Pressable
-          role="button"
-          aria-label={action.label}
-          onPress={() => action.onPress()}
-          className="min-h-11 justify-center active:opacity-60"
-        >
+        <TouchTarget accessibilityLabel={action.label} onPress={action.onPress}>
           <AppText variant="strong" color="primary">
             {action.label}
           </AppText>
-        </Pressable>
+        </TouchTarget>
       )}
     </View>
   );
