@@ -78,7 +78,7 @@ export const boundaryConfigs = [
   restrictImports(["server/src/routes/**"], [...SERVER, ADAPTER_IMPORT, REPOSITORY_IMPORT]),
   restrictImports(["client/**"], [...CLIENT, ADAPTER_LIBRARY_IMPORT, ADAPTER_IMPORT]),
   restrictImports(
-    ["client/src/features/*/core/**"],
+    ["client/src/features/**/core/**"],
     [...CLIENT, ADAPTER_LIBRARY_IMPORT, ADAPTER_IMPORT, IO_IMPORT],
   ),
   restrictImports(["client/index.ts", "client/src/composition/**"], [...CLIENT, ADAPTER_LIBRARY_IMPORT]),

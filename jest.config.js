@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   "lucide-react-native",
   "@shopify/flash-list",
   "d3-",
+  "internmap",
 ];
 
 function createProject(platform) {

@@ -1,2 +1,2 @@
 export { RootLayout as default } from "../src/navigation/RootLayout";
-export { ErrorScreen as ErrorBoundary } from "../src/features/crash/screens/ErrorScreen";
+export { ErrorScreen as ErrorBoundary } from "../src/navigation/ErrorScreen";

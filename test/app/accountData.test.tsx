@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DocumentRepository } from "@kickwatt/client/src/features/documents/DocumentRepository";
+import { DocumentRepository } from "@kickwatt/client/src/features/garage/documents/DocumentRepository";
 import { verifyRide } from "@kickwatt/core/ride/verifyRide";
 import { MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { simulateReturnToForeground } from "@kickwatt/dev/fakes/simulateForeground";

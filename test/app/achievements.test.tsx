@@ -1,3 +1,4 @@
+import { achievementKeys } from "@kickwatt/client/src/features/achievements/api/achievements";
 import { BADGE_TIERS, type Achievement } from "@kickwatt/core/schemas/badge";
 import { act, screen } from "@testing-library/react-native";
 import { createTestPage } from "../inMemoryServer/fixtures";
@@ -25,7 +26,7 @@ const NEW_EXPLORER_BADGE = createAchievement("hexagons", 50, { isCelebrated: fal
 
 async function receiveAchievements(phone: TestPhone, achievements: Achievement[]) {
   phone.server.stubResponse("GET /achievements", createTestPage(achievements));
-  await act(() => phone.rider.queryClient.invalidateQueries({ queryKey: ["achievements"] }));
+  await act(() => phone.rider.queryClient.invalidateQueries({ queryKey: achievementKeys.all }));
   await advanceTime(100);
 }
 

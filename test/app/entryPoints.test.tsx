@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { getLaunchPath } from "@kickwatt/client/src/features/startLink/core/launchPath";
+import { getLaunchPath } from "@kickwatt/client/src/features/recording/startLink/core/launchPath";
 import { FAKE_TAG_ID, STICKER_DELAY_MS } from "@kickwatt/dev/fakes/FakeNfcService";
 import { simulateReturnToForeground } from "@kickwatt/dev/fakes/simulateForeground";
 import { act, screen } from "@testing-library/react-native";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { DocumentRepository } from "@kickwatt/client/src/features/documents/DocumentRepository";
-import { deleteRiderDocuments } from "@kickwatt/client/src/features/documents/deleteRiderDocuments";
+import { DocumentRepository } from "@kickwatt/client/src/features/garage/documents/DocumentRepository";
+import { deleteLocalRiderData } from "@kickwatt/client/src/features/auth/deleteLocalRiderData";
 import { act, screen } from "@testing-library/react-native";
 import { createTestPage } from "../inMemoryServer/fixtures";
 import { createGaragePhone } from "./support/garageFixtures";
@@ -199,13 +199,13 @@ describe("documents", () => {
     expect(phone.fakes.photos.store.getState().fileNames).toEqual(["Invoice-1.svg"]);
   });
 
-  test("deleteRiderDocuments deletes the rider's photos and keeps another account's", async () => {
+  test("deleteLocalRiderData deletes the rider's photos and keeps another account's", async () => {
     const { phone, profile, scooter } = await openDocuments();
     await addInvoice();
     const otherRepository = new DocumentRepository(phone.services, "other-profile");
     await otherRepository.addDocument({ scooterId: scooter.id, type: "warranty", fileName: "other.jpg" });
 
-    await deleteRiderDocuments(phone.services, profile.id);
+    await deleteLocalRiderData(phone.services, profile.id);
 
     expect(await otherRepository.listDocuments()).toMatchObject([{ fileName: "other.jpg" }]);
     expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);

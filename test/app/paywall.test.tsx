@@ -1,4 +1,4 @@
-import { openPaywall } from "@kickwatt/client/src/features/billing/openPaywall";
+import { openPaywall } from "@kickwatt/client/src/services/pro/openPaywall";
 import type { EntitlementState } from "@kickwatt/core/schemas/entitlement";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { createErrorResponse } from "../inMemoryServer/state";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { secureSessionTokenStore } from "@kickwatt/client/src/adapters/secureSessionTokenStore";
 import { writeStoredSession } from "@kickwatt/client/src/features/auth/storedSession";
-import { LocalRideRepository } from "@kickwatt/client/src/features/rides/LocalRideRepository";
+import { LocalRideRepository } from "@kickwatt/client/src/services/localRides/LocalRideRepository";
 import { LocalDatabase } from "@kickwatt/client/src/storage/LocalDatabase";
 import { createStraightTrack } from "@kickwatt/core/testing/syntheticTrack";
 import { render, screen } from "@testing-library/react-native";

@@ -1,3 +1,4 @@
+import { ownProfileKeys } from "@kickwatt/client/src/features/profiles/api/ownProfile";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
@@ -114,7 +115,7 @@ describe("the visibility control", () => {
       server.restoreRoute("GET /profile");
       return new Promise((resolve) => setTimeout(() => resolve(staleResponse), latencyMs));
     });
-    act(() => void phone.rider.queryClient.refetchQueries({ queryKey: ["ownProfile"] }));
+    act(() => void phone.rider.queryClient.refetchQueries({ queryKey: ownProfileKeys.profile }));
     await pressControl("radio", /^Followers/);
     await advanceTime(latencyMs);
     expect(screen.getByRole("radio", { name: /^Followers/ })).toBeChecked();

@@ -1,4 +1,4 @@
-import type { Settings } from "@kickwatt/client/src/features/settings/settings";
+import type { Settings } from "@kickwatt/client/src/services/settings/settings";
 import { HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { AccessibilityInfo, AppState } from "react-native";
 import { advanceTime } from "./support/interactions";

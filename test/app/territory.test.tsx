@@ -1,3 +1,4 @@
+import { territoryKeys } from "@kickwatt/client/src/features/territory/api/territory";
 import type { MapViewProps } from "@kickwatt/client/src/ports/MapView";
 import type { Profile } from "@kickwatt/core/schemas/profile";
 import type { Territory } from "@kickwatt/core/schemas/territory";
@@ -88,7 +89,7 @@ test("shows a fetched territory that cannot be stored", async () => {
   jest.spyOn(phone.rider.responseCache, "writeResponse").mockRejectedValue(new Error("disk is full"));
   jest.spyOn(phone.fakes.crashReporter, "reportError").mockImplementation();
   phone.server.stubResponse("GET /territory", { ...TERRITORY, cityRank: 8 });
-  act(() => void phone.rider.queryClient.refetchQueries({ queryKey: ["territory"] }));
+  act(() => void phone.rider.queryClient.refetchQueries({ queryKey: territoryKeys.all }));
   expect(await screen.findByLabelText("In Berlin: #8")).toBeOnTheScreen();
 });
 

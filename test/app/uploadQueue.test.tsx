@@ -2,6 +2,7 @@ import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import { simulateReturnToForeground } from "@kickwatt/dev/fakes/simulateForeground";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
+import { createTestRide } from "../inMemoryServer/fixtures";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
 import { createErrorResponse, createResponse } from "../inMemoryServer/state";
 import { advanceTime } from "./support/interactions";
@@ -82,6 +83,45 @@ test("keeps a refused ride as rejected, with the error code as its reason", asyn
   const { getLocalRide } = await finishRideDuringFault(() => createErrorResponse("validation_failed"));
 
   expect(await getLocalRide()).toMatchObject({ status: "rejected", rejectReason: "validation_failed" });
+});
+
+describe("while the verdict is outstanding", () => {
+  async function uploadWithoutVerdict() {
+    const { phone, getLocalRide } = await finishRideDuringFault(simulateTimeout);
+    phone.server.restoreRoute("POST /rides");
+    phone.server.stubResponse("GET /rides/:id", createTestRide({ status: "uploading" }));
+    phone.rider.uploadQueue.retryNow();
+    await advanceTime(0);
+    phone.server.requests.length = 0;
+    return { phone, getLocalRide };
+  }
+
+  test("polls with GET only", async () => {
+    const { phone } = await uploadWithoutVerdict();
+
+    await advanceTime(2000);
+
+    expect(phone.server.requests.map(({ method }) => method)).toEqual(["GET", "GET", "GET"]);
+  });
+
+  test("reads no points from SQLite", async () => {
+    const { phone } = await uploadWithoutVerdict();
+    const listPoints = jest.spyOn(phone.services.localRides, "listPoints");
+
+    await advanceTime(2000);
+
+    expect(listPoints).not.toHaveBeenCalled();
+  });
+
+  test("uploads the ride again after a 404", async () => {
+    const { phone, getLocalRide } = await uploadWithoutVerdict();
+    phone.server.state.rides.clear();
+    phone.server.restoreRoute("GET /rides/:id");
+
+    await advanceTime(2000);
+
+    expect((await getLocalRide()).status).toBe("verified");
+  });
 });
 
 test("sends a queued ride only once its own rider signs in again", async () => {

@@ -1,1 +1,1 @@
-export { SeasonRecapScreen as default } from "../../src/features/seasons/screens/SeasonRecapScreen";
+export { SeasonRecapScreen as default } from "../../src/features/rankings/seasons/screens/SeasonRecapScreen";

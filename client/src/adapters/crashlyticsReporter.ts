@@ -1,6 +1,6 @@
 import { getApps } from "@react-native-firebase/app";
 import { getCrashlytics, recordError } from "@react-native-firebase/crashlytics";
-import { redactError } from "../features/crash/core/redactError";
+import { redactError } from "../format/redactError";
 import type { CrashReporter } from "../ports/CrashReporter";
 
 /** The SDK stores reports and sends them at a later launch, so an unreachable service costs the app nothing. */

@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
 import { t } from "i18next";
 import type { LocalReminder, NotificationPermission, PushMessage, PushService } from "../ports/PushService";
@@ -68,23 +69,17 @@ export function createExpoPushService(): PushService {
     }),
   });
 
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** A cancellation must not overtake the scheduling of the same reminder. */
-  function runInOrder(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
+  // A cancellation must run after the scheduling of the same reminder.
+  const mutex = new Mutex();
 
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     register: createChannel,
     onMessage: subscribeToMessages,
-    schedule: (reminder) => runInOrder(() => scheduleReminder(reminder)),
+    schedule: (reminder) => mutex.runExclusive(() => scheduleReminder(reminder)),
     cancelReminder: (reminderId) =>
-      runInOrder(() => Notifications.cancelScheduledNotificationAsync(reminderId)),
-    cancelAllReminders: () => runInOrder(removeAllNotifications),
+      mutex.runExclusive(() => Notifications.cancelScheduledNotificationAsync(reminderId)),
+    cancelAllReminders: () => mutex.runExclusive(removeAllNotifications),
 
     async requestPermission() {
       await createChannel();

@@ -37,7 +37,7 @@ interface ApiSession {
   onUnauthenticated: () => void;
 }
 
-/** A client is bound to one token for its lifetime, so a queued request never goes out as another rider. */
+/** Without session, requests carry no token. */
 export function createApiClient(http: HttpClient, session?: ApiSession): ApiClient {
   return {
     async sendRequest(responseSchema, request) {

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient, type Query } from "@tanstack/react-query";
+import { QueryClient, type DataTag, type Query, type QueryKey } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { z } from "zod";
 
@@ -27,6 +27,21 @@ export function createQueryClient(): QueryClient {
       },
       mutations: { networkMode: "always" },
     },
+  });
+}
+
+/** Calls listener with the data of queryKey after each later update of it. Returns the function that unsubscribes. */
+export function subscribeToQueryData<Data>(
+  queryClient: QueryClient,
+  queryKey: DataTag<QueryKey, Data, Error>,
+  listener: (data: Data) => void,
+): () => void {
+  let lastUpdateCount = queryClient.getQueryState(queryKey)?.dataUpdateCount;
+  return queryClient.getQueryCache().subscribe(() => {
+    const state = queryClient.getQueryState<Data>(queryKey);
+    if (state?.dataUpdateCount === lastUpdateCount) return;
+    lastUpdateCount = state?.dataUpdateCount;
+    if (state?.data !== undefined) listener(state.data);
   });
 }
 

@@ -1,6 +1,6 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
-import { navigateBack } from "../navigation/navigateBack";
+import { navigateBack } from "./navigateBack";
 import { EmptyState } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
 import { Screen } from "./Screen";

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { navigateBack } from "../navigation/navigateBack";
+import { navigateBack } from "./navigateBack";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 

@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from "expo-router/react-navig
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import { navigateBack } from "../navigation/navigateBack";
+import { navigateBack } from "./navigateBack";
 import { Confirmation } from "./ConfirmSheet";
 import { Sheet } from "./Sheet";
 

@@ -2,11 +2,11 @@ import "../../global.css";
 import { ExpoRoot } from "expo-router";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { getLaunchPath } from "../features/startLink/core/launchPath";
+import { getLaunchPath } from "../features/recording/startLink/core/launchPath";
 import { AppProviders } from "./AppProviders";
 import type { AppServices } from "./createAppServices";
 import { routeContext } from "./routeContext";
-import { useServices } from "./useServices";
+import { useServices } from "../services/useServices";
 
 void preventAutoHideAsync();
 

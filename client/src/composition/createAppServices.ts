@@ -1,22 +1,19 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { createApiClient, type ApiClient } from "../api/ApiClient";
+import { createApiClient } from "../api/ApiClient";
 import { deleteLocalRiderData } from "../features/auth/deleteLocalRiderData";
 import { SessionManager } from "../features/auth/SessionManager";
 import { RideRecorder } from "../features/recording/RideRecorder";
-import { LocalRideRepository } from "../features/rides/LocalRideRepository";
+import { LocalRideRepository } from "../services/localRides/LocalRideRepository";
 import { clearWidget } from "../features/widgets/clearWidget";
 import { initializeI18n } from "../i18n/initializeI18n";
 import type { DeviceServices } from "../ports/DeviceServices";
+import type { SharedServices } from "../services/useServices";
 import { LocalDatabase } from "../storage/LocalDatabase";
-import { createRiderServices } from "./createRiderServices";
+import { createRiderSession } from "./createRiderSession";
 
 /** The services that live as long as the process. They work with no component mounted. */
-export interface AppServices extends DeviceServices {
-  /** Sends no session token. */
-  publicApi: ApiClient;
-  database: LocalDatabase;
-  localRides: LocalRideRepository;
+export interface AppServices extends SharedServices {
   recorder: RideRecorder;
   session: SessionManager;
 }
@@ -31,31 +28,29 @@ export function createAppServices(device: DeviceServices): AppServices {
     return () => subscription.remove();
   });
 
+  const { crashReporter, getNowMs, http, location, motion, photos, push, sessionTokenStore, sharing } =
+    device;
   const database = new LocalDatabase(device.openDatabase);
   const localRides = new LocalRideRepository(database);
-  const recorder = new RideRecorder({ ...device, localRides });
+  const services: SharedServices = { ...device, publicApi: createApiClient(http), database, localRides };
+  const recorder = new RideRecorder({ location, motion, localRides, getNowMs, crashReporter });
   const session = new SessionManager({
-    ...device,
+    http,
+    sessionTokenStore,
+    push,
+    crashReporter,
     recorder,
-    createRiderServices: (api, profile) => createRiderServices(services, api, profile),
-    deleteLocalData: (profileId) => deleteLocalRiderData(services, profileId),
+    createRiderSession: (api, profile) => createRiderSession(services, recorder, api, profile),
+    deleteLocalData: (profileId) => deleteLocalRiderData({ database, photos, sharing }, profileId),
   });
-  const services: AppServices = {
-    ...device,
-    publicApi: createApiClient(device.http),
-    database,
-    localRides,
-    recorder,
-    session,
-  };
 
   session.store.subscribe(({ status }) => {
-    if (status === "signedOut") clearWidget(device.widgets).catch(device.crashReporter.reportError);
+    if (status === "signedOut") clearWidget(device.widgets).catch(crashReporter.reportError);
   });
 
   void recorder
     .restoreRide()
-    .catch(device.crashReporter.reportError)
+    .catch(crashReporter.reportError)
     .then(() => session.restoreSession());
-  return services;
+  return { ...services, recorder, session };
 }

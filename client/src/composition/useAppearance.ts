@@ -3,7 +3,7 @@ import type { Language } from "@kickwatt/core/schemas/auth";
 import { useColorScheme } from "react-native";
 import { createStore, useStore } from "zustand";
 import type { SessionState } from "../features/auth/SessionManager";
-import { DEFAULT_SETTINGS } from "../features/settings/settings";
+import { DEFAULT_SETTINGS } from "../services/settings/settings";
 import { getDeviceLanguage } from "../i18n/initializeI18n";
 import type { ThemeName } from "../theme/tokens";
 

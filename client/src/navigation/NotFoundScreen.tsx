@@ -3,7 +3,7 @@ import Signpost from "lucide-react-native/icons/signpost";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../components/EmptyState";
 import { Screen } from "../components/Screen";
-import { useEntryPath } from "./useEntryPath";
+import { useEntryPath } from "../features/auth/hooks/useEntryPath";
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { MaintenanceEffects } from "../features/maintenance/components/MaintenanceEffects";
-import { BillingEffects } from "../features/billing/components/BillingEffects";
+import { MaintenanceEffects } from "../features/garage/maintenance/components/MaintenanceEffects";
+import { BillingEffects } from "../features/paywall/components/BillingEffects";
 import { BadgeCelebration } from "../features/achievements/components/BadgeCelebration";
 import { ActivityEffects } from "../features/activity/components/ActivityEffects";
-import { GarageSetupRedirect } from "../features/garage/components/GarageSetupRedirect";
+import { GarageSetupRedirect } from "../features/auth/components/GarageSetupRedirect";
 import { ProfileSync } from "../features/profiles/components/ProfileSync";
 import { RecordingEffects } from "../features/recording/components/RecordingEffects";
 import { WidgetSync } from "../features/widgets/components/WidgetSync";

@@ -1,7 +1,9 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import { RiderContext } from "../composition/useRider";
+import { RiderContext } from "../services/useRider";
 import { useSession } from "../features/auth/hooks/useSession";
+import { UploadQueueContext } from "../features/upload/hooks/useUploadQueue";
+import { VoltQueueContext } from "../features/volts/hooks/useVoltQueue";
 import { RiderEffects } from "./RiderEffects";
 import { useStackOptions } from "./useStackOptions";
 
@@ -14,16 +16,20 @@ export function RiderLayout() {
   return (
     <RiderContext key={session.rider.profileId} value={session.rider}>
       <QueryClientProvider client={session.rider.queryClient}>
-        <Stack screenOptions={stackOptions}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="(modals)" options={{ presentation: "modal" }} />
-          <Stack.Screen
-            name="ride"
-            dangerouslySingular
-            options={{ orientation: "default", animation: "slide_from_bottom", gestureEnabled: false }}
-          />
-        </Stack>
-        <RiderEffects />
+        <UploadQueueContext value={session.rider.uploadQueue}>
+          <VoltQueueContext value={session.rider.voltQueue}>
+            <Stack screenOptions={stackOptions}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="(modals)" options={{ presentation: "modal" }} />
+              <Stack.Screen
+                name="ride"
+                dangerouslySingular
+                options={{ orientation: "default", animation: "slide_from_bottom", gestureEnabled: false }}
+              />
+            </Stack>
+            <RiderEffects />
+          </VoltQueueContext>
+        </UploadQueueContext>
       </QueryClientProvider>
     </RiderContext>
   );

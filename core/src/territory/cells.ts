@@ -18,8 +18,8 @@ export function listCrossedCells(paths: readonly (readonly Coordinate[])[]): str
 
 /** The cells of a route that grows. An update reads only the coordinates that were appended since the last one. */
 export class CellTracker {
-  /** In the order of the first crossing. Only ever appended to. */
-  readonly cellIds: string[] = [];
+  /** In the order of the first crossing. The array is replaced only when a new cell is crossed. */
+  cellIds: readonly string[] = [];
   private readonly crossedCellIds = new Set<string>();
   private pathIndex = 0;
   /** The last coordinate that was read, which starts the next segment. */
@@ -28,7 +28,7 @@ export class CellTracker {
   updateCells(paths: readonly (readonly Coordinate[])[]): void {
     const [openPath = [], ...newPaths] = paths.slice(this.pathIndex);
     for (const cellId of listCrossedCells([openPath.slice(this.coordinateIndex), ...newPaths])) {
-      if (!this.crossedCellIds.has(cellId)) this.cellIds.push(cellId);
+      if (!this.crossedCellIds.has(cellId)) this.cellIds = [...this.cellIds, cellId];
       this.crossedCellIds.add(cellId);
     }
     this.pathIndex = Math.max(0, paths.length - 1);

@@ -1,4 +1,4 @@
-import { getLaunchPath } from "@kickwatt/client/src/features/startLink/core/launchPath";
+import { getLaunchPath } from "@kickwatt/client/src/features/recording/startLink/core/launchPath";
 import { APP_START_URL, createStartLinkPath } from "@kickwatt/core/links/startLink";
 import { randomUUID } from "expo-crypto";
 import { useStore } from "zustand";

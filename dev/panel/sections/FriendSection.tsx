@@ -1,3 +1,4 @@
+import { feedKeys } from "@kickwatt/client/src/features/feed/api/feed";
 import { useState } from "react";
 import { z } from "zod";
 import type { DevTools } from "../../entry/DevTools";
@@ -26,7 +27,7 @@ export function FriendSection({ services, fakes }: DevTools) {
       return setResultText("Nobody in your feed is free to ride. Follow a demo rider, such as mara.");
     }
     setResultText(`${action.handle} finished a ride.`);
-    await getRider().queryClient.invalidateQueries({ queryKey: ["feed"] });
+    await getRider().queryClient.invalidateQueries({ queryKey: feedKeys.feed });
   }
 
   async function giveVolt() {

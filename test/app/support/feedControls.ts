@@ -1,3 +1,4 @@
+import { feedKeys } from "@kickwatt/client/src/features/feed/api/feed";
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { act, screen } from "@testing-library/react-native";
 import { VOLT_ROUTES } from "../../inMemoryServer/voltRoutes";
@@ -19,7 +20,7 @@ export async function launchFeed(...rides: Ride[]) {
 
 /** Starts a refetch without waiting for a response that the test delays. */
 export async function refetchFeed(phone: TestPhone) {
-  act(() => void phone.rider.queryClient.refetchQueries({ queryKey: ["feed"] }));
+  act(() => void phone.rider.queryClient.refetchQueries({ queryKey: feedKeys.feed }));
   await advanceTime(0);
 }
 

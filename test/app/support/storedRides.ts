@@ -1,3 +1,4 @@
+import { localRideKeys } from "@kickwatt/client/src/features/rides/api/rideKeys";
 import { randomUUID } from "node:crypto";
 import { uploadRide } from "@kickwatt/client/src/features/upload/uploadRide";
 import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
@@ -22,7 +23,7 @@ export async function storeLocalRide(phone: TestPhone, recording: RideRecording 
     await localRides.insertRunningRide(ride);
     await localRides.insertPoints(ride.id, ride.points);
     await localRides.finishRide(ride, ride.endedAtMs, verifyRide(recording));
-    void queryClient.invalidateQueries({ queryKey: ["localRides"] });
+    void queryClient.invalidateQueries({ queryKey: localRideKeys.all });
     uploadQueue.retryNow();
   });
   await advanceTime(0);

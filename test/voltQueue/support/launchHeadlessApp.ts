@@ -1,6 +1,5 @@
 import { createApiClient } from "@kickwatt/client/src/api/ApiClient";
-import { CURSOR_PAGING } from "@kickwatt/client/src/api/paging";
-import { findRideVolts } from "@kickwatt/client/src/features/volts/core/findRideVolts";
+import { CURSOR_PAGING, flattenPages } from "@kickwatt/client/src/api/paging";
 import { deriveRideVolts } from "@kickwatt/client/src/features/volts/core/voltState";
 import { VoltQueue } from "@kickwatt/client/src/features/volts/VoltQueue";
 import { createPageSchema } from "@kickwatt/core/schemas/common";
@@ -22,15 +21,25 @@ export async function launchHeadlessApp(server: ManualVoltServer, savedQueryCach
   if (savedQueryCache) hydrate(queryClient, savedQueryCache);
   const reportedErrors: unknown[] = [];
   const crashReporter = { reportError: (error: unknown) => void reportedErrors.push(error) };
-  const queue = await VoltQueue.startQueue({ profileId: "rider", api, queryClient, crashReporter });
+  const queue = await VoltQueue.startQueue({
+    profileId: "rider",
+    api,
+    queryClient,
+    crashReporter,
+    affectedQueryKeys: [],
+  });
   const feed = new InfiniteQueryObserver(queryClient, {
     queryKey: ["feed"],
     queryFn: ({ pageParam }) =>
-      api.sendRequest(createPageSchema(rideVoltsSchema), {
-        method: "GET",
-        path: "/feed",
-        query: { cursor: pageParam },
-      }),
+      queue.snapshots.recordRequest(
+        () =>
+          api.sendRequest(createPageSchema(rideVoltsSchema), {
+            method: "GET",
+            path: "/feed",
+            query: { cursor: pageParam },
+          }),
+        (page) => page.items,
+      ),
     ...CURSOR_PAGING,
   });
 
@@ -43,7 +52,11 @@ export async function launchHeadlessApp(server: ManualVoltServer, savedQueryCach
     refetchFeed: () => void feed.refetch(),
     fetchNextFeedPage: () => void feed.fetchNextPage(),
     refetchRide(rideId: string) {
-      const queryFn = () => api.sendRequest(rideVoltsSchema, { method: "GET", path: `/rides/${rideId}` });
+      const queryFn = () =>
+        queue.snapshots.recordRequest(
+          () => api.sendRequest(rideVoltsSchema, { method: "GET", path: `/rides/${rideId}` }),
+          (ride) => [ride],
+        );
       void new QueryObserver(queryClient, { queryKey: ["ride", rideId], queryFn }).refetch();
     },
     /** What a screen displays, for each cached copy of the ride. */
@@ -52,8 +65,8 @@ export async function launchHeadlessApp(server: ManualVoltServer, savedQueryCach
         snapshot: queue.snapshots.store.getState().snapshotsByRideId[rideId],
         intent: queue.store.getState().intentsByRideId[rideId],
       };
-      return findRideVolts(queryClient.getQueriesData({}))
-        .filter((ride) => ride.id === rideId)
+      return [...flattenPages(queryClient.getQueryData(["feed"])), queryClient.getQueryData(["ride", rideId])]
+        .filter((ride) => ride?.id === rideId)
         .map((ride) => voltStateSchema.parse(deriveRideVolts(ride, storedVolts)));
     },
   };

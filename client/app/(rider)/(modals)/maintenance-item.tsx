@@ -1,1 +1,1 @@
-export { MaintenanceItemScreen as default } from "../../../src/features/maintenance/screens/MaintenanceItemScreen";
+export { MaintenanceItemScreen as default } from "../../../src/features/garage/maintenance/screens/MaintenanceItemScreen";

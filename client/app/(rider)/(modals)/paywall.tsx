@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from "../../../src/features/billing/screens/PaywallScreen";
+export { PaywallScreen as default } from "../../../src/features/paywall/screens/PaywallScreen";

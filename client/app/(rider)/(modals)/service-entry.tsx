@@ -1,1 +1,1 @@
-export { ServiceEntryScreen as default } from "../../../src/features/maintenance/screens/ServiceEntryScreen";
+export { ServiceEntryScreen as default } from "../../../src/features/garage/maintenance/screens/ServiceEntryScreen";

@@ -1,1 +1,1 @@
-export { RankingsScreen as default } from "../../../src/features/leaderboards/screens/RankingsScreen";
+export { RankingsScreen as default } from "../../../src/features/rankings/screens/RankingsScreen";

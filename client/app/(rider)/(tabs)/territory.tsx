@@ -1,1 +1,1 @@
-export { TerritoryScreen as default } from "../../../src/features/territory/screens/TerritoryScreen";
+export { TerritoryTab as default } from "../../../src/navigation/TerritoryTab";

@@ -1,1 +1,1 @@
-export { DocumentScreen as default } from "../../../src/features/documents/screens/DocumentScreen";
+export { DocumentScreen as default } from "../../../src/features/garage/documents/screens/DocumentScreen";

@@ -1,1 +1,1 @@
-export { StartLinkScreen as default } from "../../../src/features/startLink/screens/StartLinkScreen";
+export { StartLinkScreen as default } from "../../../src/features/recording/startLink/screens/StartLinkScreen";

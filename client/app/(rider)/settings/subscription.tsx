@@ -1,1 +1,1 @@
-export { SubscriptionScreen as default } from "../../../src/features/billing/screens/SubscriptionScreen";
+export { SubscriptionScreen as default } from "../../../src/features/paywall/screens/SubscriptionScreen";

@@ -3,9 +3,11 @@ import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import type { Profile } from "@kickwatt/core/schemas/profile";
 import { createStore } from "zustand";
 import type { ApiClient } from "../../api/ApiClient";
-import type { RiderServices } from "../../composition/createRiderServices";
 import type { DeviceServices } from "../../ports/DeviceServices";
+import type { RiderServices } from "../../services/useRider";
 import type { RideRecorder } from "../recording/RideRecorder";
+import type { UploadQueue } from "../upload/UploadQueue";
+import type { VoltQueue } from "../volts/VoltQueue";
 import { AccountDeletion, verifySession } from "./AccountDeletion";
 import { createSessionApi, type SessionApi } from "./sessionApi";
 import {
@@ -15,6 +17,15 @@ import {
   writeStoredSession,
 } from "./storedSession";
 
+/** Everything that lives from sign-in to sign-out. */
+export interface RiderSession extends RiderServices {
+  uploadQueue: UploadQueue;
+  voltQueue: VoltQueue;
+  /** Queued requests stay stored for the rider's next sign-in. */
+  stopQueues(): void;
+  deleteQueryCache(): Promise<void>;
+}
+
 /** Null when the rider signed out, or has not signed in yet. */
 type SignOutReason = "expired" | "accountDeleted" | null;
 
@@ -22,14 +33,14 @@ export type SessionState =
   | { status: "restoring" }
   | { status: "signedOut"; reason: SignOutReason }
   | { status: "onboarding"; api: SessionApi }
-  | { status: "signedIn"; api: SessionApi; rider: RiderServices; isNewRider: boolean };
+  | { status: "signedIn"; api: SessionApi; rider: RiderSession; isNewRider: boolean };
 
 interface SessionDependencies extends Pick<
   DeviceServices,
   "http" | "sessionTokenStore" | "push" | "crashReporter"
 > {
   recorder: RideRecorder;
-  createRiderServices: (api: ApiClient, profile: Profile) => Promise<RiderServices>;
+  createRiderSession: (api: ApiClient, profile: Profile) => Promise<RiderSession>;
   deleteLocalData: (profileId: string) => Promise<void>;
 }
 
@@ -112,7 +123,7 @@ export class SessionManager {
     return "api" in state ? state.api : null;
   }
 
-  private getRider(): RiderServices | null {
+  private getRider(): RiderSession | null {
     const state = this.store.getState();
     return state.status === "signedIn" ? state.rider : null;
   }
@@ -136,12 +147,12 @@ export class SessionManager {
     profile: Profile,
     { isNewRider }: { isNewRider: boolean },
   ): Promise<void> {
-    const { recorder, createRiderServices, crashReporter } = this.dependencies;
+    const { recorder, createRiderSession, crashReporter } = this.dependencies;
     const { ride } = recorder.store.getState();
     // Another account's ride is saved for that account.
     if (ride && ride.profileId !== profile.id) await recorder.finishRide();
 
-    const rider = await createRiderServices(api, profile);
+    const rider = await createRiderSession(api, profile);
     rider.profileStore.subscribe((nextProfile) => {
       if (this.getApi() !== api) return;
       writeStoredProfile(nextProfile).catch(crashReporter.reportError);

@@ -1,12 +1,16 @@
-import type { AppServices } from "../../composition/createAppServices";
+import type { SharedServices } from "../../services/useServices";
 import { deleteProfileStorage } from "../../storage/profileStorage";
-import { deleteRiderDocuments } from "../documents/deleteRiderDocuments";
+import { DocumentRepository } from "../garage/documents/DocumentRepository";
 
 /** Deletes what signing out keeps on the phone for profileId. It is safe to repeat. */
-export async function deleteLocalRiderData(services: AppServices, profileId: string): Promise<void> {
+export async function deleteLocalRiderData(
+  { database, photos, sharing }: Pick<SharedServices, "database" | "photos" | "sharing">,
+  profileId: string,
+): Promise<void> {
   await deleteProfileStorage(profileId);
-  await services.database.runStatement("DELETE FROM rides WHERE profile_id = ?", [profileId]);
-  await services.database.runStatement("DELETE FROM cached_responses WHERE profile_id = ?", [profileId]);
-  await deleteRiderDocuments(services, profileId);
-  await services.sharing.deleteSharedFiles();
+  await database.runStatement("DELETE FROM rides WHERE profile_id = ?", [profileId]);
+  await database.runStatement("DELETE FROM cached_responses WHERE profile_id = ?", [profileId]);
+  const documents = new DocumentRepository({ database, photos }, profileId);
+  for (const document of await documents.listDocuments()) await documents.deleteDocument(document);
+  await sharing.deleteSharedFiles();
 }

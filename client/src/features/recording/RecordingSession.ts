@@ -1,8 +1,8 @@
 import { ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
-import type { RunningRide } from "../rides/core/localRide";
-import type { LocalRideRepository } from "../rides/LocalRideRepository";
+import type { RunningRide } from "../../services/localRides/localRide";
+import type { LocalRideRepository } from "../../services/localRides/LocalRideRepository";
 import { ActiveRide } from "./core/ActiveRide";
 import type { AutoFinishReason, LiveRide } from "./core/liveRide";
 import { MotionSampler } from "./core/MotionSampler";

@@ -1,14 +1,15 @@
 import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import { getFixedT } from "i18next";
 import { AccessibilityInfo, AppState } from "react-native";
-import type { AppServices } from "../../composition/createAppServices";
-import type { RiderServices } from "../../composition/createRiderServices";
 import { formatDuration } from "../../format/quantities";
 import { getDeviceLanguage } from "../../i18n/initializeI18n";
 import type { HapticEffect } from "../../ports/Haptics";
 import type { LocalReminder } from "../../ports/PushService";
+import type { RiderServices } from "../../services/useRider";
+import type { SharedServices } from "../../services/useServices";
 import type { AutoFinishedRide, LiveRide, RecorderState, RecordingFault } from "./core/liveRide";
 import { SpeedAlertTrigger } from "./core/speedAlert";
+import type { RideRecorder } from "./RideRecorder";
 
 const REMINDER_DELAY_MS = 10 * MINUTE_MS;
 /** A phone that is carried indoors loses its fixes without pausing. */
@@ -21,8 +22,8 @@ const REMINDER_IDS = {
   fault: "ride-fault",
 };
 
-type AlertDependencies = Pick<AppServices, "recorder" | "haptics" | "push" | "getNowMs" | "crashReporter"> &
-  Pick<RiderServices, "profileId" | "settingsStore" | "profileStore">;
+type AlertDependencies = Pick<SharedServices, "haptics" | "push" | "getNowMs" | "crashReporter"> &
+  Pick<RiderServices, "profileId" | "settingsStore" | "profileStore"> & { recorder: RideRecorder };
 
 /** Tells a rider who is not looking at the screen what the recorder does: haptics, announcements and notifications. */
 export class RideAlerts {

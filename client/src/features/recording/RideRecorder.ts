@@ -1,9 +1,10 @@
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
+import { Mutex } from "async-mutex";
 import { randomUUID } from "expo-crypto";
 import { createStore } from "zustand";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
-import type { RunningRide } from "../rides/core/localRide";
+import type { RunningRide } from "../../services/localRides/localRide";
 import type { AutoFinishReason, RecorderState } from "./core/liveRide";
 import { LocationTracker } from "./LocationTracker";
 import { RecordingSession, type SessionDependencies } from "./RecordingSession";
@@ -20,7 +21,7 @@ export class RideRecorder {
   private session: RecordingSession | null = null;
   private stopSampling: (() => void) | null = null;
   private wasOverAtLastCheck = false;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly mutex = new Mutex();
 
   constructor(private readonly dependencies: RecorderDependencies) {
     const { location, crashReporter } = dependencies;
@@ -150,9 +151,7 @@ export class RideRecorder {
 
   /** Fix handlers can overlap with each other and with the rider's taps. The store shows each operation's outcome. */
   private runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation).finally(() => this.publishSnapshot());
-    this.lastOperation = Promise.allSettled([result]);
-    return result;
+    return this.mutex.runExclusive(() => operation().finally(() => this.publishSnapshot()));
   }
 
   private openSession(row: RunningRide, storedPoints: RidePoint[]): RecordingSession {

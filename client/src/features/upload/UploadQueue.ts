@@ -1,21 +1,32 @@
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
-import { focusManager, onlineManager, type QueryClient } from "@tanstack/react-query";
-import { hasErrorCode, isFinalRefusal, ResponseError, type ApiClient } from "../../api/ApiClient";
-import type { AppServices } from "../../composition/createAppServices";
-import { NetworkError } from "../../ports/HttpClient";
+import type { Ride } from "@kickwatt/core/schemas/ride";
+import { Mutex } from "async-mutex";
+import { hasErrorCode, isFinalRefusal, type ApiClient } from "../../api/ApiClient";
+import { reportUnexpectedError, subscribeToRetryTriggers } from "../../api/backgroundRequests";
+import type { CrashReporter } from "../../ports/CrashReporter";
+import type { LocalRideRepository } from "../../services/localRides/LocalRideRepository";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
-import { removeRideFromCachedList } from "../rides/api/rideListCache";
 import { createQueueEntry, isSameRequest, type QueueEntry } from "./core/queueEntry";
 import { getPollDelayMs, getRetryDelayMs } from "./core/retrySchedule";
-import { uploadRide } from "./uploadRide";
+import { findServerRide, uploadRide } from "./uploadRide";
 
 /** If the server lost confirmed batches, as after a restore, no verdict comes until they are sent again. */
 const POLLS_PER_RESEND = 20;
 
-interface QueueDependencies extends Pick<AppServices, "localRides" | "recorder" | "crashReporter"> {
+/** How the queue tells the rest of the app what it changed. */
+export interface UploadListener {
+  onLocalRidesChanged(): void;
+  onServerRideDeleted(rideId: string): void;
+  /** Called after a verdict, a refusal or a confirmed deletion. */
+  onEntryCompleted(): void;
+}
+
+interface QueueDependencies {
   profileId: string;
   api: ApiClient;
-  queryClient: QueryClient;
+  localRides: LocalRideRepository;
+  crashReporter: CrashReporter;
+  listener: UploadListener;
 }
 
 interface QueueState {
@@ -24,10 +35,10 @@ interface QueueState {
 
 /** Sends one rider's pending rides and ride deletions, one request at a time, until the server has answered each. */
 export class UploadQueue {
-  private readonly unsubscribeFunctions: (() => void)[];
+  private readonly unsubscribe: () => void;
   private readonly recheckedRideIds = new Set<string>();
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private lastRun: Promise<void> = Promise.resolve();
+  private readonly mutex = new Mutex();
   private isStopped = false;
 
   static async startQueue(dependencies: QueueDependencies): Promise<UploadQueue> {
@@ -41,15 +52,7 @@ export class UploadQueue {
     private readonly dependencies: QueueDependencies,
     readonly store: ProfileStore<QueueState>,
   ) {
-    this.unsubscribeFunctions = [
-      onlineManager.subscribe((isOnline) => isOnline && this.retryNow()),
-      focusManager.subscribe((isFocused) => isFocused && this.retryNow()),
-      dependencies.recorder.store.subscribe(({ ride }, previous) => {
-        if (ride || !previous.ride) return;
-        void dependencies.queryClient.invalidateQueries({ queryKey: ["localRides"] });
-        this.retryNow();
-      }),
-    ];
+    this.unsubscribe = subscribeToRetryTriggers(() => this.retryNow());
     this.retryNow();
   }
 
@@ -83,24 +86,26 @@ export class UploadQueue {
 
   /** Deletes a ride from the phone now and from the server when it can. It replaces the ride's upload. */
   async enqueueRideDeletion(rideId: string): Promise<void> {
-    const { localRides, profileId, queryClient } = this.dependencies;
+    const { localRides, profileId, listener } = this.dependencies;
     const otherEntries = this.store.getState().entries.filter((entry) => entry.rideId !== rideId);
     await this.store.setState({ entries: [...otherEntries, createQueueEntry(rideId, "delete")] });
     await localRides.deleteRide(profileId, rideId);
-    void queryClient.invalidateQueries({ queryKey: ["localRides"] });
+    listener.onLocalRidesChanged();
     this.scheduleRun();
   }
 
   stopQueue(): void {
     this.isStopped = true;
     clearTimeout(this.timer);
-    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+    this.unsubscribe();
   }
 
   private scheduleRun(prepareEntries?: () => Promise<void>): void {
-    this.lastRun = this.lastRun
-      .then(prepareEntries)
-      .then(() => this.processDueEntries())
+    this.mutex
+      .runExclusive(async () => {
+        await prepareEntries?.();
+        await this.processDueEntries();
+      })
       .catch(this.dependencies.crashReporter.reportError);
   }
 
@@ -123,15 +128,31 @@ export class UploadQueue {
     }
   }
 
-  private async sendUpload(entry: QueueEntry): Promise<void> {
+  /** Returns the ride as the server holds it, or null when the phone no longer has the recording to send. */
+  private async pollOrUploadRide(entry: QueueEntry): Promise<Ride | null> {
     const { api, localRides, profileId } = this.dependencies;
-    const recording = await localRides.findRecording(profileId, entry.rideId);
-    if (!recording) return this.completeEntry(entry);
+    const isUploaded = entry.pollCount > 0;
+    if (isUploaded && entry.pollCount % POLLS_PER_RESEND !== 0) {
+      const ride = await findServerRide(api, entry.rideId);
+      if (ride) return ride;
+    }
 
-    const { status, rejectReason } = await uploadRide(api, recording, {
-      sentBatchCount: (entry.pollCount + 1) % POLLS_PER_RESEND === 0 ? 0 : entry.sentBatchCount,
-      onBatchSent: (sentBatchCount) => this.updateEntry(entry, { sentBatchCount }),
+    const recording = await localRides.findRecording(profileId, entry.rideId);
+    if (!recording) return null;
+    const sentBatchCount = isUploaded ? 0 : entry.sentBatchCount;
+    // If a request below fails, the retry must continue the upload and not poll.
+    this.updateEntry(entry, { sentBatchCount, pollCount: 0 });
+    return uploadRide(api, recording, {
+      sentBatchCount,
+      onBatchSent: (batchCount) => this.updateEntry(entry, { sentBatchCount: batchCount }),
     });
+  }
+
+  private async sendUpload(entry: QueueEntry): Promise<void> {
+    const ride = await this.pollOrUploadRide(entry);
+    if (!ride) return this.completeEntry(entry);
+
+    const { status, rejectReason } = ride;
     if (status === "uploading") {
       this.updateEntry(entry, {
         failureCount: 0,
@@ -139,17 +160,17 @@ export class UploadQueue {
         dueAtMs: Date.now() + getPollDelayMs(entry.pollCount),
       });
     } else {
-      await localRides.updateVerdict(entry.rideId, { status, rejectReason });
+      await this.dependencies.localRides.updateVerdict(entry.rideId, { status, rejectReason });
       this.completeEntry(entry);
     }
   }
 
   private async sendDeletion(entry: QueueEntry): Promise<void> {
-    const { api, localRides, profileId, queryClient } = this.dependencies;
+    const { api, localRides, profileId, listener } = this.dependencies;
     // Repeated here in case the process ended between storing the entry and deleting the ride.
     await localRides.deleteRide(profileId, entry.rideId);
     await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/rides/${entry.rideId}` });
-    removeRideFromCachedList(queryClient, entry.rideId);
+    listener.onServerRideDeleted(entry.rideId);
     this.completeEntry(entry);
   }
 
@@ -161,7 +182,7 @@ export class UploadQueue {
       return this.completeEntry(entry);
     }
 
-    if (!(error instanceof NetworkError || error instanceof ResponseError)) crashReporter.reportError(error);
+    reportUnexpectedError(crashReporter, error);
     const failureCount = entry.failureCount + 1;
     const delayMs = getRetryDelayMs(failureCount);
     this.updateEntry(entry, { failureCount, dueAtMs: delayMs === null ? null : Date.now() + delayMs });
@@ -177,8 +198,7 @@ export class UploadQueue {
 
   private completeEntry(entry: QueueEntry): void {
     this.setEntries(this.store.getState().entries.filter((other) => !isSameRequest(other, entry)));
-    // A verdict or a deletion changes rides, rankings, territory, badges and maintenance.
-    void this.dependencies.queryClient.invalidateQueries();
+    this.dependencies.listener.onEntryCompleted();
   }
 
   private setEntries(entries: QueueEntry[]): void {

@@ -2,17 +2,24 @@ import { createPointBatches, createRideRequest } from "@kickwatt/core/ride/rideT
 import type { RideRecording } from "@kickwatt/core/ride/verifyRide";
 import { rideSchema, type Ride } from "@kickwatt/core/schemas/ride";
 import { pointBatchResponseSchema } from "@kickwatt/core/schemas/rideUpload";
-import type { ApiClient } from "../../api/ApiClient";
+import { hasErrorCode, type ApiClient } from "../../api/ApiClient";
 
 interface UploadProgress {
   sentBatchCount: number;
   onBatchSent?: (sentBatchCount: number) => void;
 }
 
-/**
- * Sends a ride and its remaining point batches, and returns the ride as the server held it before them. Repeating
- * the call after the last batch therefore asks for the verdict.
- */
+/** Returns null when the server answers 404. */
+export async function findServerRide(api: ApiClient, rideId: string): Promise<Ride | null> {
+  try {
+    return await api.sendRequest(rideSchema, { method: "GET", path: `/rides/${rideId}` });
+  } catch (error) {
+    if (hasErrorCode(error, "not_found")) return null;
+    throw error;
+  }
+}
+
+/** Sends a ride and its remaining point batches, and returns the ride as the server held it before them. */
 export async function uploadRide(
   api: ApiClient,
   recording: RideRecording & { id: string; scooterId: string },

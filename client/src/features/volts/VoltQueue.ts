@@ -1,9 +1,9 @@
 import { voltStateSchema } from "@kickwatt/core/schemas/volt";
 import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
-import { focusManager, onlineManager, type Query, type QueryClient } from "@tanstack/react-query";
-import { isFinalRefusal, ResponseError, type ApiClient } from "../../api/ApiClient";
-import type { AppServices } from "../../composition/createAppServices";
-import { NetworkError } from "../../ports/HttpClient";
+import { type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { isFinalRefusal, type ApiClient } from "../../api/ApiClient";
+import { reportUnexpectedError, subscribeToRetryTriggers } from "../../api/backgroundRequests";
+import type { CrashReporter } from "../../ports/CrashReporter";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
 import type { VoltIntent } from "./core/voltState";
 import { persistState } from "./persistState";
@@ -13,24 +13,22 @@ import { VoltSnapshotCache } from "./VoltSnapshotCache";
 const FIRST_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
-interface QueueDependencies extends Pick<AppServices, "crashReporter"> {
+interface QueueDependencies {
   profileId: string;
   api: ApiClient;
   queryClient: QueryClient;
+  crashReporter: CrashReporter;
+  /** The queries to refetch after a volt. Lists of rides are not among them, because they read the snapshot. */
+  affectedQueryKeys: readonly QueryKey[];
 }
 
 interface QueueState {
   intentsByRideId: Record<string, VoltIntent>;
 }
 
-/** A volt changes a profile's total and can earn a badge. Lists of rides need no refetch: they read the snapshot. */
-function isAffectedByVolt({ queryKey: [name, ...parameters] }: Query): boolean {
-  return name === "profiles" ? parameters.length === 1 : name === "achievements" || name === "activity";
-}
-
 /** Stores the rider's last intent for each ride and sends it, one request a ride at a time, until it is answered. */
 export class VoltQueue {
-  private readonly unsubscribeFunctions: (() => void)[];
+  private readonly unsubscribe: () => void;
   private readonly inFlightRideIds = new Set<string>();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
@@ -50,11 +48,7 @@ export class VoltQueue {
     readonly store: ProfileStore<QueueState>,
     readonly snapshots: VoltSnapshotCache,
   ) {
-    this.unsubscribeFunctions = [
-      onlineManager.subscribe((isOnline) => isOnline && this.retryNow()),
-      focusManager.subscribe((isFocused) => isFocused && this.retryNow()),
-      dependencies.queryClient.getQueryCache().subscribe((event) => snapshots.handleQueryEvent(event)),
-    ];
+    this.unsubscribe = subscribeToRetryTriggers(() => this.retryNow());
     this.sendAllIntents();
   }
 
@@ -69,7 +63,8 @@ export class VoltQueue {
   stopQueue(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);
-    for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
+    this.unsubscribe();
+    this.snapshots.stopRecording();
   }
 
   private retryNow(): void {
@@ -98,9 +93,7 @@ export class VoltQueue {
         await this.sendIntent(rideId, intent);
       }
     } catch (error) {
-      if (!(error instanceof NetworkError || error instanceof ResponseError)) {
-        this.dependencies.crashReporter.reportError(error);
-      }
+      reportUnexpectedError(this.dependencies.crashReporter, error);
       this.scheduleRetry();
     } finally {
       this.inFlightRideIds.delete(rideId);
@@ -109,7 +102,7 @@ export class VoltQueue {
 
   /** Rejects when the request has to be sent again. */
   private async sendIntent(rideId: string, intent: VoltIntent): Promise<void> {
-    const { api, queryClient } = this.dependencies;
+    const { api, queryClient, affectedQueryKeys } = this.dependencies;
     try {
       const voltState = await api.sendRequest(voltStateSchema, {
         method: intent.hasVolted ? "POST" : "DELETE",
@@ -119,7 +112,7 @@ export class VoltQueue {
       await this.snapshots.recordVoltResponse(rideId, voltState);
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
       if (this.removeIntent(rideId, intent)) {
-        void queryClient.invalidateQueries({ predicate: isAffectedByVolt });
+        for (const queryKey of affectedQueryKeys) void queryClient.invalidateQueries({ queryKey });
       }
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;

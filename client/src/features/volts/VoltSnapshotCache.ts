@@ -1,35 +1,14 @@
 import type { RideVolts, VoltState } from "@kickwatt/core/schemas/volt";
-import type { QueryCacheNotifyEvent, QueryKey } from "@tanstack/react-query";
-import { z } from "zod";
 import type { CrashReporter } from "../../ports/CrashReporter";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
-import { findRideVolts } from "./core/findRideVolts";
 import type { VoltSnapshot } from "./core/voltState";
 import { persistState } from "./persistState";
 
 /** The snapshots that a launch keeps. Each takes up to about 350 bytes. */
 const MAX_RESTORED_SNAPSHOT_COUNT = 500;
-const RIDE_LIST_QUERY_NAMES: unknown[] = ["feed", "rides", "profiles", "volts"];
-
-const pagedDataSchema = z.object({ pages: z.array(z.unknown()) });
 
 interface SnapshotState {
   snapshotsByRideId: Record<string, VoltSnapshot>;
-}
-
-interface QueryFetch {
-  version: number;
-  /** The cached pages that a next-page fetch returns again without requesting them. */
-  reusedPageCount: number;
-}
-
-function getPages(pagedData: unknown): unknown[] {
-  return pagedDataSchema.safeParse(pagedData).data?.pages ?? [];
-}
-
-/** Must be true for every query whose rides reach VoltControls. Other responses, such as tracks, are too large to search. */
-function isRideQuery([name, ...parameters]: QueryKey): boolean {
-  return name === "ride" ? parameters.length === 1 : RIDE_LIST_QUERY_NAMES.includes(name);
 }
 
 /**
@@ -38,7 +17,7 @@ function isRideQuery([name, ...parameters]: QueryKey): boolean {
  * before a volt was answered therefore cannot undo it.
  */
 export class VoltSnapshotCache {
-  private readonly fetchesByQuery = new WeakMap<object, QueryFetch>();
+  private isStopped = false;
 
   static async loadCache(profileId: string, crashReporter: CrashReporter): Promise<VoltSnapshotCache> {
     const store = await loadProfileStore<SnapshotState>(profileId, "voltSnapshots", {
@@ -65,24 +44,24 @@ export class VoltSnapshotCache {
     return persistState(this.store, { snapshotsByRideId }, this.crashReporter);
   }
 
-  handleQueryEvent(event: QueryCacheNotifyEvent): void {
-    if (event.type !== "updated" || !isRideQuery(event.query.queryKey)) return;
-    const { query, action } = event;
-    if (action.type === "fetch") {
-      const reusedPageCount = action.meta?.fetchMore ? getPages(query.state.data).length : 0;
-      this.fetchesByQuery.set(query, { version: ++this.lastVersion, reusedPageCount });
-    }
+  /** Calls sendRequest, records the rides that selectRides finds in its response, and returns the response. */
+  async recordRequest<Response>(
+    sendRequest: () => Promise<Response>,
+    selectRides: (response: Response) => RideVolts[],
+  ): Promise<Response> {
+    const version = ++this.lastVersion;
+    const response = await sendRequest();
+    this.recordRides(selectRides(response), version);
+    return response;
+  }
 
-    const queryFetch = this.fetchesByQuery.get(query);
-    // A manual update copies data that is already cached.
-    if (action.type !== "success" || action.manual || !queryFetch) return;
-    const { version, reusedPageCount } = queryFetch;
-    const response = reusedPageCount > 0 ? getPages(action.data).slice(reusedPageCount) : action.data;
-    this.recordRides(findRideVolts(response), version);
+  /** After sign-out, a late response must not overwrite the snapshots that the next sign-in has stored. */
+  stopRecording(): void {
+    this.isStopped = true;
   }
 
   private recordRides(rides: RideVolts[], version: number): void {
-    if (rides.length === 0) return;
+    if (this.isStopped || rides.length === 0) return;
     const snapshotsByRideId = { ...this.store.getState().snapshotsByRideId };
     for (const { id, voltCount, hasVolted, recentVoltGivers } of rides) {
       if (version > (snapshotsByRideId[id]?.version ?? 0)) {

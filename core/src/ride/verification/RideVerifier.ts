@@ -5,7 +5,7 @@ import { MAX_CORRECTION_M, MAX_SPEED_KMH, MIN_POINT_COUNT } from "../thresholds"
 import type { Interval, SpeedSample } from "../types";
 import { MedianSpeedMonitor } from "./MedianSpeedMonitor";
 import { SpeedStepDetector } from "./SpeedStepDetector";
-import { TeleportDetector } from "./TeleportDetector";
+import { TeleportDetector } from "./PositionJumpDetector";
 
 /** A receiver's first fixes are still converging, so no interval that touches one is checked. */
 const IGNORED_SAMPLE_COUNT = 3;

@@ -1,1 +1,1 @@
-export { RideReportScreen as default } from "../../../../src/features/rides/screens/RideReportScreen";
+export { RideReportScreen as default } from "../../../../src/navigation/RideReportScreen";

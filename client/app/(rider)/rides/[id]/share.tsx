@@ -1,1 +1,1 @@
-export { ShareImageScreen as default } from "../../../../src/features/share/screens/ShareImageScreen";
+export { ShareImageScreen as default } from "../../../../src/features/rides/share/screens/ShareImageScreen";

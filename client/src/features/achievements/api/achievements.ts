@@ -1,12 +1,18 @@
 import { achievementPageSchema, earnedBadgePageSchema } from "@kickwatt/core/schemas/badge";
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
+
+export const achievementKeys = {
+  all: ["achievements"],
+  progress: ["achievements", "progress"],
+  badges: (profileId: string) => ["achievements", "badges", profileId] as const,
+} as const;
 
 export function useAchievements() {
   const { api } = useRider();
   return useQuery({
-    queryKey: ["achievements"],
+    queryKey: achievementKeys.progress,
     queryFn: async () =>
       (await api.sendRequest(achievementPageSchema, { method: "GET", path: "/achievements" })).items,
   });
@@ -16,7 +22,7 @@ export function useProfileBadges(profileId: string) {
   const { api } = useRider();
   const path = `/profiles/${encodeURIComponent(profileId)}/badges`;
   return useQuery({
-    queryKey: ["profiles", profileId, "badges"],
+    queryKey: achievementKeys.badges(profileId),
     queryFn: async () => (await api.sendRequest(earnedBadgePageSchema, { method: "GET", path })).items,
   });
 }

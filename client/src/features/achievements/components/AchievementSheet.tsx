@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ProgressBar } from "../../../components/ProgressBar";
 import { Sheet } from "../../../components/Sheet";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useTheme } from "../../../theme/useTheme";
 import { getBadgeProgress, type BadgeProgress } from "../core/badgeProgress";
 import { useBadgeLabels } from "../hooks/useBadgeLabels";

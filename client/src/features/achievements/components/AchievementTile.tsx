@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { PressableCard } from "../../../components/Card";
 import { ProgressBar } from "../../../components/ProgressBar";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { getBadgeProgress, isEarned } from "../core/badgeProgress";
 import { useBadgeLabels } from "../hooks/useBadgeLabels";
 import { AchievementSheet } from "./AchievementSheet";

@@ -6,7 +6,7 @@ import { Modal } from "react-native-paper";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { useHaptics } from "../../../hooks/useHaptics";
+import { useHaptics } from "../../../services/useHaptics";
 import { SCRIM_COLOR } from "../../../theme/tokens";
 import { useBadgeLabels } from "../hooks/useBadgeLabels";
 import { AnimatedBadge } from "./artwork/AnimatedBadge";

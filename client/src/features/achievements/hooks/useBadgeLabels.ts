@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { createBadgeLabels } from "../core/badgeLabels";
 
 export function useBadgeLabels() {

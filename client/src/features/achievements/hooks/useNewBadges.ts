@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { useStoredTimeMs } from "../../../hooks/useStoredTimeMs";
+import { useStoredTimeMs } from "../../../services/useStoredTimeMs";
 import { useAchievements, useMarkCelebrated } from "../api/achievements";
 import { listUncelebratedBadges, selectHighestTiers } from "../core/badgeProgress";
 

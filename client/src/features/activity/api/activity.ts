@@ -2,15 +2,18 @@ import { activityPageSchema, unreadActivitySchema } from "@kickwatt/core/schemas
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { CURSOR_PAGING } from "../../../api/paging";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
 
-export const ACTIVITY_LIST_KEY = ["activity", "list"];
-const UNREAD_ACTIVITY_KEY = ["activity", "unread"];
+export const activityKeys = {
+  all: ["activity"],
+  list: ["activity", "list"],
+  unread: ["activity", "unread"],
+} as const;
 
 export function useActivityList() {
   const { api } = useRider();
   return useInfiniteQuery({
-    queryKey: ACTIVITY_LIST_KEY,
+    queryKey: activityKeys.list,
     queryFn: ({ pageParam }) =>
       api.sendRequest(activityPageSchema, { method: "GET", path: "/activity", query: { cursor: pageParam } }),
     ...CURSOR_PAGING,
@@ -22,7 +25,7 @@ export function useActivityList() {
 export function useUnreadActivity({ pollIntervalMs }: { pollIntervalMs?: number } = {}) {
   const { api } = useRider();
   return useQuery({
-    queryKey: UNREAD_ACTIVITY_KEY,
+    queryKey: activityKeys.unread,
     queryFn: () => api.sendRequest(unreadActivitySchema, { method: "GET", path: "/activity/unread" }),
     refetchInterval: pollIntervalMs,
     refetchOnWindowFocus: "always",
@@ -34,6 +37,6 @@ export function useMarkActivityRead() {
   return useMutation({
     mutationFn: (readUntil: string) =>
       api.sendRequest(emptyResponseSchema, { method: "PUT", path: "/activity/read", body: { readUntil } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: UNREAD_ACTIVITY_KEY }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: activityKeys.unread }),
   });
 }

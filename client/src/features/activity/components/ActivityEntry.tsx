@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
+import { Trans } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { useFormatters } from "../../../format/useFormatters";
-import { parseMarkup, stripMarkup } from "../core/activityMessages";
+import { useFormatters } from "../../../services/useFormatters";
+import { stripMarkup } from "../core/activityMessages";
 
 export const LEADING_SIZE = 44;
 /** Below this width, trailing wraps to its own line. */
@@ -34,11 +35,7 @@ export function ActivityEntry({ markup, occurredAt, leading, trailing, onPress }
         </View>
         <View className="flex-1">
           <AppText>
-            {parseMarkup(markup).map(({ text, isBold }, index) => (
-              <AppText key={index} variant={isBold ? "strong" : "body"}>
-                {text}
-              </AppText>
-            ))}
+            <Trans defaults={markup} components={{ b: <AppText variant="strong" /> }} />
           </AppText>
           <AppText variant="caption">{timeLabel}</AppText>
         </View>

@@ -5,11 +5,11 @@ import { Pressable } from "react-native";
 import { Avatar } from "../../../components/Avatar";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { BadgeArtwork } from "../../achievements/components/artwork/BadgeArtwork";
 import { useBadgeLabels } from "../../achievements/hooks/useBadgeLabels";
-import { FollowButton } from "../../profiles/components/FollowButton";
-import { FollowRequestActions } from "../../profiles/components/FollowRequestActions";
+import { FollowButton } from "../../follows/components/FollowButton";
+import { FollowRequestActions } from "../../follows/components/FollowRequestActions";
 import { formatVoltsMarkup } from "../core/activityMessages";
 import { ActivityEntry, LEADING_SIZE } from "./ActivityEntry";
 

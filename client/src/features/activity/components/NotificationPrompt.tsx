@@ -6,8 +6,8 @@ import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { ChipButton } from "../../../components/Chip";
 import { IconButton } from "../../../components/IconButton";
-import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
-import { useStoredTimeMs } from "../../../hooks/useStoredTimeMs";
+import { useNotificationPermission } from "../../../services/useNotificationPermission";
+import { useStoredTimeMs } from "../../../services/useStoredTimeMs";
 
 /** Explains notifications before the system prompt, which iOS shows only once. */
 export function NotificationPrompt() {

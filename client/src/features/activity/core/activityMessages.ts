@@ -1,6 +1,6 @@
 import { MAX_NAMED_GIVER_COUNT, type ActivityEvent, type VoltsItem } from "@kickwatt/core/schemas/activity";
 import type { TFunction } from "i18next";
-import type { NotificationKind } from "../../settings/settings";
+import type { NotificationKind } from "../../../services/settings/settings";
 
 const BOLD_TAG_PATTERN = /<\/?b>/;
 const NO_BREAK_SPACE = "\u00a0";
@@ -8,11 +8,6 @@ const NO_BREAK_SPACE = "\u00a0";
 interface MessageFormatters {
   t: TFunction<"activity">;
   formatDistanceLabel: (distanceM: number) => string;
-}
-
-/** Splits a translated message at its <b> tags. */
-export function parseMarkup(markup: string): { text: string; isBold: boolean }[] {
-  return markup.split(BOLD_TAG_PATTERN).map((text, index) => ({ text, isBold: index % 2 === 1 }));
 }
 
 export function stripMarkup(markup: string): string {

@@ -7,13 +7,17 @@ import Zap from "lucide-react-native/icons/zap";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast, type ToastAppearance } from "../../../components/showToast";
-import { useRider } from "../../../composition/useRider";
-import { useFormatters } from "../../../format/useFormatters";
-import { useHaptics } from "../../../hooks/useHaptics";
-import { useStoredTimeMs } from "../../../hooks/useStoredTimeMs";
+import { useRider } from "../../../services/useRider";
+import { useFormatters } from "../../../services/useFormatters";
+import { useHaptics } from "../../../services/useHaptics";
+import { useStoredTimeMs } from "../../../services/useStoredTimeMs";
 import { useIsRideRunning } from "../../recording/hooks/useLiveRide";
-import { useSetting } from "../../settings/useSetting";
-import { ACTIVITY_LIST_KEY, useUnreadActivity } from "../api/activity";
+import { useSetting } from "../../../services/settings/useSetting";
+import { achievementKeys } from "../../achievements/api/achievements";
+import { riderKeys } from "../../follows/api/riders";
+import { rideKeys } from "../../rides/api/rideKeys";
+import { voltKeys } from "../../volts/api/voltGivers";
+import { activityKeys, useUnreadActivity } from "../api/activity";
 import { createAnnouncement, type Announcement } from "../core/activityMessages";
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
@@ -25,11 +29,14 @@ const TOAST_APPEARANCES: Record<Announcement["kind"], ToastAppearance> = {
 
 function invalidateAffectedQueries(queryClient: QueryClient, events: ActivityEvent[]): void {
   const rideIds = new Set(events.flatMap((event) => (event.kind === "volt" ? event.rideId : [])));
-  const rideKeys = [...rideIds].flatMap((rideId) => [
-    ["ride", rideId],
-    ["volts", rideId],
-  ]);
-  for (const queryKey of [ACTIVITY_LIST_KEY, ["profiles"], ["achievements"], ["rides"], ...rideKeys]) {
+  const keysOfRides = [...rideIds].flatMap((rideId) => [rideKeys.detail(rideId), voltKeys.givers(rideId)]);
+  for (const queryKey of [
+    activityKeys.list,
+    riderKeys.all,
+    achievementKeys.all,
+    rideKeys.list,
+    ...keysOfRides,
+  ]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { useEffect } from "react";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
-import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
+import { useRider } from "../../../services/useRider";
+import { useServices } from "../../../services/useServices";
+import { useNotificationPermission } from "../../../services/useNotificationPermission";
+import { rideKeys } from "../../rides/api/rideKeys";
+import { activityKeys } from "../api/activity";
 
 /** The router opens a URL with a scheme, or one that starts with "//", in another app. */
 const APP_PATH_PATTERN = /^\/(?!\/)/;
@@ -22,8 +24,8 @@ export function usePushMessages(): void {
     () =>
       push.onMessage(({ path, isOpened }) => {
         const rideId = RIDE_PATH_PATTERN.exec(path)?.[1];
-        if (rideId) void queryClient.invalidateQueries({ queryKey: ["ride", rideId] });
-        void queryClient.invalidateQueries({ queryKey: ["activity"] });
+        if (rideId) void queryClient.invalidateQueries({ queryKey: rideKeys.detail(rideId) });
+        void queryClient.invalidateQueries({ queryKey: activityKeys.all });
         if (isOpened && APP_PATH_PATTERN.test(path)) router.navigate(path);
       }),
     [push, queryClient],

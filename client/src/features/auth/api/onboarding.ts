@@ -1,7 +1,7 @@
 import { profileSchema, type CreateProfileRequest, type Profile } from "@kickwatt/core/schemas/profile";
 import { useMutation } from "@tanstack/react-query";
 import { hasErrorCode, type ApiClient } from "../../../api/ApiClient";
-import { useServices } from "../../../composition/useServices";
+import { useSessionManager } from "../hooks/useSession";
 
 async function createProfile(api: ApiClient, body: CreateProfileRequest): Promise<Profile> {
   try {
@@ -16,7 +16,7 @@ async function createProfile(api: ApiClient, body: CreateProfileRequest): Promis
 }
 
 export function useCompleteOnboarding(api: ApiClient) {
-  const { session } = useServices();
+  const session = useSessionManager();
   return useMutation({
     mutationFn: async (request: CreateProfileRequest) =>
       session.completeOnboarding(await createProfile(api, request)),

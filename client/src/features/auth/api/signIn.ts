@@ -6,7 +6,8 @@ import {
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
+import { useSessionManager } from "../hooks/useSession";
 
 export function useSendSignInMail() {
   const { publicApi } = useServices();
@@ -23,7 +24,8 @@ export function useSendSignInMail() {
 
 /** Exchanges a link token, a code or a password for a session, and opens it. */
 export function useSignIn() {
-  const { publicApi, session } = useServices();
+  const { publicApi } = useServices();
+  const session = useSessionManager();
   return useMutation({
     mutationFn: async (body: VerifyRequest | PasswordSignInRequest) => {
       const path = "password" in body ? "/auth/password" : "/auth/verify";

@@ -1,7 +1,10 @@
 import { useStore } from "zustand";
-import { useServices } from "../../../composition/useServices";
-import type { SessionState } from "../SessionManager";
+import { createServiceContext } from "../../../services/createServiceContext";
+import type { SessionManager, SessionState } from "../SessionManager";
+
+export const [SessionManagerContext, useSessionManager] =
+  createServiceContext<SessionManager>("SessionManagerContext");
 
 export function useSession(): SessionState {
-  return useStore(useServices().session.store);
+  return useStore(useSessionManager().store);
 }

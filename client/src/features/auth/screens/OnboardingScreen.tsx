@@ -6,13 +6,12 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { showErrorToast } from "../../../components/showToast";
-import { useServices } from "../../../composition/useServices";
 import { OnboardingForm } from "../components/OnboardingForm";
-import { useSession } from "../hooks/useSession";
+import { useSession, useSessionManager } from "../hooks/useSession";
 
 export function OnboardingScreen() {
   const { t } = useTranslation("auth");
-  const { session } = useServices();
+  const session = useSessionManager();
   const state = useSession();
   return (
     <Screen>

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { getErrorMessage } from "../../../api/errorMessages";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
-import { useEntryPath } from "../../../navigation/useEntryPath";
+import { useEntryPath } from "../hooks/useEntryPath";
 import { useSignIn } from "../api/signIn";
 import { useSession } from "../hooks/useSession";
 

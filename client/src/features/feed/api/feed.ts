@@ -1,15 +1,42 @@
-import { ridePageSchema } from "@kickwatt/core/schemas/ride";
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { CURSOR_PAGING } from "../../../api/paging";
-import { useRider } from "../../../composition/useRider";
+import { MEMORY_ONLY } from "../../../api/queryClient";
+import { getProfilePath } from "../../follows/api/riders";
+import { fetchRidePage, useRideSource } from "../../rides/api/rides";
+
+const RECENT_RIDE_COUNT = 3;
+
+export const feedKeys = {
+  feed: ["feed"],
+  recentRides: (profileId: string) => ["riderRides", profileId, "recent"] as const,
+  riderRides: (profileId: string) => ["riderRides", profileId, "all"] as const,
+} as const;
 
 /** Followed riders' rides, newest first. */
 export function useFeed() {
-  const { api } = useRider();
+  const source = useRideSource();
   return useInfiniteQuery({
-    queryKey: ["feed"],
-    queryFn: ({ pageParam }) =>
-      api.sendRequest(ridePageSchema, { method: "GET", path: "/feed", query: { cursor: pageParam } }),
+    queryKey: feedKeys.feed,
+    queryFn: ({ pageParam }) => fetchRidePage(source, "/feed", { cursor: pageParam }),
     ...CURSOR_PAGING,
+  });
+}
+
+export function useRecentRides(profileId: string) {
+  const source = useRideSource();
+  return useQuery({
+    queryKey: feedKeys.recentRides(profileId),
+    queryFn: () => fetchRidePage(source, `${getProfilePath(profileId)}/rides`, { limit: RECENT_RIDE_COUNT }),
+  });
+}
+
+export function useRiderRides(profileId: string) {
+  const source = useRideSource();
+  return useInfiniteQuery({
+    queryKey: feedKeys.riderRides(profileId),
+    queryFn: ({ pageParam }) =>
+      fetchRidePage(source, `${getProfilePath(profileId)}/rides`, { cursor: pageParam }),
+    ...CURSOR_PAGING,
+    ...MEMORY_ONLY,
   });
 }

@@ -6,9 +6,10 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Stat } from "../../../components/Stat";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
 import { formatDuration, joinQuantity } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
+import { rideKeys } from "../../rides/api/rideKeys";
 import { VoltControls } from "../../volts/components/VoltControls";
 import { RideOwnerRow } from "./RideOwnerRow";
 import { SharedRouteImage } from "./SharedRouteImage";
@@ -27,7 +28,7 @@ export const FeedRideCard = memo(function FeedRideCard({ ride, onShowGivers }: F
   const topSpeed = formatSpeed(ride.topSpeedKmh);
 
   function openRide() {
-    const queryKey = ["ride", ride.id];
+    const queryKey = rideKeys.detail(ride.id);
     // The page opens on this copy, also offline. updatedAt 0 makes it refetch.
     if (!queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, ride, { updatedAt: 0 });
     router.push(`/rides/${ride.id}`);

@@ -7,7 +7,7 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { Chip } from "../../../components/Chip";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useNowMs } from "../../../hooks/useNowMs";
 import { formatModelName } from "../../garage/core/scooterNames";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { computeRegion } from "../../../components/map/projection";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
 import { useTheme } from "../../../theme/useTheme";
 
 const MAP_ASPECT_RATIO = 1.2;

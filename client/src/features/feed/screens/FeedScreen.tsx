@@ -9,8 +9,8 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { ActivityBell } from "../../activity/components/ActivityBell";
-import { SentRequestsNotice } from "../../profiles/components/SentRequestsNotice";
-import { useFeed } from "../api/feed";
+import { SentRequestsNotice } from "../../follows/components/SentRequestsNotice";
+import { feedKeys, useFeed } from "../api/feed";
 import { FeedRideList } from "../components/FeedRideList";
 
 function openRiderSearch() {
@@ -20,7 +20,7 @@ function openRiderSearch() {
 export function FeedScreen() {
   const { t } = useTranslation("feed");
   const query = useFeed();
-  useRefetchOnFocus("feed");
+  useRefetchOnFocus(feedKeys.feed);
   return (
     <Screen>
       <ScreenHeader title={t("title")} navigation="none">

@@ -7,45 +7,56 @@ import {
   type CreateScooterRequest,
   type UpdateScooterRequest,
 } from "@kickwatt/core/schemas/scooter";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { queryOptions, skipToken, useMutation, useQuery } from "@tanstack/react-query";
 import { hasErrorCode } from "../../../api/ApiClient";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import { MEMORY_ONLY } from "../../../api/queryClient";
+import { useRider } from "../../../services/useRider";
 import { useCreationId } from "../../../hooks/useCreationId";
-import { useDocumentRepository } from "../../documents/api/documents";
+import { useDocumentRepository } from "../documents/api/documents";
 
-/** Also the prefix of every query about one scooter. */
-export const SCOOTERS_QUERY_KEY = ["scooters"];
+export const scooterKeys = {
+  /** Also the prefix of every query about one scooter. */
+  list: ["scooters"],
+  removedIds: ["removedScooterIds"],
+  models: ["scooterModels"],
+  discountCodes: (scooterId: string) => ["scooters", scooterId, "discountCodes"] as const,
+  maintenance: (scooterId: string) => ["scooters", scooterId, "maintenance"] as const,
+  serviceLog: (scooterId: string) => ["scooters", scooterId, "serviceLog"] as const,
+} as const;
 
 export function useScooterModels() {
   const { api } = useRider();
   return useQuery({
-    queryKey: ["scooterModels"],
+    queryKey: scooterKeys.models,
     queryFn: async () =>
       (await api.sendRequest(scooterModelPageSchema, { method: "GET", path: "/scooter-models" })).items,
   });
 }
 
-/** The rider's scooters, the most recently used first. A fetch also deletes the documents of removed scooters. */
+/** The rider's scooters, the most recently used first. A response also fills scooterKeys.removedIds. */
 export function useScooters() {
   const { api } = useRider();
-  const { crashReporter } = useServices();
-  const documentRepository = useDocumentRepository();
   return useQuery({
-    queryKey: SCOOTERS_QUERY_KEY,
-    queryFn: async () => {
+    queryKey: scooterKeys.list,
+    queryFn: async ({ client }) => {
       const page = await api.sendRequest(scooterPageSchema, { method: "GET", path: "/scooters" });
-      // Absence from items does not prove a removal: an outdated response also lacks a new scooter.
-      documentRepository.deleteScooterDocuments(page.removedIds).catch(crashReporter.reportError);
+      client.setQueryData(REMOVED_SCOOTER_IDS_OPTIONS.queryKey, page.removedIds);
       return page.items;
     },
   });
 }
 
+/** Absence from the list does not prove a removal: an outdated response also lacks a new scooter. */
+export const REMOVED_SCOOTER_IDS_OPTIONS = queryOptions<string[]>({
+  queryKey: scooterKeys.removedIds,
+  queryFn: skipToken,
+  ...MEMORY_ONLY,
+});
+
 /** Returns a function that refetches the scooters and every query about one of them. */
 export function useRefreshScooters(): () => Promise<void> {
   const { queryClient } = useRider();
-  return () => queryClient.invalidateQueries({ queryKey: SCOOTERS_QUERY_KEY });
+  return () => queryClient.invalidateQueries({ queryKey: scooterKeys.list });
 }
 
 export function useAddScooter() {
@@ -91,7 +102,7 @@ export function useDiscountCodes(scooterId: string) {
   const { api } = useRider();
   const path = `/scooters/${scooterId}/discount-codes`;
   return useQuery({
-    queryKey: [...SCOOTERS_QUERY_KEY, scooterId, "discountCodes"],
+    queryKey: scooterKeys.discountCodes(scooterId),
     queryFn: async () => (await api.sendRequest(discountCodePageSchema, { method: "GET", path })).items,
   });
 }

@@ -13,8 +13,8 @@ import { QueryContent } from "../../../components/QueryContent";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { showErrorToast, showToast } from "../../../components/showToast";
 import { Skeleton } from "../../../components/Skeleton";
-import { useFormatters } from "../../../format/useFormatters";
-import { useHaptics } from "../../../hooks/useHaptics";
+import { useFormatters } from "../../../services/useFormatters";
+import { useHaptics } from "../../../services/useHaptics";
 import { useTheme } from "../../../theme/useTheme";
 import { useDiscountCodes } from "../api/scooters";
 

@@ -9,7 +9,7 @@ import { QueryContent } from "../../../components/QueryContent";
 import { SearchField } from "../../../components/SearchField";
 import { Skeleton } from "../../../components/Skeleton";
 import { useContentPadding } from "../../../components/useContentPadding";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useScooterModels } from "../api/scooters";
 import { GENERIC_BRAND, getModelNames } from "../core/scooterNames";
 import { searchModels } from "../core/searchModels";

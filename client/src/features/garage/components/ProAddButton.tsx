@@ -3,9 +3,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { Pressable } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { useTheme } from "../../../theme/useTheme";
-import { ProChip } from "../../billing/components/ProChip";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { openPaywall } from "../../billing/openPaywall";
+import { ProChip } from "../../../services/pro/ProChip";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { openPaywall } from "../../../services/pro/openPaywall";
 
 interface ProAddButtonProps {
   feature: ProFeature;

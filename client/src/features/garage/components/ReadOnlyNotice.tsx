@@ -1,7 +1,7 @@
 import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Notice";
-import { openPaywall } from "../../billing/openPaywall";
+import { openPaywall } from "../../../services/pro/openPaywall";
 
 export function ReadOnlyNotice({ message }: { message: string }) {
   const { t } = useTranslation("garage");

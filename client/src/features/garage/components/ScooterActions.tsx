@@ -6,8 +6,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components/IconButton";
 import type { ColorToken } from "../../../theme/tokens";
-import { WriteStickerSheet } from "../../nfc/components/WriteStickerSheet";
-import { useIsNfcSupported } from "../../nfc/hooks/useIsNfcSupported";
+import { WriteStickerSheet } from "../nfc/components/WriteStickerSheet";
+import { useIsNfcSupported } from "../nfc/api/nfcSupport";
 import { getScooterNames } from "../core/scooterNames";
 
 /** The buttons that write a sticker and edit the scooter. A read-only scooter has neither. */

@@ -3,7 +3,7 @@ import { METRES_PER_UNIT } from "@kickwatt/core/units/conversions";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormTextField } from "../../../components/FormTextField";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import type { ScooterFormInput, ScooterFormValues } from "../core/scooterForm";
 
 interface ScooterFieldsProps {

@@ -8,7 +8,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { createScooterFormSchema } from "../core/scooterForm";
 import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
 import { ModelPicker } from "./ModelPicker";

@@ -10,7 +10,7 @@ import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ChipButton } from "../../../components/Chip";
 import { useTheme } from "../../../theme/useTheme";
-import { useDueLabel } from "../../maintenance/hooks/useDueLabel";
+import { useDueLabel } from "../maintenance/hooks/useDueLabel";
 import { useScooters } from "../api/scooters";
 import { getScooterNames } from "../core/scooterNames";
 import { getScooterPath } from "../core/scooterTabs";

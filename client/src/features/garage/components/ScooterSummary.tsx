@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Figure } from "../../../components/Figure";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useTheme } from "../../../theme/useTheme";
 
 interface ScooterSummaryProps {

@@ -1,6 +1,6 @@
 import { convertDistance, METRES_PER_UNIT, roundToDecimals } from "@kickwatt/core/units/conversions";
 import { useMemo } from "react";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 
 /** Formatters for odometer readings and intervals, which the API gives in kilometres. */
 export function useKilometreFormatters() {

@@ -1,5 +1,5 @@
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
-import { useSetting } from "../../settings/useSetting";
+import { useSetting } from "../../../services/settings/useSetting";
 import { useScooters } from "../api/scooters";
 
 /** The scooter for the next ride, or null while the garage is empty or not loaded. */

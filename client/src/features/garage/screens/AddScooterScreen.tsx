@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../../api/ApiClient";
-import { openPaywall } from "../../billing/openPaywall";
+import { openPaywall } from "../../../services/pro/openPaywall";
 import { useAddScooter } from "../api/scooters";
 import { ScooterForm } from "../components/ScooterForm";
 

@@ -4,12 +4,12 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
 import { AlmostThereSection } from "../../achievements/components/AlmostThereSection";
 import { ActivityBell } from "../../activity/components/ActivityBell";
 import { useScooters } from "../../garage/api/scooters";
 import { LastRideSection } from "../../rides/components/LastRideSection";
-import { SeasonCard } from "../../seasons/components/SeasonCard";
+import { SeasonCard } from "../../rankings/seasons/components/SeasonCard";
 import { StartRideCard } from "../components/StartRideCard";
 
 export function HomeScreen() {

@@ -4,7 +4,7 @@ import type { PropsWithChildren } from "react";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
-import { useEntryPath } from "../../../navigation/useEntryPath";
+import { useEntryPath } from "../../auth/hooks/useEntryPath";
 import { useSession } from "../../auth/hooks/useSession";
 
 /** Legal pages also open signed out, so children must not call useRider. */

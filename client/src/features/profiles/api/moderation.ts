@@ -2,13 +2,14 @@ import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { blockedRiderPageSchema, type ReportRequest } from "@kickwatt/core/schemas/moderation";
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import { CURSOR_PAGING } from "../../../api/paging";
-import { useRider } from "../../../composition/useRider";
-import { useRelationshipMutation } from "./follows";
+import { useRider } from "../../../services/useRider";
+import { useRelationshipMutation } from "../../follows/api/follows";
+import { riderKeys } from "../../follows/api/riders";
 
 export function useBlockedRiders() {
   const { api } = useRider();
   return useInfiniteQuery({
-    queryKey: ["profiles", "blocked"],
+    queryKey: riderKeys.blocked,
     queryFn: ({ pageParam }) =>
       api.sendRequest(blockedRiderPageSchema, {
         method: "GET",

@@ -1,15 +1,19 @@
 import { profileSchema, type UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
 
-const OWN_PROFILE_KEY = ["ownProfile"];
+export const ownProfileKeys = {
+  profile: ["ownProfile"],
+  handleAvailability: (handle: string | undefined) => ["handleAvailability", handle] as const,
+  cities: (query: string) => ["cities", query] as const,
+} as const;
 
 /** Fetches the own profile into the store that useProfile reads. */
 export function useOwnProfileRefresh(): void {
   const { api, profileStore } = useRider();
   useQuery({
-    queryKey: OWN_PROFILE_KEY,
+    queryKey: ownProfileKeys.profile,
     queryFn: async ({ signal }) => {
       const profile = await api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
       // A cancelled request can return the profile from before an update.
@@ -26,7 +30,7 @@ export function useUpdateProfile() {
     mutationFn: (body: UpdateProfileRequest) =>
       api.sendRequest(profileSchema, { method: "PATCH", path: "/profile", body }),
     onSuccess: async (profile) => {
-      await queryClient.cancelQueries({ queryKey: OWN_PROFILE_KEY });
+      await queryClient.cancelQueries({ queryKey: ownProfileKeys.profile });
       profileStore.setState(profile);
       // The handle and the city appear in most responses.
       void queryClient.invalidateQueries();

@@ -4,6 +4,7 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { ApiClient } from "../../../api/ApiClient";
 import { MEMORY_ONLY } from "../../../api/queryClient";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
+import { ownProfileKeys } from "./ownProfile";
 
 const CITY_RESULT_COUNT = 5;
 
@@ -12,7 +13,7 @@ export function useIsHandleAvailable(api: ApiClient, text: string): boolean | un
   const handle = handleSchema.safeParse(text).data;
   const isSettled = useDebouncedValue(handle) === handle;
   return useQuery({
-    queryKey: ["handleAvailability", handle],
+    queryKey: ownProfileKeys.handleAvailability(handle),
     queryFn: () =>
       api.sendRequest(handleAvailabilitySchema, {
         method: "GET",
@@ -27,7 +28,7 @@ export function useIsHandleAvailable(api: ApiClient, text: string): boolean | un
 export function useCitySearch(api: ApiClient, text: string) {
   const query = useDebouncedValue(text.trim());
   return useQuery({
-    queryKey: ["cities", query],
+    queryKey: ownProfileKeys.cities(query),
     queryFn: () =>
       api.sendRequest(cityPageSchema, {
         method: "GET",

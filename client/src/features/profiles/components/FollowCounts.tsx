@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Figure } from "../../../components/Figure";
 import { joinQuantity, type Quantity } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useTheme } from "../../../theme/useTheme";
 
 function FollowCount({ listPath, ...quantity }: Quantity & { listPath: Href | null }) {

@@ -9,13 +9,13 @@ import { flattenPages } from "../../../api/paging";
 import { EmptyState } from "../../../components/EmptyState";
 import { Notice } from "../../../components/Notice";
 import { PagedList } from "../../../components/PagedList";
-import { useProfile } from "../../../composition/useRider";
-import { useFollowList } from "../api/follows";
+import { useProfile } from "../../../services/useRider";
+import { useFollowList } from "../../follows/api/follows";
 import { FollowListRow } from "./FollowListRow";
-import { SentRequestsNotice } from "./SentRequestsNotice";
-import { ReceivedRequestsNotice } from "./ReceivedRequestsNotice";
+import { SentRequestsNotice } from "../../follows/components/SentRequestsNotice";
+import { ReceivedRequestsNotice } from "../../follows/components/ReceivedRequestsNotice";
 import { RiderActionsSheet } from "./RiderActionsSheet";
-import { RiderListSkeleton } from "./RiderRow";
+import { RiderListSkeleton } from "../../follows/components/RiderRow";
 
 function FollowListNotices({ direction }: { direction: FollowDirection }) {
   const { t } = useTranslation("profiles");

@@ -3,10 +3,10 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
-import { useFormatters } from "../../../format/useFormatters";
-import { FollowableRiderRow } from "./FollowableRiderRow";
-import { FollowRequestActions } from "./FollowRequestActions";
-import { RiderRow } from "./RiderRow";
+import { useFormatters } from "../../../services/useFormatters";
+import { FollowableRiderRow } from "../../follows/components/FollowableRiderRow";
+import { FollowRequestActions } from "../../follows/components/FollowRequestActions";
+import { RiderRow } from "../../follows/components/RiderRow";
 
 interface FollowListRowProps extends FollowFilter {
   rider: FollowListItem;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ChipButton } from "../../../components/Chip";
 import { showErrorToast, showToast } from "../../../components/showToast";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { ProfileCard } from "./ProfileCard";
 
 /** Shows the handle that friends search for. */

@@ -4,7 +4,7 @@ import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "../../../components/Chip";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 
 /** The season rank and "Follows you". children are further chips. */
 export function ProfileChips({

@@ -5,8 +5,8 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { getFollowLabelKey } from "../core/followLabel";
-import { useFollow } from "../hooks/useFollow";
+import { getFollowLabelKey } from "../../follows/core/followLabel";
+import { useFollow } from "../../follows/hooks/useFollow";
 
 const STATE_ICONS = { none: UserPlus, pending: Clock, accepted: UserCheck };
 

@@ -6,10 +6,10 @@ import { ErrorState } from "../../../components/ErrorState";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
+import { useRecentRides } from "../../feed/api/feed";
 import { FeedCardSkeleton } from "../../feed/components/FeedCardSkeleton";
 import { FeedRideCard } from "../../feed/components/FeedRideCard";
 import { useVoltsSheet } from "../../volts/hooks/useVoltsSheet";
-import { useRecentRides } from "../api/riders";
 
 /** Another rider's latest rides. The profile around it shows the offline notice. */
 export function RecentRides({ profileId }: { profileId: string }) {

@@ -11,7 +11,7 @@ import { Button } from "../../../components/Button";
 import { Confirmation } from "../../../components/ConfirmSheet";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
-import { useRemoveFollower } from "../api/follows";
+import { useRemoveFollower } from "../../follows/api/follows";
 import { useSetBlock } from "../api/moderation";
 import { ReportForm, useReportForm } from "./ReportForm";
 

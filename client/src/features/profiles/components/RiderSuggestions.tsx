@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { QueryContent } from "../../../components/QueryContent";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { SectionHeader } from "../../../components/SectionHeader";
-import { useFormatters } from "../../../format/useFormatters";
-import { useSuggestedRiders } from "../api/riders";
-import { FollowableRiderRow } from "./FollowableRiderRow";
+import { useFormatters } from "../../../services/useFormatters";
+import { useSuggestedRiders } from "../../follows/api/riders";
+import { FollowableRiderRow } from "../../follows/components/FollowableRiderRow";
 import { OwnHandleCard } from "./OwnHandleCard";
-import { SentRequestsNotice } from "./SentRequestsNotice";
-import { RiderListSkeleton } from "./RiderRow";
+import { SentRequestsNotice } from "../../follows/components/SentRequestsNotice";
+import { RiderListSkeleton } from "../../follows/components/RiderRow";
 
 function SuggestedRiderRow({ rider }: { rider: SuggestedRider }) {
   const { t } = useTranslation("profiles");

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Stat } from "../../../components/Stat";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 
 export function TotalsCard({ totals }: { totals: RideTotals }) {
   const { t } = useTranslation(["profiles", "common"]);

@@ -13,7 +13,7 @@ import { ErrorNotice } from "../../../components/ErrorNotice";
 import { RadioRow } from "../../../components/RadioRow";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { Sheet } from "../../../components/Sheet";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { useUpdateProfile } from "../api/ownProfile";
 
 const VISIBILITY_ICONS = { private: Lock, followers: Users, public: Globe };

@@ -8,9 +8,9 @@ import { EmptyState } from "../../../components/EmptyState";
 import { PagedList } from "../../../components/PagedList";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useBlockedRiders } from "../api/moderation";
-import { RiderListSkeleton, RiderRow } from "../components/RiderRow";
+import { RiderListSkeleton, RiderRow } from "../../follows/components/RiderRow";
 import { useUnblock } from "../hooks/useUnblock";
 
 function BlockedRiderRow({ rider }: { rider: BlockedRider }) {

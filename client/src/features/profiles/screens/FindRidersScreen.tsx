@@ -11,9 +11,9 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SearchField } from "../../../components/SearchField";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
-import { useRiderSearch } from "../api/riders";
-import { FollowableRiderRow } from "../components/FollowableRiderRow";
-import { RiderListSkeleton } from "../components/RiderRow";
+import { useRiderSearch } from "../../follows/api/riders";
+import { FollowableRiderRow } from "../../follows/components/FollowableRiderRow";
+import { RiderListSkeleton } from "../../follows/components/RiderRow";
 import { RiderSuggestions } from "../components/RiderSuggestions";
 
 function SearchResults({ handle, onClear }: { handle: string; onClear: () => void }) {

@@ -7,8 +7,8 @@ import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { SegmentedControl } from "../../../components/SegmentedControl";
-import { useFormatters } from "../../../format/useFormatters";
-import { useFollowCount } from "../api/follows";
+import { useFormatters } from "../../../services/useFormatters";
+import { useFollowCount } from "../../follows/api/follows";
 import { FollowList } from "../components/FollowList";
 
 /** The route's direction parameter selects the incoming or the outgoing list. */

@@ -8,16 +8,17 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
-import { useProfile, useRider } from "../../../composition/useRider";
+import { useProfile, useRider } from "../../../services/useRider";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
+import { achievementKeys } from "../../achievements/api/achievements";
 import { ProfileBadges } from "../../achievements/components/ProfileBadges";
 import { ActivityBell } from "../../activity/components/ActivityBell";
-import { useRiderProfile } from "../api/riders";
+import { riderKeys, useRiderProfile } from "../../follows/api/riders";
 import { FollowCounts } from "../components/FollowCounts";
 import { ProfileCard } from "../components/ProfileCard";
 import { ProfileChips } from "../components/ProfileChips";
 import { ProfileShortcuts } from "../components/ProfileShortcuts";
-import { ReceivedRequestsNotice } from "../components/ReceivedRequestsNotice";
+import { ReceivedRequestsNotice } from "../../follows/components/ReceivedRequestsNotice";
 import { TotalsCard } from "../components/TotalsCard";
 import { VisibilityChip, VisibilitySection } from "../components/VisibilitySection";
 
@@ -28,7 +29,8 @@ export function OwnProfileScreen() {
   const profile = useProfile();
   const query = useRiderProfile(profile.id);
   const details = query.data?.profileDetails;
-  useRefetchOnFocus("profiles");
+  useRefetchOnFocus(riderKeys.all);
+  useRefetchOnFocus(achievementKeys.all);
 
   return (
     <Screen>

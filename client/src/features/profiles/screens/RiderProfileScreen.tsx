@@ -11,8 +11,8 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
-import { useRider } from "../../../composition/useRider";
-import { useRiderProfile } from "../api/riders";
+import { useRider } from "../../../services/useRider";
+import { useRiderProfile } from "../../follows/api/riders";
 import { RiderActionsSheet } from "../components/RiderActionsSheet";
 import { RiderProfileContent } from "../components/RiderProfileContent";
 

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
+import { useRiderRides } from "../../feed/api/feed";
 import { FeedRideList } from "../../feed/components/FeedRideList";
-import { useRiderProfile, useRiderRides } from "../api/riders";
+import { useRiderProfile } from "../../follows/api/riders";
 
 /** All of another rider's rides inside that rider's history window. */
 export function RiderRidesScreen() {

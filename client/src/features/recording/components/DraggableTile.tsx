@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-na
 import { scheduleOnRN } from "react-native-worklets";
 import { AppText } from "../../../components/AppText";
 import { useTheme } from "../../../theme/useTheme";
-import { DEFAULT_RIDE_TILES, type RideTileKind } from "../core/rideTiles";
+import { DEFAULT_RIDE_TILES, type RideTileKind } from "../../../services/settings/rideTiles";
 import { findNearestSlot, getSlotPosition, TILE_HEIGHT, type TilePosition } from "../core/tileGrid";
 import { useTileLabel } from "../hooks/useRideTiles";
 import { TILE_ICONS } from "./tileIcons";

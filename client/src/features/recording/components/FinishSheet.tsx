@@ -11,7 +11,7 @@ import { Notice } from "../../../components/Notice";
 import { Sheet } from "../../../components/Sheet";
 import { Stat } from "../../../components/Stat";
 import { formatDuration } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import type { EndRideActions } from "../hooks/useEndRide";
 import { useLiveRide } from "../hooks/useLiveRide";
 

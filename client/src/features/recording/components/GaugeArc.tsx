@@ -2,7 +2,7 @@ import { convertSpeed } from "@kickwatt/core/units/conversions";
 import { useEffect } from "react";
 import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 import { Path } from "react-native-svg";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { useTheme } from "../../../theme/useTheme";
 import { ARC_LENGTH, ARC_PATH, GAUGE } from "../core/gauge";
 import { useExceededSpeedAlert } from "../hooks/useExceededSpeedAlert";

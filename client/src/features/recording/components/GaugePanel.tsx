@@ -8,7 +8,7 @@ import { Button } from "../../../components/Button";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { Notice } from "../../../components/Notice";
 import { showErrorToast } from "../../../components/showToast";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
 import type { RecordingFault } from "../core/liveRide";
 import { useRecordingFault } from "../hooks/useLiveRide";
 import { RideIconButton } from "./RideIconButton";

@@ -1,21 +1,18 @@
 import { router } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import Gauge from "lucide-react-native/icons/gauge";
-import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/EmptyState";
-import { useServices } from "../../../composition/useServices";
-import { useSelectedScooter } from "../../garage/hooks/useSelectedScooter";
 import { useAutoFinishedRide } from "../hooks/useLiveRide";
-import { useStartRide } from "../hooks/useStartRide";
+import { useRecorder } from "../hooks/useRecorder";
+import { useStartRideAction } from "../hooks/useStartRideAction";
 
 /** What the Ride screen shows after a ride finished itself, or when a link opens it with none running. */
 export function NoRideState() {
   const { t } = useTranslation("recording");
-  const { recorder } = useServices();
+  const recorder = useRecorder();
   const finishedRide = useAutoFinishedRide();
-  const scooter = useSelectedScooter();
-  const startRide = useStartRide();
+  const startAction = useStartRideAction();
 
   function openReport(rideId: string) {
     router.replace(`/rides/${rideId}`);
@@ -34,13 +31,7 @@ export function NoRideState() {
       icon={Gauge}
       title={t("noRide.title")}
       message={t("noRide.message")}
-      action={{
-        label: t("noRide.start"),
-        icon: Play,
-        isIconFilled: true,
-        onPress: () => startRide.mutate(scooter?.id ?? null),
-        isLoading: startRide.isPending,
-      }}
+      action={{ ...startAction, label: t("noRide.start") }}
     />
   );
 }

@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { showErrorToast } from "../../../components/showToast";
-import { useServices } from "../../../composition/useServices";
 import { useLiveRide } from "../hooks/useLiveRide";
+import { useRecorder } from "../hooks/useRecorder";
 
 /** Covers its parent when the rider moves off during a manual pause. It is no sheet, so the speed stays in view. */
 export function ResumePrompt({ isLocked }: { isLocked: boolean }) {
   const { t } = useTranslation("recording", { keyPrefix: "resumePrompt" });
-  const { recorder } = useServices();
+  const recorder = useRecorder();
   const isSuggested = useLiveRide((ride) => ride.isResumeSuggested);
   if (!isSuggested) return null;
 

@@ -7,8 +7,8 @@ import { useWindowDimensions, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { showErrorToast } from "../../../components/showToast";
 import { useLayoutSize } from "../../../components/useLayoutSize";
-import { useServices } from "../../../composition/useServices";
 import { useLiveRide } from "../hooks/useLiveRide";
+import { useRecorder } from "../hooks/useRecorder";
 import { RideIconButton } from "./RideIconButton";
 
 /** In a narrower row, at a font scale of 1, the labels need the icons' space. */
@@ -22,7 +22,7 @@ interface RideControlsProps {
 
 export function RideControls({ isCompact, onLock, onFinish }: RideControlsProps) {
   const { t } = useTranslation("recording");
-  const { recorder } = useServices();
+  const recorder = useRecorder();
   const { fontScale } = useWindowDimensions();
   const { size, onLayout } = useLayoutSize();
   const isPaused = useLiveRide((ride) => ride.state === "manualPause");

@@ -3,7 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { useLayoutSize } from "../../../components/useLayoutSize";
-import { useHaptics } from "../../../hooks/useHaptics";
+import { useHaptics } from "../../../services/useHaptics";
 import type { EndRideActions } from "../hooks/useEndRide";
 import { FinishSheet } from "./FinishSheet";
 import { GaugePanel } from "./GaugePanel";

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
-import { navigateBack } from "../../../navigation/navigateBack";
+import { navigateBack } from "../../../components/navigateBack";
 import { getScooterNames } from "../../garage/core/scooterNames";
 import { useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { useRunningRideScooter } from "../hooks/useRunningRideScooter";

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
-import { ProChip } from "../../billing/components/ProChip";
-import { useIsPro } from "../../billing/hooks/useIsPro";
+import { ProChip } from "../../../services/pro/ProChip";
+import { useIsPro } from "../../../services/pro/useIsPro";
 import { SpeedAlertControl } from "./SpeedAlertControl";
 
 export function RideOptionsSheet({ onClose }: { onClose: () => void }) {

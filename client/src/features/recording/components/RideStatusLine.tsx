@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
 import { formatDuration } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useExceededSpeedAlert } from "../hooks/useExceededSpeedAlert";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useNewCellCount } from "../hooks/useNewCellCount";

@@ -1,11 +1,11 @@
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Stat } from "../../../components/Stat";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
 import { formatDuration, type Quantity } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import type { LiveRide } from "../core/liveRide";
-import type { RideTileKind } from "../core/rideTiles";
+import type { RideTileKind } from "../../../services/settings/rideTiles";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useRideTiles, useTileLabel } from "../hooks/useRideTiles";
 

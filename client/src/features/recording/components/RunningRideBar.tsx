@@ -8,17 +8,17 @@ import { AppText } from "../../../components/AppText";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { IconButton } from "../../../components/IconButton";
 import { ListRow } from "../../../components/ListRow";
-import { useServices } from "../../../composition/useServices";
 import { formatDuration } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { TOUCH_TARGETS } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
 import { useAutoFinishedRide, useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
+import { useRecorder } from "../hooks/useRecorder";
 import { RideStateChip } from "./RideStateChip";
 
 function AutoFinishedBar() {
   const { t } = useTranslation("recording");
-  const { recorder } = useServices();
+  const recorder = useRecorder();
   const ride = useAutoFinishedRide();
   if (!ride) return null;
 

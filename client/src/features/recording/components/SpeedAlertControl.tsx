@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Stat } from "../../../components/Stat";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { useFormatters } from "../../../format/useFormatters";
-import { useSetting } from "../../settings/useSetting";
+import { useFormatters } from "../../../services/useFormatters";
+import { useSetting } from "../../../services/settings/useSetting";
 import { RideIconButton } from "./RideIconButton";
 
 /** In km/h or mph. */

@@ -2,7 +2,7 @@ import { convertSpeed } from "@kickwatt/core/units/conversions";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useLayoutSize } from "../../../components/useLayoutSize";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { useTheme } from "../../../theme/useTheme";
 import { computeGaugeMax, createRadialPath, GAUGE } from "../core/gauge";
 import { useLiveRide } from "../hooks/useLiveRide";

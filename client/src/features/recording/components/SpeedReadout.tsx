@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { SPEED_UNITS } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { FONT_FAMILIES } from "../../../theme/tokens";
 import { useLiveRide } from "../hooks/useLiveRide";
 

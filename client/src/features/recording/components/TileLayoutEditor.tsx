@@ -11,15 +11,15 @@ import { ListRow } from "../../../components/ListRow";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { useContentPadding } from "../../../components/useContentPadding";
 import { useLayoutSize } from "../../../components/useLayoutSize";
-import { useHaptics } from "../../../hooks/useHaptics";
-import { useSetting } from "../../settings/useSetting";
+import { useHaptics } from "../../../services/useHaptics";
+import { useSetting } from "../../../services/settings/useSetting";
 import {
   DEFAULT_RIDE_TILES,
   moveTile,
   replaceTile,
   RIDE_TILE_KINDS,
   type RideTileKind,
-} from "../core/rideTiles";
+} from "../../../services/settings/rideTiles";
 import { TILE_GAP, TILE_HEIGHT } from "../core/tileGrid";
 import { useTileLabel } from "../hooks/useRideTiles";
 import { DraggableTile } from "./DraggableTile";

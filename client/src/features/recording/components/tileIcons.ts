@@ -6,7 +6,7 @@ import Mountain from "lucide-react-native/icons/mountain";
 import Route from "lucide-react-native/icons/route";
 import Timer from "lucide-react-native/icons/timer";
 import TrendingUp from "lucide-react-native/icons/trending-up";
-import type { RideTileKind } from "../core/rideTiles";
+import type { RideTileKind } from "../../../services/settings/rideTiles";
 
 export const TILE_ICONS: Record<RideTileKind, LucideIcon> = {
   distance: Route,

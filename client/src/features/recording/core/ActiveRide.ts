@@ -6,9 +6,9 @@ import type { ManualPause } from "@kickwatt/core/ride/types";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { CellTracker } from "@kickwatt/core/territory/cells";
 import { HOUR_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
-import type { RunningRide } from "../../rides/core/localRide";
+import type { RunningRide } from "../../../services/localRides/localRide";
 import type { AutoFinishReason, LiveRide, RideState } from "./liveRide";
-import { MoveOffDetector } from "./MoveOffDetector";
+import { MoveOffDetector } from "./PausedMovementDetector";
 import { RideClock } from "./RideClock";
 import { SignalMonitor } from "./SignalMonitor";
 

@@ -2,7 +2,7 @@ import { computeDistanceM } from "@kickwatt/core/geo/coordinates";
 import { hasUsableAccuracy } from "@kickwatt/core/ride/pointFilter";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { SECOND_MS } from "@kickwatt/core/units/conversions";
-import type { ClockOffsets } from "../../rides/core/localRide";
+import type { ClockOffsets } from "../../../services/localRides/localRide";
 
 /** A larger step of the timestamps can be a change of the phone's clock. */
 const CLOCK_CHANGE_MS = 10_000;

@@ -25,7 +25,7 @@ export interface LiveRide extends RideMetrics {
   isResumeSuggested: boolean;
   /** The kilometre and the mile that were completed in the last seconds. */
   recentSplits: Record<Units, Split | null>;
-  /** The same array for the whole ride, only ever appended to. */
+  /** Keeps its identity until a new cell is crossed. */
   crossedCellIds: readonly string[];
 }
 

@@ -3,14 +3,14 @@ import { router } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../../components/showToast";
-import { useServices } from "../../../composition/useServices";
-import { useHaptics } from "../../../hooks/useHaptics";
-import { navigateBack } from "../../../navigation/navigateBack";
+import { useHaptics } from "../../../services/useHaptics";
+import { navigateBack } from "../../../components/navigateBack";
+import { useRecorder } from "./useRecorder";
 
 /** The two ways to end the running ride. Each leaves the Ride screen when it succeeds. */
 export function useEndRide() {
   const { t } = useTranslation("recording");
-  const { recorder } = useServices();
+  const recorder = useRecorder();
   const playEffect = useHaptics();
   const save = useMutation({
     mutationFn: () => recorder.finishRide(),

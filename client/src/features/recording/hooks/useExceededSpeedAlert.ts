@@ -1,5 +1,5 @@
-import { useProfile } from "../../../composition/useRider";
-import { useSetting } from "../../settings/useSetting";
+import { useProfile } from "../../../services/useRider";
+import { useSetting } from "../../../services/settings/useSetting";
 import { exceedsSpeedAlert } from "../core/speedAlert";
 import { useLiveRide } from "./useLiveRide";
 

@@ -1,11 +1,11 @@
 import { useStore } from "zustand";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import { useRider } from "../../../services/useRider";
 import type { AutoFinishedRide, LiveRide, RecordingFault } from "../core/liveRide";
+import { useRecorder } from "./useRecorder";
 
 /** Selects one primitive of the running ride, so that a fix renders only what changed. Null when no ride runs. */
 export function useLiveRide<Value>(selectValue: (ride: LiveRide) => Value): Value | null {
-  return useStore(useServices().recorder.store, ({ ride }) => (ride ? selectValue(ride) : null));
+  return useStore(useRecorder().store, ({ ride }) => (ride ? selectValue(ride) : null));
 }
 
 export function useIsRideRunning(): boolean {
@@ -13,12 +13,12 @@ export function useIsRideRunning(): boolean {
 }
 
 export function useRecordingFault(): RecordingFault | null {
-  return useStore(useServices().recorder.store, ({ fault }) => fault);
+  return useStore(useRecorder().store, ({ fault }) => fault);
 }
 
 /** The signed-in rider's ride that finished itself, until they dismiss the notice. */
 export function useAutoFinishedRide(): AutoFinishedRide | null {
   const { profileId } = useRider();
-  const ride = useStore(useServices().recorder.store, ({ autoFinishedRide }) => autoFinishedRide);
+  const ride = useStore(useRecorder().store, ({ autoFinishedRide }) => autoFinishedRide);
   return ride?.profileId === profileId ? ride : null;
 }

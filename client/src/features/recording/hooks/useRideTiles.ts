@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { useSetting } from "../../settings/useSetting";
-import { DEFAULT_RIDE_TILES, type RideTileKind } from "../core/rideTiles";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { useSetting } from "../../../services/settings/useSetting";
+import { DEFAULT_RIDE_TILES, type RideTileKind } from "../../../services/settings/rideTiles";
 
 /** A free rider gets the default tiles. A stored layout returns with Pro. */
 export function useRideTiles(): RideTileKind[] {

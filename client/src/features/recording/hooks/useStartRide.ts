@@ -1,15 +1,17 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { showErrorToast } from "../../../components/showToast";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import { useRider } from "../../../services/useRider";
+import { useServices } from "../../../services/useServices";
+import { useRecorder } from "./useRecorder";
 
 /**
  * Starts a ride on a scooter and opens the Ride screen. Opens the running ride if there is one, Garage setup for a
  * null scooterId, and the location explanation without access. "replace" leaves the calling screen.
  */
 export function useStartRide(navigationMethod: "navigate" | "replace" = "navigate") {
-  const { recorder, location, push, crashReporter } = useServices();
+  const { location, push, crashReporter } = useServices();
+  const recorder = useRecorder();
   const { profileId } = useRider();
 
   /** Android's recording notification and the forgotten-ride reminder both need the permission. */

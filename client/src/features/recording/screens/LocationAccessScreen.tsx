@@ -16,9 +16,9 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { showErrorToast } from "../../../components/showToast";
 import { useContentPadding } from "../../../components/useContentPadding";
-import { useServices } from "../../../composition/useServices";
-import { navigateBack } from "../../../navigation/navigateBack";
-import { useLocationAccess } from "../hooks/useLocationAccess";
+import { useServices } from "../../../services/useServices";
+import { navigateBack } from "../../../components/navigateBack";
+import { useLocationAccess } from "../api/locationAccess";
 import { useStartRide } from "../hooks/useStartRide";
 
 const ACCESS_ICONS = { undetermined: MapPin, denied: MapPinOff, approximate: Radar, servicesOff: LocateOff };

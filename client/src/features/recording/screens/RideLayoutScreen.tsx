@@ -5,12 +5,12 @@ import { ListRow } from "../../../components/ListRow";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
-import { ProChip } from "../../billing/components/ProChip";
-import { ProUpsell } from "../../billing/components/ProUpsell";
-import { useIsPro } from "../../billing/hooks/useIsPro";
+import { ProChip } from "../../../services/pro/ProChip";
+import { ProUpsell } from "../../../services/pro/ProUpsell";
+import { useIsPro } from "../../../services/pro/useIsPro";
 import { TILE_ICONS } from "../components/tileIcons";
 import { TileLayoutEditor } from "../components/TileLayoutEditor";
-import { DEFAULT_RIDE_TILES, RIDE_TILE_KINDS } from "../core/rideTiles";
+import { DEFAULT_RIDE_TILES, RIDE_TILE_KINDS } from "../../../services/settings/rideTiles";
 import { useTileLabel } from "../hooks/useRideTiles";
 
 export function RideLayoutScreen() {

@@ -1,9 +1,10 @@
 import { DAY_MS } from "@kickwatt/core/units/conversions";
 import { useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import { useRider } from "../../../services/useRider";
+import { useServices } from "../../../services/useServices";
 import { useHistoryDays } from "../hooks/useHistoryDays";
+import { localRideKeys } from "./rideKeys";
 
 /** The rides on this phone inside the rider's history window, and every pending ride. */
 export function useLocalRides() {
@@ -11,7 +12,7 @@ export function useLocalRides() {
   const { profileId } = useRider();
   const historyDays = useHistoryDays();
   return useQuery({
-    queryKey: ["localRides", historyDays],
+    queryKey: localRideKeys.list(historyDays),
     queryFn: () => localRides.listRecentRides(profileId, Date.now() - historyDays * DAY_MS),
     ...MEMORY_ONLY,
   });
@@ -22,7 +23,7 @@ export function useLocalRide(rideId: string) {
   const { localRides } = useServices();
   const { profileId } = useRider();
   return useQuery({
-    queryKey: ["localRides", rideId],
+    queryKey: localRideKeys.detail(rideId),
     queryFn: () => localRides.findRide(profileId, rideId),
     ...MEMORY_ONLY,
   });

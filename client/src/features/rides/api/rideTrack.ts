@@ -4,10 +4,11 @@ import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
 import { ridePointsSchema, type RidePoints } from "@kickwatt/core/schemas/ride";
 import { useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
-import type { RiderServices } from "../../../composition/createRiderServices";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
-import type { RideSummary } from "../core/rideSummary";
+import type { RideSummary } from "../../../services/localRides/localRide";
+import { useRider, type RiderServices } from "../../../services/useRider";
+import { useServices } from "../../../services/useServices";
+import type { ResponseCache } from "../../../storage/ResponseCache";
+import { rideKeys } from "./rideKeys";
 
 /** An own ride's raw points with everything that the engine derives from them. */
 export interface RideTrack extends RideResult {
@@ -27,7 +28,7 @@ async function downloadPoints({ api, responseCache }: RiderServices, rideId: str
   return points;
 }
 
-export function deleteDownloadedPoints({ responseCache }: RiderServices, rideId: string): Promise<void> {
+export function deleteDownloadedPoints(responseCache: ResponseCache, rideId: string): Promise<void> {
   return responseCache.deleteResponse(getCacheKey(rideId));
 }
 
@@ -36,7 +37,7 @@ export function useRideTrack({ id, startedAtMs, endedAtMs, isUploadingElsewhere 
   const { localRides } = useServices();
   const rider = useRider();
   return useQuery({
-    queryKey: ["rideTrack", id],
+    queryKey: rideKeys.track(id),
     queryFn: async (): Promise<RideTrack> => {
       const timeRange = {
         startedAt: new Date(startedAtMs).toISOString(),

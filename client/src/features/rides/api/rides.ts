@@ -1,36 +1,59 @@
 import { ridePageSchema, rideSchema } from "@kickwatt/core/schemas/ride";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { isFinalRefusal } from "../../../api/ApiClient";
+import { infiniteQueryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { isFinalRefusal, type ApiClient } from "../../../api/ApiClient";
 import { CURSOR_PAGING } from "../../../api/paging";
-import { useRider } from "../../../composition/useRider";
+import type { HttpRequest } from "../../../ports/HttpClient";
+import { useRider } from "../../../services/useRider";
 import { getPollDelayMs } from "../../upload/core/retrySchedule";
-import { findRideInCachedList, RIDES_QUERY_KEY } from "./rideListCache";
+import { useVoltQueue } from "../../volts/hooks/useVoltQueue";
+import type { VoltSnapshotCache } from "../../volts/VoltSnapshotCache";
+import { rideKeys } from "./rideKeys";
+import { findRideInCachedList } from "./rideListCache";
 
 /** Enough for a whole week, whose totals appear once all its rides have loaded. */
 const PAGE_SIZE = 50;
 
+/** Every request for rides goes through voltSnapshots, so that all screens show the same volts. */
+export interface RideSource {
+  api: ApiClient;
+  voltSnapshots: VoltSnapshotCache;
+}
+
+export function useRideSource(): RideSource {
+  return { api: useRider().api, voltSnapshots: useVoltQueue().snapshots };
+}
+
+export function fetchRidePage({ api, voltSnapshots }: RideSource, path: string, query: HttpRequest["query"]) {
+  return voltSnapshots.recordRequest(
+    () => api.sendRequest(ridePageSchema, { method: "GET", path, query }),
+    (page) => page.items,
+  );
+}
+
 /** The own rides that the server lists, newest first. */
-export function useServerRides() {
-  const { api } = useRider();
-  return useInfiniteQuery({
-    queryKey: RIDES_QUERY_KEY,
-    queryFn: ({ pageParam }) =>
-      api.sendRequest(ridePageSchema, {
-        method: "GET",
-        path: "/rides",
-        query: { cursor: pageParam, limit: PAGE_SIZE },
-      }),
+export function createRideListOptions(source: RideSource) {
+  return infiniteQueryOptions({
+    queryKey: rideKeys.list,
+    queryFn: ({ pageParam }) => fetchRidePage(source, "/rides", { cursor: pageParam, limit: PAGE_SIZE }),
     ...CURSOR_PAGING,
   });
 }
 
+export function useServerRides() {
+  return useInfiniteQuery(createRideListOptions(useRideSource()));
+}
+
 /** Any ride that the rider may see. An own ride is polled, with backoff, while it lacks its verdict or its weather. */
 export function useServerRide(rideId: string, { isEnabled = true } = {}) {
-  const { api, profileId, queryClient } = useRider();
+  const { profileId, queryClient } = useRider();
+  const { api, voltSnapshots } = useRideSource();
   return useQuery({
-    queryKey: ["ride", rideId],
+    queryKey: rideKeys.detail(rideId),
     queryFn: () =>
-      api.sendRequest(rideSchema, { method: "GET", path: `/rides/${encodeURIComponent(rideId)}` }),
+      voltSnapshots.recordRequest(
+        () => api.sendRequest(rideSchema, { method: "GET", path: `/rides/${encodeURIComponent(rideId)}` }),
+        (ride) => [ride],
+      ),
     enabled: isEnabled,
     // A listed ride opens at once, also offline, and is then refreshed.
     initialData: () => findRideInCachedList(queryClient, rideId),

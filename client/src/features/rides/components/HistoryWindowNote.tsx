@@ -2,8 +2,8 @@ import { HISTORY_DAYS } from "@kickwatt/core/entitlement/proFeatures";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { useTranslation } from "react-i18next";
 import { AppText } from "../../../components/AppText";
-import { ProUpsell } from "../../billing/components/ProUpsell";
-import { useIsPro } from "../../billing/hooks/useIsPro";
+import { ProUpsell } from "../../../services/pro/ProUpsell";
+import { useIsPro } from "../../../services/pro/useIsPro";
 import { useHistoryDays } from "../hooks/useHistoryDays";
 
 /** Ends the Rides list with how far back it reaches. */

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { formatDuration } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useRideScooterNames } from "../hooks/useRideScooterNames";
 import type { OwnRide } from "../hooks/useRideLookup";
 

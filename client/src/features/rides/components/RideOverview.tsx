@@ -1,7 +1,7 @@
 import Gauge from "lucide-react-native/icons/gauge";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Notice";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useRideTrack } from "../api/rideTrack";
 import type { OwnRide } from "../hooks/useRideLookup";
 import { ElevationCard } from "./ElevationCard";

@@ -6,8 +6,8 @@ import { PressableCard } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
 import { formatDuration, joinQuantity } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
-import type { RideSummary } from "../core/rideSummary";
+import type { RideSummary } from "../../../services/localRides/localRide";
+import { useFormatters } from "../../../services/useFormatters";
 import { UploadStatusChip } from "./UploadStatusChip";
 
 export function RideRow({ ride }: { ride: RideSummary }) {

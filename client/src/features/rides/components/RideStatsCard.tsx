@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Stat } from "../../../components/Stat";
 import { formatDuration } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 
 /** On a narrower screen, or with larger text, the card has two columns. */
 const MIN_WIDTH_FOR_THREE_COLUMNS = 340;

@@ -10,9 +10,9 @@ import { ListRow } from "../../../components/ListRow";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
 import { Notice } from "../../../components/Notice";
 import { Skeleton } from "../../../components/Skeleton";
+import type { RideSummary } from "../../../services/localRides/localRide";
 import { useTheme } from "../../../theme/useTheme";
 import { useRideTrack } from "../api/rideTrack";
-import type { RideSummary } from "../core/rideSummary";
 import { RouteMap } from "./RouteMap";
 import { SpeedLegend } from "./SpeedLegend";
 

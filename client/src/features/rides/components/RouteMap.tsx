@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { computeRegion } from "../../../components/map/projection";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
 import { useTheme } from "../../../theme/useTheme";
 import type { RideTrack } from "../api/rideTrack";
 import { createSpeedPolylines } from "../core/speedPolylines";

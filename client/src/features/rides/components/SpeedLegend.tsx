@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 import { AppText } from "../../../components/AppText";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { SPEED_COLOR_STOPS } from "../core/speedPolylines";
 
 const BAR_SIZE = { width: 80, height: 6 };

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { formatDuration, joinQuantity } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { BarTable, type BarTableRow } from "./charts/BarTable";
 import { ReportCard } from "./ReportCard";
 

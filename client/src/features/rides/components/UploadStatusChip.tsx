@@ -3,7 +3,7 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useTranslation } from "react-i18next";
 import { Chip } from "../../../components/Chip";
-import type { UploadStatus } from "../core/rideSummary";
+import type { UploadStatus } from "../../../services/localRides/localRide";
 
 export const STATUS_APPEARANCES = {
   pending: { tone: "warning", icon: CloudUpload },

@@ -3,17 +3,17 @@ import { rejectReasonSchema } from "@kickwatt/core/schemas/ride";
 import { useTranslation } from "react-i18next";
 import { getErrorCodeMessage } from "../../../api/errorMessages";
 import { Notice } from "../../../components/Notice";
-import { useRider } from "../../../composition/useRider";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useIsOnline } from "../../../hooks/useIsOnline";
-import type { RideSummary } from "../core/rideSummary";
+import type { RideSummary } from "../../../services/localRides/localRide";
+import { useUploadQueue } from "../../upload/hooks/useUploadQueue";
 import { STATUS_APPEARANCES } from "./UploadStatusChip";
 
 /** Explains a pending or a rejected ride. Renders nothing for a verified one. */
 export function UploadStatusNotice({ ride }: { ride: RideSummary }) {
   const { t } = useTranslation("rides");
   const { formatSpeedLabel } = useFormatters();
-  const { uploadQueue } = useRider();
+  const uploadQueue = useUploadQueue();
   const isOnline = useIsOnline();
   if (ride.status === "verified") return null;
 

@@ -1,7 +1,7 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { useTranslation } from "react-i18next";
 import { Stat } from "../../../components/Stat";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { useHasWeatherTimedOut } from "../hooks/useHasWeatherTimedOut";
 
 interface WeatherStatProps {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Figure } from "../../../components/Figure";
 import { formatDuration } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import type { RideWeek } from "../core/rideHistory";
 
 export function WeekHeader({ week: { startMs, totals } }: { week: RideWeek }) {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import type { RideSummary } from "../../../services/localRides/localRide";
 import { groupRidesByWeek, listMissingRideIds } from "./rideHistory";
-import type { RideSummary } from "./rideSummary";
 
 /** localTime has no offset, so it is in the time zone in which weeks are cut. */
 function createSummary(localTime: string, overrides: Partial<RideSummary> = {}): RideSummary {

@@ -1,6 +1,8 @@
+import { hasProAccess, HISTORY_DAYS } from "@kickwatt/core/entitlement/proFeatures";
+import type { Profile } from "@kickwatt/core/schemas/profile";
 import { rejectReasonSchema, type Ride } from "@kickwatt/core/schemas/ride";
 import moment from "moment";
-import type { RideSummary } from "./rideSummary";
+import type { RideSummary } from "../../../services/localRides/localRide";
 
 export interface RideWeek {
   /** Monday 00:00 in the phone's time zone. */
@@ -19,6 +21,10 @@ export function getLoadedUntilMs(serverRides: Ride[], hasNextPage: boolean): num
 /** False for a pending ride, and for one whose upload the server refused and so never stored. */
 export function hasServerVerdict({ status, rejectReason }: RideSummary): boolean {
   return status === "verified" || rejectReasonSchema.safeParse(rejectReason).success;
+}
+
+export function getHistoryDays(profile: Profile, nowMs: number): number {
+  return HISTORY_DAYS[hasProAccess(profile, nowMs) ? "pro" : "free"];
 }
 
 /** The local rides that the server once held and no longer lists. */

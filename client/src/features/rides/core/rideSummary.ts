@@ -1,22 +1,5 @@
-import { rideMetricsSchema, type Ride, type RideMetrics } from "@kickwatt/core/schemas/ride";
-
-export const UPLOAD_STATUSES = ["pending", "verified", "rejected"] as const;
-export type UploadStatus = (typeof UPLOAD_STATUSES)[number];
-
-/** A finished own ride, from the phone or from the server. */
-export interface RideSummary {
-  id: string;
-  scooterId: string;
-  startedAtMs: number;
-  endedAtMs: number;
-  status: UploadStatus;
-  /** A RejectReason, or the error code with which the server refused the upload. */
-  rejectReason: string | null;
-  metrics: RideMetrics;
-  trimmedPolyline: string | null;
-  /** True while another phone uploads the ride. Its metrics are then unknown and 0. */
-  isUploadingElsewhere?: boolean;
-}
+import { rideMetricsSchema, type Ride } from "@kickwatt/core/schemas/ride";
+import type { RideSummary } from "../../../services/localRides/localRide";
 
 function summarizeServerRide(ride: Ride): RideSummary {
   return {

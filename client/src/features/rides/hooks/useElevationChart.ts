@@ -2,7 +2,7 @@ import { createElevationProfile } from "@kickwatt/core/ride/analytics/distancePr
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { joinQuantity } from "../../../format/quantities";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import type { RideTrack } from "../api/rideTrack";
 
 /** A smaller span would draw GPS noise as hills. */

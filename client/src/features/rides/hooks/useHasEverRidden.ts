@@ -1,5 +1,5 @@
-import { useRider } from "../../../composition/useRider";
-import { useRiderProfile } from "../../profiles/api/riders";
+import { useRider } from "../../../services/useRider";
+import { useRiderProfile } from "../../follows/api/riders";
 
 /** True when the rider has a verified ride of any age. False while that is unknown. */
 export function useHasEverRidden(): boolean {

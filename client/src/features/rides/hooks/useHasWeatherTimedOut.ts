@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@kickwatt/core/units/conversions";
 import { useEffect, useState } from "react";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
 
 const WEATHER_TIMEOUT_MS = 10 * SECOND_MS;
 

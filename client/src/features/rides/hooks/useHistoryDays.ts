@@ -1,6 +1,6 @@
-import { HISTORY_DAYS } from "@kickwatt/core/entitlement/proFeatures";
-import { useIsPro } from "../../billing/hooks/useIsPro";
+import { useProfile } from "../../../services/useRider";
+import { getHistoryDays } from "../core/rideHistory";
 
 export function useHistoryDays(): number {
-  return HISTORY_DAYS[useIsPro() ? "pro" : "free"];
+  return getHistoryDays(useProfile(), Date.now());
 }

@@ -1,11 +1,10 @@
 import { DAY_MS } from "@kickwatt/core/units/conversions";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { flattenPages } from "../../../api/paging";
-import { useRider } from "../../../composition/useRider";
 import { useDeletedRideIds } from "../../upload/hooks/useDeletedRideIds";
 import { useLocalRides } from "../api/localRides";
 import { useServerRides } from "../api/rides";
-import { getLoadedUntilMs, listMissingRideIds } from "../core/rideHistory";
+import { getLoadedUntilMs } from "../core/rideHistory";
 import { mergeRides } from "../core/rideSummary";
 import { useHistoryDays } from "./useHistoryDays";
 
@@ -14,20 +13,12 @@ import { useHistoryDays } from "./useHistoryDays";
  * query is the server's list.
  */
 export function useOwnRides() {
-  const { uploadQueue } = useRider();
   const historyDays = useHistoryDays();
   const deletedRideIds = useDeletedRideIds();
   const localRides = useLocalRides().data;
   const query = useServerRides();
   const serverRides = useMemo(() => flattenPages(query.data), [query.data]);
   const loadedUntilMs = getLoadedUntilMs(serverRides, query.hasNextPage);
-
-  const isServerListCurrent = query.isSuccess && query.isFetchedAfterMount && !query.isFetching;
-  useEffect(() => {
-    if (localRides && isServerListCurrent) {
-      uploadQueue.recheckRides(listMissingRideIds(localRides, serverRides, loadedUntilMs));
-    }
-  }, [isServerListCurrent, loadedUntilMs, localRides, serverRides, uploadQueue]);
 
   const rides = useMemo(() => {
     // A cached page can hold rides that have left the window since it was fetched.

@@ -1,14 +1,12 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
-import { useEffect } from "react";
 import { isFinalRefusal } from "../../../api/ApiClient";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import type { RideSummary } from "../../../services/localRides/localRide";
+import { useRider } from "../../../services/useRider";
 import { useDeletedRideIds } from "../../upload/hooks/useDeletedRideIds";
 import { useLocalRide } from "../api/localRides";
 import { useServerRide } from "../api/rides";
-import { deleteDownloadedPoints } from "../api/rideTrack";
 import { hasServerVerdict } from "../core/rideHistory";
-import { mergeRides, type RideSummary } from "../core/rideSummary";
+import { mergeRides } from "../core/rideSummary";
 
 export interface OwnRide {
   ride: RideSummary;
@@ -25,8 +23,7 @@ export type RideLookup =
 
 /** Finds a ride on this phone or on the server. */
 export function useRideLookup(rideId: string): RideLookup {
-  const rider = useRider();
-  const { crashReporter } = useServices();
+  const { profileId } = useRider();
   const isDeleted = useDeletedRideIds().includes(rideId);
   const { data: localRide, isPending } = useLocalRide(rideId);
   // The upload queue follows a pending ride, and the server does not hold a refused one.
@@ -34,16 +31,9 @@ export function useRideLookup(rideId: string): RideLookup {
   const { data, error, refetch } = useServerRide(rideId, { isEnabled: isOnServer });
 
   const isMissingOnServer = isFinalRefusal(error);
-  const isLocal = Boolean(localRide);
-  useEffect(() => {
-    if (!isMissingOnServer) return;
-    if (isLocal) rider.uploadQueue.recheckRides([rideId]);
-    else deleteDownloadedPoints(rider, rideId).catch(crashReporter.reportError);
-  }, [crashReporter, isLocal, isMissingOnServer, rideId, rider]);
-
   const serverRide = isMissingOnServer ? null : (data ?? null);
   if (isDeleted) return { status: "notFound" };
-  if (serverRide && serverRide.ownerId !== rider.profileId) return { status: "otherRider", ride: serverRide };
+  if (serverRide && serverRide.ownerId !== profileId) return { status: "otherRider", ride: serverRide };
   if (isPending) return { status: "loading" };
 
   const [ride] = mergeRides(localRide ? [localRide] : [], serverRide ? [serverRide] : []);

@@ -11,9 +11,10 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { SegmentedControl } from "../../../components/SegmentedControl";
-import { useRider } from "../../../composition/useRider";
-import { useFormatters } from "../../../format/useFormatters";
-import { RideAnalytics } from "../../analytics/components/RideAnalytics";
+import { useRider } from "../../../services/useRider";
+import { useFormatters } from "../../../services/useFormatters";
+import { RideAnalytics } from "../analytics/components/RideAnalytics";
+import { rideKeys } from "../api/rideKeys";
 import { RideActionsSheet } from "../components/RideActionsSheet";
 import { RideOverview } from "../components/RideOverview";
 import { UploadStatusChip } from "../components/UploadStatusChip";
@@ -71,7 +72,7 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
           onPress={() => setIsSheetOpen(true)}
         />
       </ScreenHeader>
-      <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: ["ride", ride.id] })}>
+      <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: rideKeys.detail(ride.id) })}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <SegmentedControl

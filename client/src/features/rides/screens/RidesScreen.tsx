@@ -5,7 +5,7 @@ import { PagedList } from "../../../components/PagedList";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { Skeleton } from "../../../components/Skeleton";
-import { useRider } from "../../../composition/useRider";
+import { useUploadQueue } from "../../upload/hooks/useUploadQueue";
 import { HistoryWindowNote } from "../components/HistoryWindowNote";
 import { NoRidesState } from "../components/NoRidesState";
 import { RideRow } from "../components/RideRow";
@@ -16,7 +16,7 @@ import { useOwnRides } from "../hooks/useOwnRides";
 
 export function RidesScreen() {
   const { t } = useTranslation("rides");
-  const { uploadQueue } = useRider();
+  const uploadQueue = useUploadQueue();
   const { rides, loadedUntilMs, query } = useOwnRides();
   const items = useMemo(
     () => groupRidesByWeek(rides, loadedUntilMs).flatMap((week) => [week, ...week.rides]),

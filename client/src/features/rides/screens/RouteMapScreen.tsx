@@ -7,11 +7,11 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
-import { useFormatters } from "../../../format/useFormatters";
+import type { RideSummary } from "../../../services/localRides/localRide";
+import { useFormatters } from "../../../services/useFormatters";
 import { useRideTrack } from "../api/rideTrack";
 import { RouteLegendBar } from "../components/RouteLegendBar";
 import { RouteMap } from "../components/RouteMap";
-import type { RideSummary } from "../core/rideSummary";
 import { useRideLookup } from "../hooks/useRideLookup";
 import { RideFallbackScreen } from "./RideFallbackScreen";
 

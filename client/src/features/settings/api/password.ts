@@ -1,8 +1,9 @@
 import { signInResponseSchema, type SetPasswordRequest } from "@kickwatt/core/schemas/auth";
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { useMutation } from "@tanstack/react-query";
-import { useProfile, useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import { useProfile, useRider } from "../../../services/useRider";
+import { useServices } from "../../../services/useServices";
+import { useSessionManager } from "../../auth/hooks/useSession";
 
 export function useSetPassword() {
   const { api, profileStore } = useRider();
@@ -17,7 +18,8 @@ export function useSetPassword() {
 
 /** Signs in again with a mailed code. The server then accepts a new password without the current one. */
 export function useReauthenticate() {
-  const { publicApi, session } = useServices();
+  const { publicApi } = useServices();
+  const session = useSessionManager();
   const { email } = useProfile();
   return useMutation({
     mutationFn: async (code: string) => {

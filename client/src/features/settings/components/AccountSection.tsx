@@ -4,8 +4,8 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/ListRow";
-import { useProfile } from "../../../composition/useRider";
-import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
+import { useProfile } from "../../../services/useRider";
+import { useNotificationPermission } from "../../../services/useNotificationPermission";
 import { SettingsSection } from "./SettingsSection";
 
 export function AccountSection() {

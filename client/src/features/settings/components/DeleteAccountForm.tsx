@@ -16,11 +16,11 @@ import { ErrorNotice } from "../../../components/ErrorNotice";
 import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { TextField } from "../../../components/TextField";
-import { useProfile } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
-import { useEntitlement } from "../../billing/api/entitlement";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { openStoreSubscriptions } from "../../billing/openStoreSubscriptions";
+import { useProfile } from "../../../services/useRider";
+import { useEntitlement } from "../../paywall/api/entitlement";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { useSessionManager } from "../../auth/hooks/useSession";
+import { openStoreSubscriptions } from "../../paywall/openStoreSubscriptions";
 import { SettingsSection } from "./SettingsSection";
 
 const DELETED_DATA = [
@@ -32,7 +32,7 @@ const DELETED_DATA = [
 
 export function DeleteAccountForm() {
   const { t } = useTranslation("settings");
-  const { session } = useServices();
+  const session = useSessionManager();
   const { handle } = useProfile();
   const isPro = useIsPro();
   const isGrant = useEntitlement({ isEnabled: isPro }).data?.source === "grant";

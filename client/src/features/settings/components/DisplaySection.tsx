@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { SegmentedControl } from "../../../components/SegmentedControl";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { useUpdateProfile } from "../../profiles/api/ownProfile";
 import { UnitsField } from "../../profiles/components/UnitsField";
-import { useSetting } from "../useSetting";
+import { useSetting } from "../../../services/settings/useSetting";
 import { SettingsSection } from "./SettingsSection";
 import { ThemePicker } from "./ThemePicker";
 

@@ -16,7 +16,7 @@ import { ErrorNotice } from "../../../components/ErrorNotice";
 import { FormTextField } from "../../../components/FormTextField";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { useSetPassword } from "../api/password";
 import { ReauthenticationSheet } from "./ReauthenticationSheet";
 

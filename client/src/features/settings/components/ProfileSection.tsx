@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { Avatar } from "../../../components/Avatar";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
-import { useProfile } from "../../../composition/useRider";
-import { useIsPro } from "../../billing/hooks/useIsPro";
+import { useProfile } from "../../../services/useRider";
+import { useIsPro } from "../../../services/pro/useIsPro";
 import { SettingsSection } from "./SettingsSection";
 
 const LEADING_SIZE = 46;

@@ -4,7 +4,7 @@ import { AppText } from "../../../components/AppText";
 import { ErrorState } from "../../../components/ErrorState";
 import { Sheet } from "../../../components/Sheet";
 import { Skeleton } from "../../../components/Skeleton";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { useSendSignInMail } from "../../auth/api/signIn";
 import { SignInCodeForm } from "../../auth/components/SignInCodeForm";
 import { useReauthenticate } from "../api/password";

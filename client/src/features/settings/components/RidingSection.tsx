@@ -4,11 +4,11 @@ import Vibrate from "lucide-react-native/icons/vibrate";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/ListRow";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { ProChip } from "../../billing/components/ProChip";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { openPaywall } from "../../billing/openPaywall";
+import { ProChip } from "../../../services/pro/ProChip";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { openPaywall } from "../../../services/pro/openPaywall";
 import { SpeedAlertControl } from "../../recording/components/SpeedAlertControl";
-import { useSetting } from "../useSetting";
+import { useSetting } from "../../../services/settings/useSetting";
 import { SettingsSection } from "./SettingsSection";
 
 export function RidingSection() {

@@ -4,7 +4,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "../../../components/ListRow";
-import { useProfile } from "../../../composition/useRider";
+import { useProfile } from "../../../services/useRider";
 import { SettingsSection } from "./SettingsSection";
 import { SignOutSheet } from "./SignOutSheet";
 

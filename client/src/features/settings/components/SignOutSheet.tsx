@@ -7,13 +7,15 @@ import { Button } from "../../../components/Button";
 import { Confirmation } from "../../../components/ConfirmSheet";
 import { Notice } from "../../../components/Notice";
 import { Sheet } from "../../../components/Sheet";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
+import { useSessionManager } from "../../auth/hooks/useSession";
 import { useIsRideRunning } from "../../recording/hooks/useLiveRide";
 import { useLocalRides } from "../../rides/api/localRides";
 
 export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(["settings", "common"]);
-  const { session, crashReporter } = useServices();
+  const { crashReporter } = useServices();
+  const session = useSessionManager();
   const isRideRunning = useIsRideRunning();
   const pendingRideCount = useLocalRides().data?.filter((ride) => ride.status === "pending").length ?? 0;
   const signOut = useMutation({

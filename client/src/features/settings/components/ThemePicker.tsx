@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { useTheme } from "../../../theme/useTheme";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { openPaywall } from "../../billing/openPaywall";
-import { useSetting } from "../useSetting";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { openPaywall } from "../../../services/pro/openPaywall";
+import { useSetting } from "../../../services/settings/useSetting";
 import { ThemePreview } from "./ThemePreview";
 
 const THEMES = ["system", "dark", "light", "highContrast"] as const;

@@ -1,6 +1,6 @@
 import Svg, { Path, Rect, Text } from "react-native-svg";
 import { FONT_FAMILIES, PALETTES } from "../../../theme/tokens";
-import type { Settings } from "../settings";
+import type { Settings } from "../../../services/settings/settings";
 
 const GAUGE_STROKE = { fill: "none", strokeWidth: 5, strokeLinecap: "round" } as const;
 const DIGIT_STYLE = { fontFamily: FONT_FAMILIES.figure, fontSize: 19 };

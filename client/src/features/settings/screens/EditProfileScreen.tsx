@@ -10,7 +10,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
-import { useProfile, useRider } from "../../../composition/useRider";
+import { useProfile, useRider } from "../../../services/useRider";
 import { useUpdateProfile } from "../../profiles/api/ownProfile";
 import { CityField } from "../../profiles/components/CityField";
 import { HandleField } from "../../profiles/components/HandleField";

@@ -18,10 +18,10 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { showErrorToast } from "../../../components/showToast";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { useNotificationPermission } from "../../../hooks/useNotificationPermission";
+import { useNotificationPermission } from "../../../services/useNotificationPermission";
 import { SettingsSection } from "../components/SettingsSection";
-import { NOTIFICATION_KINDS, type NotificationKind } from "../settings";
-import { useSetting } from "../useSetting";
+import { NOTIFICATION_KINDS, type NotificationKind } from "../../../services/settings/settings";
+import { useSetting } from "../../../services/settings/useSetting";
 
 const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   volts: Zap,

@@ -5,7 +5,7 @@ import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
-import { navigateBack } from "../../../navigation/navigateBack";
+import { navigateBack } from "../../../components/navigateBack";
 import { PasswordForm } from "../components/PasswordForm";
 
 export function PasswordScreen() {

@@ -2,8 +2,14 @@ import { heatMapSchema, territorySchema, type HeatMapQuery } from "@kickwatt/cor
 import { MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
-import { useRider } from "../../../composition/useRider";
-import { useServices } from "../../../composition/useServices";
+import { useRider } from "../../../services/useRider";
+import { useServices } from "../../../services/useServices";
+
+export const territoryKeys = {
+  all: ["territory"],
+  own: ["territory", "own"],
+  heatMap: (query: HeatMapQuery | null) => ["territory", "heatMap", query] as const,
+} as const;
 
 const RESPONSE_CACHE_KEY = "territory";
 
@@ -12,7 +18,7 @@ export function useTerritory() {
   const { api, responseCache } = useRider();
   const { crashReporter } = useServices();
   return useQuery({
-    queryKey: ["territory", "own"],
+    queryKey: territoryKeys.own,
     queryFn: async ({ client, queryKey }) => {
       if (client.getQueryData(queryKey) === undefined) {
         const cachedTerritory = await responseCache.readResponse(RESPONSE_CACHE_KEY, territorySchema);
@@ -30,7 +36,7 @@ export function useTerritory() {
 export function useHeatMap(query: HeatMapQuery | null) {
   const { api } = useRider();
   return useQuery({
-    queryKey: ["territory", "heatMap", query],
+    queryKey: territoryKeys.heatMap(query),
     queryFn: query
       ? () => api.sendRequest(heatMapSchema, { method: "GET", path: "/territory/heat-map", query })
       : skipToken,

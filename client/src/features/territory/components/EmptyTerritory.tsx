@@ -1,16 +1,17 @@
 import Flag from "lucide-react-native/icons/flag";
-import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import type { ButtonProps } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { HoneycombBackdrop } from "../../../components/HoneycombBackdrop";
-import { useSelectedScooter } from "../../garage/hooks/useSelectedScooter";
-import { useStartRide } from "../../recording/hooks/useStartRide";
 
-export function EmptyTerritory() {
+export interface StartActionProps {
+  /** The button that starts a ride. */
+  startAction: Omit<ButtonProps, "label">;
+}
+
+export function EmptyTerritory({ startAction }: StartActionProps) {
   const { t } = useTranslation("territory");
-  const scooter = useSelectedScooter();
-  const startRide = useStartRide();
   return (
     <View className="-mx-4 grow items-center justify-center overflow-hidden">
       <HoneycombBackdrop height={560} tone="primary" />
@@ -18,13 +19,7 @@ export function EmptyTerritory() {
         icon={Flag}
         title={t("empty.title")}
         message={t("empty.message")}
-        action={{
-          label: t("empty.action"),
-          icon: Play,
-          isIconFilled: true,
-          isLoading: startRide.isPending,
-          onPress: () => startRide.mutate(scooter?.id ?? null),
-        }}
+        action={{ ...startAction, label: t("empty.action") }}
       />
     </View>
   );

@@ -3,8 +3,8 @@ import Lock from "lucide-react-native/icons/lock";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
 import { Chip } from "../../../components/Chip";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { openPaywall } from "../../billing/openPaywall";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { openPaywall } from "../../../services/pro/openPaywall";
 
 export function HeatMapSwitch({ isOn, onChange }: { isOn: boolean; onChange: (isOn: boolean) => void }) {
   const { t } = useTranslation(["territory", "common"]);

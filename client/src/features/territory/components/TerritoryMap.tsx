@@ -5,7 +5,7 @@ import { useMemo, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
-import { useServices } from "../../../composition/useServices";
+import { useServices } from "../../../services/useServices";
 import { useHeatMap } from "../api/territory";
 import { createFocusViewport } from "../core/mapFocus";
 import { useHeatPolygons } from "../hooks/useHeatPolygons";

@@ -2,8 +2,8 @@ import type { Territory } from "@kickwatt/core/schemas/territory";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Card";
 import { Stat } from "../../../components/Stat";
-import { useProfile } from "../../../composition/useRider";
-import { useFormatters } from "../../../format/useFormatters";
+import { useProfile } from "../../../services/useRider";
+import { useFormatters } from "../../../services/useFormatters";
 
 export function TerritoryStatsCard({ territory }: { territory: Territory }) {
   const { t } = useTranslation(["territory", "common"]);

@@ -7,21 +7,21 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
-import { useIsPro } from "../../billing/hooks/useIsPro";
-import { useTerritory } from "../api/territory";
-import { EmptyTerritory } from "../components/EmptyTerritory";
+import { useIsPro } from "../../../services/pro/useIsPro";
+import { territoryKeys, useTerritory } from "../api/territory";
+import { EmptyTerritory, type StartActionProps } from "../components/EmptyTerritory";
 import { HeatMapSwitch } from "../components/HeatMapSwitch";
 import { TerritoryMap } from "../components/TerritoryMap";
 import { selectFocusCellId } from "../core/mapFocus";
 
-export function TerritoryScreen() {
+export function TerritoryScreen({ startAction }: StartActionProps) {
   const { t } = useTranslation();
   const query = useTerritory();
   const territory = query.data;
   const focusCellId = useMemo(() => territory && selectFocusCellId(territory), [territory]);
   const [isHeatMapSelected, setIsHeatMapSelected] = useState(false);
   const isHeatMapOn = useIsPro() && isHeatMapSelected;
-  useRefetchOnFocus("territory");
+  useRefetchOnFocus(territoryKeys.all);
 
   return (
     <Screen>
@@ -41,7 +41,7 @@ export function TerritoryScreen() {
       ) : (
         <ScrollContent onRefresh={query.refetch}>
           <QueryContent query={query} skeleton={<Skeleton heights={[360, 84]} />}>
-            {() => <EmptyTerritory />}
+            {() => <EmptyTerritory startAction={startAction} />}
           </QueryContent>
         </ScrollContent>
       )}

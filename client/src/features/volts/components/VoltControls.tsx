@@ -3,7 +3,7 @@ import Zap from "lucide-react-native/icons/zap";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
 import { useTheme } from "../../../theme/useTheme";
 import { deriveRideVolts } from "../core/voltState";
 import { useStoredVolts } from "../hooks/useStoredVolts";

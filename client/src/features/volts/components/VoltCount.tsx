@@ -1,5 +1,5 @@
 import { AppText } from "../../../components/AppText";
-import { useFormatters } from "../../../format/useFormatters";
+import { useFormatters } from "../../../services/useFormatters";
 import { RollingCount } from "./RollingCount";
 
 interface VoltCountProps {

@@ -9,7 +9,7 @@ import { flattenPages } from "../../../api/paging";
 import { EmptyState } from "../../../components/EmptyState";
 import { Notice } from "../../../components/Notice";
 import { Skeleton } from "../../../components/Skeleton";
-import { useRider } from "../../../composition/useRider";
+import { useRider } from "../../../services/useRider";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import type { useVoltGivers } from "../api/voltGivers";
 import { VoltGiverRow } from "./VoltGiverRow";

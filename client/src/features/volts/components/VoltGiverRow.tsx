@@ -1,7 +1,7 @@
 import type { VoltGiver } from "@kickwatt/core/schemas/volt";
-import { useFormatters } from "../../../format/useFormatters";
-import { FollowButton } from "../../profiles/components/FollowButton";
-import { RiderRow } from "../../profiles/components/RiderRow";
+import { useFormatters } from "../../../services/useFormatters";
+import { FollowButton } from "../../follows/components/FollowButton";
+import { RiderRow } from "../../follows/components/RiderRow";
 import { VoltBackButton } from "./VoltBackButton";
 
 export function VoltGiverRow({ giver }: { giver: VoltGiver }) {

@@ -7,19 +7,20 @@ import { Avatar } from "../../../components/Avatar";
 import { ChipButton } from "../../../components/Chip";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
-import { useProfile, useRider } from "../../../composition/useRider";
-import { useHaptics } from "../../../hooks/useHaptics";
+import { useProfile } from "../../../services/useRider";
+import { useHaptics } from "../../../services/useHaptics";
 import { useTheme } from "../../../theme/useTheme";
 import { useVoltGivers } from "../api/voltGivers";
 import { deriveRideVolts } from "../core/voltState";
 import { useStoredVolts } from "../hooks/useStoredVolts";
+import { useVoltQueue } from "../hooks/useVoltQueue";
 import { VoltGiverList } from "./VoltGiverList";
 
 /** The rider's own volt. It is not taken from the list, so it can be taken back offline and among thousands. */
 function OwnVoltRow({ ride, onTakenBack }: { ride: RideVolts; onTakenBack: () => void }) {
   const { t } = useTranslation("volts");
   const { handle } = useProfile();
-  const { voltQueue } = useRider();
+  const voltQueue = useVoltQueue();
   const playHaptic = useHaptics();
 
   function takeBackVolt() {

@@ -1,11 +1,11 @@
 import type { RideVolts } from "@kickwatt/core/schemas/volt";
 import { useState } from "react";
-import { useRider } from "../../../composition/useRider";
-import { useHaptics } from "../../../hooks/useHaptics";
+import { useHaptics } from "../../../services/useHaptics";
+import { useVoltQueue } from "./useVoltQueue";
 
 /** A tap that gives a volt, with its feedback. A repeated tap pulses the bolt and changes nothing. */
 export function useVoltTap({ id, ownerHandle, hasVolted }: RideVolts) {
-  const { voltQueue } = useRider();
+  const voltQueue = useVoltQueue();
   const playHaptic = useHaptics();
   const [pulseCount, setPulseCount] = useState(0);
   const [burstCount, setBurstCount] = useState(0);

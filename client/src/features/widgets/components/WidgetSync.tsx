@@ -3,8 +3,8 @@ import moment from "moment";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { flattenPages } from "../../../api/paging";
-import { useServices } from "../../../composition/useServices";
-import { useFormatters } from "../../../format/useFormatters";
+import { useServices } from "../../../services/useServices";
+import { useFormatters } from "../../../services/useFormatters";
 import { useNowMs } from "../../../hooks/useNowMs";
 import { useOwnRides } from "../../rides/hooks/useOwnRides";
 

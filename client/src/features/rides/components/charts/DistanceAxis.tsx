@@ -1,9 +1,9 @@
 import { convertDistance } from "@kickwatt/core/units/conversions";
-import { useFormatters } from "../../../../format/useFormatters";
+import { useFormatters } from "../../../../services/useFormatters";
 import { listAxisTicks } from "../../core/axisTicks";
 import { ChartLabel } from "./ChartLabel";
 
-const MAX_STEP_COUNT = 6;
+const STEP_COUNT = 4;
 /** No tick is drawn this close to the end, where the total distance stands. */
 const END_LABEL_WIDTH = 68;
 
@@ -17,7 +17,7 @@ interface DistanceAxisProps {
 export function DistanceAxis({ distanceM, left, right, y }: DistanceAxisProps) {
   const { units, formatNumber, formatDistanceLabel } = useFormatters();
   const distance = convertDistance(distanceM, units);
-  const { values, decimalCount } = listAxisTicks(distance, MAX_STEP_COUNT);
+  const { values, decimalCount } = listAxisTicks(distance, STEP_COUNT);
   const ticks = values
     .slice(1)
     .map((value) => ({ value, x: left + (value / distance) * (right - left) }))

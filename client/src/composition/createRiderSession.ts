@@ -1,0 +1,92 @@
+import type { Profile } from "@kickwatt/core/schemas/profile";
+import { createStore } from "zustand";
+import type { ApiClient } from "../api/ApiClient";
+import { createQueryClient, persistQueryCache } from "../api/queryClient";
+import { achievementKeys } from "../features/achievements/api/achievements";
+import { activityKeys } from "../features/activity/api/activity";
+import type { RiderSession } from "../features/auth/SessionManager";
+import { riderKeys } from "../features/follows/api/riders";
+import { DocumentRepository } from "../features/garage/documents/DocumentRepository";
+import { startDocumentCleanup } from "../features/garage/startDocumentCleanup";
+import { RideAlerts } from "../features/recording/RideAlerts";
+import type { RideRecorder } from "../features/recording/RideRecorder";
+import { createUploadListener } from "../features/rides/createUploadListener";
+import { startRideReconciliation } from "../features/rides/startRideReconciliation";
+import { DEFAULT_SETTINGS } from "../services/settings/settings";
+import { UploadQueue } from "../features/upload/UploadQueue";
+import { VoltQueue } from "../features/volts/VoltQueue";
+import type { SharedServices } from "../services/useServices";
+import { getProfileStorageKey, loadProfileStore } from "../storage/profileStorage";
+import { ResponseCache } from "../storage/ResponseCache";
+
+export async function createRiderSession(
+  { database, localRides, haptics, photos, push, getNowMs, crashReporter }: SharedServices,
+  recorder: RideRecorder,
+  api: ApiClient,
+  profile: Profile,
+): Promise<RiderSession> {
+  const profileId = profile.id;
+  const queryClient = createQueryClient();
+  const deleteQueryCache = await persistQueryCache(
+    queryClient,
+    getProfileStorageKey(profileId, "queryCache"),
+  );
+  const settingsStore = await loadProfileStore(profileId, "settings", DEFAULT_SETTINGS);
+  const profileStore = createStore(() => profile);
+  const responseCache = new ResponseCache(database, profileId);
+  const listener = createUploadListener(queryClient);
+  const uploadQueue = await UploadQueue.startQueue({ profileId, api, localRides, crashReporter, listener });
+  // A volt changes a profile's total and can earn a badge.
+  const affectedQueryKeys = [riderKeys.profiles, achievementKeys.all, activityKeys.all];
+  const voltQueue = await VoltQueue.startQueue({
+    profileId,
+    api,
+    queryClient,
+    crashReporter,
+    affectedQueryKeys,
+  });
+  const rideAlerts = new RideAlerts({
+    recorder,
+    haptics,
+    push,
+    getNowMs,
+    crashReporter,
+    profileId,
+    profileStore,
+    settingsStore,
+  });
+
+  const stopFunctions = [
+    () => uploadQueue.stopQueue(),
+    () => voltQueue.stopQueue(),
+    () => rideAlerts.stopAlerts(),
+    recorder.store.subscribe(({ ride }, previous) => {
+      if (ride || !previous.ride) return;
+      listener.onLocalRidesChanged();
+      uploadQueue.retryNow();
+    }),
+    startRideReconciliation({
+      localRides,
+      crashReporter,
+      profileStore,
+      queryClient,
+      responseCache,
+      source: { api, voltSnapshots: voltQueue.snapshots },
+      uploadQueue,
+    }),
+    startDocumentCleanup(queryClient, new DocumentRepository({ database, photos }, profileId), crashReporter),
+  ];
+
+  return {
+    profileId,
+    api,
+    queryClient,
+    responseCache,
+    profileStore,
+    settingsStore,
+    uploadQueue,
+    voltQueue,
+    deleteQueryCache,
+    stopQueues: () => stopFunctions.forEach((stopService) => stopService()),
+  };
+}

@@ -1,0 +1,48 @@
+import { Mutex } from "async-mutex";
+import type { DeviceServices } from "../../../ports/DeviceServices";
+import type { LocalReminder } from "../../../ports/PushService";
+import { loadProfileStore } from "../../../storage/profileStorage";
+import { computeReminderChanges, type ScheduledTimes } from "./core/reminderChanges";
+
+interface ReminderSync {
+  plannedReminders: LocalReminder[];
+  isEnabled: boolean;
+  /** Aborted when a later sync replaces this one, and at sign-out. */
+  signal: AbortSignal;
+}
+
+const INITIAL_STATE: { scheduledTimes: ScheduledTimes } = { scheduledTimes: {} };
+
+/** Keeps one rider's maintenance and warranty reminders equal to a plan. Syncs run one at a time. */
+export class ReminderScheduler {
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly services: Pick<DeviceServices, "push" | "crashReporter">,
+    private readonly profileId: string,
+  ) {}
+
+  enqueueSync(sync: ReminderSync): void {
+    this.mutex.runExclusive(() => this.runSync(sync)).catch(this.services.crashReporter.reportError);
+  }
+
+  private async runSync({ signal, ...plan }: ReminderSync): Promise<void> {
+    const { push } = this.services;
+    if (signal.aborted) return;
+    const store = await loadProfileStore(this.profileId, "maintenanceReminders", INITIAL_STATE);
+    const changes = computeReminderChanges({ ...plan, ...store.getState(), nowMs: Date.now() });
+
+    for (const id of changes.idsToCancel) {
+      await push.cancelReminder(id);
+      const { [id]: _cancelledTime, ...scheduledTimes } = store.getState().scheduledTimes;
+      await store.setState({ scheduledTimes });
+    }
+    for (const reminder of changes.remindersToSchedule) {
+      if (signal.aborted) return;
+      await push.schedule(reminder);
+      await store.setState({
+        scheduledTimes: { ...store.getState().scheduledTimes, [reminder.id]: reminder.fireAtMs },
+      });
+    }
+  }
+}

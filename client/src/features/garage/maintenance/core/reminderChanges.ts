@@ -1,0 +1,39 @@
+import type { LocalReminder } from "../../../../ports/PushService";
+
+/** iOS keeps 64 pending notifications for an app, and other features need some of them. */
+const MAX_PENDING_REMINDER_COUNT = 56;
+
+/** The fireAtMs with which this phone last scheduled each reminder id. */
+export type ScheduledTimes = Record<string, number>;
+
+interface ReminderState {
+  plannedReminders: LocalReminder[];
+  scheduledTimes: ScheduledTimes;
+  isEnabled: boolean;
+  nowMs: number;
+}
+
+/**
+ * Compares the planned reminders with the scheduled ones. A reminder that has fired is left alone, so it fires once.
+ * A pending one is always scheduled again, because sign-out cancels it and its text may have changed.
+ */
+export function computeReminderChanges({
+  plannedReminders,
+  scheduledTimes,
+  isEnabled,
+  nowMs,
+}: ReminderState) {
+  const hasFired = ({ id }: LocalReminder) => (scheduledTimes[id] ?? Infinity) <= nowMs;
+  const pendingReminders = plannedReminders
+    .filter((reminder) => !hasFired(reminder))
+    .sort((a, b) => a.fireAtMs - b.fireAtMs);
+
+  const remindersToSchedule = isEnabled ? pendingReminders.slice(0, MAX_PENDING_REMINDER_COUNT) : [];
+  // On Android, a reminder that fires at once does not replace the pending alarm of its id.
+  const futureReminders = remindersToSchedule.filter(({ fireAtMs }) => fireAtMs > nowMs);
+  const keptIds = [...plannedReminders.filter(hasFired), ...futureReminders].map(({ id }) => id);
+  return {
+    remindersToSchedule,
+    idsToCancel: Object.keys(scheduledTimes).filter((id) => !keptIds.includes(id)),
+  };
+}

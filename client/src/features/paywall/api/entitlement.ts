@@ -1,0 +1,16 @@
+import { entitlementResponseSchema } from "@kickwatt/core/schemas/entitlement";
+import { useQuery } from "@tanstack/react-query";
+import { useRider } from "../../../services/useRider";
+
+export const paywallKeys = { entitlement: ["entitlement"], products: ["billingProducts"] } as const;
+
+/** data is null for a rider who has never had Pro. */
+export function useEntitlement({ isEnabled = true } = {}) {
+  const { api } = useRider();
+  return useQuery({
+    queryKey: paywallKeys.entitlement,
+    queryFn: () => api.sendRequest(entitlementResponseSchema, { method: "GET", path: "/entitlement" }),
+    select: (response) => response.entitlement,
+    enabled: isEnabled,
+  });
+}

@@ -1,0 +1,38 @@
+import Check from "lucide-react-native/icons/check";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../../components/Button";
+import { useFormatters } from "../../../services/useFormatters";
+import { navigateBack } from "../../../components/navigateBack";
+import { useEntitlement } from "../api/entitlement";
+import { BenefitList } from "./BenefitList";
+import { PaywallHero } from "./PaywallHero";
+import { PaywallLayout } from "./PaywallLayout";
+import { TrialReminderNotice } from "./TrialReminderNotice";
+
+export function ProWelcome({ isRestored }: { isRestored: boolean }) {
+  const { t } = useTranslation(["billing", "common"]);
+  const { formatDate } = useFormatters();
+  const entitlement = useEntitlement().data;
+  const isTrial = entitlement?.state === "trial";
+  return (
+    <PaywallLayout
+      footer={
+        <>
+          {isTrial && <TrialReminderNotice trialEndsAt={entitlement.expiresAt} />}
+          <Button label={t("common:continue")} onPress={navigateBack} className="mb-3" />
+        </>
+      }
+    >
+      <PaywallHero
+        icon={Check}
+        title={t(isRestored ? "welcome.restoredTitle" : "welcome.title")}
+        message={
+          isTrial
+            ? t("welcome.trialMessage", { date: formatDate(entitlement.expiresAt) })
+            : t("welcome.message")
+        }
+      />
+      <BenefitList />
+    </PaywallLayout>
+  );
+}

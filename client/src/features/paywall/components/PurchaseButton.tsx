@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { AppText } from "../../../components/AppText";
+import { Button } from "../../../components/Button";
+import { navigateBack } from "../../../components/navigateBack";
+import type { BillingProduct } from "../../../ports/Billing";
+import type { Checkout } from "../api/checkout";
+import { formatPrice } from "../core/pricing";
+
+/** Buys product and states its terms. While a purchase is unfinished, it offers no second one. */
+export function PurchaseButton({ product, checkout }: { product: BillingProduct; checkout: Checkout }) {
+  const { t, i18n } = useTranslation(["billing", "common"]);
+  if (checkout.data === "pending" || checkout.data === "unconfirmed") {
+    return <Button variant="secondary" label={t("common:continue")} onPress={navigateBack} />;
+  }
+
+  const hasTrial = product.trialDays > 0;
+  const rate = t(`plans.${product.period}.rate`, { price: formatPrice(product, i18n.language) });
+  return (
+    <>
+      <Button
+        label={hasTrial ? t("startTrial", { days: product.trialDays }) : t("subscribe")}
+        onPress={() => checkout.mutate({ action: "purchase", productId: product.id })}
+        isLoading={checkout.isPending}
+      />
+      <AppText variant="caption" className="text-center">
+        {t(hasTrial ? "renewalAfterTrial" : "renewal", { rate })}
+      </AppText>
+    </>
+  );
+}

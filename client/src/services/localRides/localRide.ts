@@ -1,0 +1,37 @@
+import type { ManualPause } from "@kickwatt/core/ride/types";
+import type { RideMetrics } from "@kickwatt/core/schemas/ride";
+
+/** Both are 0 unless the phone's clock was changed during the ride or disagrees with GPS time. */
+export interface ClockOffsets {
+  /** Added to the timestamps of new fixes. */
+  fixOffsetMs: number;
+  /** Added to the phone's clock. */
+  clockOffsetMs: number;
+}
+
+/** The stored row of a ride between Start and Finish. */
+export interface RunningRide extends ClockOffsets {
+  id: string;
+  profileId: string;
+  scooterId: string;
+  startedAtMs: number;
+  manualPauses: ManualPause[];
+}
+
+export const UPLOAD_STATUSES = ["pending", "verified", "rejected"] as const;
+export type UploadStatus = (typeof UPLOAD_STATUSES)[number];
+
+/** A finished own ride, from the phone or from the server. */
+export interface RideSummary {
+  id: string;
+  scooterId: string;
+  startedAtMs: number;
+  endedAtMs: number;
+  status: UploadStatus;
+  /** A RejectReason, or the error code with which the server refused the upload. */
+  rejectReason: string | null;
+  metrics: RideMetrics;
+  trimmedPolyline: string | null;
+  /** True while another phone uploads the ride. Its metrics are then unknown and 0. */
+  isUploadingElsewhere?: boolean;
+}
