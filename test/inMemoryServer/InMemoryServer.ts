@@ -16,8 +16,10 @@ import {
   type RouteHandler,
   type SessionRoutes,
 } from "./state";
+import { VOLT_ROUTES } from "./voltRoutes";
 
-const SESSION_ROUTES: SessionRoutes = { ...ACCOUNT_ROUTES, ...RIDE_ROUTES };
+const SESSION_ROUTES: SessionRoutes = { ...ACCOUNT_ROUTES, ...RIDE_ROUTES, ...VOLT_ROUTES };
+export const IMPLEMENTED_ROUTE_KEYS = Object.keys({ ...SIGN_IN_ROUTES, ...SESSION_ROUTES });
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 
 /** "GET /rides/:id" for a request to /rides/<uuid>. */

@@ -93,8 +93,12 @@ export const ACCOUNT_ROUTES: SessionRoutes = {
     return createResponse(account.profile, 201);
   },
 
-  "PATCH /profile": ({ account, body }) => {
-    account.profile = createTestProfile({ ...account.profile, ...updateProfileRequestSchema.parse(body) });
+  "PATCH /profile": ({ state, account, body }) => {
+    const changes = updateProfileRequestSchema.parse(body);
+    if (changes.handle && isHandleTaken(state, changes.handle, account.id)) {
+      return createErrorResponse("handle_taken");
+    }
+    account.profile = createTestProfile({ ...account.profile, ...changes });
     return createResponse(account.profile);
   },
 
@@ -107,8 +111,13 @@ export const ACCOUNT_ROUTES: SessionRoutes = {
 
   "POST /scooters": ({ state, account, body }) => {
     const request = createScooterRequestSchema.parse(body);
+    const existingScooter = state.scooters.find(({ id }) => id === request.id);
+    if (existingScooter?.ownerId === account.id) {
+      return createResponse(Object.assign(existingScooter, request), 201);
+    }
     const hasScooter = state.scooters.some(({ ownerId }) => ownerId === account.id);
     if (hasScooter && !account.profile?.isPro) return createErrorResponse("pro_required");
+    if (existingScooter) return createErrorResponse("id_conflict");
     const scooter = createTestScooter({
       ...request,
       ownerId: account.id,

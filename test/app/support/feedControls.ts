@@ -1,7 +1,6 @@
 import { feedKeys } from "@kickwatt/client/src/features/feed/api/feed";
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { act, screen } from "@testing-library/react-native";
-import { VOLT_ROUTES } from "../../inMemoryServer/voltRoutes";
 import { advanceTime } from "./interactions";
 import { TestPhone } from "./TestPhone";
 
@@ -9,9 +8,6 @@ import { TestPhone } from "./TestPhone";
 export async function launchFeed(...rides: Ride[]) {
   const phone = new TestPhone();
   await phone.createSignedInRider();
-  for (const [routeKey, handler] of Object.entries(VOLT_ROUTES)) {
-    phone.server.overrideRoute(routeKey, handler);
-  }
   for (const ride of rides) phone.server.state.rides.set(ride.id, ride);
   await phone.launchApp("/feed");
   await screen.findByText(rides.length > 0 ? "You're all caught up." : "Follow riders to fill your feed");
