@@ -1,7 +1,23 @@
 /** A feature imports only the features after it. */
 const FEATURES = [
-  "home", "settings", "paywall", "legal", "auth", "widgets", "profiles", "feed", "activity", "rankings", "rides",
-  "achievements", "recording", "territory", "garage", "volts", "follows", "upload",
+  "home",
+  "settings",
+  "paywall",
+  "legal",
+  "auth",
+  "widgets",
+  "profiles",
+  "feed",
+  "activity",
+  "rankings",
+  "rides",
+  "achievements",
+  "recording",
+  "territory",
+  "garage",
+  "volts",
+  "follows",
+  "upload",
 ];
 
 /** The app's directories, as regular expressions. A layer imports only itself and the layers after it. */

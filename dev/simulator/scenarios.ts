@@ -1,4 +1,4 @@
-import { KMH_PER_MS } from "@kickwatt/core/units/conversions";
+import { KMH_PER_MPS } from "@kickwatt/core/units/conversions";
 import { SeededRandom } from "./SeededRandom";
 
 export const GPS_SIGNALS = ["good", "weak", "none", "noSpeed", "offTrack"] as const;
@@ -25,7 +25,7 @@ export function createCityScenario(
     const speedKmh =
       cruiseSpeedKmh * (random.drawChance(0.25) ? random.drawBetween(0.4, 0.7) : random.drawBetween(0.8, 1));
     const stepM = Math.min(remainingM, random.drawBetween(120, 480));
-    steps.push({ speedKmh, seconds: Math.ceil(stepM / (speedKmh / KMH_PER_MS)) });
+    steps.push({ speedKmh, seconds: Math.ceil(stepM / (speedKmh / KMH_PER_MPS)) });
     remainingM -= stepM;
     if (remainingM > 0 && random.drawChance(0.25)) {
       steps.push({ speedKmh: 0, seconds: Math.round(random.drawBetween(12, 40)) });

@@ -13,7 +13,7 @@ test("acceptance 2: with the permission denied, Start shows the explanation and 
   expect(await phone.services.localRides.findRunningRide()).toBeNull();
 });
 
-test("acceptance 3: 6 s of standing shows Auto-paused, then 3 s above 5 km/h shows Recording", async () => {
+test("acceptance 3: 6 s stationary shows Auto-paused, then 3 s above 5 km/h shows Recording", async () => {
   const phone = await launchSignedInApp();
   await startRide();
 

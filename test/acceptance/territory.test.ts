@@ -7,15 +7,15 @@ const server = await startTestServer();
 
 test("acceptance 8: a ride across 5 new cells raises the Territory count and the explorers value by 5", async () => {
   const rider = await server.createRider();
-  const getFigures = async () => ({
+  const getTotals = async () => ({
     cellCount: (await server.sendRequest(rider, "GET /territory")).body.cellCount,
     explorersValue: (await server.sendRequest(rider, "GET /leaderboards?metric=explorers")).body.ownEntry
       ?.value,
   });
   await server.uploadRide(rider, createCellRecording(3, Date.now() - 10 * DAY_MS));
-  expect(await getFigures()).toEqual({ cellCount: 3, explorersValue: undefined });
+  expect(await getTotals()).toEqual({ cellCount: 3, explorersValue: undefined });
 
   await server.uploadRide(rider, createCellRecording(8));
 
-  expect(await getFigures()).toEqual({ cellCount: 8, explorersValue: 5 });
+  expect(await getTotals()).toEqual({ cellCount: 8, explorersValue: 5 });
 });

@@ -14,7 +14,7 @@ test("the empty feed leads to Find riders", async () => {
   expect(await screen.findByRole("heading", { name: "Find riders" })).toBeOnTheScreen();
 });
 
-test("a card shows the rider, the figures and the new hexagons", async () => {
+test("a card shows the rider, the metrics and the new hexagons", async () => {
   await launchFeed(createTestRide({ newCellCount: 11 }));
 
   expect(screen.getByText("1 h ago · Segway-Ninebot Max G30")).toBeOnTheScreen();

@@ -24,27 +24,27 @@ test("Start asks for the notification permission", async () => {
 });
 
 describe("manual pause", () => {
-  async function moveOffWhilePaused() {
+  async function accelerateWhilePaused() {
     const phone = await launchRunningRide();
     await pressButton("Pause");
     await phone.rideLegs(RIDING);
     return phone;
   }
 
-  test("asks a rider who moves off, and stays paused", async () => {
-    await moveOffWhilePaused();
+  test("asks a rider who starts moving, and stays paused", async () => {
+    await accelerateWhilePaused();
     expect(screen.getByText("Still paused. Resume?")).toBeOnTheScreen();
     expect(screen.getByText("Manual pause")).toBeOnTheScreen();
   });
 
   test("resumes from the question", async () => {
-    await moveOffWhilePaused();
+    await accelerateWhilePaused();
     await pressButton("Resume ride");
     expect(screen.getByText("Recording")).toBeOnTheScreen();
   });
 
   test("asks only once", async () => {
-    const phone = await moveOffWhilePaused();
+    const phone = await accelerateWhilePaused();
     await pressButton("Stay paused");
     await phone.rideLegs(STOP, RIDING);
     expect(screen.queryByText("Still paused. Resume?")).toBeNull();

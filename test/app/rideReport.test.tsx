@@ -89,7 +89,7 @@ describe("overview", () => {
     expect(await screen.findByLabelText("Elevation profile, 40 m")).toBeOnTheScreen();
   });
 
-  test("shows no figures until another phone has finished uploading", async () => {
+  test("shows no metrics until another phone has finished uploading", async () => {
     const { phone, rideId } = await openRemoteReport({ status: "uploading" });
     await screen.findByText(/The report appears once/);
 
@@ -182,7 +182,7 @@ describe("sharing", () => {
 });
 
 describe("analytics", () => {
-  test("shows a Pro rider the figures of the ride", async () => {
+  test("shows a Pro rider the metrics of the ride", async () => {
     await openOfflineReport({ isPro: true }, [
       { seconds: 120, speedKmh: 21.6 },
       { seconds: 1, speedKmh: 10.8 },

@@ -23,7 +23,7 @@ describe("states", () => {
     expect(screen.getByLabelText("Speed unknown")).toBeOnTheScreen();
   });
 
-  test("shows the speed and the figures while recording", async () => {
+  test("shows the speed and the metrics while recording", async () => {
     const phone = await launchRunningRide();
     await phone.rideLegs(RIDING);
     expect(screen.getByLabelText("Speed: 18 km/h")).toBeOnTheScreen();
@@ -113,7 +113,7 @@ describe("states", () => {
     expect(screen.getByText("No GPS")).toBeOnTheScreen();
   });
 
-  test("R9: opens into the same figures after process death", async () => {
+  test("R9: opens into the same metrics after process death", async () => {
     const phone = await launchRunningRide();
     await phone.rideLegs(RIDING);
     const expectedLabels = listTileLabels();

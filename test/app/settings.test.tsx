@@ -27,7 +27,7 @@ test("a changed handle shows in Settings", async () => {
   expect(await screen.findByText("robin_2 · Berlin")).toBeOnTheScreen();
 });
 
-test("a change of units converts the figures on Home", async () => {
+test("a change of units converts the metrics on Home", async () => {
   const phone = new TestPhone();
   const { profile } = await phone.createSignedInRider();
   phone.server.stubResponse("GET /rides", createTestPage([createTestRide({ ownerId: profile.id })]));

@@ -41,7 +41,7 @@ test("changes the city, country and time zone together", async () => {
 
 test("names cityId when the city is unknown", async () => {
   expect((await server.sendRequest(rider, "PATCH /profile", { cityId: 1 })).body.error.message).toBe(
-    "cityId: unknown city",
+    "cityId: unknown city 1",
   );
 });
 

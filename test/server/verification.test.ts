@@ -14,7 +14,7 @@ function listEntries(rider) {
   ]);
 }
 
-test("computes the figures from the raw points", async () => {
+test("computes the metrics from the raw points", async () => {
   const ride = await server.uploadRide(
     await server.createRider(),
     createSteadyRecording({ distanceM: 2500, speedKmh: 18 }),

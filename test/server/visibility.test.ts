@@ -11,7 +11,7 @@ const { createRider, sendRequest } = server;
 
 /** A "pending" viewer's follow was never answered by the owner. A public profile accepts it automatically. */
 type ViewerKind = "owner" | "follower" | "pending" | "stranger" | "blocked" | "blocker";
-type Access = "all" | "route" | "figures" | "handle" | "unlisted";
+type Access = "all" | "route" | "metrics" | "handle" | "unlisted";
 
 const ACCESS_TABLE: [Visibility, ViewerKind, Access, isInFeed: boolean][] = [
   ["private", "owner", "all", false],
@@ -28,22 +28,22 @@ const ACCESS_TABLE: [Visibility, ViewerKind, Access, isInFeed: boolean][] = [
   ["followers", "blocker", "unlisted", false],
   ["public", "owner", "all", false],
   ["public", "follower", "route", true],
-  ["public", "pending", "figures", true],
-  ["public", "stranger", "figures", false],
+  ["public", "pending", "metrics", true],
+  ["public", "stranger", "metrics", false],
   ["public", "blocked", "unlisted", false],
   ["public", "blocker", "unlisted", false],
 ];
 
 const STATUS_TABLE: Record<string, Record<Access, number>> = {
-  "GET /profiles/:owner": { all: 200, route: 200, figures: 200, handle: 200, unlisted: 200 },
-  "GET /profiles/:owner/rides": { all: 200, route: 200, figures: 200, handle: 404, unlisted: 404 },
-  "GET /profiles/:owner/badges": { all: 200, route: 200, figures: 200, handle: 404, unlisted: 404 },
-  "GET /rides/:ride": { all: 200, route: 200, figures: 200, handle: 404, unlisted: 404 },
-  "GET /rides/:ride/volts": { all: 200, route: 200, figures: 200, handle: 404, unlisted: 404 },
-  "POST /rides/:ride/volt": { all: 403, route: 200, figures: 200, handle: 404, unlisted: 404 },
-  "DELETE /rides/:ride/volt": { all: 403, route: 200, figures: 200, handle: 404, unlisted: 404 },
-  "GET /rides/:ride/points": { all: 200, route: 404, figures: 404, handle: 404, unlisted: 404 },
-  "GET /rides/:ride/gpx": { all: 200, route: 404, figures: 404, handle: 404, unlisted: 404 },
+  "GET /profiles/:owner": { all: 200, route: 200, metrics: 200, handle: 200, unlisted: 200 },
+  "GET /profiles/:owner/rides": { all: 200, route: 200, metrics: 200, handle: 404, unlisted: 404 },
+  "GET /profiles/:owner/badges": { all: 200, route: 200, metrics: 200, handle: 404, unlisted: 404 },
+  "GET /rides/:ride": { all: 200, route: 200, metrics: 200, handle: 404, unlisted: 404 },
+  "GET /rides/:ride/volts": { all: 200, route: 200, metrics: 200, handle: 404, unlisted: 404 },
+  "POST /rides/:ride/volt": { all: 403, route: 200, metrics: 200, handle: 404, unlisted: 404 },
+  "DELETE /rides/:ride/volt": { all: 403, route: 200, metrics: 200, handle: 404, unlisted: 404 },
+  "GET /rides/:ride/points": { all: 200, route: 404, metrics: 404, handle: 404, unlisted: 404 },
+  "GET /rides/:ride/gpx": { all: 200, route: 404, metrics: 404, handle: 404, unlisted: 404 },
 };
 const LIST_ROUTES = ["GET /feed", "GET /rides", "GET /activity"];
 
@@ -95,7 +95,7 @@ describe.each(ACCESS_TABLE)(
     test("profile details", async () => {
       const { body } = await callRoute("GET /profiles/:owner");
 
-      expect(body.profileDetails !== null).toBe(["all", "route", "figures"].includes(access));
+      expect(body.profileDetails !== null).toBe(["all", "route", "metrics"].includes(access));
     });
 
     test("trimmed route", async () => {
@@ -180,7 +180,7 @@ describe("a follower whom the owner never accepted", () => {
   test.each([
     ["followers", "public"],
     ["public", "followers"],
-  ] as const)("sees figures and no route after a change from %s to %s", async (from, to) => {
+  ] as const)("sees metrics and no route after a change from %s to %s", async (from, to) => {
     const { owner, callRoute } = await createScenario(from, "pending");
 
     await sendRequest(owner, "PATCH /profile", { visibility: to });

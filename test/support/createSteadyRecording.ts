@@ -1,6 +1,6 @@
 import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import { createRecording, createStraightTrack } from "@kickwatt/core/testing/syntheticTrack";
-import { KMH_PER_MS } from "@kickwatt/core/units/conversions";
+import { KMH_PER_MPS } from "@kickwatt/core/units/conversions";
 
 interface SteadyRide {
   distanceM?: number;
@@ -17,6 +17,6 @@ export function createSteadyRecording({
   startedAtMs = Date.now(),
   origin,
 }: SteadyRide = {}) {
-  const seconds = Math.round(distanceM / (speedKmh / KMH_PER_MS));
+  const seconds = Math.round(distanceM / (speedKmh / KMH_PER_MPS));
   return createRecording(createStraightTrack([{ seconds, speedKmh }], { startedAtMs, origin }));
 }

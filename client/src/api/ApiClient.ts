@@ -19,7 +19,7 @@ export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
 const TEMPORARY_STATUSES = [401, 408, 429];
 
 /** True when the API itself refused the request, so that sending it again cannot succeed. */
-export function isFinalRefusal(error: unknown): error is ResponseError {
+export function isNonRetryableError(error: unknown): error is ResponseError {
   if (!(error instanceof ResponseError) || error.code === null) return false;
   return error.status >= 400 && error.status < 500 && !TEMPORARY_STATUSES.includes(error.status);
 }

@@ -16,7 +16,7 @@ interface MissingRecordScreenProps {
   notFoundTitle: string;
 }
 
-/** Stands in for a screen about one record while that record is loading, failed to load or no longer exists. */
+/** Replaces a screen about one record while that record is loading, failed to load or no longer exists. */
 export function MissingRecordScreen({
   title,
   navigation = "back",

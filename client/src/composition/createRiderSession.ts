@@ -87,6 +87,6 @@ export async function createRiderSession(
     uploadQueue,
     voltQueue,
     deleteQueryCache,
-    stopQueues: () => stopFunctions.forEach((stopService) => stopService()),
+    stopServices: () => stopFunctions.forEach((stopService) => stopService()),
   };
 }

@@ -26,7 +26,7 @@ export class AutoPauseDetector {
 
     if (isStationaryGap(interval)) {
       this.addStationaryGap(sample, crossedAtMs);
-    } else if (isGap(interval) && source !== "previous") {
+    } else if (isGap(interval) && source !== "positionJump") {
       this.bufferedSamples.push(sample);
       this.stoppedAtMs = null;
       this.flushSamples();

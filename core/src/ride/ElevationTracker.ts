@@ -4,7 +4,7 @@ const MEAN_WINDOW_MS = 30_000;
 const HYSTERESIS_M = 5;
 /** A larger change than noise plus the steepest road is the receiver's error, or its correction of one. */
 const MAX_NOISE_M = 20;
-const MAX_VERTICAL_SPEED_MS = 2;
+const MAX_VERTICAL_SPEED_MPS = 2;
 /** In a mean of this many readings, one that is off by MAX_NOISE_M stays within HYSTERESIS_M. */
 const MIN_READING_COUNT = 5;
 
@@ -26,14 +26,14 @@ export class ElevationTracker {
   /** The highest altitude of the current climb, or the lowest since the last one ended. */
   private extremeM: number | null = null;
 
-  /** Readings during a stop are added too, so that the mean rests on a full window when the ride resumes. */
+  /** Readings during a stop are added too, so that the window is full when the ride resumes. */
   addAltitude(t: number, altitudeM: number): void {
     const elapsedSeconds = (t - this.lastTimeMs) / SECOND_MS;
     this.lastTimeMs = t;
     if (this.isOutlier(altitudeM, elapsedSeconds)) {
       this.consecutiveOutlierCount += 1;
       if (this.consecutiveOutlierCount <= this.readings.length) return;
-      // Outliers that outnumber the window are the true level, and the step to it is no climb.
+      // When the outliers outnumber the window, they replace it, and the step adds no gain.
       this.resetBaseline();
     }
     this.removeReadingsBefore(t - MEAN_WINDOW_MS);
@@ -64,7 +64,7 @@ export class ElevationTracker {
   private isOutlier(altitudeM: number, elapsedSeconds: number): boolean {
     const previous = this.readings.at(-1);
     if (!previous) return false;
-    return Math.abs(altitudeM - previous.altitudeM) > MAX_NOISE_M + MAX_VERTICAL_SPEED_MS * elapsedSeconds;
+    return Math.abs(altitudeM - previous.altitudeM) > MAX_NOISE_M + MAX_VERTICAL_SPEED_MPS * elapsedSeconds;
   }
 
   private removeReadingsBefore(minTimeMs: number): void {

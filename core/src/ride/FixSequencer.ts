@@ -1,4 +1,5 @@
 import { MAX_GAP_MS, MIN_INTERVAL_MS } from "./thresholds";
+import type { ManualPause } from "./types";
 
 /** "restart" is the first fix of a ride, and the first after a manual pause or a gap over MAX_GAP_MS. */
 type FixContinuity = "skip" | "continue" | "restart";
@@ -6,7 +7,11 @@ type FixContinuity = "skip" | "continue" | "restart";
 /** Relates each fix to the last one used, by time alone. */
 export class FixSequencer {
   private lastUsedTimeMs = -Infinity;
-  private readonly pauseStartTimesMs: number[] = [];
+  private readonly pauseStartTimesMs: number[];
+
+  constructor(manualPauses: readonly ManualPause[] = []) {
+    this.pauseStartTimesMs = manualPauses.map((pause) => pause.startedAtMs).sort((a, b) => a - b);
+  }
 
   /** Pauses are added in time order, each before the first fix that follows it. */
   addManualPause(startedAtMs: number): void {

@@ -1,7 +1,7 @@
 import { TimeWindow } from "./TimeWindow";
 
 const REST_WINDOW_MS = 5000;
-const MAX_REST_RANGE_MS2 = 0.3;
+const MAX_REST_RANGE_MPS2 = 0.3;
 /** The two readings at the ends of a gap can agree by chance. */
 const MIN_READING_COUNT = 3;
 
@@ -18,6 +18,6 @@ export class RestDetector {
   isAtRest(): boolean {
     if (!this.readings.isFull() || this.readings.entries.length < MIN_READING_COUNT) return false;
     const magnitudes = this.readings.entries.map((reading) => reading.accelMag);
-    return Math.max(...magnitudes) - Math.min(...magnitudes) < MAX_REST_RANGE_MS2;
+    return Math.max(...magnitudes) - Math.min(...magnitudes) < MAX_REST_RANGE_MPS2;
   }
 }

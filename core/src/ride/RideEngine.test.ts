@@ -101,7 +101,7 @@ describe("gaps", () => {
 });
 
 describe("outliers", () => {
-  test("R4: one fix 100 m off the track changes no figure", () => {
+  test("R4: one fix 100 m off the track changes no metric", () => {
     const points = displacePoints(createStraightTrack([MINUTE]), (index) => (index === 30 ? 100 : 0));
     expect(measurePoints(points)).toMatchObject({
       rejectReason: null,
@@ -114,14 +114,14 @@ describe("outliers", () => {
     expect(measurePoints(points).metrics.distanceM).toBe(300);
   });
 
-  test("a lasting 150 m correction during a stop changes no figure", () => {
+  test("a lasting 150 m correction during a stop changes no metric", () => {
     const points = displacePoints(createStraightTrack([MINUTE, STOP, MINUTE]), (index) =>
       index >= 70 ? 150 : 0,
     );
     expect(measurePoints(points).metrics).toMatchObject({ distanceM: 600, movingSeconds: 120 });
   });
 
-  test("a 50 m jump that drifts back during a stop changes no figure", () => {
+  test("a 50 m jump that drifts back during a stop changes no metric", () => {
     const points = displacePoints(
       createStraightTrack([MINUTE, { ...STOP, seconds: 120 }, MINUTE]),
       (index) => (index >= 70 ? Math.max(0, 50 - (index - 70) / 2) : 0),

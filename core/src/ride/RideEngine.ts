@@ -6,7 +6,7 @@ import { OutlierFilter } from "./OutlierFilter";
 import { SpeedEstimator } from "./SpeedEstimator";
 import { TopSpeedTracker } from "./TopSpeedTracker";
 import { TrackBuilder } from "./TrackBuilder";
-import type { TrackSection } from "./types";
+import type { ManualPause, TrackSection } from "./types";
 import { RideVerifier } from "./verification/RideVerifier";
 
 export interface RideResult {
@@ -18,14 +18,18 @@ export interface RideResult {
   sections: TrackSection[];
 }
 
-/** Reduces a ride's stored points to its figures, with constant work per point. Phone and server both run it. */
+/** Reduces a ride's stored points to its metrics, with constant work per point. Phone and server both run it. */
 export class RideEngine {
   pointCount = 0;
-  private readonly sequencer = new FixSequencer();
+  private readonly sequencer: FixSequencer;
   private readonly track = new TrackBuilder();
   private readonly topSpeed = new TopSpeedTracker();
   private readonly verifier = new RideVerifier();
   private pipeline = this.createPipeline();
+
+  constructor(manualPauses: readonly ManualPause[] = []) {
+    this.sequencer = new FixSequencer(manualPauses);
+  }
 
   /** Pauses are added in time order, each before the first point that follows it. */
   addManualPause(startedAtMs: number): void {
@@ -64,7 +68,7 @@ export class RideEngine {
     return this.track.sections;
   }
 
-  /** Counts the buffered points. If points are added afterwards, the figures can differ from those of a replay. */
+  /** Counts the buffered points. If points are added afterwards, the metrics can differ from those of a replay. */
   finishRide(): RideResult {
     this.flushPipeline();
     const metrics = this.getMetrics();

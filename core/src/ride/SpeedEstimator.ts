@@ -26,7 +26,7 @@ export class SpeedEstimator {
     if (isJump) {
       this.recentPoints.clearEntries();
     } else if (previous && isGap(previous.interval)) {
-      // The mean speed across a gap says nothing about the fixes that follow it.
+      // The displacement window must not span a gap.
       this.recentPoints.clearEntries();
       this.recentPoints.addEntry(previous.point);
     }
@@ -34,7 +34,7 @@ export class SpeedEstimator {
     this.restDetector.addReading(point.t, point.accelMag);
 
     this.previous = isJump
-      ? { ...previous, point, interval, source: "previous" }
+      ? { ...previous, point, interval, source: "positionJump" }
       : this.createSample(point, interval);
     return this.previous;
   }
@@ -44,7 +44,7 @@ export class SpeedEstimator {
     const displacementKmh = measureInterval(this.recentPoints.entries[0] ?? point, point).speedKmh;
 
     if (receiverKmh !== null) {
-      // The displacement across a stop without fixes says nothing about the speed at which it ended.
+      // The displacement across a stationary gap is not comparable with the speed at its end.
       const isComparable = interval !== null && !isStationaryGap(interval);
       const isContradicted =
         isComparable && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));

@@ -87,8 +87,10 @@ describe("auto-pause thresholds", () => {
   });
 
   test("does not pause in a U-turn at 7 km/h without receiver speed", () => {
-    const standingPoints = createStraightTrack([{ seconds: 15, speedKmh: 0, overrides: { speedMs: null } }]);
-    const points = displacePoints(standingPoints, (index) => 2 * Math.abs(index - 10));
+    const stationaryPoints = createStraightTrack([
+      { seconds: 15, speedKmh: 0, overrides: { speedMs: null } },
+    ]);
+    const points = displacePoints(stationaryPoints, (index) => 2 * Math.abs(index - 10));
     expect(replayPoints(points).isPaused).toBe(false);
   });
 

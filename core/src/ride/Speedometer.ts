@@ -39,8 +39,9 @@ export class Speedometer {
    */
   getStoppedAtMs(nowMs: number, isAccelerometerAtRest: boolean): number | null {
     if (this.autoPause.stoppedAtMs !== null || !this.lastSample) return this.autoPause.stoppedAtMs;
-    const isStanding = this.lastSample.thresholdSpeedKmh < PAUSE_SPEED_KMH || isAccelerometerAtRest;
-    const standingSinceMs = this.autoPause.crossedAtMs ?? Math.max(this.lastSample.point.t, this.resumedAtMs);
-    return isStanding && nowMs - standingSinceMs >= PAUSE_DELAY_MS ? standingSinceMs : null;
+    const isStationary = this.lastSample.thresholdSpeedKmh < PAUSE_SPEED_KMH || isAccelerometerAtRest;
+    const stationarySinceMs =
+      this.autoPause.crossedAtMs ?? Math.max(this.lastSample.point.t, this.resumedAtMs);
+    return isStationary && nowMs - stationarySinceMs >= PAUSE_DELAY_MS ? stationarySinceMs : null;
   }
 }

@@ -21,7 +21,7 @@ export class TopSpeedTracker {
     if (this.isSpike(sample)) this.ignoredUntilMs = point.t + SPIKE_HOLDOFF_MS;
     this.previous = sample;
 
-    const isDiscontinuity = !interval || sample.source === "previous" || point.t <= this.ignoredUntilMs;
+    const isDiscontinuity = !interval || sample.source === "positionJump" || point.t <= this.ignoredUntilMs;
     if (isDiscontinuity || !isMoving) this.meanWindow.clearEntries();
     if (isDiscontinuity || interval.seconds > MAX_DISPLACEMENT_GAP_SECONDS) this.capWindow.clearEntries();
     this.meanWindow.addEntry({ t: point.t, sample });

@@ -1,11 +1,11 @@
 import { computeDistanceM, offsetCoordinate, projectCoordinate, type Coordinate } from "../geo/coordinates";
-import { KMH_PER_MS, SECOND_MS } from "../units/conversions";
+import { KMH_PER_MPS, SECOND_MS } from "../units/conversions";
 import { ElevationTracker } from "./ElevationTracker";
 import { SplitTracker } from "./SplitTracker";
 import { MAX_CORRECTION_M, RESUME_SPEED_KMH } from "./thresholds";
 import type { SpeedSample, TrackPoint, TrackSection } from "./types";
 
-/** A stop that ends farther than this from where it began was no queue and no drift: the scooter was pushed. */
+/** A larger displacement during a stop exceeds GPS drift and slow traffic, and counts as movement. */
 const MAX_STOP_DISPLACEMENT_M = 100;
 
 /** Accumulates the counted route with its distance, moving time, elevation gain and splits. */
@@ -24,7 +24,7 @@ export class TrackBuilder {
     const { previous } = this;
     const { point, interval } = sample;
     this.previous = sample;
-    const isJump = sample.source === "previous";
+    const isJump = sample.source === "positionJump";
 
     if (!previous || !interval || (isJump && interval.distanceM > MAX_CORRECTION_M)) this.closeSection();
     else if (isMoving) this.connectSection(previous);
@@ -32,7 +32,7 @@ export class TrackBuilder {
     if (point.alt !== null) this.elevation.addAltitude(point.t, point.alt);
     if (!interval || !isMoving) return;
 
-    this.distanceM += isJump ? (sample.speedKmh / KMH_PER_MS) * interval.seconds : interval.distanceM;
+    this.distanceM += isJump ? (sample.speedKmh / KMH_PER_MPS) * interval.seconds : interval.distanceM;
     this.movingSeconds += interval.seconds;
     this.appendTrackPoint(sample);
   }
@@ -58,7 +58,7 @@ export class TrackBuilder {
 
   /** Distance without time would inflate the average, so a long line counts the least time that it can have taken. */
   private addStopDisplacement(stopPoint: TrackPoint, { point }: SpeedSample): void {
-    // A jump either lasts or drifts back, and the shorter line is right in both cases.
+    // The smaller displacement is correct both for a permanent jump and for one that drifts back.
     const displacementM = Math.min(
       computeDistanceM(stopPoint, point),
       computeDistanceM(this.correctedStopPosition ?? stopPoint, point),
@@ -66,7 +66,7 @@ export class TrackBuilder {
     this.distanceM += displacementM;
     if (displacementM <= MAX_STOP_DISPLACEMENT_M) return;
     const stopSeconds = (point.t - stopPoint.t) / SECOND_MS;
-    this.movingSeconds += Math.min(stopSeconds, displacementM / (RESUME_SPEED_KMH / KMH_PER_MS));
+    this.movingSeconds += Math.min(stopSeconds, displacementM / (RESUME_SPEED_KMH / KMH_PER_MPS));
   }
 
   private appendTrackPoint({ point, speedKmh }: SpeedSample): void {

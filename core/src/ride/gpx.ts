@@ -2,7 +2,7 @@ import XMLBuilder from "fast-xml-builder";
 import { wrapLongitude } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { roundToDecimals } from "../units/conversions";
-import { MAX_GAP_MS } from "./thresholds";
+import { FixSequencer } from "./FixSequencer";
 import { filterRecordingPoints, type RideRecording } from "./verifyRide";
 
 export const GPX_MIME_TYPE = "application/gpx+xml";
@@ -22,20 +22,11 @@ const builder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix: "
 
 /** Starts a new segment after each manual pause and each gap that counts nothing. */
 function listSegments(recording: RideRecording): RidePoint[][] {
-  // Latest first, so that the next pause is the last element.
-  const pauseStartTimesMs = recording.manualPauses.map((pause) => pause.startedAtMs).sort((a, b) => b - a);
+  const sequencer = new FixSequencer(recording.manualPauses);
   const segments: RidePoint[][] = [];
-  let previousTimeMs = -Infinity;
-
   for (const point of filterRecordingPoints(recording)) {
-    let isBreak = point.t - previousTimeMs > MAX_GAP_MS;
-    while ((pauseStartTimesMs.at(-1) ?? Infinity) < point.t) {
-      pauseStartTimesMs.pop();
-      isBreak = true;
-    }
-    if (isBreak) segments.push([]);
+    if (sequencer.classifyFix(point.t) === "restart") segments.push([]);
     segments.at(-1)?.push(point);
-    previousTimeMs = point.t;
   }
   return segments;
 }

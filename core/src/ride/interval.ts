@@ -1,7 +1,7 @@
 import { computeDistanceM } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
-import { computeSpeedKmh, KMH_PER_MS, SECOND_MS } from "../units/conversions";
-import { MAX_ACCELERATION_MS2, MIN_GAP_SECONDS, PAUSE_SPEED_KMH } from "./thresholds";
+import { computeSpeedKmh, KMH_PER_MPS, SECOND_MS } from "../units/conversions";
+import { MAX_ACCELERATION_MPS2, MIN_GAP_SECONDS, PAUSE_SPEED_KMH } from "./thresholds";
 import type { Interval } from "./types";
 
 export function measureInterval(from: RidePoint, to: RidePoint): Interval {
@@ -20,7 +20,7 @@ export function isStationaryGap(interval: Interval | null): boolean {
 }
 
 export function getReceiverSpeedKmh(point: RidePoint): number | null {
-  return point.speedMs === null ? null : point.speedMs * KMH_PER_MS;
+  return point.speedMs === null ? null : point.speedMs * KMH_PER_MPS;
 }
 
 /** False when either speed is unknown, and for any deceleration. */
@@ -30,5 +30,5 @@ export function exceedsMaxAcceleration(
   seconds: number,
 ): boolean {
   if (fromKmh === null || toKmh === null) return false;
-  return (toKmh - fromKmh) / KMH_PER_MS / seconds > MAX_ACCELERATION_MS2;
+  return (toKmh - fromKmh) / KMH_PER_MPS / seconds > MAX_ACCELERATION_MPS2;
 }

@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from "../units/conversions";
 
 export const MAX_ACCURACY_M = 30;
 export const MAX_SPEED_KMH = 120;
-export const MAX_ACCELERATION_MS2 = 8;
+export const MAX_ACCELERATION_MPS2 = 8;
 export const MIN_POINT_COUNT = 30;
 
 export const PAUSE_SPEED_KMH = 3;

@@ -29,7 +29,7 @@ test("cuts 10% from each end of a 1 km route", () => {
   expect(trimSections(createLine(0, 1000))).toEqual(createLine(100, 900));
 });
 
-test("shares only the longest piece of a route that passes its start again", () => {
+test("shares only the longest subpath of a route that passes its start again", () => {
   expect(trimSections(createLine(0, -509, 3000))).toEqual(createLine(100, 2800));
 });
 

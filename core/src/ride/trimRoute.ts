@@ -51,17 +51,17 @@ function trimStart(paths: readonly Path[], trimM: number): Path[] {
   return [];
 }
 
-/** Returns the pieces of path that are farther than radiusM from every centre. */
+/** Returns the subpaths of path that are farther than radiusM from every centre. */
 function excludeCircles(path: Path, centres: Path, radiusM: number): Path[] {
-  const pieces: Coordinate[][] = [];
-  let isInPiece = false;
+  const subpaths: Coordinate[][] = [];
+  let isInSubpath = false;
   for (const coordinate of densifyPath(path, SAMPLE_STEP_M)) {
     const isOutside = centres.every((centre) => computeDistanceM(centre, coordinate) > radiusM);
-    if (isOutside && !isInPiece) pieces.push([]);
-    if (isOutside) pieces.at(-1)?.push(coordinate);
-    isInPiece = isOutside;
+    if (isOutside && !isInSubpath) subpaths.push([]);
+    if (isOutside) subpaths.at(-1)?.push(coordinate);
+    isInSubpath = isOutside;
   }
-  return pieces;
+  return subpaths;
 }
 
 /** Returns the encoded part of a route that other riders may see, or null when nothing remains. */
@@ -74,12 +74,12 @@ export function createTrimmedPolyline(sections: readonly Path[]): string | null 
   const routeLengthM = paths.reduce((sum, path) => sum + computePathLengthM(path), 0);
   const trimM = Math.min(MAX_TRIM_M, routeLengthM * MAX_TRIM_FRACTION);
   const trimmedPaths = reversePaths(trimStart(reversePaths(trimStart(paths, trimM)), trimM));
-  const [longestPiece] = trimmedPaths
+  const [longestSubpath] = trimmedPaths
     .flatMap((path) => excludeCircles(path, [start, end], trimM / 2))
     .map((path) => ({ path, lengthM: computePathLengthM(path) }))
     .sort((a, b) => b.lengthM - a.lengthM);
-  if (!longestPiece || longestPiece.lengthM === 0) return null;
+  if (!longestSubpath || longestSubpath.lengthM === 0) return null;
 
-  const toleranceM = Math.max(MIN_TOLERANCE_M, longestPiece.lengthM * TOLERANCE_FRACTION);
-  return encodePolyline(simplifyPath(longestPiece.path, toleranceM));
+  const toleranceM = Math.max(MIN_TOLERANCE_M, longestSubpath.lengthM * TOLERANCE_FRACTION);
+  return encodePolyline(simplifyPath(longestSubpath.path, toleranceM));
 }

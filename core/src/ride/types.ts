@@ -20,8 +20,8 @@ export interface SpeedSample {
   /** Null for the first fix of a ride, and for the first after a manual pause or a long gap. */
   interval: Interval | null;
   speedKmh: number;
-  /** "previous" marks a position jump, which carries the speed of the sample before it. */
-  source: "receiver" | "displacement" | "previous";
+  /** A "positionJump" sample carries the speed of the sample before it. */
+  source: "receiver" | "displacement" | "positionJump";
   /** The speed that auto-pause compares with its thresholds. */
   thresholdSpeedKmh: number;
 }

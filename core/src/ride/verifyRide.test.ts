@@ -136,10 +136,10 @@ describe("acceleration_too_high", () => {
 describe("properties", () => {
   const PARAMETERS = { seed: 3, numRuns: 300 };
 
-  test("every figure is finite and not negative", () => {
+  test("every metric is finite and not negative", () => {
     const property = fc.property(trackArbitrary, (points) => {
-      const figures = Object.values(verifyRide(createRecording(points)).metrics);
-      expect(figures.filter((figure) => !Number.isFinite(figure) || figure < 0)).toEqual([]);
+      const metrics = Object.values(verifyRide(createRecording(points)).metrics);
+      expect(metrics.filter((metric) => !Number.isFinite(metric) || metric < 0)).toEqual([]);
     });
     fc.assert(property, PARAMETERS);
   });

@@ -20,11 +20,9 @@ export function filterRecordingPoints({
   return filterPoints(points, { minTimeMs: startedAtMs, maxTimeMs: endedAtMs, manualPauses });
 }
 
-/** Computes the verdict, figures and counted route of a finished ride from its raw points. */
+/** Computes the verdict, metrics and counted route of a finished ride from its raw points. */
 export function verifyRide(recording: RideRecording): RideResult {
-  const engine = new RideEngine();
-  const pauseStartTimesMs = recording.manualPauses.map((pause) => pause.startedAtMs).sort((a, b) => a - b);
-  for (const startedAtMs of pauseStartTimesMs) engine.addManualPause(startedAtMs);
+  const engine = new RideEngine(recording.manualPauses);
   for (const point of filterRecordingPoints(recording)) engine.addPoint(point);
   return engine.finishRide();
 }

@@ -58,7 +58,7 @@ export const rejectReasonSchema = z.enum([
 ]);
 export type RejectReason = z.infer<typeof rejectReasonSchema>;
 
-/** A ride as one viewer may see it. Its figures are 0 while the status is "uploading". */
+/** A ride as one viewer may see it. Its metrics are 0 while the status is "uploading". */
 export const rideSchema = rideMetricsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
@@ -76,7 +76,7 @@ export const rideSchema = rideMetricsSchema.extend({
   newCellCount: z.int(),
   weather: weatherSchema.nullable(),
   trimmedPolyline: z.string().nullable(),
-  /** True when the viewer may see the figures but not the route. */
+  /** True when the viewer may see the metrics but not the route. */
   isRouteHidden: z.boolean(),
   voltCount: z.int(),
   hasVolted: z.boolean(),

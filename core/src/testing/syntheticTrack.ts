@@ -2,12 +2,12 @@ import { offsetCoordinate, type Coordinate } from "../geo/coordinates";
 import type { ManualPause } from "../ride/types";
 import type { RideRecording } from "../ride/verifyRide";
 import type { RidePoint } from "../schemas/ride";
-import { KMH_PER_MS, SECOND_MS } from "../units/conversions";
+import { KMH_PER_MPS, SECOND_MS } from "../units/conversions";
 
 export const TRACK_ORIGIN: Coordinate = { lat: 52.52, lon: 13.405 };
 export const TRACK_START_MS = Date.UTC(2026, 5, 1, 8);
 
-/** A stretch at one speed. */
+/** A segment at one speed. */
 export interface TrackLeg {
   seconds: number;
   speedKmh: number;
@@ -38,7 +38,7 @@ export function createStraightTrack(
       ...position,
       alt: 40,
       accuracyM: 5,
-      speedMs: speedKmh / KMH_PER_MS,
+      speedMs: speedKmh / KMH_PER_MPS,
       accelMag: null,
       ...overrides,
     });
@@ -48,7 +48,7 @@ export function createStraightTrack(
     if (points.length === 0) addPoint(leg);
     for (let second = 1; second <= leg.seconds; second++) {
       t += SECOND_MS;
-      distanceM += leg.speedKmh / KMH_PER_MS;
+      distanceM += leg.speedKmh / KMH_PER_MPS;
       if (!leg.isGap || second === leg.seconds) addPoint(leg);
     }
   }

@@ -4,7 +4,7 @@ export type Units = (typeof UNITS)[number];
 export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 export const METRES_PER_FOOT = 0.3048;
 /** Multiplies m/s into km/h. */
-export const KMH_PER_MS = 3.6;
+export const KMH_PER_MPS = 3.6;
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -28,7 +28,7 @@ export function convertToKilometres(value: number, units: Units): number {
 
 /** Returns 0 when durationSeconds is 0. */
 export function computeSpeedKmh(distanceM: number, durationSeconds: number): number {
-  return durationSeconds > 0 ? (distanceM / durationSeconds) * KMH_PER_MS : 0;
+  return durationSeconds > 0 ? (distanceM / durationSeconds) * KMH_PER_MPS : 0;
 }
 
 export function roundToDecimals(value: number, decimalCount: number): number {

@@ -10,7 +10,7 @@ const SKIP_MINUTES = [1, 10];
 export function SimulatorSection({ simulator, services: { recorder } }: DevTools) {
   const { speedKmh, signal } = useStore(simulator.store);
 
-  async function moveOffWhilePaused() {
+  async function accelerateWhilePaused() {
     await recorder.setManuallyPaused(true);
     await simulator.playScenario([
       { seconds: 6, speedKmh: 0 },
@@ -48,7 +48,7 @@ export function SimulatorSection({ simulator, services: { recorder } }: DevTools
         {Object.entries(SCENARIOS).map(([label, steps]) => (
           <PanelButton key={label} label={label} onPress={() => simulator.playScenario(steps)} />
         ))}
-        <PanelButton label="Move off while paused" onPress={moveOffWhilePaused} />
+        <PanelButton label="Ride while paused" onPress={accelerateWhilePaused} />
       </PanelRow>
     </PanelSection>
   );

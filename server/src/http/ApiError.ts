@@ -10,14 +10,14 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns value, or throws not_found for resourceName when value is null. */
+/** Returns value, or throws not_found when it is null. resourceName holds the kind and the id. */
 export function requireFound<Value>(value: Value | null, resourceName: string): Value {
   if (value === null) throw new ApiError("not_found", `${resourceName} not found`);
   return value;
 }
 
 /** Returns the result of an insert, or throws id_conflict when it is null because another row has the id. */
-export function requireInserted<Value>(value: Value | null): Value {
-  if (value === null) throw new ApiError("id_conflict", "id: is in use");
+export function requireInserted<Value>(value: Value | null, id: string | undefined): Value {
+  if (value === null) throw new ApiError("id_conflict", `id: ${id} belongs to another row`);
   return value;
 }

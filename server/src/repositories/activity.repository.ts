@@ -6,7 +6,7 @@ import {
 } from "@kickwatt/core/schemas/activity";
 import { queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { FOLLOW_STATE } from "./visibility.sql";
+import { buildFollowState } from "./visibility.sql";
 
 // Activity is read from the volts, follows and badges that exist now, so whatever removes one removes its activity.
 
@@ -38,8 +38,8 @@ const FOLLOW_KIND = "CASE follows.state WHEN 'pending' THEN 'followRequest' ELSE
 const SELECT_FOLLOW_ITEMS_BY_STATE = ["pending", "accepted"].map(
   (state) => `
   SELECT created_at AS occurred_at, follower_id AS id, (
-    SELECT jsonb_build_object('kind', ${FOLLOW_KIND}, 'handle', handle, 'followState', ${FOLLOW_STATE})
-    FROM profiles AS owner WHERE owner.id = follows.follower_id
+    SELECT jsonb_build_object('kind', ${FOLLOW_KIND}, 'handle', handle, 'followState', ${buildFollowState("follower.id")})
+    FROM profiles AS follower WHERE follower.id = follows.follower_id
   ) AS fields
   FROM follows WHERE followee_id = $1 AND state = '${state}'`,
 );
@@ -73,7 +73,7 @@ export async function findActivityItems(
   return rows.map(({ item }) => item);
 }
 
-/** Newest first. A follower whom the rider approved is no event: the request was. */
+/** Newest first. Approved follows are excluded, because their requests were already listed. */
 export async function findEventsAfter(
   db: Queryable,
   profileId: string,

@@ -5,7 +5,8 @@ import type {
   LeaderboardScope,
 } from "@kickwatt/core/schemas/leaderboard";
 import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
-import { IS_BLOCKED } from "./visibility.sql";
+import { BY_LAST_USE } from "./scooter.repository";
+import { buildIsBlocked } from "./visibility.sql";
 
 const METRIC_COLUMNS: Record<LeaderboardMetric, string> = {
   distance: "distance_m",
@@ -20,7 +21,7 @@ const SCOPE_KEYS: Record<LeaderboardScope, string> = {
   country: "cities.country_code",
   model: `(
     SELECT model_id::text FROM scooters WHERE owner_id = profiles.id AND removed_at IS NULL
-    ORDER BY (SELECT max(started_at) FROM rides WHERE scooter_id = scooters.id) DESC NULLS LAST, created_at, id LIMIT 1
+    ORDER BY ${BY_LAST_USE} LIMIT 1
   )`,
 };
 
@@ -90,8 +91,8 @@ export function findEntries(
   return queryRows(
     db,
     `WITH ${createBoardCte(metric)}, page AS (
-       SELECT profile_id, value FROM board, LATERAL (SELECT profile_id AS id) AS owner
-       WHERE value > 0 AND ($3::uuid IS NULL OR (value, profile_id) < ($4, $3)) AND NOT ${IS_BLOCKED}
+       SELECT profile_id, value FROM board
+       WHERE value > 0 AND ($3::uuid IS NULL OR (value, profile_id) < ($4, $3)) AND NOT ${buildIsBlocked("board.profile_id")}
        ORDER BY value DESC, profile_id DESC LIMIT $5
      ), value_counts AS MATERIALIZED (
        SELECT value, count(*) AS entry_count FROM board

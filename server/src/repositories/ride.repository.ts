@@ -1,7 +1,7 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START, IS_BLOCKED } from "./visibility.sql";
+import { buildIsBlocked, CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START } from "./visibility.sql";
 
 /** Selects the rides that viewer $1 may see, as Ride objects. Append further conditions with AND. */
 const SELECT_VISIBLE_RIDES = `
@@ -19,9 +19,9 @@ const SELECT_VISIBLE_RIDES = `
     (SELECT count(*) FROM volts WHERE ride_id = rides.id) AS "voltCount",
     EXISTS (SELECT FROM volts WHERE ride_id = rides.id AND profile_id = $1) AS "hasVolted",
     ARRAY(
-      SELECT json_build_object('id', owner.id, 'handle', owner.handle)
-      FROM volts JOIN profiles AS owner ON owner.id = volts.profile_id
-      WHERE ride_id = rides.id AND owner.id <> $1 AND NOT ${IS_BLOCKED}
+      SELECT json_build_object('id', giver.id, 'handle', giver.handle)
+      FROM volts JOIN profiles AS giver ON giver.id = volts.profile_id
+      WHERE ride_id = rides.id AND giver.id <> $1 AND NOT ${buildIsBlocked("giver.id")}
       ORDER BY volts.created_at DESC, volts.profile_id DESC LIMIT 3
     ) AS "recentVoltGivers"
   FROM rides

@@ -2,6 +2,10 @@ import { randomUUID } from "node:crypto";
 import type { CreateScooterRequest, Scooter } from "@kickwatt/core/schemas/scooter";
 import { queryExists, queryRows, type Queryable } from "../db/database";
 
+/** An ORDER BY list over scooters that puts the most recently used one first. */
+export const BY_LAST_USE = `(SELECT max(started_at) FROM rides WHERE scooter_id = scooters.id) DESC NULLS LAST,
+  scooters.created_at, scooters.id`;
+
 /** Returns a rider's scooters, the most recently used first. Without Pro, only that one is active. */
 export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]> {
   return queryRows(
@@ -15,11 +19,11 @@ export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]>
      FROM scooters
      JOIN scooter_models AS models ON models.id = scooters.model_id
      CROSS JOIN LATERAL (
-       SELECT max(started_at) AS last_used_at, sum(distance_m) FILTER (WHERE status = 'verified') AS distance_m
+       SELECT sum(distance_m) FILTER (WHERE status = 'verified') AS distance_m
        FROM rides WHERE scooter_id = scooters.id
      ) AS usage
      WHERE owner_id = $1 AND removed_at IS NULL
-     WINDOW by_last_use AS (ORDER BY usage.last_used_at DESC NULLS LAST, created_at, scooters.id)
+     WINDOW by_last_use AS (ORDER BY ${BY_LAST_USE})
      ORDER BY row_number() OVER by_last_use`,
     [ownerId],
   );
@@ -34,7 +38,6 @@ export async function findRemovedScooterIds(db: Queryable, ownerId: string): Pro
   return rows.map(({ id }) => id);
 }
 
-/** Returns the new scooter's id. */
 /** Returns the scooter's id, or null when that id is in use. */
 export async function insertScooter(
   db: Queryable,

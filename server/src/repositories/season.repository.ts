@@ -39,7 +39,7 @@ export function getSeasonTotals(db: Queryable, leaderboardId: number | null): Pr
   );
 }
 
-export function findSeasonFigures(
+export function findRiderSeasonTotals(
   db: Queryable,
   leaderboardId: number | null,
   profileId: string,

@@ -3,11 +3,15 @@ import { HISTORY_DAYS } from "@kickwatt/core/entitlement/proFeatures";
 // The predicates that decide who sees what. A query that embeds one binds the viewer's id to $1,
 // aliases the viewed profile as "owner" and, for the ride predicates, the ride as "rides".
 
-/** Either rider has blocked the other. */
-export const IS_BLOCKED = `(
-  EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = owner.id)
-  OR EXISTS (SELECT FROM blocks WHERE blocker_id = owner.id AND blocked_id = $1)
-)`;
+/** The viewer has blocked the profile that idColumn names, or was blocked by it. */
+export function buildIsBlocked(idColumn: string): string {
+  return `(
+    EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = ${idColumn})
+    OR EXISTS (SELECT FROM blocks WHERE blocker_id = ${idColumn} AND blocked_id = $1)
+  )`;
+}
+
+export const IS_BLOCKED = buildIsBlocked("owner.id");
 
 const SELECT_ACCEPTED_FOLLOW = `SELECT FROM follows WHERE follower_id = $1 AND followee_id = owner.id AND state = 'accepted'`;
 
@@ -34,9 +38,11 @@ export const HISTORY_START = `(now() - make_interval(days =>
   CASE WHEN EXISTS (SELECT FROM pro_profiles WHERE profile_id = owner.id) THEN ${HISTORY_DAYS.pro} ELSE ${HISTORY_DAYS.free} END
 ))`;
 
-/** The viewer's follow of the owner, as a FollowState. */
-export const FOLLOW_STATE = `coalesce((SELECT state FROM follows WHERE follower_id = $1 AND followee_id = owner.id), 'none')`;
+/** The viewer's follow of the profile that idColumn names, as a FollowState. */
+export function buildFollowState(idColumn: string): string {
+  return `coalesce((SELECT state FROM follows WHERE follower_id = $1 AND followee_id = ${idColumn}), 'none')`;
+}
 
 /** The columns of a RiderSummary. */
-export const RIDER_SUMMARY_COLUMNS = `owner.id, owner.handle, ${FOLLOW_STATE} AS "followState",
+export const RIDER_SUMMARY_COLUMNS = `owner.id, owner.handle, ${buildFollowState("owner.id")} AS "followState",
   coalesce((SELECT state FROM follows WHERE follower_id = owner.id AND followee_id = $1), 'none') AS "followerState"`;

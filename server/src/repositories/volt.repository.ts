@@ -1,7 +1,7 @@
 import type { VoltGiver } from "@kickwatt/core/schemas/volt";
 import { queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { CAN_VIEW_RIDE, FOLLOW_STATE, HISTORY_START, IS_BLOCKED } from "./visibility.sql";
+import { buildFollowState, buildIsBlocked, CAN_VIEW_RIDE, HISTORY_START } from "./visibility.sql";
 
 /** Returns false when the volt exists already. */
 export async function insertVolt(db: Queryable, rideId: string, giverId: string): Promise<boolean> {
@@ -40,15 +40,15 @@ export function findVoltGivers(
 ): Promise<VoltGiverRow[]> {
   return queryRows(
     db,
-    `SELECT owner.id, owner.handle, volts.created_at AS "givenAt", ${FOLLOW_STATE} AS "followState",
+    `SELECT giver.id, giver.handle, volts.created_at AS "givenAt", ${buildFollowState("giver.id")} AS "followState",
        (
-         SELECT rides.id FROM rides
-         WHERE rides.owner_id = owner.id AND started_at >= ${HISTORY_START} AND ${CAN_VIEW_RIDE}
+         SELECT rides.id FROM rides JOIN profiles AS owner ON owner.id = rides.owner_id
+         WHERE owner.id = giver.id AND started_at >= ${HISTORY_START} AND ${CAN_VIEW_RIDE}
          ORDER BY started_at DESC, rides.id DESC LIMIT 1
        ) AS "latestRideId"
      FROM volts
-     JOIN profiles AS owner ON owner.id = volts.profile_id
-     WHERE volts.ride_id = $2 AND NOT ${IS_BLOCKED}
+     JOIN profiles AS giver ON giver.id = volts.profile_id
+     WHERE volts.ride_id = $2 AND NOT ${buildIsBlocked("giver.id")}
        AND ($3::timestamptz IS NULL OR (volts.created_at, volts.profile_id) < ($3, $4::uuid))
      ORDER BY volts.created_at DESC, volts.profile_id DESC LIMIT $5`,
     [viewerId, rideId, after?.time, after?.id, limit],

@@ -43,7 +43,7 @@ export async function listProfileBadges(
   profileId: string,
 ): Promise<Page<EarnedBadge>> {
   if (!(await canViewProfile(pool, viewer.id, profileId))) {
-    throw new ApiError("not_found", "profile not found");
+    throw new ApiError("not_found", `profile ${profileId} not found`);
   }
   return { items: await findEarnedBadges(pool, profileId), nextCursor: null };
 }

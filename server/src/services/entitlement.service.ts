@@ -1,19 +1,19 @@
 import type { EntitlementResponse } from "@kickwatt/core/schemas/entitlement";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
-import { ApiError } from "../http/ApiError";
+import { ApiError, requireFound } from "../http/ApiError";
 import {
   claimSubscription,
   findCurrentEntitlement,
   replaceSubscriptionEntitlement,
 } from "../repositories/entitlement.repository";
-import { lockProfile } from "../repositories/profile.repository";
+import { findProfile, lockProfile } from "../repositories/profile.repository";
 import type { Viewer } from "../repositories/session.repository";
 
 export async function getEntitlement({ pool }: Dependencies, viewer: Viewer): Promise<EntitlementResponse> {
   const entitlement = await findCurrentEntitlement(pool, viewer.id);
-  const isPro = entitlement !== null && entitlement.state !== "expired";
-  return { entitlement, isPro, proUntil: isPro ? entitlement.expiresAt : null };
+  const { isPro, proUntil } = requireFound(await findProfile(pool, viewer.id), `profile ${viewer.id}`);
+  return { entitlement, isPro, proUntil };
 }
 
 /** The only request that writes an entitlement. Every stored value comes from the verifier. */

@@ -26,7 +26,7 @@ export function followRider(
   followeeId: string,
 ): Promise<FollowResponse> {
   return runPairTransaction(pool, viewer, followeeId, async (client) =>
-    requireFound(await upsertFollow(client, { followerId: viewer.id, followeeId }), "profile"),
+    requireFound(await upsertFollow(client, { followerId: viewer.id, followeeId }), `profile ${followeeId}`),
   );
 }
 
@@ -44,7 +44,7 @@ export function acceptFollower(
   return runPairTransaction(pool, viewer, followerId, async (client) => {
     const follow = requireFound(
       await approveFollow(client, { followerId, followeeId: viewer.id }),
-      "follow request",
+      `follow request of ${followerId}`,
     );
     if (shouldShareRides && (await findProfile(client, viewer.id))?.visibility === "private") {
       await updateProfileFields(client, viewer.id, { visibility: "followers" });

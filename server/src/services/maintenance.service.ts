@@ -34,7 +34,7 @@ function addDueStatus(row: MaintenanceRow, scooter: Scooter, today: string): Mai
 }
 
 async function requireOwnRow(db: Queryable, viewer: Viewer, itemId: string): Promise<MaintenanceRow> {
-  return requireFound(await findOwnMaintenanceRow(db, viewer.id, itemId), "maintenance item");
+  return requireFound(await findOwnMaintenanceRow(db, viewer.id, itemId), `maintenance item ${itemId}`);
 }
 
 function requireName({ name }: MaintenanceItemRequest): string {
@@ -84,7 +84,7 @@ export function createCustomItem(
     if (rows.length >= MAX_MAINTENANCE_ITEM_COUNT) {
       throw new ApiError("validation_failed", `items: a scooter has at most ${MAX_MAINTENANCE_ITEM_COUNT}`);
     }
-    const itemId = requireInserted(await insertMaintenanceRow(client, scooter, item));
+    const itemId = requireInserted(await insertMaintenanceRow(client, scooter, item), item.id);
     return getItem(client, viewer, scooter, itemId);
   });
 }

@@ -15,21 +15,21 @@ import {
 } from "../repositories/profile.repository";
 import type { Viewer } from "../repositories/session.repository";
 
-function rethrowAsApiError(error: unknown): never {
+function rethrowAsApiError(error: unknown, { handle, cityId }: UpdateProfileRequest): never {
   if (isConstraintViolation(error, "profiles_pkey")) {
     throw new ApiError("profile_exists", "the account has a profile");
   }
   if (isConstraintViolation(error, "profiles_handle_key")) {
-    throw new ApiError("handle_taken", "handle is in use");
+    throw new ApiError("handle_taken", `handle: ${handle} belongs to another profile`);
   }
   if (isConstraintViolation(error, "profiles_city_id_fkey")) {
-    throw new ApiError("validation_failed", "cityId: unknown city");
+    throw new ApiError("validation_failed", `cityId: unknown city ${cityId}`);
   }
   throw error;
 }
 
 export async function getOwnProfile({ pool }: Dependencies, viewer: Viewer): Promise<Profile> {
-  return requireFound(await findProfile(pool, viewer.id), "profile");
+  return requireFound(await findProfile(pool, viewer.id), `profile ${viewer.id}`);
 }
 
 export async function createProfile(
@@ -37,7 +37,9 @@ export async function createProfile(
   viewer: Viewer,
   request: CreateProfileRequest,
 ): Promise<Profile> {
-  await insertProfile(dependencies.pool, viewer.id, request).catch(rethrowAsApiError);
+  await insertProfile(dependencies.pool, viewer.id, request).catch((error) =>
+    rethrowAsApiError(error, request),
+  );
   return getOwnProfile(dependencies, viewer);
 }
 
@@ -46,7 +48,9 @@ export async function updateProfile(
   viewer: Viewer,
   changes: UpdateProfileRequest,
 ): Promise<Profile> {
-  await updateProfileFields(dependencies.pool, viewer.id, changes).catch(rethrowAsApiError);
+  await updateProfileFields(dependencies.pool, viewer.id, changes).catch((error) =>
+    rethrowAsApiError(error, changes),
+  );
   return getOwnProfile(dependencies, viewer);
 }
 

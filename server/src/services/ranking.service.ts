@@ -25,7 +25,7 @@ export async function addRideToRankings(client: PoolClient, ride: RideKey, cellI
 }
 
 /** Deletes a ride and leaves cells, leaderboard entries and the heat map as if it had never been uploaded. */
-export async function deleteRideFromRankings(client: PoolClient, ride: RideKey): Promise<void> {
+export async function deleteRideAndUpdateRankings(client: PoolClient, ride: RideKey): Promise<void> {
   const successorRideIds = await reassignCells(client, ride.ownerId, ride.id);
   const leaderboardIds = await ensureLeaderboards(client, [ride.id, ...successorRideIds]);
   await removeSharedCells(client, ride.id);

@@ -20,10 +20,10 @@ import {
 } from "../repositories/rideUpload.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { requirePro } from "./proAccess";
-import { deleteRideFromRankings, lockRiderRankings } from "./ranking.service";
+import { deleteRideAndUpdateRankings, lockRiderRankings } from "./ranking.service";
 
 export async function getRide({ pool }: Dependencies, viewer: Viewer, rideId: string): Promise<Ride> {
-  return requireFound(await findVisibleRide(pool, viewer.id, rideId), "ride");
+  return requireFound(await findVisibleRide(pool, viewer.id, rideId), `ride ${rideId}`);
 }
 
 export async function listRides(
@@ -45,7 +45,7 @@ export async function listRides(
 /** Throws not_found for another rider's ride, visible or not. */
 export async function requireOwnRide(db: Queryable, viewer: Viewer, rideId: string): Promise<RideUpload> {
   const ride = await findRideUpload(db, rideId);
-  return requireFound(ride?.ownerId === viewer.id ? ride : null, "ride");
+  return requireFound(ride?.ownerId === viewer.id ? ride : null, `ride ${rideId}`);
 }
 
 async function loadRecording(db: Queryable, ride: RideUpload): Promise<RideRecording> {
@@ -73,8 +73,8 @@ export function deleteRide({ pool }: Dependencies, viewer: Viewer, rideId: strin
   return runTransaction(pool, async (client) => {
     await lockRiderRankings(client, viewer.id);
     const ride = await findRideUpload(client, rideId);
-    if (ride && ride.ownerId !== viewer.id) throw new ApiError("not_found", "ride not found");
+    if (ride && ride.ownerId !== viewer.id) throw new ApiError("not_found", `ride ${rideId} not found`);
     await insertRideTombstone(client, viewer.id, rideId);
-    if (ride) await deleteRideFromRankings(client, ride);
+    if (ride) await deleteRideAndUpdateRankings(client, ride);
   });
 }

@@ -54,7 +54,7 @@ export async function createRide(
   return runTransaction(pool, async (client) => {
     await lockUndeletedRide(client, viewer, ride.id);
     if (!(await isScooterOwner(client, ride.scooterId, viewer.id))) {
-      throw new ApiError("not_found", "scooterId: scooter not found");
+      throw new ApiError("not_found", `scooterId: scooter ${ride.scooterId} not found`);
     }
 
     const isCreated = await insertRideUpload(client, viewer.id, ride);

@@ -67,7 +67,7 @@ export async function getRiderProfile(
   viewer: Viewer,
   profileId: string,
 ): Promise<RiderProfile> {
-  const rider = requireFound(await findRider(pool, viewer.id, profileId), "profile");
+  const rider = requireFound(await findRider(pool, viewer.id, profileId), `profile ${profileId}`);
   const [seasonRank, profileDetails] = await Promise.all([
     findSeasonRank(pool, profileId),
     getProfileDetails(pool, viewer, profileId),
@@ -82,7 +82,7 @@ export async function listProfileRides(
   query: PageQuery,
 ): Promise<Page<Ride>> {
   if (!(await canViewProfile(dependencies.pool, viewer.id, profileId))) {
-    throw new ApiError("not_found", "profile not found");
+    throw new ApiError("not_found", `profile ${profileId} not found`);
   }
   return listRides(dependencies, viewer, profileId, query);
 }

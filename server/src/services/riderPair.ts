@@ -14,10 +14,12 @@ export async function runPairTransaction<Result>(
   profileId: string,
   runQueries: (client: PoolClient) => Promise<Result>,
 ): Promise<Result> {
-  if (profileId === viewer.id) throw new ApiError("own_profile", "id: must be another rider's profile id");
+  if (profileId === viewer.id) {
+    throw new ApiError("own_profile", `id: ${profileId} is the viewer's own profile`);
+  }
   return runTransaction(pool, async (client) => {
     if (!(await lockProfilePair(client, viewer.id, profileId))) {
-      throw new ApiError("not_found", "profile not found");
+      throw new ApiError("not_found", `profile ${profileId} not found`);
     }
     return runQueries(client);
   });

@@ -49,7 +49,7 @@ export async function listScooters({ pool }: Dependencies, viewer: Viewer): Prom
 /** Throws not_found for a removed scooter and for another rider's. */
 export async function requireOwnScooter(db: Queryable, viewer: Viewer, scooterId: string): Promise<Scooter> {
   const scooters = await findScooters(db, viewer.id);
-  return requireFound(scooters.find((scooter) => scooter.id === scooterId) ?? null, "scooter");
+  return requireFound(scooters.find((scooter) => scooter.id === scooterId) ?? null, `scooter ${scooterId}`);
 }
 
 /** As requireOwnScooter, and throws pro_required for a scooter that a downgrade made read-only. */
@@ -65,7 +65,7 @@ export async function requireActiveScooter(
 
 async function requireKnownModel(db: Queryable, modelId: string): Promise<void> {
   if (!(await hasScooterModel(db, modelId))) {
-    throw new ApiError("validation_failed", "modelId: unknown model");
+    throw new ApiError("validation_failed", `modelId: unknown model ${modelId}`);
   }
 }
 
@@ -106,7 +106,7 @@ export function createScooter(
     }
     await requireKnownModel(client, request.modelId);
 
-    const scooterId = requireInserted(await insertScooter(client, viewer.id, request));
+    const scooterId = requireInserted(await insertScooter(client, viewer.id, request), request.id);
     const scooter = await requireOwnScooter(client, viewer, scooterId);
     for (const kind of STANDARD_KINDS) {
       await insertMaintenanceRow(client, scooter, { kind, name: null, ...DEFAULT_INTERVALS[kind] });
@@ -132,7 +132,7 @@ export function removeScooter({ pool }: Dependencies, viewer: Viewer, scooterId:
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     if (!(await isScooterOwner(client, scooterId, viewer.id))) {
-      throw new ApiError("not_found", "scooter not found");
+      throw new ApiError("not_found", `scooter ${scooterId} not found`);
     }
     await markScooterRemoved(client, scooterId);
     await deleteMaintenanceRowsByScooter(client, scooterId);

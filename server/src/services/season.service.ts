@@ -6,7 +6,7 @@ import {
   findCurrentSeason,
   findNextSeason,
   findPreviousSeason,
-  findSeasonFigures,
+  findRiderSeasonTotals,
   findWorldLeaderboardId,
   getSeasonTotals,
 } from "../repositories/season.repository";
@@ -36,11 +36,11 @@ export async function getSeasonRecap({ pool }: Dependencies, viewer: Viewer): Pr
 
   const leaderboardId = await findWorldLeaderboardId(pool, season.id);
   const board = { leaderboardId, metric: "distance" } as const;
-  const [totals, topEntries, ownEntry, ownFigures, badges] = await Promise.all([
+  const [totals, topEntries, ownEntry, ownTotals, badges] = await Promise.all([
     getSeasonTotals(pool, leaderboardId),
     findEntries(pool, board, { viewerId: viewer.id, after: null, limit: TOP_ENTRY_COUNT }),
     findRiderEntry(pool, board, viewer.id),
-    findSeasonFigures(pool, leaderboardId, viewer.id),
+    findRiderSeasonTotals(pool, leaderboardId, viewer.id),
     findEarnedBadges(pool, viewer.id),
   ]);
   return {
@@ -48,7 +48,7 @@ export async function getSeasonRecap({ pool }: Dependencies, viewer: Viewer): Pr
       season,
       totals,
       topEntries,
-      ownResult: ownEntry && ownFigures && { ...ownFigures, rank: ownEntry.rank },
+      ownResult: ownEntry && ownTotals && { ...ownTotals, rank: ownEntry.rank },
       badges: badges.filter((badge) => isInSeason(badge.earnedAt, season)),
     },
   };

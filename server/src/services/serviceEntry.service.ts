@@ -26,7 +26,7 @@ import { requireActiveScooter, requireOwnScooter } from "./scooter.service";
 const entryKeysetSchema = timeKeysetSchema.extend({ date: calendarDateSchema });
 
 async function requireOwnEntry(db: Queryable, viewer: Viewer, entryId: string): Promise<ServiceEntry> {
-  return requireFound(await findOwnServiceEntry(db, viewer.id, entryId), "service entry");
+  return requireFound(await findOwnServiceEntry(db, viewer.id, entryId), `service entry ${entryId}`);
 }
 
 export async function getServiceLog(
@@ -59,7 +59,7 @@ export function createServiceEntry(
     if (existingEntry?.scooterId === scooterId) {
       return updateServiceEntryRow(client, existingEntry.id, request);
     }
-    return requireInserted(await insertServiceEntry(client, scooterId, request));
+    return requireInserted(await insertServiceEntry(client, scooterId, request), request.id);
   });
 }
 

@@ -8,7 +8,7 @@ import { findTerritoryJson } from "../repositories/territory.repository";
 import { requirePro } from "./proAccess";
 
 export async function getTerritoryJson({ pool }: Dependencies, viewer: Viewer): Promise<string> {
-  return requireFound(await findTerritoryJson(pool, viewer.id), "profile");
+  return requireFound(await findTerritoryJson(pool, viewer.id), `profile ${viewer.id}`);
 }
 
 export async function getHeatMap(

@@ -16,8 +16,8 @@ import { recordNewVolt } from "./activity.service";
 
 /** Returns the id of the ride's owner. Throws not_found for an invisible ride and own_ride for the viewer's. */
 async function authorizeVolt(db: Queryable, viewer: Viewer, rideId: string): Promise<string> {
-  const ownerId = requireFound(await findVisibleRideOwnerId(db, viewer.id, rideId), "ride");
-  if (ownerId === viewer.id) throw new ApiError("own_ride", "the ride's owner cannot give it a volt");
+  const ownerId = requireFound(await findVisibleRideOwnerId(db, viewer.id, rideId), `ride ${rideId}`);
+  if (ownerId === viewer.id) throw new ApiError("own_ride", `ride ${rideId} belongs to the viewer`);
   return ownerId;
 }
 
@@ -25,7 +25,7 @@ export function giveVolt({ pool }: Dependencies, viewer: Viewer, rideId: string)
   return runTransaction(pool, async (client) => {
     const ownerId = await authorizeVolt(client, viewer, rideId);
     if (!(await lockProfilePair(client, viewer.id, ownerId))) {
-      throw new ApiError("not_found", "ride not found");
+      throw new ApiError("not_found", `ride ${rideId} not found`);
     }
     // A block or a deletion can have committed while this transaction waited for the locks.
     await authorizeVolt(client, viewer, rideId);
@@ -52,7 +52,7 @@ export async function listVoltGivers(
   rideId: string,
   { cursor, limit }: PageQuery,
 ): Promise<VoltGiverPage> {
-  const ride = requireFound(await findVisibleRide(pool, viewer.id, rideId), "ride");
+  const ride = requireFound(await findVisibleRide(pool, viewer.id, rideId), `ride ${rideId}`);
   const after = decodeCursor(timeKeysetSchema, cursor);
   const rows = await findVoltGivers(pool, { viewerId: viewer.id, rideId, after, limit: limit + 1 });
   const page = createPage(rows, limit, (giver) => ({ time: giver.givenAt, id: giver.id }));

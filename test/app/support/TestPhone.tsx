@@ -76,7 +76,7 @@ export class TestPhone {
 
   /** Process death: timers and subscriptions end, and nothing more is written. */
   killApp() {
-    if (this.services.session.store.getState().status === "signedIn") this.rider.stopQueues();
+    if (this.services.session.store.getState().status === "signedIn") this.rider.stopServices();
     cleanup();
     // Clearing the timers also resets the fake clock.
     const nowMs = Date.now();

@@ -3,8 +3,8 @@ import path from "node:path";
 import { deriveDatabaseUrl } from "@kickwatt/dev/server/databases";
 import { defineConfig } from "@playwright/test";
 
-const API_PORT = "3100";
-const METRO_PORT = "8181";
+const API_PORT = process.env.TEST_API_PORT ?? "3100";
+const METRO_PORT = process.env.TEST_METRO_PORT ?? "8181";
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {

@@ -4,7 +4,7 @@ import type { Size } from "./projection";
 const LINE_SPACING = 44;
 const SLOPE = 0.22;
 
-/** A decorative slanted grid that gives a map without tiles a ground. */
+/** A decorative slanted grid as the background of a map without tiles. */
 export function MapGrid({ width, height, color }: Size & { color: string }) {
   const commands: string[] = [];
   for (let x = -height * SLOPE; x < width; x += LINE_SPACING) {

@@ -19,7 +19,7 @@ import {
 } from "./projection";
 
 /** Shapes are projected with the settled camera. During a gesture, one transform moves them to the live camera. */
-function createRestingCameras(camera: Camera) {
+function createIdleCameraState(camera: Camera) {
   return { settled: camera, live: camera };
 }
 
@@ -34,12 +34,12 @@ function MapCanvas({
   markers,
 }: MapViewProps & { size: Size }) {
   const { colors } = useTheme();
-  const [cameras, setCameras] = useState(() => createRestingCameras(fitCamera(initialRegion, size)));
+  const [cameras, setCameras] = useState(() => createIdleCameraState(fitCamera(initialRegion, size)));
 
   const [appliedTargetRegion, setAppliedTargetRegion] = useState(targetRegion);
   if (targetRegion && targetRegion !== appliedTargetRegion) {
     setAppliedTargetRegion(targetRegion);
-    setCameras(createRestingCameras(fitCamera(targetRegion, size)));
+    setCameras(createIdleCameraState(fitCamera(targetRegion, size)));
   }
 
   const reportRegion = useEffectEvent((region: MapRegion) => onRegionChange?.(region));
@@ -49,7 +49,7 @@ function MapCanvas({
 
   const moveCamera = (move: (camera: Camera) => Camera) =>
     setCameras(({ settled, live }) => ({ settled, live: move(live) }));
-  const settleCamera = () => setCameras(({ live }) => createRestingCameras(live));
+  const settleCamera = () => setCameras(({ live }) => createIdleCameraState(live));
 
   const panGesture = Gesture.Pan()
     .enabled(isInteractive)

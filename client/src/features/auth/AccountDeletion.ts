@@ -18,8 +18,8 @@ export async function verifySession(api: ApiClient): Promise<void> {
 }
 
 /**
- * Keeps a record from before DELETE /account is sent until the phone is clean. With the record, a later 401 stands
- * in for a lost response, and a cleanup that process death interrupted continues at the next launch.
+ * Keeps a record from before DELETE /account is sent until the local data is deleted. With the record, a later 401
+ * confirms a deletion whose response was lost, and a cleanup that process death interrupted continues at the next launch.
  */
 export class AccountDeletion {
   private record: DeletionRecord | null = null;

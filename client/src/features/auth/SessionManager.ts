@@ -22,7 +22,7 @@ export interface RiderSession extends RiderServices {
   uploadQueue: UploadQueue;
   voltQueue: VoltQueue;
   /** Queued requests stay stored for the rider's next sign-in. */
-  stopQueues(): void;
+  stopServices(): void;
   deleteQueryCache(): Promise<void>;
 }
 
@@ -171,7 +171,7 @@ export class SessionManager {
   private async closeSession(reason: SignOutReason): Promise<void> {
     const rider = this.getRider();
     this.store.setState({ status: "signedOut", reason }, true);
-    rider?.stopQueues();
+    rider?.stopServices();
     if (reason === "accountDeleted") await this.deletion.confirmDeletion();
     await deleteStoredSession(this.dependencies.sessionTokenStore);
     await rider?.deleteQueryCache();

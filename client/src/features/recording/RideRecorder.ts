@@ -20,7 +20,7 @@ export class RideRecorder {
   private readonly tracker: LocationTracker;
   private session: RecordingSession | null = null;
   private stopSampling: (() => void) | null = null;
-  private wasOverAtLastCheck = false;
+  private hadFinishReasonAtLastCheck = false;
   private readonly mutex = new Mutex();
 
   constructor(private readonly dependencies: RecorderDependencies) {
@@ -137,8 +137,9 @@ export class RideRecorder {
 
       // Two checks must agree, which leaves the next fixes time to reveal a jump of the phone's clock.
       const finishReason = session.ride.getFinishReason(this.dependencies.getNowMs());
-      if (finishReason && this.wasOverAtLastCheck) await this.finishAutomatically(session, finishReason);
-      else this.wasOverAtLastCheck = finishReason !== null;
+      if (finishReason && this.hadFinishReasonAtLastCheck) {
+        await this.finishAutomatically(session, finishReason);
+      } else this.hadFinishReasonAtLastCheck = finishReason !== null;
     });
   }
 
@@ -168,7 +169,7 @@ export class RideRecorder {
       unsubscribeMotion();
       for (const timer of timers) clearInterval(timer);
     };
-    this.wasOverAtLastCheck = false;
+    this.hadFinishReasonAtLastCheck = false;
     this.session = session;
     return session;
   }

@@ -1,7 +1,7 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { DAY_MS } from "@kickwatt/core/units/conversions";
 import { matchQuery } from "@tanstack/react-query";
-import { isFinalRefusal } from "../../api/ApiClient";
+import { isNonRetryableError } from "../../api/ApiClient";
 import { flattenPages } from "../../api/paging";
 import { subscribeToQueryData } from "../../api/queryClient";
 import type { RiderServices } from "../../services/useRider";
@@ -50,7 +50,7 @@ export function startRideReconciliation(dependencies: Dependencies): () => void 
     },
   );
   const unsubscribeDetails = queryClient.getQueryCache().subscribe(({ query }) => {
-    if (!isFinalRefusal(query.state.error) || !matchQuery({ queryKey: rideKeys.details }, query)) return;
+    if (!isNonRetryableError(query.state.error) || !matchQuery({ queryKey: rideKeys.details }, query)) return;
     const [, rideId] = query.queryKey;
     reconcileMissingRide(rideId).catch(crashReporter.reportError);
   });

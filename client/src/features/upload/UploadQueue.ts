@@ -1,7 +1,7 @@
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { Mutex } from "async-mutex";
-import { hasErrorCode, isFinalRefusal, type ApiClient } from "../../api/ApiClient";
+import { hasErrorCode, isNonRetryableError, type ApiClient } from "../../api/ApiClient";
 import { reportUnexpectedError, subscribeToRetryTriggers } from "../../api/backgroundRequests";
 import type { CrashReporter } from "../../ports/CrashReporter";
 import type { LocalRideRepository } from "../../services/localRides/LocalRideRepository";
@@ -176,7 +176,7 @@ export class UploadQueue {
 
   private async handleFailure(entry: QueueEntry, error: unknown): Promise<void> {
     const { localRides, profileId, crashReporter } = this.dependencies;
-    if (isFinalRefusal(error)) {
+    if (isNonRetryableError(error)) {
       if (hasErrorCode(error, "ride_deleted")) await localRides.deleteRide(profileId, entry.rideId);
       else await localRides.updateVerdict(entry.rideId, { status: "rejected", rejectReason: error.code });
       return this.completeEntry(entry);

@@ -1,7 +1,7 @@
 import { voltStateSchema } from "@kickwatt/core/schemas/volt";
 import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import { type QueryClient, type QueryKey } from "@tanstack/react-query";
-import { isFinalRefusal, type ApiClient } from "../../api/ApiClient";
+import { isNonRetryableError, type ApiClient } from "../../api/ApiClient";
 import { reportUnexpectedError, subscribeToRetryTriggers } from "../../api/backgroundRequests";
 import type { CrashReporter } from "../../ports/CrashReporter";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
@@ -115,7 +115,7 @@ export class VoltQueue {
         for (const queryKey of affectedQueryKeys) void queryClient.invalidateQueries({ queryKey });
       }
     } catch (error) {
-      if (!isFinalRefusal(error)) throw error;
+      if (!isNonRetryableError(error)) throw error;
       if (!this.removeIntent(rideId, intent)) return;
       showRefusalToast(intent, error);
       // The ride was deleted or hidden, so every list that holds it is out of date.

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { WidgetService } from "../../ports/WidgetService";
 
-/** Removes a rider's figures from the home screen widget. */
+/** Removes a rider's metrics from the home screen widget. */
 export function clearWidget(widgets: WidgetService): Promise<void> {
   return widgets.updateContent({
     caption: t("widget.signedOut", { ns: "entryPoints" }),

@@ -33,5 +33,5 @@ export interface RideSummary {
   metrics: RideMetrics;
   trimmedPolyline: string | null;
   /** True while another phone uploads the ride. Its metrics are then unknown and 0. */
-  isUploadingElsewhere?: boolean;
+  isUploadingFromOtherDevice?: boolean;
 }

@@ -16,7 +16,7 @@ interface ProUpsellProps {
   message: string;
 }
 
-/** Stands in place of a locked feature and leads to its Paywall. */
+/** Replaces a locked feature and leads to its Paywall. */
 export function ProUpsell({ feature, icon, title, message, children }: PropsWithChildren<ProUpsellProps>) {
   const { t } = useTranslation();
   return (

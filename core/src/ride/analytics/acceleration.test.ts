@@ -22,11 +22,11 @@ const HARD_STOP = [...createRamp(10.8), STANDSTILL];
 const NORMAL_STOP = [...createRamp(14.4, 7.2), STANDSTILL];
 
 test("measures the strongest acceleration", () => {
-  expect(analyzeLegs(DEPARTURE)?.maxAccelerationMs2).toBe(1.5);
+  expect(analyzeLegs(DEPARTURE)?.maxAccelerationMps2).toBe(1.5);
 });
 
 test("measures braking into the standstill that ends the ride", () => {
-  expect(analyzeLegs([...DEPARTURE, ...HARD_STOP])?.maxBrakingMs2).toBe(3);
+  expect(analyzeLegs([...DEPARTURE, ...HARD_STOP])?.maxBrakingMps2).toBe(3);
 });
 
 test("counts the stops at 3 m/s² and not the one at 2 m/s²", () => {
@@ -49,7 +49,7 @@ test.each([
   const steadyLeg = { seconds: 30, speedKmh: 20 };
   const legs = [steadyLeg, { seconds, speedKmh: 20, overrides: { speedMs } }, steadyLeg];
 
-  expect(analyzeLegs(legs)).toMatchObject({ maxAccelerationMs2: 0, maxBrakingMs2: 0, hardStopCount: 0 });
+  expect(analyzeLegs(legs)).toMatchObject({ maxAccelerationMps2: 0, maxBrakingMps2: 0, hardStopCount: 0 });
 });
 
 test("measures nothing across a gap", () => {
@@ -59,7 +59,7 @@ test("measures nothing across a gap", () => {
     { seconds: 30, speedKmh: 25 },
   ];
 
-  expect(analyzeLegs(legs)?.maxAccelerationMs2).toBe(0);
+  expect(analyzeLegs(legs)?.maxAccelerationMps2).toBe(0);
 });
 
 test("returns null without receiver speed", () => {

@@ -1,4 +1,5 @@
-import { KMH_PER_MS, roundToDecimals, SECOND_MS } from "../../units/conversions";
+import { KMH_PER_MPS, roundToDecimals, SECOND_MS } from "../../units/conversions";
+import { FixSequencer } from "../FixSequencer";
 import { exceedsMaxAcceleration } from "../interval";
 import { SpeedEstimator } from "../SpeedEstimator";
 import { MIN_GAP_SECONDS, MIN_INTERVAL_MS } from "../thresholds";
@@ -8,10 +9,10 @@ import { filterRecordingPoints, type RideRecording } from "../verifyRide";
 /** 2 s at 1 Hz. A single interval mostly measures the receiver's noise. */
 const MIN_WINDOW_MS = 2 * MIN_INTERVAL_MS;
 /** 18 km/h lost in 2 s, which a scooter that is limited to 20 km/h can still reach. */
-export const HARD_STOP_MS2 = 2.5;
+export const HARD_STOP_MPS2 = 2.5;
 /** The top speed is a 3 s mean, so a true single sample can exceed it slightly. */
 const TOP_SPEED_TOLERANCE_KMH = 5;
-/** Android reports an unknown speed as 0. It is no stop when the position moves on faster than this. */
+/** Android reports an unknown speed as 0. A 0 is ignored when the next interval is faster than this. */
 const FALSE_ZERO_SPEED_KMH = 10;
 
 export interface AccelerationSample {
@@ -19,14 +20,14 @@ export interface AccelerationSample {
   startTimeMs: number;
   endTimeMs: number;
   /** Negative while braking. */
-  accelerationMs2: number;
+  accelerationMps2: number;
 }
 
 export interface AccelerationAnalysis {
   samples: AccelerationSample[];
-  maxAccelerationMs2: number;
+  maxAccelerationMps2: number;
   /** A positive magnitude. */
-  maxBrakingMs2: number;
+  maxBrakingMps2: number;
   hardStopCount: number;
 }
 
@@ -38,13 +39,10 @@ function isContinuous(previous: SpeedSample, { interval, speedKmh }: SpeedSample
 
 function listSpeedSamples(recording: RideRecording): SpeedSample[] {
   const estimator = new SpeedEstimator();
-  const samples: SpeedSample[] = [];
-  for (const point of filterRecordingPoints(recording)) {
-    if (point.t - (samples.at(-1)?.point.t ?? -Infinity) >= MIN_INTERVAL_MS) {
-      samples.push(estimator.estimateSpeed(point));
-    }
-  }
-  return samples;
+  const sequencer = new FixSequencer(recording.manualPauses);
+  return filterRecordingPoints(recording)
+    .filter((point) => sequencer.classifyFix(point.t) !== "skip")
+    .map((point) => estimator.estimateSpeed(point));
 }
 
 /** Runs of consecutive receiver speeds. Displacement speed is a 5 s mean, which hides acceleration. */
@@ -76,20 +74,20 @@ function measureAccelerations(run: SpeedSample[]): AccelerationSample[] {
     if (!end) return [];
     const seconds = (end.point.t - start.point.t) / SECOND_MS;
     // Rounded as it is shown, so that the strongest braking and the hard-stop count agree.
-    const accelerationMs2 = roundToDecimals((end.speedKmh - start.speedKmh) / KMH_PER_MS / seconds, 1);
-    return { startTimeMs: start.point.t, endTimeMs: end.point.t, accelerationMs2 };
+    const accelerationMps2 = roundToDecimals((end.speedKmh - start.speedKmh) / KMH_PER_MPS / seconds, 1);
+    return { startTimeMs: start.point.t, endTimeMs: end.point.t, accelerationMps2 };
   });
 }
 
 /** Hard windows that overlap or touch belong to one stop. */
 function countHardStops(samples: AccelerationSample[]): number {
-  const hardSamples = samples.filter(({ accelerationMs2 }) => accelerationMs2 <= -HARD_STOP_MS2);
+  const hardSamples = samples.filter(({ accelerationMps2 }) => accelerationMps2 <= -HARD_STOP_MPS2);
   return hardSamples.filter(
     ({ startTimeMs }, index) => startTimeMs > (hardSamples[index - 1]?.endTimeMs ?? -Infinity),
   ).length;
 }
 
-/** Returns null when the recording has no consecutive receiver speeds. topSpeedKmh tells spikes from true speeds. */
+/** Returns null when the recording has no consecutive receiver speeds. Speeds above topSpeedKmh are excluded. */
 export function analyzeAcceleration(
   recording: RideRecording,
   topSpeedKmh: number,
@@ -98,8 +96,8 @@ export function analyzeAcceleration(
   if (samples.length === 0) return null;
   return {
     samples,
-    maxAccelerationMs2: samples.reduce((max, sample) => Math.max(max, sample.accelerationMs2), 0),
-    maxBrakingMs2: samples.reduce((max, sample) => Math.max(max, -sample.accelerationMs2), 0),
+    maxAccelerationMps2: samples.reduce((max, sample) => Math.max(max, sample.accelerationMps2), 0),
+    maxBrakingMps2: samples.reduce((max, sample) => Math.max(max, -sample.accelerationMps2), 0),
     hardStopCount: countHardStops(samples),
   };
 }

@@ -8,7 +8,7 @@ export interface ProfilePoint {
 /** About one point for every 3 pt of a chart's width. */
 const BUCKET_COUNT = 110;
 
-/** Averages points, in order of distance, within equal stretches. The result keeps their first and last distance. */
+/** Averages points, in order of distance, within equal segments. The result keeps their first and last distance. */
 function averageByDistance(points: ProfilePoint[]): ProfilePoint[] {
   const first = points[0];
   const last = points.at(-1);

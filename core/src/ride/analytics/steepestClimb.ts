@@ -4,7 +4,7 @@ import type { TrackSection } from "../types";
 export const MIN_CLIMB_LENGTH_M = 100;
 /** A smaller rise is within the error of GPS altitude. The elevation gain ignores it too. */
 export const MIN_CLIMB_RISE_M = 5;
-/** A stretch that needs longer to rise by MIN_CLIMB_RISE_M has a grade under 0.5%. */
+/** A segment that needs longer to rise by MIN_CLIMB_RISE_M has a grade under 0.5%. */
 const MAX_CLIMB_LENGTH_M = 1000;
 /** A receiver's first altitudes can be 40 m off, and they stay in the rolling mean for another 30 s. */
 const START_HOLDOFF_MS = 60 * SECOND_MS;
@@ -23,7 +23,7 @@ interface AltitudeSample {
   altitudeM: number;
 }
 
-/** The stretches between a section's stops and its points without altitude, each without its holdoff. */
+/** The segments between a section's stops and its points without altitude, each without its holdoff. */
 function listAltitudeRuns(section: TrackSection): AltitudeSample[][] {
   const runs: AltitudeSample[][] = [];
   let ignoredUntilMs = 0;
@@ -39,7 +39,7 @@ function listAltitudeRuns(section: TrackSection): AltitudeSample[][] {
   return runs;
 }
 
-/** For each sample of run, the shortest stretch from it that is long and high enough to be a climb. */
+/** For each sample of run, the shortest segment from it that is long and high enough to be a climb. */
 function listClimbs(run: AltitudeSample[]): Climb[] {
   return run.flatMap((start, startIndex) => {
     for (let endIndex = startIndex + 1; endIndex < run.length; endIndex++) {

@@ -1,11 +1,11 @@
-import { computeSpeedKmh, KMH_PER_MS, SECOND_MS } from "../../units/conversions";
+import { computeSpeedKmh, KMH_PER_MPS, SECOND_MS } from "../../units/conversions";
 import type { TrackSection } from "../types";
 import { listTrackSegments, type TrackSegment } from "./trackSegments";
 
 export const SUSTAINED_WINDOWS_SECONDS = [10, 60, 300] as const;
 
 function computeCoveredM({ speedKmh }: TrackSegment, durationMs: number): number {
-  return (speedKmh / KMH_PER_MS) * (durationMs / SECOND_MS);
+  return (speedKmh / KMH_PER_MPS) * (durationMs / SECOND_MS);
 }
 
 /** The mean speed of the window that ends with each segment, from the first full window on. */

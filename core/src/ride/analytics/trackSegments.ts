@@ -2,7 +2,7 @@ import { computeSpeedKmh } from "../../units/conversions";
 import { MIN_GAP_SECONDS } from "../thresholds";
 import type { TrackPoint, TrackSection } from "../types";
 
-/** The counted stretch between two consecutive track points. */
+/** The counted segment between two consecutive track points. */
 export interface TrackSegment {
   from: TrackPoint;
   to: TrackPoint;
@@ -11,13 +11,13 @@ export interface TrackSegment {
   speedKmh: number;
 }
 
-/** Speeds are capped at topSpeedKmh, so that a spike which the top speed ignores appears in no other figure. */
+/** Speeds are capped at topSpeedKmh, so that a spike which the top speed ignores appears in no other metric. */
 export function listTrackSegments(section: TrackSection, topSpeedKmh: number): TrackSegment[] {
   return section.flatMap((from, index) => {
     const to = section[index + 1];
     if (!to) return [];
     const movingSeconds = to.movingSeconds - from.movingSeconds;
-    // The speeds at the ends of a stop or a gap say nothing about the time between them.
+    // A segment that spans a stop or a gap uses its displacement speed.
     const isSampled = movingSeconds > 0 && movingSeconds < MIN_GAP_SECONDS;
     const speedKmh = isSampled
       ? (from.speedKmh + to.speedKmh) / 2

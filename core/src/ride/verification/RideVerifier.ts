@@ -1,11 +1,11 @@
 import type { RejectReason, RidePoint } from "../../schemas/ride";
-import { KMH_PER_MS } from "../../units/conversions";
+import { KMH_PER_MPS } from "../../units/conversions";
 import { getReceiverSpeedKmh } from "../interval";
 import { MAX_CORRECTION_M, MAX_SPEED_KMH, MIN_POINT_COUNT } from "../thresholds";
 import type { Interval, SpeedSample } from "../types";
 import { MedianSpeedMonitor } from "./MedianSpeedMonitor";
 import { SpeedStepDetector } from "./SpeedStepDetector";
-import { TeleportDetector } from "./PositionJumpDetector";
+import { PositionJumpDetector } from "./PositionJumpDetector";
 
 /** A receiver's first fixes are still converging, so no interval that touches one is checked. */
 const IGNORED_SAMPLE_COUNT = 3;
@@ -14,7 +14,7 @@ const IGNORED_SAMPLE_COUNT = 3;
 export class RideVerifier {
   private readonly receiverSpeed = new MedianSpeedMonitor();
   private readonly positionSpeed = new MedianSpeedMonitor();
-  private readonly teleport = new TeleportDetector();
+  private readonly positionJump = new PositionJumpDetector();
   private readonly speedStep = new SpeedStepDetector();
   private previousPoint: RidePoint | null = null;
   private sampleCount = 0;
@@ -28,7 +28,7 @@ export class RideVerifier {
     if (this.sampleCount <= IGNORED_SAMPLE_COUNT + 1) return;
 
     if (!previousPoint || !interval) {
-      for (const check of [this.receiverSpeed, this.positionSpeed, this.teleport, this.speedStep]) {
+      for (const check of [this.receiverSpeed, this.positionSpeed, this.positionJump, this.speedStep]) {
         check.clearHistory();
       }
       return;
@@ -37,7 +37,7 @@ export class RideVerifier {
     const receiverKmh = getReceiverSpeedKmh(point);
     if (receiverKmh !== null) this.receiverSpeed.addSpeed(receiverKmh, interval.seconds);
     this.positionSpeed.addSpeed(interval.speedKmh, interval.seconds);
-    this.teleport.addInterval(previousPoint, point, interval);
+    this.positionJump.addInterval(previousPoint, point, interval);
     this.speedStep.addInterval(interval);
     this.checkMedianSpeeds(interval);
   }
@@ -45,7 +45,7 @@ export class RideVerifier {
   /** pointCount is the number of stored points, including those that were skipped as outliers. */
   getRejectReason(pointCount: number, topSpeedKmh: number): RejectReason | null {
     if (pointCount < MIN_POINT_COUNT) return "too_few_points";
-    if (topSpeedKmh > MAX_SPEED_KMH || this.hasExcessiveSpeed || this.teleport.hasDetected) {
+    if (topSpeedKmh > MAX_SPEED_KMH || this.hasExcessiveSpeed || this.positionJump.hasDetected) {
       return "speed_too_high";
     }
     const hasExcessiveAcceleration =
@@ -60,7 +60,7 @@ export class RideVerifier {
     if (positionMedianKmh > MAX_SPEED_KMH) {
       this.overspeedDistanceM += Math.min(
         interval.distanceM,
-        (positionMedianKmh / KMH_PER_MS) * interval.seconds,
+        (positionMedianKmh / KMH_PER_MPS) * interval.seconds,
       );
     } else {
       this.overspeedDistanceM = 0;

@@ -1,10 +1,10 @@
-import { KMH_PER_MS } from "../../units/conversions";
+import { KMH_PER_MPS } from "../../units/conversions";
 import { exceedsMaxAcceleration } from "../interval";
 import type { Interval } from "../types";
 
 const STEADY_INTERVAL_COUNT = 5;
 const STEADY_RATIO = 0.1;
-const STEADY_TOLERANCE_KMH = 1 * KMH_PER_MS;
+const STEADY_TOLERANCE_KMH = 1 * KMH_PER_MPS;
 
 function hasSteadySpeed(intervals: Interval[]): boolean {
   const speedsKmh = intervals.map((interval) => interval.speedKmh);

@@ -6,7 +6,7 @@ function Placeholder({ className }: { className: string }) {
   return <View className={`rounded-full bg-track opacity-60 ${className}`} />;
 }
 
-/** The layout of a FeedRideCard: owner, route, three figures and the volt button. */
+/** The layout of a FeedRideCard: owner, route, three metrics and the volt button. */
 export function FeedCardSkeleton() {
   return (
     <Card className="gap-3">

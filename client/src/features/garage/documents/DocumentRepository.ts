@@ -9,7 +9,7 @@ export class DocumentRepository {
     private readonly profileId: string,
   ) {}
 
-  /** Oldest first, which keeps the pages of one paper in order. */
+  /** Oldest first, which keeps the pages of one document in order. */
   listDocuments(): Promise<LocalDocument[]> {
     return this.services.database.queryRows(
       localDocumentSchema,

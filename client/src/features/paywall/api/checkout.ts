@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { isFinalRefusal } from "../../../api/ApiClient";
+import { isNonRetryableError } from "../../../api/ApiClient";
 import { MEMORY_ONLY } from "../../../api/queryClient";
 import { useRider, type RiderServices } from "../../../services/useRider";
 import { useServices } from "../../../services/useServices";
@@ -35,7 +35,7 @@ async function purchaseProduct(
     const { isPro } = await submitReceipt(rider, result.receipt);
     return isPro ? "purchased" : "unconfirmed";
   } catch (error) {
-    if (isFinalRefusal(error)) throw error;
+    if (isNonRetryableError(error)) throw error;
     return "unconfirmed";
   }
 }

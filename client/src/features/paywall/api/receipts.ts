@@ -1,6 +1,6 @@
 import { entitlementResponseSchema, type EntitlementResponse } from "@kickwatt/core/schemas/entitlement";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { isFinalRefusal } from "../../../api/ApiClient";
+import { isNonRetryableError } from "../../../api/ApiClient";
 import type { RiderServices } from "../../../services/useRider";
 import { getProfileStorageKey } from "../../../storage/profileStorage";
 import { paywallKeys } from "./entitlement";
@@ -33,7 +33,7 @@ export async function submitReceipt(rider: RiderServices, receipt: string): Prom
     applyEntitlement(rider, response);
     return response;
   } catch (error) {
-    if (isFinalRefusal(error)) await removeStoredReceipt(rider, receipt);
+    if (isNonRetryableError(error)) await removeStoredReceipt(rider, receipt);
     throw error;
   }
 }

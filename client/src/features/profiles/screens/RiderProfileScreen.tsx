@@ -3,7 +3,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { isFinalRefusal } from "../../../api/ApiClient";
+import { isNonRetryableError } from "../../../api/ApiClient";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { QueryContent } from "../../../components/QueryContent";
@@ -22,7 +22,7 @@ export function RiderProfileScreen() {
   const { profileId: ownProfileId, queryClient } = useRider();
   const query = useRiderProfile(id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isMissing = isFinalRefusal(query.error);
+  const isMissing = isNonRetryableError(query.error);
   const rider = isMissing ? undefined : query.data;
 
   return (

@@ -6,7 +6,7 @@ import { showErrorToast } from "../../../components/showToast";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
 
-/** Covers its parent when the rider moves off during a manual pause. It is no sheet, so the speed stays in view. */
+/** Covers its parent when the rider starts moving during a manual pause. It is no sheet, so the speed stays in view. */
 export function ResumePrompt({ isLocked }: { isLocked: boolean }) {
   const { t } = useTranslation("recording", { keyPrefix: "resumePrompt" });
   const recorder = useRecorder();

@@ -23,7 +23,7 @@ function WakeLock() {
   return null;
 }
 
-/** The running ride: the gauge above the figures, or beside them in landscape. */
+/** The running ride: the gauge above the metrics, or beside them in landscape. */
 export function RideDashboard({ save, discard }: Pick<EndRideActions, "save" | "discard">) {
   const isFocused = useIsFocused();
   const playEffect = useHaptics();

@@ -9,7 +9,7 @@ import { useExceededSpeedAlert } from "../hooks/useExceededSpeedAlert";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useNewCellCount } from "../hooks/useNewCellCount";
 
-/** The one line under the gauge: whatever matters most at the moment. */
+/** The status message with the highest priority, under the gauge. */
 export function RideStatusLine() {
   const { t } = useTranslation("recording");
   const { units, formatSpeedLabel } = useFormatters();

@@ -41,7 +41,7 @@ describe("GPS state", () => {
     expect(ride.getSnapshot()).toMatchObject(expected);
   });
 
-  test("a display fix changes the readout and no figure", () => {
+  test("a display fix changes the readout and no metric", () => {
     const ride = createRide(MINUTE);
     const [fix] = ride.createFixes({ seconds: 1, speedKmh: 9 });
     ride.activeRide.addDisplayFix(fix, fix.t);
@@ -129,7 +129,7 @@ describe("finish reason", () => {
 });
 
 describe("batching", () => {
-  test("R8: 300 fixes in one batch give the same figures as one at a time", () => {
+  test("R8: 300 fixes in one batch give the same metrics as one at a time", () => {
     const legs = [MINUTE, { ...STOP, seconds: 60 }, { seconds: 180, speedKmh: 25 }];
     const batchedRide = new TestRide();
     batchedRide.deliverFixes(batchedRide.createFixes(...legs));
@@ -167,7 +167,7 @@ describe("batching", () => {
     fc.assert(property, { seed: 8, numRuns: 100 });
   }
 
-  test("a replay of the stored points shows the live figures", () => {
+  test("a replay of the stored points shows the live metrics", () => {
     checkRecordedRides((ride) => {
       const {
         distanceM,
@@ -192,7 +192,7 @@ describe("batching", () => {
   });
 
   test.each(["finishedAtMs", "lastMovedAtMs"] as const)(
-    "the server computes the live figures for a ride that ends at %s",
+    "the server computes the live metrics for a ride that ends at %s",
     (endField) => {
       checkRecordedRides(({ activeRide, storedPoints, timeMs }) => {
         const finishedRide = activeRide.finishRide(timeMs);

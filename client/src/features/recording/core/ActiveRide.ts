@@ -8,14 +8,14 @@ import { CellTracker } from "@kickwatt/core/territory/cells";
 import { HOUR_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { RunningRide } from "../../../services/localRides/localRide";
 import type { AutoFinishReason, LiveRide, RideState } from "./liveRide";
-import { MoveOffDetector } from "./PausedMovementDetector";
+import { PausedMovementDetector } from "./PausedMovementDetector";
 import { RideClock } from "./RideClock";
 import { SignalMonitor } from "./SignalMonitor";
 
 const MAX_IDLE_MS = HOUR_MS;
 const RECENT_SPLIT_SECONDS = 8;
 
-/** The running ride in memory. Replaying the stored points restores all of its figures. */
+/** The running ride in memory. Replaying the stored points restores all of its metrics. */
 export class ActiveRide {
   private readonly clock: RideClock;
   private readonly engine = new RideEngine();
@@ -24,7 +24,7 @@ export class ActiveRide {
   private readonly cells = new CellTracker();
   private manualPauses: ManualPause[] = [];
   /** Null outside a manual pause, and once the rider has answered the suggestion to resume. */
-  private moveOffDetector: MoveOffDetector | null = null;
+  private pausedMovement: PausedMovementDetector | null = null;
   private lastPointTimeMs: number;
 
   constructor(
@@ -72,25 +72,25 @@ export class ActiveRide {
     return { points, finishReason: null };
   }
 
-  /** Updates the readout and the chip, but no figure. addFixes receives the same fix later. */
+  /** Updates the readout and the chip, but no metric. addFixes receives the same fix later. */
   addDisplayFix(fix: RidePoint, deviceNowMs: number): void {
     const alignedFix = this.clock.alignImmediateFix(fix, deviceNowMs);
     if (alignedFix) this.displayFix(alignedFix);
   }
 
   setManuallyPaused(isPaused: boolean, deviceNowMs: number): void {
-    const nowMs = this.clock.getNowMs(deviceNowMs);
+    const nowMs = this.clock.advanceNowMs(deviceNowMs);
     if (isPaused && !this.findOpenPause()) this.startManualPause(nowMs);
     if (!isPaused && this.findOpenPause()) this.endManualPause(nowMs);
   }
 
   dismissResumeSuggestion(): void {
-    this.moveOffDetector = null;
+    this.pausedMovement = null;
   }
 
   /** Why the ride must finish itself, or null while it may go on. */
   getFinishReason(deviceNowMs: number): AutoFinishReason | null {
-    return this.getFinishReasonAt(this.clock.getNowMs(deviceNowMs));
+    return this.getFinishReasonAt(this.clock.advanceNowMs(deviceNowMs));
   }
 
   /** Counts the buffered fixes. The ride must not be used afterwards. */
@@ -99,14 +99,14 @@ export class ActiveRide {
     const result = this.engine.finishRide();
     return {
       result,
-      finishedAtMs: Math.min(this.clock.getNowMs(deviceNowMs), startedAtMs + MAX_RIDE_DURATION_MS),
+      finishedAtMs: Math.min(this.clock.advanceNowMs(deviceNowMs), startedAtMs + MAX_RIDE_DURATION_MS),
       lastMovedAtMs: result.sections.at(-1)?.at(-1)?.t ?? startedAtMs,
     };
   }
 
   createSnapshot(deviceNowMs: number, isAccelerometerAtRest: boolean): LiveRide {
     const { id, profileId, scooterId, startedAtMs } = this.ride;
-    const nowMs = this.clock.getNowMs(deviceNowMs);
+    const nowMs = this.clock.advanceNowMs(deviceNowMs);
     const { state, idleSinceMs } = this.getActivity(nowMs, isAccelerometerAtRest);
     const gpsState = this.signal.getState(nowMs);
     return {
@@ -120,7 +120,7 @@ export class ActiveRide {
       idleSeconds: Math.floor((nowMs - idleSinceMs) / SECOND_MS),
       speedKmh: gpsState === "good" ? this.getReadoutKmh(state) : null,
       pointCount: this.engine.pointCount,
-      isResumeSuggested: this.moveOffDetector?.hasDetected ?? false,
+      isResumeSuggested: this.pausedMovement?.hasDetected ?? false,
       recentSplits: {
         km: this.engine.findRecentSplit("km", RECENT_SPLIT_SECONDS),
         mi: this.engine.findRecentSplit("mi", RECENT_SPLIT_SECONDS),
@@ -141,12 +141,12 @@ export class ActiveRide {
     if (!hasUsableAccuracy(fix)) return;
     this.speedometer.addPoint(fix);
     const isInPause = fix.t > (this.findOpenPause()?.startedAtMs ?? Infinity);
-    if (isInPause) this.moveOffDetector?.addSpeed(fix.t, this.speedometer.getSpeedKmh() ?? 0);
+    if (isInPause) this.pausedMovement?.addSpeed(fix.t, this.speedometer.getSpeedKmh() ?? 0);
   }
 
   private startManualPause(startedAtMs: number): void {
     this.manualPauses = [...this.manualPauses, { startedAtMs, endedAtMs: null }];
-    this.moveOffDetector = new MoveOffDetector(startedAtMs, this.speedometer.getSpeedKmh() ?? 0);
+    this.pausedMovement = new PausedMovementDetector(startedAtMs, this.speedometer.getSpeedKmh() ?? 0);
     this.engine.addManualPause(startedAtMs);
     this.clock.advanceTo(startedAtMs);
   }
@@ -156,7 +156,7 @@ export class ActiveRide {
       ...pause,
       endedAtMs: pause.endedAtMs ?? endedAtMs,
     }));
-    this.moveOffDetector = null;
+    this.pausedMovement = null;
     this.speedometer.resetAutoPause(endedAtMs);
     this.clock.advanceTo(endedAtMs);
   }

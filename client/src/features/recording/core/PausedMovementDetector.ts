@@ -4,7 +4,7 @@ import { RESUME_DELAY_MS, RESUME_SPEED_KMH } from "@kickwatt/core/ride/threshold
 const BRAKING_ALLOWANCE_MS = 7000;
 
 /** Detects riding during one manual pause, by the thresholds that end an auto-pause. */
-export class MoveOffDetector {
+export class PausedMovementDetector {
   hasDetected = false;
   private lastSlowTimeMs: number;
 

@@ -8,7 +8,7 @@ import { TestRide, type ClockErrors } from "./testing/TestRide";
 const MINUTE: TrackLeg = { seconds: 60, speedKmh: 18 };
 const SECOND: TrackLeg = { seconds: 1, speedKmh: 18 };
 /** 120 fixes span 119 intervals of 5 m. */
-const TWO_MINUTE_FIGURES = { elapsedSeconds: 120, distanceM: 595, movingSeconds: 119, speedKmh: 18 };
+const TWO_MINUTE_METRICS = { elapsedSeconds: 120, distanceM: 595, movingSeconds: 119, speedKmh: 18 };
 const SET_BACK: ClockErrors = { deviceMs: -MINUTE_MS, fixMs: -MINUTE_MS };
 
 function createRideWithClockChange(clockErrors: ClockErrors): TestRide {
@@ -24,10 +24,10 @@ describe("a change of the phone's clock", () => {
     { description: "back 1 min while fixes keep GPS time", deviceMs: -MINUTE_MS, fixMs: 0 },
     { description: "forward 2 h with the fixes", deviceMs: 2 * HOUR_MS, fixMs: 2 * HOUR_MS },
     { description: "forward 2 h while fixes keep GPS time", deviceMs: 2 * HOUR_MS, fixMs: 0 },
-  ])("$description changes no figure", (clockErrors) => {
+  ])("$description changes no metric", (clockErrors) => {
     const ride = createRideWithClockChange(clockErrors);
     ride.rideLegs(MINUTE);
-    expect(ride.getSnapshot()).toMatchObject(TWO_MINUTE_FIGURES);
+    expect(ride.getSnapshot()).toMatchObject(TWO_MINUTE_METRICS);
   });
 
   test("R10: the elapsed time does not decrease", () => {
@@ -46,14 +46,14 @@ describe("a change of the phone's clock", () => {
     expect(result).toMatchObject({ rejectReason: null, metrics: { distanceM: 595 } });
   });
 
-  test("inside one batch changes no figure", () => {
+  test("inside one batch changes no metric", () => {
     const ride = createRideWithClockChange({ deviceMs: -HOUR_MS, fixMs: 0 });
     const fixes = ride
       .createFixes(MINUTE)
       .map((fix, index) => (index < 55 ? fix : { ...fix, t: fix.t - HOUR_MS }));
     ride.timeMs += MINUTE_MS;
     ride.deliverFixes(fixes);
-    expect(ride.getSnapshot()).toMatchObject(TWO_MINUTE_FIGURES);
+    expect(ride.getSnapshot()).toMatchObject(TWO_MINUTE_METRICS);
   });
 
   test("during a manual pause loses no fix after Resume", () => {

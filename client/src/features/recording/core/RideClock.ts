@@ -12,15 +12,15 @@ const MAX_SKEW_MS = 1500;
 const SKEW_CONFIRMATION_MS = 2000;
 const MAX_LAG_JITTER_MS = 800;
 /** Above this speed, two fixes that are one interval's travel apart cannot have a stop between them. */
-const MIN_CONTINUOUS_SPEED_MS = 3;
+const MIN_CONTINUOUS_SPEED_MPS = 3;
 /** The lower bound excludes a receiver that repeats its last position in a tunnel. */
 const CONTINUOUS_TRAVEL_SECONDS = { min: 0.3, max: 2 };
 
 function isForwardClockChange(previous: RidePoint, next: RidePoint): boolean {
-  const speedMs = Math.min(previous.speedMs ?? 0, next.speedMs ?? 0);
-  if (next.t - previous.t <= CLOCK_CHANGE_MS || speedMs <= MIN_CONTINUOUS_SPEED_MS) return false;
+  const speedMps = Math.min(previous.speedMs ?? 0, next.speedMs ?? 0);
+  if (next.t - previous.t <= CLOCK_CHANGE_MS || speedMps <= MIN_CONTINUOUS_SPEED_MPS) return false;
   if (!hasUsableAccuracy(previous) || !hasUsableAccuracy(next)) return false;
-  const travelSeconds = computeDistanceM(previous, next) / speedMs;
+  const travelSeconds = computeDistanceM(previous, next) / speedMps;
   return travelSeconds > CONTINUOUS_TRAVEL_SECONDS.min && travelSeconds < CONTINUOUS_TRAVEL_SECONDS.max;
 }
 
@@ -51,7 +51,8 @@ export class RideClock {
     return { fixOffsetMs: this.fixOffsetMs, clockOffsetMs: this.clockOffsetMs };
   }
 
-  getNowMs(deviceNowMs: number): number {
+  /** Advances ride time to the reading deviceNowMs of the phone's clock, and returns it. */
+  advanceNowMs(deviceNowMs: number): number {
     this.clockOffsetMs += Math.max(0, this.lastDeviceNowMs - deviceNowMs);
     this.clockOffsetMs = Math.max(this.clockOffsetMs, this.storedTimeMs - deviceNowMs);
     this.lastDeviceNowMs = deviceNowMs;
@@ -67,7 +68,7 @@ export class RideClock {
   /** Returns one batch of fixes in ride time, sorted. */
   alignFixes(fixes: RidePoint[], deviceNowMs: number): RidePoint[] {
     const sortedFixes = [...fixes].sort((a, b) => a.t - b.t);
-    const nowMs = this.getNowMs(deviceNowMs);
+    const nowMs = this.advanceNowMs(deviceNowMs);
     // A cached or redelivered fix is behind ride time too, but unlike a new fix it disagrees with the phone's clock.
     const currentFix = sortedFixes.find((fix) => Math.abs(deviceNowMs - fix.t) <= CLOCK_CHANGE_MS);
     const wasSetBack = currentFix && this.clockOffsetMs - this.fixOffsetMs > CLOCK_CHANGE_MS;
@@ -86,7 +87,7 @@ export class RideClock {
   /** Returns a fix that was delivered without delay in ride time, or null if it disagrees with ride time. */
   alignImmediateFix(fix: RidePoint, deviceNowMs: number): RidePoint | null {
     const alignedFix = this.shiftFix(fix);
-    if (Math.abs(this.getNowMs(deviceNowMs) - alignedFix.t) > MAX_SKEW_MS) return null;
+    if (Math.abs(this.advanceNowMs(deviceNowMs) - alignedFix.t) > MAX_SKEW_MS) return null;
     this.suspectedSkew = null;
     return alignedFix;
   }

@@ -21,7 +21,7 @@ export interface LiveRide extends RideMetrics {
   /** Null when no recent fix gives a speed. */
   speedKmh: number | null;
   pointCount: number;
-  /** True from when the rider moves off during a manual pause until they answer. */
+  /** True from when the rider starts moving during a manual pause until they answer. */
   isResumeSuggested: boolean;
   /** The kilometre and the mile that were completed in the last seconds. */
   recentSplits: Record<Units, Split | null>;

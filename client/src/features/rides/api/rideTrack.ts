@@ -33,7 +33,7 @@ export function deleteDownloadedPoints(responseCache: ResponseCache, rideId: str
 }
 
 /** Reads the points from this phone, or from the server for a ride that another phone recorded. */
-export function useRideTrack({ id, startedAtMs, endedAtMs, isUploadingElsewhere }: RideSummary) {
+export function useRideTrack({ id, startedAtMs, endedAtMs, isUploadingFromOtherDevice }: RideSummary) {
   const { localRides } = useServices();
   const rider = useRider();
   return useQuery({
@@ -48,7 +48,7 @@ export function useRideTrack({ id, startedAtMs, endedAtMs, isUploadingElsewhere 
         parseRideRecording(timeRange, await downloadPoints(rider, id));
       return { recording, ...verifyRide(recording) };
     },
-    enabled: !isUploadingElsewhere,
+    enabled: !isUploadingFromOtherDevice,
     // A failed download stays stale, so that a reconnect repeats it.
     staleTime: (query) => (query.state.data ? "static" : 0),
     ...MEMORY_ONLY,

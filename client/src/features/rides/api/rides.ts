@@ -1,6 +1,6 @@
 import { ridePageSchema, rideSchema } from "@kickwatt/core/schemas/ride";
 import { infiniteQueryOptions, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { isFinalRefusal, type ApiClient } from "../../../api/ApiClient";
+import { isNonRetryableError, type ApiClient } from "../../../api/ApiClient";
 import { CURSOR_PAGING } from "../../../api/paging";
 import type { HttpRequest } from "../../../ports/HttpClient";
 import { useRider } from "../../../services/useRider";
@@ -59,7 +59,7 @@ export function useServerRide(rideId: string, { isEnabled = true } = {}) {
     initialData: () => findRideInCachedList(queryClient, rideId),
     initialDataUpdatedAt: 0,
     refetchInterval: ({ state: { data: ride, error, dataUpdateCount, errorUpdateCount } }) => {
-      if (ride?.ownerId !== profileId || isFinalRefusal(error)) return false;
+      if (ride?.ownerId !== profileId || isNonRetryableError(error)) return false;
       const isIncomplete = ride.status === "uploading" || ride.weather === null;
       return isIncomplete && getPollDelayMs(dataUpdateCount + errorUpdateCount);
     },

@@ -5,7 +5,7 @@ import { Card } from "../../../components/Card";
 
 interface ReportCardProps {
   title: string;
-  /** A short figure beside the title. */
+  /** A short metric beside the title. */
   detail?: string;
   /** A sentence below the content. */
   caption?: string;

@@ -15,7 +15,7 @@ export function RideRow({ ride }: { ride: RideSummary }) {
   const { formatDistance, formatSpeedLabel, formatDayAndTime } = useFormatters();
   const { distanceM, movingSeconds, avgSpeedKmh } = ride.metrics;
   const startLabel = formatDayAndTime(ride.startedAtMs);
-  const distance = ride.isUploadingElsewhere ? { value: "–" } : formatDistance(distanceM);
+  const distance = ride.isUploadingFromOtherDevice ? { value: "–" } : formatDistance(distanceM);
 
   return (
     <PressableCard
@@ -33,7 +33,7 @@ export function RideRow({ ride }: { ride: RideSummary }) {
         </View>
         <AppText variant="caption">{startLabel}</AppText>
         <AppText variant="caption">
-          {ride.isUploadingElsewhere
+          {ride.isUploadingFromOtherDevice
             ? t("uploadingElsewhere.title")
             : `${formatDuration(movingSeconds)} · ${formatSpeedLabel(avgSpeedKmh)}`}
         </AppText>

@@ -23,7 +23,7 @@ function MarkerLegend({ markerId }: { markerId: keyof typeof MARKER_FILLS }) {
   );
 }
 
-/** Stands below the full-screen map, where it does not cover the map provider's logo. */
+/** Rendered below the full-screen map, where it does not cover the map provider's logo. */
 export function RouteLegendBar({ track }: { track: RideTrack }) {
   const { t } = useTranslation("rides");
   const padding = useContentPadding();

@@ -8,8 +8,8 @@ import { createSpeedPolylines } from "../core/speedPolylines";
 
 /** An interactive map can be zoomed, so it has more detail. A static one shifts the route up, clear of its legend. */
 const MODES = {
-  static: { stretchCount: 120, marginFactor: 1.5, shiftFraction: 0.06 },
-  interactive: { stretchCount: 800, marginFactor: 1.3, shiftFraction: 0 },
+  static: { segmentCount: 120, marginFactor: 1.5, shiftFraction: 0.06 },
+  interactive: { segmentCount: 800, marginFactor: 1.3, shiftFraction: 0 },
 };
 
 /** The start is a ring and the end is a disc. */
@@ -26,10 +26,10 @@ export function RouteMap({
   const { t } = useTranslation("rides");
   const { MapView } = useServices();
   const { colors } = useTheme();
-  const { stretchCount, marginFactor, shiftFraction } = MODES[mode];
+  const { segmentCount, marginFactor, shiftFraction } = MODES[mode];
   const polylines = useMemo(
-    () => createSpeedPolylines(sections, metrics, stretchCount),
-    [sections, metrics, stretchCount],
+    () => createSpeedPolylines(sections, metrics, segmentCount),
+    [sections, metrics, segmentCount],
   );
 
   const coordinates = polylines.flatMap((polyline) => polyline.coordinates);

@@ -50,7 +50,7 @@ export function SplitsCard({ splits }: { splits: Split[] }) {
       ...labels,
       value: split.avgSpeedKmh,
       tone: split === fastestSplit ? "volt" : "primary",
-      figures: [formatSpeed(split.avgSpeedKmh), { value: formatDuration(split.seconds) }],
+      quantities: [formatSpeed(split.avgSpeedKmh), { value: formatDuration(split.seconds) }],
     };
   }
 

@@ -11,11 +11,11 @@ function summarizeServerRide(ride: Ride): RideSummary {
     rejectReason: ride.rejectReason,
     metrics: rideMetricsSchema.parse(ride),
     trimmedPolyline: ride.trimmedPolyline,
-    isUploadingElsewhere: ride.status === "uploading",
+    isUploadingFromOtherDevice: ride.status === "uploading",
   };
 }
 
-/** Newest first. The server's version of a ride wins once it has a verdict; before that it has no figures. */
+/** Newest first. The server's version of a ride wins once it has a verdict; before that it has no metrics. */
 export function mergeRides(localRides: RideSummary[], serverRides: Ride[]): RideSummary[] {
   const ridesById = new Map(localRides.map((ride) => [ride.id, ride]));
   for (const ride of serverRides) {

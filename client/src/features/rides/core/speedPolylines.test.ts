@@ -26,7 +26,7 @@ test("breaks the line at a manual pause", () => {
   expect(createPolylines([{ seconds: 180, speedKmh: 20 }], [pause])).toHaveLength(2);
 });
 
-test("draws a straight 100 km ride with one vertex for each stretch", () => {
+test("draws a straight 100 km ride with one vertex for each segment", () => {
   const [polyline] = createPolylines([{ seconds: 14_400, speedKmh: 25 }]);
 
   expect(polyline?.coordinates).toHaveLength(101);

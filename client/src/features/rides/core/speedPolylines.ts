@@ -9,7 +9,7 @@ const STROKE_WIDTH = 5;
 /** The map without tiles draws one path for each distinct colour. */
 const COLOR_STEP_COUNT = 18;
 const MIN_TOLERANCE_M = 1;
-/** The simplification tolerance, as a fraction of a stretch's length. */
+/** The simplification tolerance, as a fraction of a segment's length. */
 const TOLERANCE_FRACTION = 0.05;
 
 /** A scooter mostly cruises near its top speed, so the scale spends most of its colours there. */
@@ -28,40 +28,40 @@ function getSpeedColor(speedKmh: number, topSpeedKmh: number): string {
   return mixColors(slowerColor, SPEED_COLORS[Math.ceil(position)] ?? slowerColor, position % 1);
 }
 
-/** Cuts section about every lengthM. A stretch starts with the last point of the one before it. */
-function splitIntoStretches(section: TrackSection, lengthM: number): TrackPoint[][] {
-  const stretches: TrackPoint[][] = [];
+/** Cuts section about every lengthM. A segment starts with the last point of the one before it. */
+function splitIntoSegments(section: TrackSection, lengthM: number): TrackPoint[][] {
+  const segments: TrackPoint[][] = [];
   let startIndex = 0;
   for (const [index, point] of section.entries()) {
     const isLongEnough = point.distanceM - (section[startIndex] ?? point).distanceM >= lengthM;
     if (index > 0 && (isLongEnough || index === section.length - 1)) {
-      stretches.push(section.slice(startIndex, index + 1));
+      segments.push(section.slice(startIndex, index + 1));
       startIndex = index;
     }
   }
-  return stretches;
+  return segments;
 }
 
 /**
- * Returns one line for each section. The route is cut into about stretchCount stretches that each have the colour of
+ * Returns one line for each section. The route is cut into about segmentCount segments that each have the colour of
  * their mean speed and are simplified separately, so that a straight road keeps its changes of speed.
  */
 export function createSpeedPolylines(
   sections: readonly TrackSection[],
   { distanceM, topSpeedKmh }: RideMetrics,
-  stretchCount: number,
+  segmentCount: number,
 ): MapPolyline[] {
-  const stretchLengthM = distanceM / stretchCount;
-  const toleranceM = Math.max(MIN_TOLERANCE_M, stretchLengthM * TOLERANCE_FRACTION);
+  const segmentLengthM = distanceM / segmentCount;
+  const toleranceM = Math.max(MIN_TOLERANCE_M, segmentLengthM * TOLERANCE_FRACTION);
 
   return sections
     .filter((section) => section.length > 1)
     .map((section, sectionIndex) => {
-      const vertices = splitIntoStretches(section, stretchLengthM).flatMap((stretch, stretchIndex) => {
-        const meanSpeedKmh = stretch.reduce((sum, point) => sum + point.speedKmh, 0) / stretch.length;
+      const vertices = splitIntoSegments(section, segmentLengthM).flatMap((segment, segmentIndex) => {
+        const meanSpeedKmh = segment.reduce((sum, point) => sum + point.speedKmh, 0) / segment.length;
         const color = getSpeedColor(meanSpeedKmh, topSpeedKmh);
-        return simplifyPath(stretch, toleranceM)
-          .slice(stretchIndex === 0 ? 0 : 1)
+        return simplifyPath(segment, toleranceM)
+          .slice(segmentIndex === 0 ? 0 : 1)
           .map(({ lat, lon }) => ({ coordinate: { lat, lon }, color }));
       });
       return {

@@ -1,5 +1,5 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
-import { isFinalRefusal } from "../../../api/ApiClient";
+import { isNonRetryableError } from "../../../api/ApiClient";
 import type { RideSummary } from "../../../services/localRides/localRide";
 import { useRider } from "../../../services/useRider";
 import { useDeletedRideIds } from "../../upload/hooks/useDeletedRideIds";
@@ -30,7 +30,7 @@ export function useRideLookup(rideId: string): RideLookup {
   const isOnServer = !isPending && !isDeleted && (!localRide || hasServerVerdict(localRide));
   const { data, error, refetch } = useServerRide(rideId, { isEnabled: isOnServer });
 
-  const isMissingOnServer = isFinalRefusal(error);
+  const isMissingOnServer = isNonRetryableError(error);
   const serverRide = isMissingOnServer ? null : (data ?? null);
   if (isDeleted) return { status: "notFound" };
   if (serverRide && serverRide.ownerId !== profileId) return { status: "otherRider", ride: serverRide };

@@ -35,7 +35,7 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
   const isChipInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_CHIP;
 
   function renderTab() {
-    if (ride.isUploadingElsewhere) {
+    if (ride.isUploadingFromOtherDevice) {
       return (
         <EmptyState
           icon={CloudUpload}

@@ -22,7 +22,9 @@ export function RidesScreen() {
     () => groupRidesByWeek(rides, loadedUntilMs).flatMap((week) => [week, ...week.rides]),
     [rides, loadedUntilMs],
   );
-  const pendingCount = rides.filter((ride) => ride.status === "pending" && !ride.isUploadingElsewhere).length;
+  const pendingCount = rides.filter(
+    (ride) => ride.status === "pending" && !ride.isUploadingFromOtherDevice,
+  ).length;
 
   return (
     <Screen>

@@ -11,7 +11,7 @@ import { ListRow } from "../../../../components/ListRow";
 import { Stat } from "../../../../components/Stat";
 import { useFormatters } from "../../../../services/useFormatters";
 
-/** "Top 80%" is no compliment, so the chip is for the upper half. */
+/** The percentile chip is shown only for the upper half of the board. */
 const MAX_SHOWN_PERCENTILE = 50;
 
 export function OwnResultCard({ result, riderCount }: { result: SeasonResult | null; riderCount: number }) {

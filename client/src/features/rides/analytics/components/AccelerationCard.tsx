@@ -14,8 +14,8 @@ export function AccelerationCard({ track: { recording, metrics } }: { track: Rid
   const analysis = useMemo(() => analyzeAcceleration(recording, metrics.topSpeedKmh), [recording, metrics]);
   if (!analysis) return <ReportCard title={t("title")} caption={t("missing")} />;
 
-  const formatAcceleration = (accelerationMs2: number) => ({
-    value: formatNumber(accelerationMs2, 1),
+  const formatAcceleration = (accelerationMps2: number) => ({
+    value: formatNumber(accelerationMps2, 1),
     unit: "m/s²",
   });
   return (
@@ -25,13 +25,13 @@ export function AccelerationCard({ track: { recording, metrics } }: { track: Rid
           className="flex-1"
           color="primary"
           label={t("maxAcceleration")}
-          {...formatAcceleration(analysis.maxAccelerationMs2)}
+          {...formatAcceleration(analysis.maxAccelerationMps2)}
         />
         <Stat
           className="flex-1"
           color="warning"
           label={t("maxBraking")}
-          {...formatAcceleration(analysis.maxBrakingMs2)}
+          {...formatAcceleration(analysis.maxBrakingMps2)}
         />
         <Stat className="flex-1" label={t("hardStops")} value={formatNumber(analysis.hardStopCount)} />
       </View>

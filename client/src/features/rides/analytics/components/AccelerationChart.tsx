@@ -1,5 +1,5 @@
 import {
-  HARD_STOP_MS2,
+  HARD_STOP_MPS2,
   type AccelerationAnalysis,
   type AccelerationSample,
 } from "@kickwatt/core/ride/analytics/acceleration";
@@ -20,13 +20,13 @@ const AXIS_HEIGHT = 20;
 function createBars(samples: AccelerationSample[]) {
   const startTimeMs = samples[0]?.startTimeMs ?? 0;
   const endTimeMs = samples.at(-1)?.endTimeMs ?? 0;
-  const bars = Array.from({ length: BAR_COUNT }, () => ({ accelerationMs2: 0, brakingMs2: 0 }));
+  const bars = Array.from({ length: BAR_COUNT }, () => ({ accelerationMps2: 0, brakingMps2: 0 }));
   for (const sample of samples) {
     const bar =
       bars[Math.floor(((sample.startTimeMs - startTimeMs) / (endTimeMs - startTimeMs)) * BAR_COUNT)];
     if (!bar) continue;
-    bar.accelerationMs2 = Math.max(bar.accelerationMs2, sample.accelerationMs2);
-    bar.brakingMs2 = Math.max(bar.brakingMs2, -sample.accelerationMs2);
+    bar.accelerationMps2 = Math.max(bar.accelerationMps2, sample.accelerationMps2);
+    bar.brakingMps2 = Math.max(bar.brakingMps2, -sample.accelerationMps2);
   }
   return { bars, startTimeMs, endTimeMs };
 }
@@ -37,10 +37,10 @@ export function AccelerationChart({ analysis }: { analysis: AccelerationAnalysis
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
   const { bars, startTimeMs, endTimeMs } = useMemo(() => createBars(analysis.samples), [analysis]);
-  const pixelsPerMs2 =
-    PLOT_HEIGHT / (analysis.maxAccelerationMs2 + Math.max(analysis.maxBrakingMs2, HARD_STOP_MS2));
-  const zeroY = analysis.maxAccelerationMs2 * pixelsPerMs2;
-  const hardStopY = zeroY + HARD_STOP_MS2 * pixelsPerMs2;
+  const pixelsPerMps2 =
+    PLOT_HEIGHT / (analysis.maxAccelerationMps2 + Math.max(analysis.maxBrakingMps2, HARD_STOP_MPS2));
+  const zeroY = analysis.maxAccelerationMps2 * pixelsPerMps2;
+  const hardStopY = zeroY + HARD_STOP_MPS2 * pixelsPerMps2;
   const labelY = PLOT_HEIGHT + AXIS_HEIGHT - 3;
 
   return (
@@ -48,21 +48,21 @@ export function AccelerationChart({ analysis }: { analysis: AccelerationAnalysis
       {(width) => (
         <>
           <Line x1={0} x2={width} y1={zeroY} y2={zeroY} stroke={colors.track} />
-          {bars.map(({ accelerationMs2, brakingMs2 }, index) => {
+          {bars.map(({ accelerationMps2, brakingMps2 }, index) => {
             const barProps = { x: (index * width) / BAR_COUNT, width: width / BAR_COUNT - BAR_GAP, rx: 2 };
             return (
               <G key={index}>
                 <Rect
                   {...barProps}
-                  y={zeroY - accelerationMs2 * pixelsPerMs2}
-                  height={accelerationMs2 * pixelsPerMs2}
+                  y={zeroY - accelerationMps2 * pixelsPerMps2}
+                  height={accelerationMps2 * pixelsPerMps2}
                   fill={colors.primary}
                 />
                 <Rect
                   {...barProps}
                   y={zeroY}
-                  height={brakingMs2 * pixelsPerMs2}
-                  fill={brakingMs2 >= HARD_STOP_MS2 ? colors.error : colors.warning}
+                  height={brakingMps2 * pixelsPerMps2}
+                  fill={brakingMps2 >= HARD_STOP_MPS2 ? colors.error : colors.warning}
                 />
               </G>
             );

@@ -20,7 +20,7 @@ export function SpeedZonesCard({ track: { sections, metrics } }: { track: RideTr
       label,
       accessibilityLabel: `${label} ${SPEED_UNITS[units]}`,
       value: seconds,
-      figures: [
+      quantities: [
         { value: formatNumber((seconds / metrics.movingSeconds) * 100), unit: "%" },
         { value: formatDuration(seconds) },
       ],

@@ -18,8 +18,8 @@ export function SustainedSpeedCard({ track: { sections, metrics } }: { track: Ri
         const label = t(`sustained.window.${windowSeconds}`);
         const speedKmh = computeSustainedSpeedKmh(sections, metrics.topSpeedKmh, windowSeconds);
         return speedKmh === null
-          ? { label, value: 0, figures: [], note: t("sustained.missing") }
-          : { label, value: speedKmh, figures: [formatSpeed(speedKmh)] };
+          ? { label, value: 0, quantities: [], note: t("sustained.missing") }
+          : { label, value: speedKmh, quantities: [formatSpeed(speedKmh)] };
       }),
     [sections, metrics, formatSpeed, t],
   );

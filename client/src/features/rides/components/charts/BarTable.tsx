@@ -15,38 +15,38 @@ export interface BarTableRow {
   /** The length of the bar, relative to the largest value of the table. */
   value: number;
   tone?: ColorToken;
-  figures: Quantity[];
-  /** Replaces the bar and the figures. */
+  quantities: Quantity[];
+  /** Replaces the bar and the quantities. */
   note?: string;
 }
 
-function estimateFigureWidth(figure: Quantity | undefined): number {
-  if (!figure) return 0;
-  const digitCount = figure.value.replace(/\D/g, "").length;
-  const unitWidth = figure.unit ? (figure.unit.length + 1) * CHARACTER_WIDTHS.unit : 0;
+function estimateFigureWidth(quantity: Quantity | undefined): number {
+  if (!quantity) return 0;
+  const digitCount = quantity.value.replace(/\D/g, "").length;
+  const unitWidth = quantity.unit ? (quantity.unit.length + 1) * CHARACTER_WIDTHS.unit : 0;
   return (
     digitCount * CHARACTER_WIDTHS.digit +
-    (figure.value.length - digitCount) * CHARACTER_WIDTHS.separator +
+    (quantity.value.length - digitCount) * CHARACTER_WIDTHS.separator +
     unitWidth
   );
 }
 
-/** Rows of a label, a bar and right-aligned figures. */
+/** Rows of a label, a bar and right-aligned quantities. */
 export function BarTable({ rows }: { rows: BarTableRow[] }) {
   const { fontScale } = useWindowDimensions();
   const maxValue = Math.max(...rows.map((row) => row.value));
   const labelWidth = Math.max(...rows.map((row) => row.label.length)) * CHARACTER_WIDTHS.label * fontScale;
-  const figureWidths = rows[0]?.figures.map(
-    (_, index) => Math.max(...rows.map((row) => estimateFigureWidth(row.figures[index]))) * fontScale,
+  const figureWidths = rows[0]?.quantities.map(
+    (_, index) => Math.max(...rows.map((row) => estimateFigureWidth(row.quantities[index]))) * fontScale,
   );
 
   return (
     <View className="gap-0.5">
-      {rows.map(({ label, accessibilityLabel = label, value, tone, figures, note }) => (
+      {rows.map(({ label, accessibilityLabel = label, value, tone, quantities, note }) => (
         <View
           key={accessibilityLabel}
           accessible
-          aria-label={`${accessibilityLabel}: ${note ?? figures.map(joinQuantity).join(", ")}`}
+          aria-label={`${accessibilityLabel}: ${note ?? quantities.map(joinQuantity).join(", ")}`}
           className="min-h-6 flex-row items-center gap-2.5"
         >
           <AppText variant="caption" style={{ minWidth: labelWidth }}>
@@ -59,9 +59,9 @@ export function BarTable({ rows }: { rows: BarTableRow[] }) {
               <ProgressBar fraction={maxValue > 0 ? value / maxValue : 0} tone={tone} />
             )}
           </View>
-          {figures.map((figure, index) => (
+          {quantities.map((quantity, index) => (
             <View key={index} className="items-end" style={{ minWidth: figureWidths?.[index] }}>
-              <Figure size="small" {...figure} />
+              <Figure size="small" {...quantity} />
             </View>
           ))}
         </View>

@@ -4,7 +4,7 @@ import { listAxisTicks } from "../../core/axisTicks";
 import { ChartLabel } from "./ChartLabel";
 
 const STEP_COUNT = 4;
-/** No tick is drawn this close to the end, where the total distance stands. */
+/** No tick is drawn this close to the end, where the total distance is drawn. */
 const END_LABEL_WIDTH = 68;
 
 interface DistanceAxisProps {
