@@ -59,7 +59,7 @@ beforeEach(() => server.queryRows("DELETE FROM rate_limits"));
 
 test("the samples cover every route", () => {
   const routes = createApi(server.dependencies)
-    .router.stack.flatMap((layer) => layer.handle.stack ?? [])
+    .router.stack.filter((layer) => layer.route)
     .map(({ route }) => `${Object.keys(route.methods)[0].toUpperCase()} ${route.path}`);
 
   expect(Object.keys(ROUTE_SAMPLES).sort()).toEqual(routes.sort());

@@ -24,29 +24,39 @@ export function isNonRetryableError(error: unknown): error is ResponseError {
   return error.status >= 400 && error.status < 500 && !TEMPORARY_STATUSES.includes(error.status);
 }
 
-export interface ApiClient {
-  /** Resolves with the parsed body. Rejects with NetworkError, ResponseError or, for an unexpected body, ZodError. */
-  sendRequest<Schema extends z.ZodType>(
-    responseSchema: Schema,
-    request: Omit<HttpRequest, "sessionToken">,
-  ): Promise<z.infer<Schema>>;
-}
-
 interface ApiSession {
   sessionToken: string;
   onUnauthenticated: () => void;
 }
 
-/** Without session, requests carry no token. */
-export function createApiClient(http: HttpClient, session?: ApiSession): ApiClient {
-  return {
-    async sendRequest(responseSchema, request) {
-      const { status, body } = await http.sendRequest({ ...request, sessionToken: session?.sessionToken });
-      if (status >= 200 && status < 300) return responseSchema.parse(body);
+export class ApiClient {
+  /** Without session, requests carry no token. */
+  constructor(
+    private readonly http: HttpClient,
+    private session?: ApiSession,
+  ) {}
 
-      const error = new ResponseError(status, errorResponseSchema.safeParse(body).data?.error.code ?? null);
-      if (hasErrorCode(error, "unauthenticated")) session?.onUnauthenticated();
-      throw error;
-    },
-  };
+  /** sessionToken must belong to the same account, so that a queued request is never sent as another rider. */
+  replaceToken(sessionToken: string): void {
+    this.session &&= { ...this.session, sessionToken };
+  }
+
+  /** Resolves with the parsed body. Rejects with NetworkError, ResponseError or, for an unexpected body, ZodError. */
+  async sendRequest<Body>(
+    schema: z.ZodType<Body>,
+    request: Omit<HttpRequest, "sessionToken">,
+  ): Promise<Body> {
+    const { session } = this;
+    const { status, body } = await this.http.sendRequest({ ...request, sessionToken: session?.sessionToken });
+    if (status >= 200 && status < 300) return schema.parse(body);
+
+    const error = new ResponseError(status, errorResponseSchema.safeParse(body).data?.error.code ?? null);
+    // A 401 for a token that has since been replaced does not end the session.
+    if (hasErrorCode(error, "unauthenticated") && session === this.session) session?.onUnauthenticated();
+    throw error;
+  }
+
+  sendGet<Body>(schema: z.ZodType<Body>, path: string, query?: HttpRequest["query"]): Promise<Body> {
+    return this.sendRequest(schema, { method: "GET", path, query });
+  }
 }

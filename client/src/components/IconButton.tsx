@@ -16,7 +16,7 @@ export function IconButton({
   icon: Icon,
   accessibilityLabel,
   onPress,
-  color = "onSurface",
+  color = "onSurfaceVariant",
 }: IconButtonProps) {
   const { colors } = useTheme();
   return (

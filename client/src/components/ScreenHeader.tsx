@@ -32,6 +32,7 @@ export function ScreenHeader({
       <View className={`min-h-14 flex-row items-center py-1 pr-2 ${isLarge ? "gap-2 pl-4" : "gap-1 pl-2"}`}>
         {!isLarge && (
           <IconButton
+            color="onSurface"
             icon={navigation === "back" ? ChevronLeft : X}
             accessibilityLabel={t(navigation)}
             onPress={navigateBack}

@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { createApiClient } from "../api/ApiClient";
+import { ApiClient } from "../api/ApiClient";
 import { deleteLocalRiderData } from "../features/auth/deleteLocalRiderData";
 import { SessionManager } from "../features/auth/SessionManager";
 import { RideRecorder } from "../features/recording/RideRecorder";
@@ -32,7 +32,7 @@ export function createAppServices(device: DeviceServices): AppServices {
     device;
   const database = new LocalDatabase(device.openDatabase);
   const localRides = new LocalRideRepository(database);
-  const services: SharedServices = { ...device, publicApi: createApiClient(http), database, localRides };
+  const services: SharedServices = { ...device, publicApi: new ApiClient(http), database, localRides };
   const recorder = new RideRecorder({ location, motion, localRides, getNowMs, crashReporter });
   const session = new SessionManager({
     http,

@@ -27,10 +27,8 @@ export async function createRiderSession(
 ): Promise<RiderSession> {
   const profileId = profile.id;
   const queryClient = createQueryClient();
-  const deleteQueryCache = await persistQueryCache(
-    queryClient,
-    getProfileStorageKey(profileId, "queryCache"),
-  );
+  const cacheKey = getProfileStorageKey(profileId, "queryCache");
+  const deleteQueryCache = await persistQueryCache(queryClient, cacheKey);
   const settingsStore = await loadProfileStore(profileId, "settings", DEFAULT_SETTINGS);
   const profileStore = createStore(() => profile);
   const responseCache = new ResponseCache(database, profileId);
@@ -77,16 +75,7 @@ export async function createRiderSession(
     startDocumentCleanup(queryClient, new DocumentRepository({ database, photos }, profileId), crashReporter),
   ];
 
-  return {
-    profileId,
-    api,
-    queryClient,
-    responseCache,
-    profileStore,
-    settingsStore,
-    uploadQueue,
-    voltQueue,
-    deleteQueryCache,
-    stopServices: () => stopFunctions.forEach((stopService) => stopService()),
-  };
+  const rider = { profileId, api, queryClient, responseCache, profileStore, settingsStore };
+  const stopServices = () => stopFunctions.forEach((stopService) => stopService());
+  return { ...rider, uploadQueue, voltQueue, deleteQueryCache, stopServices };
 }

@@ -2,8 +2,8 @@ import { LANGUAGES, type Language } from "@kickwatt/core/schemas/auth";
 import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
-import { de } from "./locales/de";
-import { en } from "./locales/en";
+import * as de from "./locales/de";
+import * as en from "./locales/en";
 
 declare module "i18next" {
   interface CustomTypeOptions {

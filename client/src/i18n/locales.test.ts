@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { de } from "./locales/de";
-import { en } from "./locales/en";
+import * as de from "./locales/de";
+import * as en from "./locales/en";
 
 /** Maps each text's full key to the names of the values that it interpolates. */
 function listPlaceholdersByKey(node, key = "") {

@@ -6,58 +6,58 @@ import { createSessionGuard, requireProfile } from "../middleware/authentication
 import { createErrorHandler, MAX_BODY_BYTES, rejectUnknownRoute } from "../middleware/errorHandler";
 import { createRiderRateLimit } from "../middleware/rateLimits";
 import { createRequestLogger } from "../middleware/requestLogger";
-import { createAppLinkRouter } from "../routes/appLink.routes";
-import { createAuthRouter } from "../routes/auth.routes";
-import { createCityRouter } from "../routes/city.routes";
-import { createHealthRouter } from "../routes/health.routes";
-import { createProfileRouter } from "../routes/profile.routes";
-import { createRideRouter } from "../routes/ride.routes";
-import { createScooterRouter } from "../routes/scooter.routes";
-import { createScooterModelRouter } from "../routes/scooterModel.routes";
-import { createSeasonRouter } from "../routes/season.routes";
-import { createSessionRouter } from "../routes/session.routes";
-import { createSignInLinkRouter } from "../routes/signInLink.routes";
-import { createRiderRouter } from "../routes/rider.routes";
-import { createFollowRouter } from "../routes/follow.routes";
-import { createModerationRouter } from "../routes/moderation.routes";
-import { createFeedRouter } from "../routes/feed.routes";
-import { createVoltRouter } from "../routes/volt.routes";
-import { createActivityRouter } from "../routes/activity.routes";
-import { createBadgeRouter } from "../routes/badge.routes";
-import { createEntitlementRouter } from "../routes/entitlement.routes";
-import { createLeaderboardRouter } from "../routes/leaderboard.routes";
-import { createTerritoryRouter } from "../routes/territory.routes";
-import { createMaintenanceRouter } from "../routes/maintenance.routes";
-import { createServiceEntryRouter } from "../routes/serviceEntry.routes";
-import { createAccountRouter } from "../routes/account.routes";
+import { addAppLinkRoutes } from "../routes/appLink.routes";
+import { addAuthRoutes } from "../routes/auth.routes";
+import { addCityRoutes } from "../routes/city.routes";
+import { addHealthRoutes } from "../routes/health.routes";
+import { addProfileRoutes } from "../routes/profile.routes";
+import { addRideRoutes } from "../routes/ride.routes";
+import { addScooterRoutes } from "../routes/scooter.routes";
+import { addScooterModelRoutes } from "../routes/scooterModel.routes";
+import { addSeasonRoutes } from "../routes/season.routes";
+import { addSessionRoutes } from "../routes/session.routes";
+import { addSignInLinkRoutes } from "../routes/signInLink.routes";
+import { addRiderRoutes } from "../routes/rider.routes";
+import { addFollowRoutes } from "../routes/follow.routes";
+import { addModerationRoutes } from "../routes/moderation.routes";
+import { addFeedRoutes } from "../routes/feed.routes";
+import { addVoltRoutes } from "../routes/volt.routes";
+import { addActivityRoutes } from "../routes/activity.routes";
+import { addBadgeRoutes } from "../routes/badge.routes";
+import { addEntitlementRoutes } from "../routes/entitlement.routes";
+import { addLeaderboardRoutes } from "../routes/leaderboard.routes";
+import { addTerritoryRoutes } from "../routes/territory.routes";
+import { addMaintenanceRoutes } from "../routes/maintenance.routes";
+import { addServiceEntryRoutes } from "../routes/serviceEntry.routes";
+import { addAccountRoutes } from "../routes/account.routes";
 import type { Dependencies } from "./dependencies";
 
-const PUBLIC_ROUTERS = [createHealthRouter, createAuthRouter, createSignInLinkRouter, createAppLinkRouter];
+const PUBLIC_ROUTES = [addHealthRoutes, addAuthRoutes, addSignInLinkRoutes, addAppLinkRoutes];
 /** Need a session, and work before onboarding. */
-const ACCOUNT_ROUTERS = [
-  createSessionRouter,
-  createAccountRouter,
-  createCityRouter,
-  createProfileRouter,
-  createScooterModelRouter,
+const ACCOUNT_ROUTES = [
+  addSessionRoutes,
+  addAccountRoutes,
+  addCityRoutes,
+  addProfileRoutes,
+  addScooterModelRoutes,
 ];
 /** Need a session and a profile. */
-const RIDER_ROUTERS = [
-  createScooterRouter,
-  createRideRouter,
-  createSeasonRouter,
-  createRiderRouter,
-  createFollowRouter,
-  createModerationRouter,
-  createFeedRouter,
-  createVoltRouter,
-  createActivityRouter,
-  createBadgeRouter,
-  createEntitlementRouter,
-  createLeaderboardRouter,
-  createTerritoryRouter,
-  createMaintenanceRouter,
-  createServiceEntryRouter,
+const RIDER_ROUTES = [
+  addScooterRoutes,
+  addRideRoutes,
+  addSeasonRoutes,
+  addRiderRoutes,
+  addFollowRoutes,
+  addModerationRoutes,
+  addFeedRoutes,
+  addVoltRoutes,
+  addActivityRoutes,
+  addBadgeRoutes,
+  addEntitlementRoutes,
+  addLeaderboardRoutes,
+  addTerritoryRoutes,
+  addMaintenanceRoutes,
+  addServiceEntryRoutes,
 ];
 
 /**
@@ -85,11 +85,11 @@ export function createApi(dependencies: Dependencies): Express {
     next();
   });
 
-  api.use(PUBLIC_ROUTERS.map((createRouter) => createRouter(dependencies)));
+  for (const addRoutes of PUBLIC_ROUTES) addRoutes(api, dependencies);
   api.use(createSessionGuard(dependencies), createRiderRateLimit(dependencies));
-  api.use(ACCOUNT_ROUTERS.map((createRouter) => createRouter(dependencies)));
+  for (const addRoutes of ACCOUNT_ROUTES) addRoutes(api, dependencies);
   api.use(requireProfile);
-  api.use(RIDER_ROUTERS.map((createRouter) => createRouter(dependencies)));
+  for (const addRoutes of RIDER_ROUTES) addRoutes(api, dependencies);
 
   api.use(rejectUnknownRoute, createErrorHandler(dependencies));
   return api;

@@ -1,3 +1,5 @@
+import { idParamsSchema } from "@kickwatt/core/schemas/common";
+import type { Request } from "express";
 import type { z } from "zod";
 import { ApiError } from "./ApiError";
 
@@ -11,4 +13,8 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map((issue) => `${issue.path.join(".") || "body"}: ${issue.message}`);
   throw new ApiError("validation_failed", issues.join("; "));
+}
+
+export function parseIdParam(request: Request): string {
+  return parseInput(idParamsSchema, request.params).id;
 }

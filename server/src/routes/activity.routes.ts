@@ -1,14 +1,12 @@
 import { markReadRequestSchema } from "@kickwatt/core/schemas/activity";
 import { pageQuerySchema } from "@kickwatt/core/schemas/common";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { getUnreadActivity, listActivity, markActivityRead } from "../services/activity.service";
 
-export function createActivityRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addActivityRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/activity", async (request, response) => {
     const page = parseInput(pageQuerySchema, request.query);
     response.json(await listActivity(dependencies, getViewer(request), page));
@@ -23,6 +21,4 @@ export function createActivityRouter(dependencies: Dependencies): Router {
     await markActivityRead(dependencies, getViewer(request), readUntil);
     response.status(204).end();
   });
-
-  return router;
 }

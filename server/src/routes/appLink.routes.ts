@@ -1,6 +1,6 @@
 import { createStartLinkPath } from "@kickwatt/core/links/startLink";
 import { idSchema } from "@kickwatt/core/schemas/common";
-import { Router } from "express";
+import type { Router } from "express";
 import { z } from "zod";
 import type { Dependencies } from "../composition/dependencies";
 import { requireFound } from "../http/ApiError";
@@ -22,9 +22,7 @@ const START_TEXTS = {
 const startLinkQuerySchema = z.object({ scooter: idSchema.optional() });
 
 /** The start link's page, and the files with which each platform hands /link/* to the app. */
-export function createAppLinkRouter({ environment }: Dependencies): Router {
-  const router = Router();
-
+export function addAppLinkRoutes(router: Router, { environment }: Dependencies): void {
   router.get("/link/start", (request, response) => {
     const { scooter } = parseInput(startLinkQuerySchema, request.query);
     const language = getLanguage(request);
@@ -50,6 +48,4 @@ export function createAppLinkRouter({ environment }: Dependencies): Router {
     };
     response.json([{ relation: ["delegate_permission/common.handle_all_urls"], target }]);
   });
-
-  return router;
 }

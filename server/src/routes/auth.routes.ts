@@ -3,14 +3,13 @@ import {
   passwordSignInRequestSchema,
   verifyRequestSchema,
 } from "@kickwatt/core/schemas/auth";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { createAddressRateLimit, createEmailRateLimit } from "../middleware/rateLimits";
 import { sendSignInMail, signInByEmail, signInByPassword } from "../services/auth.service";
 
-export function createAuthRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addAuthRoutes(router: Router, dependencies: Dependencies): void {
   const addressRateLimit = createAddressRateLimit(dependencies);
   const mailRateLimit = createEmailRateLimit(dependencies, "mailByEmail");
   const passwordRateLimit = createEmailRateLimit(dependencies, "passwordByEmail");
@@ -29,6 +28,4 @@ export function createAuthRouter(dependencies: Dependencies): Router {
       await signInByPassword(dependencies, parseInput(passwordSignInRequestSchema, request.body)),
     );
   });
-
-  return router;
 }

@@ -1,14 +1,11 @@
 import { markCelebratedRequestSchema } from "@kickwatt/core/schemas/badge";
-import { idParamsSchema } from "@kickwatt/core/schemas/common";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { parseInput } from "../http/parseInput";
+import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { listAchievements, listProfileBadges, markBadgesCelebrated } from "../services/badge.service";
 
-export function createBadgeRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addBadgeRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/achievements", async (request, response) => {
     response.json(await listAchievements(dependencies, getViewer(request)));
   });
@@ -20,9 +17,6 @@ export function createBadgeRouter(dependencies: Dependencies): Router {
   });
 
   router.get("/profiles/:id/badges", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await listProfileBadges(dependencies, getViewer(request), id));
+    response.json(await listProfileBadges(dependencies, getViewer(request), parseIdParam(request)));
   });
-
-  return router;
 }

@@ -1,13 +1,11 @@
 import { receiptRequestSchema } from "@kickwatt/core/schemas/entitlement";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { getEntitlement, redeemReceipt } from "../services/entitlement.service";
 
-export function createEntitlementRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addEntitlementRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/entitlement", async (request, response) => {
     response.json(await getEntitlement(dependencies, getViewer(request)));
   });
@@ -16,6 +14,4 @@ export function createEntitlementRouter(dependencies: Dependencies): Router {
     const { receipt } = parseInput(receiptRequestSchema, request.body);
     response.json(await redeemReceipt(dependencies, getViewer(request), receipt));
   });
-
-  return router;
 }

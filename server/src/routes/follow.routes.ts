@@ -1,8 +1,7 @@
-import { idParamsSchema } from "@kickwatt/core/schemas/common";
 import { acceptFollowerRequestSchema, followListQuerySchema } from "@kickwatt/core/schemas/follow";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { parseInput } from "../http/parseInput";
+import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import {
   acceptFollower,
@@ -12,22 +11,18 @@ import {
   unfollowRider,
 } from "../services/follow.service";
 
-export function createFollowRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addFollowRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/follows", async (request, response) => {
     const query = parseInput(followListQuerySchema, request.query);
     response.json(await listFollows(dependencies, getViewer(request), "outgoing", query));
   });
 
   router.put("/follows/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await followRider(dependencies, getViewer(request), id));
+    response.json(await followRider(dependencies, getViewer(request), parseIdParam(request)));
   });
 
   router.delete("/follows/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    await unfollowRider(dependencies, getViewer(request), id);
+    await unfollowRider(dependencies, getViewer(request), parseIdParam(request));
     response.status(204).end();
   });
 
@@ -37,16 +32,12 @@ export function createFollowRouter(dependencies: Dependencies): Router {
   });
 
   router.put("/followers/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const options = parseInput(acceptFollowerRequestSchema, request.body);
-    response.json(await acceptFollower(dependencies, getViewer(request), id, options));
+    response.json(await acceptFollower(dependencies, getViewer(request), parseIdParam(request), options));
   });
 
   router.delete("/followers/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    await removeFollower(dependencies, getViewer(request), id);
+    await removeFollower(dependencies, getViewer(request), parseIdParam(request));
     response.status(204).end();
   });
-
-  return router;
 }

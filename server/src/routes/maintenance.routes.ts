@@ -1,11 +1,10 @@
-import { idParamsSchema } from "@kickwatt/core/schemas/common";
 import {
   createCustomItemRequestSchema,
   maintenanceItemRequestSchema,
 } from "@kickwatt/core/schemas/maintenance";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { parseInput } from "../http/parseInput";
+import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import {
   createCustomItem,
@@ -15,36 +14,29 @@ import {
   updateMaintenanceItem,
 } from "../services/maintenance.service";
 
-export function createMaintenanceRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addMaintenanceRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/scooters/:id/maintenance", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await listMaintenanceItems(dependencies, getViewer(request), id));
+    response.json(await listMaintenanceItems(dependencies, getViewer(request), parseIdParam(request)));
   });
 
   router.post("/scooters/:id/maintenance", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const item = parseInput(createCustomItemRequestSchema, request.body);
-    response.status(201).json(await createCustomItem(dependencies, getViewer(request), id, item));
+    response
+      .status(201)
+      .json(await createCustomItem(dependencies, getViewer(request), parseIdParam(request), item));
   });
 
   router.put("/maintenance-items/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const item = parseInput(maintenanceItemRequestSchema, request.body);
-    response.json(await updateMaintenanceItem(dependencies, getViewer(request), id, item));
+    response.json(await updateMaintenanceItem(dependencies, getViewer(request), parseIdParam(request), item));
   });
 
   router.post("/maintenance-items/:id/done", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await markItemDone(dependencies, getViewer(request), id));
+    response.json(await markItemDone(dependencies, getViewer(request), parseIdParam(request)));
   });
 
   router.delete("/maintenance-items/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    await deleteCustomItem(dependencies, getViewer(request), id);
+    await deleteCustomItem(dependencies, getViewer(request), parseIdParam(request));
     response.status(204).end();
   });
-
-  return router;
 }

@@ -3,7 +3,7 @@ import {
   handleAvailabilityQuerySchema,
   updateProfileRequestSchema,
 } from "@kickwatt/core/schemas/profile";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
@@ -14,9 +14,7 @@ import {
   updateProfile,
 } from "../services/profile.service";
 
-export function createProfileRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addProfileRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/profile", async (request, response) => {
     response.json(await getOwnProfile(dependencies, getViewer(request)));
   });
@@ -35,6 +33,4 @@ export function createProfileRouter(dependencies: Dependencies): Router {
     const { handle } = parseInput(handleAvailabilityQuerySchema, request.query);
     response.json(await checkHandleAvailability(dependencies, getViewer(request), handle));
   });
-
-  return router;
 }

@@ -1,8 +1,7 @@
-import { idParamsSchema } from "@kickwatt/core/schemas/common";
 import { createScooterRequestSchema, updateScooterRequestSchema } from "@kickwatt/core/schemas/scooter";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { parseInput } from "../http/parseInput";
+import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import {
   createScooter,
@@ -12,9 +11,7 @@ import {
   updateScooter,
 } from "../services/scooter.service";
 
-export function createScooterRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addScooterRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/scooters", async (request, response) => {
     response.json(await listScooters(dependencies, getViewer(request)));
   });
@@ -25,21 +22,16 @@ export function createScooterRouter(dependencies: Dependencies): Router {
   });
 
   router.patch("/scooters/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const changes = parseInput(updateScooterRequestSchema, request.body);
-    response.json(await updateScooter(dependencies, getViewer(request), id, changes));
+    response.json(await updateScooter(dependencies, getViewer(request), parseIdParam(request), changes));
   });
 
   router.delete("/scooters/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    await removeScooter(dependencies, getViewer(request), id);
+    await removeScooter(dependencies, getViewer(request), parseIdParam(request));
     response.status(204).end();
   });
 
   router.get("/scooters/:id/discount-codes", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await listDiscountCodes(dependencies, getViewer(request), id));
+    response.json(await listDiscountCodes(dependencies, getViewer(request), parseIdParam(request)));
   });
-
-  return router;
 }

@@ -1,9 +1,9 @@
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { listScooterModels } from "../services/scooter.service";
 
-export function createScooterModelRouter(dependencies: Dependencies): Router {
-  return Router().get("/scooter-models", async (_request, response) => {
+export function addScooterModelRoutes(router: Router, dependencies: Dependencies): void {
+  router.get("/scooter-models", async (_request, response) => {
     response.json(await listScooterModels(dependencies));
   });
 }

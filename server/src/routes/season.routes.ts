@@ -1,11 +1,9 @@
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { getViewer } from "../middleware/authentication";
 import { getCurrentSeason, getSeasonRecap } from "../services/season.service";
 
-export function createSeasonRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addSeasonRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/seasons/current", async (request, response) => {
     response.json(await getCurrentSeason(dependencies, getViewer(request)));
   });
@@ -13,6 +11,4 @@ export function createSeasonRouter(dependencies: Dependencies): Router {
   router.get("/seasons/recap", async (request, response) => {
     response.json(await getSeasonRecap(dependencies, getViewer(request)));
   });
-
-  return router;
 }

@@ -1,11 +1,11 @@
-import { idParamsSchema, pageQuerySchema } from "@kickwatt/core/schemas/common";
+import { pageQuerySchema } from "@kickwatt/core/schemas/common";
 import {
   createServiceEntryRequestSchema,
   serviceEntryRequestSchema,
 } from "@kickwatt/core/schemas/serviceEntry";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { parseInput } from "../http/parseInput";
+import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import {
   createServiceEntry,
@@ -14,32 +14,26 @@ import {
   updateServiceEntry,
 } from "../services/serviceEntry.service";
 
-export function createServiceEntryRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addServiceEntryRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/scooters/:id/service-entries", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const pageQuery = parseInput(pageQuerySchema, request.query);
-    response.json(await getServiceLog(dependencies, getViewer(request), id, pageQuery));
+    response.json(await getServiceLog(dependencies, getViewer(request), parseIdParam(request), pageQuery));
   });
 
   router.post("/scooters/:id/service-entries", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const entry = parseInput(createServiceEntryRequestSchema, request.body);
-    response.status(201).json(await createServiceEntry(dependencies, getViewer(request), id, entry));
+    response
+      .status(201)
+      .json(await createServiceEntry(dependencies, getViewer(request), parseIdParam(request), entry));
   });
 
   router.put("/service-entries/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const entry = parseInput(serviceEntryRequestSchema, request.body);
-    response.json(await updateServiceEntry(dependencies, getViewer(request), id, entry));
+    response.json(await updateServiceEntry(dependencies, getViewer(request), parseIdParam(request), entry));
   });
 
   router.delete("/service-entries/:id", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    await deleteServiceEntry(dependencies, getViewer(request), id);
+    await deleteServiceEntry(dependencies, getViewer(request), parseIdParam(request));
     response.status(204).end();
   });
-
-  return router;
 }

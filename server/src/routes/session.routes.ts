@@ -1,13 +1,12 @@
 import { setPasswordRequestSchema } from "@kickwatt/core/schemas/auth";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { createRiderRateLimit } from "../middleware/rateLimits";
 import { endSession, setPassword } from "../services/session.service";
 
-export function createSessionRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addSessionRoutes(router: Router, dependencies: Dependencies): void {
   const passwordRateLimit = createRiderRateLimit(dependencies, "passwordChangeByRider");
 
   router.post("/auth/sign-out", async (request, response) => {
@@ -19,6 +18,4 @@ export function createSessionRouter(dependencies: Dependencies): Router {
     await setPassword(dependencies, getViewer(request), parseInput(setPasswordRequestSchema, request.body));
     response.status(204).end();
   });
-
-  return router;
 }

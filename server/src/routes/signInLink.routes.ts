@@ -1,5 +1,5 @@
 import { signInLinkSchema } from "@kickwatt/core/schemas/auth";
-import { Router } from "express";
+import type { Router } from "express";
 import { getLanguage } from "../http/getLanguage";
 import { parseInput } from "../http/parseInput";
 import { renderAppLinkPage } from "../pages/appLinkPage";
@@ -16,8 +16,8 @@ const TEXTS = {
 };
 
 /** The page does not use the token up, because mail scanners open links. */
-export function createSignInLinkRouter(): Router {
-  return Router().get("/link/sign-in", (request, response) => {
+export function addSignInLinkRoutes(router: Router): void {
+  router.get("/link/sign-in", (request, response) => {
     const { token } = parseInput(signInLinkSchema, request.query);
     const language = getLanguage(request);
     response.send(

@@ -1,13 +1,11 @@
 import { heatMapQuerySchema } from "@kickwatt/core/schemas/territory";
-import { Router } from "express";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { getHeatMap, getTerritoryJson } from "../services/territory.service";
 
-export function createTerritoryRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addTerritoryRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/territory", async (request, response) => {
     response.type("json").send(await getTerritoryJson(dependencies, getViewer(request)));
   });
@@ -16,6 +14,4 @@ export function createTerritoryRouter(dependencies: Dependencies): Router {
     const query = parseInput(heatMapQuerySchema, request.query);
     response.json(await getHeatMap(dependencies, getViewer(request), query));
   });
-
-  return router;
 }

@@ -1,28 +1,21 @@
-import { idParamsSchema, pageQuerySchema } from "@kickwatt/core/schemas/common";
-import { Router } from "express";
+import { pageQuerySchema } from "@kickwatt/core/schemas/common";
+import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
-import { parseInput } from "../http/parseInput";
+import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { giveVolt, listVoltGivers, takeBackVolt } from "../services/volt.service";
 
-export function createVoltRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addVoltRoutes(router: Router, dependencies: Dependencies): void {
   router.post("/rides/:id/volt", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await giveVolt(dependencies, getViewer(request), id));
+    response.json(await giveVolt(dependencies, getViewer(request), parseIdParam(request)));
   });
 
   router.delete("/rides/:id/volt", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
-    response.json(await takeBackVolt(dependencies, getViewer(request), id));
+    response.json(await takeBackVolt(dependencies, getViewer(request), parseIdParam(request)));
   });
 
   router.get("/rides/:id/volts", async (request, response) => {
-    const { id } = parseInput(idParamsSchema, request.params);
     const pageQuery = parseInput(pageQuerySchema, request.query);
-    response.json(await listVoltGivers(dependencies, getViewer(request), id, pageQuery));
+    response.json(await listVoltGivers(dependencies, getViewer(request), parseIdParam(request), pageQuery));
   });
-
-  return router;
 }

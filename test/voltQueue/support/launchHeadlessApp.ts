@@ -1,4 +1,4 @@
-import { createApiClient } from "@kickwatt/client/src/api/ApiClient";
+import { ApiClient } from "@kickwatt/client/src/api/ApiClient";
 import { CURSOR_PAGING, flattenPages } from "@kickwatt/client/src/api/paging";
 import { deriveRideVolts } from "@kickwatt/client/src/features/volts/core/voltState";
 import { VoltQueue } from "@kickwatt/client/src/features/volts/VoltQueue";
@@ -16,7 +16,7 @@ import type { ManualVoltServer } from "./ManualVoltServer";
 
 /** The volt queue and the queries around it, without components. */
 export async function launchHeadlessApp(server: ManualVoltServer, savedQueryCache?: DehydratedState) {
-  const api = createApiClient(server);
+  const api = new ApiClient(server);
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
   if (savedQueryCache) hydrate(queryClient, savedQueryCache);
   const reportedErrors: unknown[] = [];

@@ -14,7 +14,7 @@ type DeletionRecord = z.infer<typeof recordSchema>;
 
 /** Rejects when the server is unreachable or refuses the session. */
 export async function verifySession(api: ApiClient): Promise<void> {
-  await api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
+  await api.sendGet(profileSchema, "/profile");
 }
 
 /**

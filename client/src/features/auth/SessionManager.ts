@@ -2,14 +2,13 @@ import type { SignInResponse } from "@kickwatt/core/schemas/auth";
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import type { Profile } from "@kickwatt/core/schemas/profile";
 import { createStore } from "zustand";
-import type { ApiClient } from "../../api/ApiClient";
+import { ApiClient } from "../../api/ApiClient";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { RiderServices } from "../../services/useRider";
 import type { RideRecorder } from "../recording/RideRecorder";
 import type { UploadQueue } from "../upload/UploadQueue";
 import type { VoltQueue } from "../volts/VoltQueue";
 import { AccountDeletion, verifySession } from "./AccountDeletion";
-import { createSessionApi, type SessionApi } from "./sessionApi";
 import {
   deleteStoredSession,
   readStoredSession,
@@ -32,8 +31,8 @@ type SignOutReason = "expired" | "accountDeleted" | null;
 export type SessionState =
   | { status: "restoring" }
   | { status: "signedOut"; reason: SignOutReason }
-  | { status: "onboarding"; api: SessionApi }
-  | { status: "signedIn"; api: SessionApi; rider: RiderSession; isNewRider: boolean };
+  | { status: "onboarding"; api: ApiClient }
+  | { status: "signedIn"; api: ApiClient; rider: RiderSession; isNewRider: boolean };
 
 interface SessionDependencies extends Pick<
   DeviceServices,
@@ -118,7 +117,7 @@ export class SessionManager {
     if (rider === this.getRider()) await this.closeSession("accountDeleted");
   }
 
-  private getApi(): SessionApi | null {
+  private getApi(): ApiClient | null {
     const state = this.store.getState();
     return "api" in state ? state.api : null;
   }
@@ -137,13 +136,14 @@ export class SessionManager {
   }
 
   private async openSession({ sessionToken, profile }: SignInResponse): Promise<void> {
-    const api = createSessionApi(this.dependencies.http, sessionToken, () => this.expireSession(api));
+    const onUnauthenticated = () => this.expireSession(api);
+    const api = new ApiClient(this.dependencies.http, { sessionToken, onUnauthenticated });
     if (profile) await this.openRiderSession(api, profile, { isNewRider: false });
     else this.store.setState({ status: "onboarding", api }, true);
   }
 
   private async openRiderSession(
-    api: SessionApi,
+    api: ApiClient,
     profile: Profile,
     { isNewRider }: { isNewRider: boolean },
   ): Promise<void> {
@@ -162,7 +162,7 @@ export class SessionManager {
   }
 
   /** A running ride keeps its screen. The first request after Finish is refused again and ends the session. */
-  private expireSession(api: SessionApi): void {
+  private expireSession(api: ApiClient): void {
     if (this.getApi() !== api || this.isRideRunning()) return;
     const reason = this.isDeletionRequested() ? "accountDeleted" : "expired";
     this.closeSession(reason).catch(this.dependencies.crashReporter.reportError);

@@ -12,7 +12,7 @@ interface UploadProgress {
 /** Returns null when the server answers 404. */
 export async function findServerRide(api: ApiClient, rideId: string): Promise<Ride | null> {
   try {
-    return await api.sendRequest(rideSchema, { method: "GET", path: `/rides/${rideId}` });
+    return await api.sendGet(rideSchema, `/rides/${rideId}`);
   } catch (error) {
     if (hasErrorCode(error, "not_found")) return null;
     throw error;

@@ -13,8 +13,7 @@ export function useAchievements() {
   const { api } = useRider();
   return useQuery({
     queryKey: achievementKeys.progress,
-    queryFn: async () =>
-      (await api.sendRequest(achievementPageSchema, { method: "GET", path: "/achievements" })).items,
+    queryFn: async () => (await api.sendGet(achievementPageSchema, "/achievements")).items,
   });
 }
 
@@ -23,7 +22,7 @@ export function useProfileBadges(profileId: string) {
   const path = `/profiles/${encodeURIComponent(profileId)}/badges`;
   return useQuery({
     queryKey: achievementKeys.badges(profileId),
-    queryFn: async () => (await api.sendRequest(earnedBadgePageSchema, { method: "GET", path })).items,
+    queryFn: async () => (await api.sendGet(earnedBadgePageSchema, path)).items,
   });
 }
 

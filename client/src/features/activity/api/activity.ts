@@ -14,8 +14,7 @@ export function useActivityList() {
   const { api } = useRider();
   return useInfiniteQuery({
     queryKey: activityKeys.list,
-    queryFn: ({ pageParam }) =>
-      api.sendRequest(activityPageSchema, { method: "GET", path: "/activity", query: { cursor: pageParam } }),
+    queryFn: ({ pageParam }) => api.sendGet(activityPageSchema, "/activity", { cursor: pageParam }),
     ...CURSOR_PAGING,
     staleTime: 0,
   });
@@ -26,7 +25,7 @@ export function useUnreadActivity({ pollIntervalMs }: { pollIntervalMs?: number 
   const { api } = useRider();
   return useQuery({
     queryKey: activityKeys.unread,
-    queryFn: () => api.sendRequest(unreadActivitySchema, { method: "GET", path: "/activity/unread" }),
+    queryFn: () => api.sendGet(unreadActivitySchema, "/activity/unread"),
     refetchInterval: pollIntervalMs,
     refetchOnWindowFocus: "always",
   });

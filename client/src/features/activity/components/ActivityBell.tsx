@@ -47,7 +47,6 @@ export function ActivityBell() {
       <Animated.View style={swingStyle}>
         <IconButton
           icon={Bell}
-          color="onSurfaceVariant"
           accessibilityLabel={unreadCount > 0 ? t("bellWithUnread", { unreadCount: countLabel }) : t("title")}
           onPress={() => router.navigate("/activity")}
         />

@@ -30,7 +30,6 @@ export function NotificationPrompt() {
       <View className="absolute right-1 top-1">
         <IconButton
           icon={X}
-          color="onSurfaceVariant"
           accessibilityLabel={t("permission.dismiss")}
           onPress={() => storeDismissedAtMs(Date.now())}
         />

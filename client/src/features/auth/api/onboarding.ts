@@ -9,7 +9,7 @@ async function createProfile(api: ApiClient, body: CreateProfileRequest): Promis
   } catch (error) {
     // An earlier response was lost, or the rider finished onboarding on another phone.
     if (hasErrorCode(error, "profile_exists")) {
-      return api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
+      return api.sendGet(profileSchema, "/profile");
     }
     throw error;
   }

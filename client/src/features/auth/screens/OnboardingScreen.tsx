@@ -18,7 +18,6 @@ export function OnboardingScreen() {
       <ScreenHeader navigation="none" title={t("onboarding.title")} leading={<HexagonIcon size={34} />}>
         <IconButton
           icon={LogOut}
-          color="onSurfaceVariant"
           accessibilityLabel={t("onboarding.signOut")}
           onPress={() => session.signOut().catch(showErrorToast)}
         />

@@ -9,7 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { ActivityBell } from "../../activity/components/ActivityBell";
-import { SentRequestsNotice } from "../../follows/components/SentRequestsNotice";
+import { FollowRequestsNotice } from "../../follows/components/FollowRequestsNotice";
 import { feedKeys, useFeed } from "../api/feed";
 import { FeedRideList } from "../components/FeedRideList";
 
@@ -24,19 +24,14 @@ export function FeedScreen() {
   return (
     <Screen>
       <ScreenHeader title={t("title")} navigation="none">
-        <IconButton
-          icon={UserPlus}
-          color="onSurfaceVariant"
-          accessibilityLabel={t("searchRiders")}
-          onPress={openRiderSearch}
-        />
+        <IconButton icon={UserPlus} accessibilityLabel={t("searchRiders")} onPress={openRiderSearch} />
         <ActivityBell />
       </ScreenHeader>
       <FeedRideList
         query={query}
         emptyState={
           <>
-            <SentRequestsNotice />
+            <FollowRequestsNotice direction="outgoing" />
             <EmptyState
               icon={Users}
               title={t("empty.title")}

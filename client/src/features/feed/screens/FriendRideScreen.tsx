@@ -38,6 +38,7 @@ export function FriendRideScreen({ ride }: { ride: Ride }) {
       >
         {hasRoute && (
           <IconButton
+            color="onSurface"
             icon={MapIcon}
             accessibilityLabel={t("share:mapApp.open")}
             onPress={() => openInMapApp.mutate(route)}

@@ -12,17 +12,15 @@ import { CURSOR_PAGING } from "../../../api/paging";
 import { useRider } from "../../../services/useRider";
 import { riderKeys } from "./riders";
 
-export const RECEIVED_REQUESTS: FollowFilter = { direction: "incoming", state: "pending" };
 export const SENT_REQUESTS: FollowFilter = { direction: "outgoing", state: "pending" };
 
 export function createFollowListOptions(api: ApiClient, { direction, state }: FollowFilter) {
   return infiniteQueryOptions({
     queryKey: riderKeys.follows({ direction, state }),
     queryFn: ({ pageParam }) =>
-      api.sendRequest(followPageSchema, {
-        method: "GET",
-        path: direction === "incoming" ? "/followers" : "/follows",
-        query: { state, cursor: pageParam },
+      api.sendGet(followPageSchema, direction === "incoming" ? "/followers" : "/follows", {
+        state,
+        cursor: pageParam,
       }),
     ...CURSOR_PAGING,
   });

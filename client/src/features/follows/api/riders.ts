@@ -24,12 +24,7 @@ export function useRiderSearch(handle: string) {
   const { api } = useRider();
   return useInfiniteQuery({
     queryKey: riderKeys.search(handle),
-    queryFn: ({ pageParam }) =>
-      api.sendRequest(riderPageSchema, {
-        method: "GET",
-        path: "/profiles",
-        query: { handle, cursor: pageParam },
-      }),
+    queryFn: ({ pageParam }) => api.sendGet(riderPageSchema, "/profiles", { handle, cursor: pageParam }),
     ...CURSOR_PAGING,
     placeholderData: keepPreviousData,
     ...MEMORY_ONLY,
@@ -40,8 +35,7 @@ export function useSuggestedRiders() {
   const { api } = useRider();
   return useQuery({
     queryKey: riderKeys.suggested,
-    queryFn: async () =>
-      (await api.sendRequest(suggestedRiderPageSchema, { method: "GET", path: "/suggested-riders" })).items,
+    queryFn: async () => (await api.sendGet(suggestedRiderPageSchema, "/suggested-riders")).items,
   });
 }
 
@@ -49,6 +43,6 @@ export function useRiderProfile(profileId: string) {
   const { api } = useRider();
   return useQuery({
     queryKey: riderKeys.profile(profileId),
-    queryFn: () => api.sendRequest(riderProfileSchema, { method: "GET", path: getProfilePath(profileId) }),
+    queryFn: () => api.sendGet(riderProfileSchema, getProfilePath(profileId)),
   });
 }

@@ -33,12 +33,7 @@ function FollowChip({ profileId, handle, followState: queriedState, isFollower =
           accessibilityLabel={t(`endFollow.${followState}.description`, { handle })}
           onPress={confirmUnfollow}
         />
-        <IconButton
-          icon={X}
-          color="onSurfaceVariant"
-          accessibilityLabel={t("common:cancel")}
-          onPress={cancelUnfollow}
-        />
+        <IconButton icon={X} accessibilityLabel={t("common:cancel")} onPress={cancelUnfollow} />
       </View>
     );
   }

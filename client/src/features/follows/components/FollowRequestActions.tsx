@@ -63,7 +63,6 @@ function RequestButtons({ profileId, handle }: FollowRequestActionsProps) {
       />
       <IconButton
         icon={X}
-        color="onSurfaceVariant"
         accessibilityLabel={t("request.declineDescription", { handle })}
         onPress={declineRequest}
       />

@@ -28,8 +28,7 @@ export function useScooterModels() {
   const { api } = useRider();
   return useQuery({
     queryKey: scooterKeys.models,
-    queryFn: async () =>
-      (await api.sendRequest(scooterModelPageSchema, { method: "GET", path: "/scooter-models" })).items,
+    queryFn: async () => (await api.sendGet(scooterModelPageSchema, "/scooter-models")).items,
   });
 }
 
@@ -39,7 +38,7 @@ export function useScooters() {
   return useQuery({
     queryKey: scooterKeys.list,
     queryFn: async ({ client }) => {
-      const page = await api.sendRequest(scooterPageSchema, { method: "GET", path: "/scooters" });
+      const page = await api.sendGet(scooterPageSchema, "/scooters");
       client.setQueryData(REMOVED_SCOOTER_IDS_OPTIONS.queryKey, page.removedIds);
       return page.items;
     },
@@ -103,6 +102,6 @@ export function useDiscountCodes(scooterId: string) {
   const path = `/scooters/${scooterId}/discount-codes`;
   return useQuery({
     queryKey: scooterKeys.discountCodes(scooterId),
-    queryFn: async () => (await api.sendRequest(discountCodePageSchema, { method: "GET", path })).items,
+    queryFn: async () => (await api.sendGet(discountCodePageSchema, path)).items,
   });
 }

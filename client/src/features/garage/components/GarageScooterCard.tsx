@@ -90,7 +90,6 @@ export function GarageScooterCard({ scooter }: { scooter: Scooter }) {
           <ScooterActions scooter={scooter} color="onSurfaceVariant" />
           <IconButton
             icon={Trash}
-            color="onSurfaceVariant"
             accessibilityLabel={t("remove.action", { name: title })}
             onPress={() => setIsRemoveSheetOpen(true)}
           />

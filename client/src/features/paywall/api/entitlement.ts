@@ -9,7 +9,7 @@ export function useEntitlement({ isEnabled = true } = {}) {
   const { api } = useRider();
   return useQuery({
     queryKey: paywallKeys.entitlement,
-    queryFn: () => api.sendRequest(entitlementResponseSchema, { method: "GET", path: "/entitlement" }),
+    queryFn: () => api.sendGet(entitlementResponseSchema, "/entitlement"),
     select: (response) => response.entitlement,
     enabled: isEnabled,
   });

@@ -21,12 +21,7 @@ export function PaywallLayout({ footer, hasDivider, children }: PropsWithChildre
     <Screen>
       <View className="flex-1" style={{ marginTop: insets.top, marginBottom: insets.bottom }}>
         <View className="absolute left-2 top-2 z-10 rounded-full bg-background">
-          <IconButton
-            icon={X}
-            color="onSurfaceVariant"
-            accessibilityLabel={t("close")}
-            onPress={navigateBack}
-          />
+          <IconButton icon={X} accessibilityLabel={t("close")} onPress={navigateBack} />
         </View>
         <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "center", gap: 14, padding: 16 }}>
           {children}

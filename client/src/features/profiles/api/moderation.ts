@@ -10,12 +10,7 @@ export function useBlockedRiders() {
   const { api } = useRider();
   return useInfiniteQuery({
     queryKey: riderKeys.blocked,
-    queryFn: ({ pageParam }) =>
-      api.sendRequest(blockedRiderPageSchema, {
-        method: "GET",
-        path: "/blocks",
-        query: { cursor: pageParam },
-      }),
+    queryFn: ({ pageParam }) => api.sendGet(blockedRiderPageSchema, "/blocks", { cursor: pageParam }),
     ...CURSOR_PAGING,
   });
 }

@@ -15,7 +15,7 @@ export function useOwnProfileRefresh(): void {
   useQuery({
     queryKey: ownProfileKeys.profile,
     queryFn: async ({ signal }) => {
-      const profile = await api.sendRequest(profileSchema, { method: "GET", path: "/profile" });
+      const profile = await api.sendGet(profileSchema, "/profile");
       // A cancelled request can return the profile from before an update.
       if (!signal.aborted) profileStore.setState(profile);
       return profile;

@@ -14,12 +14,7 @@ export function useIsHandleAvailable(api: ApiClient, text: string): boolean | un
   const isSettled = useDebouncedValue(handle) === handle;
   return useQuery({
     queryKey: ownProfileKeys.handleAvailability(handle),
-    queryFn: () =>
-      api.sendRequest(handleAvailabilitySchema, {
-        method: "GET",
-        path: "/handle-availability",
-        query: { handle },
-      }),
+    queryFn: () => api.sendGet(handleAvailabilitySchema, "/handle-availability", { handle }),
     enabled: handle !== undefined && isSettled,
     ...MEMORY_ONLY,
   }).data?.isAvailable;
@@ -29,12 +24,7 @@ export function useCitySearch(api: ApiClient, text: string) {
   const query = useDebouncedValue(text.trim());
   return useQuery({
     queryKey: ownProfileKeys.cities(query),
-    queryFn: () =>
-      api.sendRequest(cityPageSchema, {
-        method: "GET",
-        path: "/cities",
-        query: { query, limit: CITY_RESULT_COUNT },
-      }),
+    queryFn: () => api.sendGet(cityPageSchema, "/cities", { query, limit: CITY_RESULT_COUNT }),
     enabled: query !== "",
     placeholderData: keepPreviousData,
     ...MEMORY_ONLY,

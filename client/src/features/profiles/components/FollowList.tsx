@@ -11,19 +11,18 @@ import { Notice } from "../../../components/Notice";
 import { PagedList } from "../../../components/PagedList";
 import { useProfile } from "../../../services/useRider";
 import { useFollowList } from "../../follows/api/follows";
+import { FollowRequestsNotice } from "../../follows/components/FollowRequestsNotice";
 import { FollowListRow } from "./FollowListRow";
-import { SentRequestsNotice } from "../../follows/components/SentRequestsNotice";
-import { ReceivedRequestsNotice } from "../../follows/components/ReceivedRequestsNotice";
 import { RiderActionsSheet } from "./RiderActionsSheet";
 import { RiderListSkeleton } from "../../follows/components/RiderRow";
 
 function FollowListNotices({ direction }: { direction: FollowDirection }) {
   const { t } = useTranslation("profiles");
   const isPrivate = useProfile().visibility === "private";
-  if (direction === "outgoing") return <SentRequestsNotice className="mb-3" />;
+  if (direction === "outgoing") return <FollowRequestsNotice direction="outgoing" className="mb-3" />;
   return (
     <>
-      <ReceivedRequestsNotice className="mb-3" />
+      <FollowRequestsNotice direction="incoming" className="mb-3" />
       {isPrivate && (
         <Notice icon={Lock} tone="onSurfaceVariant" message={t("lists.privateNotice")} className="mb-3" />
       )}

@@ -31,7 +31,6 @@ export function FollowListRow({ direction, state, rider, onOpenActions }: Follow
       <View className="-ml-2 -mr-3">
         <IconButton
           icon={EllipsisVertical}
-          color="onSurfaceVariant"
           accessibilityLabel={t("actions.open", { handle: rider.handle })}
           onPress={onOpenActions}
         />

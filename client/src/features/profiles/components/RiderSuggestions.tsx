@@ -6,8 +6,8 @@ import { SectionHeader } from "../../../components/SectionHeader";
 import { useFormatters } from "../../../services/useFormatters";
 import { useSuggestedRiders } from "../../follows/api/riders";
 import { FollowableRiderRow } from "../../follows/components/FollowableRiderRow";
+import { FollowRequestsNotice } from "../../follows/components/FollowRequestsNotice";
 import { OwnHandleCard } from "./OwnHandleCard";
-import { SentRequestsNotice } from "../../follows/components/SentRequestsNotice";
 import { RiderListSkeleton } from "../../follows/components/RiderRow";
 
 function SuggestedRiderRow({ rider }: { rider: SuggestedRider }) {
@@ -32,7 +32,7 @@ export function RiderSuggestions() {
   return (
     <ScrollContent onRefresh={query.refetch}>
       <OwnHandleCard />
-      <SentRequestsNotice />
+      <FollowRequestsNotice direction="outgoing" />
       <QueryContent query={query} skeleton={<RiderListSkeleton />}>
         {(riders) => (
           <>

@@ -31,7 +31,6 @@ function FollowListScreen({ state }: Pick<FollowFilter, "state">) {
       <ScreenHeader title={t(`lists.${state}.title`)}>
         <IconButton
           icon={UserPlus}
-          color="onSurfaceVariant"
           accessibilityLabel={t("find.title")}
           onPress={() => router.push("/find-riders")}
         />

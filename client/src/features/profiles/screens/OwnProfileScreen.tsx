@@ -14,11 +14,11 @@ import { achievementKeys } from "../../achievements/api/achievements";
 import { ProfileBadges } from "../../achievements/components/ProfileBadges";
 import { ActivityBell } from "../../activity/components/ActivityBell";
 import { riderKeys, useRiderProfile } from "../../follows/api/riders";
+import { FollowRequestsNotice } from "../../follows/components/FollowRequestsNotice";
 import { FollowCounts } from "../components/FollowCounts";
 import { ProfileCard } from "../components/ProfileCard";
 import { ProfileChips } from "../components/ProfileChips";
 import { ProfileShortcuts } from "../components/ProfileShortcuts";
-import { ReceivedRequestsNotice } from "../../follows/components/ReceivedRequestsNotice";
 import { TotalsCard } from "../components/TotalsCard";
 import { VisibilityChip, VisibilitySection } from "../components/VisibilitySection";
 
@@ -37,13 +37,11 @@ export function OwnProfileScreen() {
       <ScreenHeader navigation="none" title={t("profile.title")}>
         <IconButton
           icon={UserPlus}
-          color="onSurfaceVariant"
           accessibilityLabel={t("find.title")}
           onPress={() => router.push("/find-riders")}
         />
         <IconButton
           icon={Settings}
-          color="onSurfaceVariant"
           accessibilityLabel={t("links.settings")}
           onPress={() => router.push("/settings")}
         />
@@ -51,7 +49,7 @@ export function OwnProfileScreen() {
       </ScreenHeader>
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         <StaleDataNotice query={query} />
-        <ReceivedRequestsNotice />
+        <FollowRequestsNotice direction="incoming" />
         <ProfileCard handle={profile.handle} city={profile.city} scooterModelName={details?.scooterModelName}>
           {query.isPending && <Skeleton heights={[26, 28]} />}
           {query.data && (

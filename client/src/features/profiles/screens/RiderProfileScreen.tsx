@@ -30,6 +30,7 @@ export function RiderProfileScreen() {
       <ScreenHeader title={t("profile.title")}>
         {rider && rider.id !== ownProfileId && (
           <IconButton
+            color="onSurface"
             icon={EllipsisVertical}
             accessibilityLabel={t("actions.open", { handle: rider.handle })}
             onPress={() => setIsSheetOpen(true)}

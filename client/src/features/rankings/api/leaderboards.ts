@@ -14,11 +14,7 @@ export function useLeaderboard(filter: LeaderboardFilter) {
   return useInfiniteQuery({
     queryKey: leaderboardKeys.board(filter),
     queryFn: ({ pageParam }) =>
-      api.sendRequest(leaderboardPageSchema, {
-        method: "GET",
-        path: "/leaderboards",
-        query: { ...filter, cursor: pageParam },
-      }),
+      api.sendGet(leaderboardPageSchema, "/leaderboards", { ...filter, cursor: pageParam }),
     ...CURSOR_PAGING,
     // A tab stays mounted. Subscribing again on focus refetches a stale board.
     subscribed: useIsFocused(),

@@ -1,5 +1,4 @@
 import type { LeaderboardMetric, LeaderboardPage } from "@kickwatt/core/schemas/leaderboard";
-import Play from "lucide-react-native/icons/play";
 import moment from "moment";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,28 +6,18 @@ import { AppText } from "../../../components/AppText";
 import { ChipButton } from "../../../components/Chip";
 import { ListRow } from "../../../components/ListRow";
 import { useFormatters } from "../../../services/useFormatters";
-import { useSelectedScooter } from "../../garage/hooks/useSelectedScooter";
-import { useStartRide } from "../../recording/hooks/useStartRide";
+import { useStartRideAction } from "../../recording/hooks/useStartRideAction";
 import { LeaderboardRow } from "./LeaderboardRow";
 
 function RideInvitation({ metric }: { metric: LeaderboardMetric }) {
   const { t } = useTranslation("leaderboards");
-  const scooter = useSelectedScooter();
-  const startRide = useStartRide();
+  const { isLoading, ...startAction } = useStartRideAction();
   return (
     <View className="pl-4 pr-3">
       <ListRow
         title={t("invitation.title")}
         subtitle={t(metric === "explorers" ? "invitation.unlockCell" : "invitation.finishRide")}
-        trailing={
-          <ChipButton
-            icon={Play}
-            isIconFilled
-            label={t("invitation.action")}
-            isDisabled={startRide.isPending}
-            onPress={() => startRide.mutate(scooter?.id ?? null)}
-          />
-        }
+        trailing={<ChipButton {...startAction} label={t("invitation.action")} isDisabled={isLoading} />}
       />
     </View>
   );

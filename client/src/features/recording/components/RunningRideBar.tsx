@@ -35,7 +35,6 @@ function AutoFinishedBar() {
         trailing={
           <IconButton
             icon={X}
-            color="onSurfaceVariant"
             accessibilityLabel={t("close", { ns: "common" })}
             onPress={() => recorder.dismissAutoFinishedRide()}
           />

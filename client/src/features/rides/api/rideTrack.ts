@@ -23,7 +23,7 @@ function getCacheKey(rideId: string): string {
 async function downloadPoints({ api, responseCache }: RiderServices, rideId: string): Promise<RidePoints> {
   const cachedPoints = await responseCache.readResponse(getCacheKey(rideId), ridePointsSchema);
   if (cachedPoints) return cachedPoints;
-  const points = await api.sendRequest(ridePointsSchema, { method: "GET", path: `/rides/${rideId}/points` });
+  const points = await api.sendGet(ridePointsSchema, `/rides/${rideId}/points`);
   await responseCache.writeResponse(getCacheKey(rideId), points);
   return points;
 }

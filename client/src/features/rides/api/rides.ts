@@ -25,7 +25,7 @@ export function useRideSource(): RideSource {
 
 export function fetchRidePage({ api, voltSnapshots }: RideSource, path: string, query: HttpRequest["query"]) {
   return voltSnapshots.recordRequest(
-    () => api.sendRequest(ridePageSchema, { method: "GET", path, query }),
+    () => api.sendGet(ridePageSchema, path, query),
     (page) => page.items,
   );
 }
@@ -51,7 +51,7 @@ export function useServerRide(rideId: string, { isEnabled = true } = {}) {
     queryKey: rideKeys.detail(rideId),
     queryFn: () =>
       voltSnapshots.recordRequest(
-        () => api.sendRequest(rideSchema, { method: "GET", path: `/rides/${encodeURIComponent(rideId)}` }),
+        () => api.sendGet(rideSchema, `/rides/${encodeURIComponent(rideId)}`),
         (ride) => [ride],
       ),
     enabled: isEnabled,

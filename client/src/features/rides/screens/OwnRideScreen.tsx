@@ -61,12 +61,14 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
         {isChipInHeader && <UploadStatusChip status={ride.status} />}
         {ride.metrics.distanceM > 0 && (
           <IconButton
+            color="onSurface"
             icon={Share2}
             accessibilityLabel={t("share:image.open")}
             onPress={() => router.push(`/rides/${ride.id}/share`)}
           />
         )}
         <IconButton
+          color="onSurface"
           icon={EllipsisVertical}
           accessibilityLabel={t("actions.open")}
           onPress={() => setIsSheetOpen(true)}

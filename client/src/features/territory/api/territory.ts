@@ -24,7 +24,7 @@ export function useTerritory() {
         const cachedTerritory = await responseCache.readResponse(RESPONSE_CACHE_KEY, territorySchema);
         if (cachedTerritory) client.setQueryData(queryKey, cachedTerritory, { updatedAt: 0 });
       }
-      const territory = await api.sendRequest(territorySchema, { method: "GET", path: "/territory" });
+      const territory = await api.sendGet(territorySchema, "/territory");
       await responseCache.writeResponse(RESPONSE_CACHE_KEY, territory).catch(crashReporter.reportError);
       return territory;
     },
@@ -37,9 +37,7 @@ export function useHeatMap(query: HeatMapQuery | null) {
   const { api } = useRider();
   return useQuery({
     queryKey: territoryKeys.heatMap(query),
-    queryFn: query
-      ? () => api.sendRequest(heatMapSchema, { method: "GET", path: "/territory/heat-map", query })
-      : skipToken,
+    queryFn: query ? () => api.sendGet(heatMapSchema, "/territory/heat-map", query) : skipToken,
     placeholderData: query ? keepPreviousData : undefined,
     staleTime: MINUTE_MS,
     ...MEMORY_ONLY,

@@ -57,6 +57,7 @@ export function TerritoryMap({
         {isHeatMapOn && <HeatMapLegend query={heatMapQuery} isAreaTooLarge={heatMapArea === null} />}
         <View className="mt-auto self-end rounded-full border border-outline bg-surface">
           <IconButton
+            color="onSurface"
             icon={Focus}
             accessibilityLabel={t(territory.cellCount > 0 ? "showLatest" : "showCity")}
             onPress={() => setTargetRegion(createFocusViewport(focusCellId))}

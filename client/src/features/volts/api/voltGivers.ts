@@ -15,12 +15,7 @@ export function useVoltGivers(rideId: string) {
     queryKey: voltKeys.givers(rideId),
     queryFn: ({ pageParam }) =>
       snapshots.recordRequest(
-        () =>
-          api.sendRequest(voltGiverPageSchema, {
-            method: "GET",
-            path: `/rides/${rideId}/volts`,
-            query: { cursor: pageParam },
-          }),
+        () => api.sendGet(voltGiverPageSchema, `/rides/${rideId}/volts`, { cursor: pageParam }),
         (page) => [page.ride, ...page.items.flatMap((giver) => giver.latestRide ?? [])],
       ),
     ...CURSOR_PAGING,

@@ -1,49 +1,23 @@
-import achievements from "./achievements.json";
-import activity from "./activity.json";
-import analytics from "./analytics.json";
-import auth from "./auth.json";
-import billing from "./billing.json";
-import common from "./common.json";
-import documents from "./documents.json";
-import entryPoints from "./entryPoints.json";
-import errors from "./errors.json";
-import feed from "./feed.json";
-import garage from "./garage.json";
-import home from "./home.json";
-import leaderboards from "./leaderboards.json";
-import legal from "./legal.json";
-import maintenance from "./maintenance.json";
-import profiles from "./profiles.json";
-import recording from "./recording.json";
-import rides from "./rides.json";
-import seasons from "./seasons.json";
-import settings from "./settings.json";
-import share from "./share.json";
-import territory from "./territory.json";
-import volts from "./volts.json";
-
-export const en = {
-  achievements,
-  activity,
-  analytics,
-  auth,
-  billing,
-  common,
-  documents,
-  entryPoints,
-  errors,
-  feed,
-  garage,
-  home,
-  leaderboards,
-  legal,
-  maintenance,
-  profiles,
-  recording,
-  rides,
-  seasons,
-  settings,
-  share,
-  territory,
-  volts,
-};
+export { default as achievements } from "./achievements.json";
+export { default as activity } from "./activity.json";
+export { default as analytics } from "./analytics.json";
+export { default as auth } from "./auth.json";
+export { default as billing } from "./billing.json";
+export { default as common } from "./common.json";
+export { default as documents } from "./documents.json";
+export { default as entryPoints } from "./entryPoints.json";
+export { default as errors } from "./errors.json";
+export { default as feed } from "./feed.json";
+export { default as garage } from "./garage.json";
+export { default as home } from "./home.json";
+export { default as leaderboards } from "./leaderboards.json";
+export { default as legal } from "./legal.json";
+export { default as maintenance } from "./maintenance.json";
+export { default as profiles } from "./profiles.json";
+export { default as recording } from "./recording.json";
+export { default as rides } from "./rides.json";
+export { default as seasons } from "./seasons.json";
+export { default as settings } from "./settings.json";
+export { default as share } from "./share.json";
+export { default as territory } from "./territory.json";
+export { default as volts } from "./volts.json";

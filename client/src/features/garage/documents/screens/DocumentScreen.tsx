@@ -43,6 +43,7 @@ export function DocumentScreen() {
         subtitle={t("addedOn", { date: formatDate(document.addedAtMs) })}
       >
         <IconButton
+          color="onSurface"
           icon={Trash}
           accessibilityLabel={t("common:delete")}
           onPress={() => setIsDeleteSheetOpen(true)}

@@ -15,7 +15,7 @@ function createItemsQueryOptions(api: ApiClient, scooterId: string) {
   const path = `/scooters/${encodeURIComponent(scooterId)}/maintenance`;
   return queryOptions({
     queryKey: scooterKeys.maintenance(scooterId),
-    queryFn: async () => (await api.sendRequest(maintenanceItemPageSchema, { method: "GET", path })).items,
+    queryFn: async () => (await api.sendGet(maintenanceItemPageSchema, path)).items,
   });
 }
 

@@ -19,12 +19,7 @@ export function useServiceLog(scooterId: string) {
   const { api } = useRider();
   return useInfiniteQuery({
     queryKey: scooterKeys.serviceLog(scooterId),
-    queryFn: ({ pageParam }) =>
-      api.sendRequest(serviceLogSchema, {
-        method: "GET",
-        path: getLogPath(scooterId),
-        query: { cursor: pageParam },
-      }),
+    queryFn: ({ pageParam }) => api.sendGet(serviceLogSchema, getLogPath(scooterId), { cursor: pageParam }),
     ...CURSOR_PAGING,
   });
 }

@@ -45,14 +45,12 @@ export function ServiceEntryCard({ entry, isReadOnly, onDelete }: ServiceEntryCa
           {!isReadOnly && (
             <IconButton
               icon={Pencil}
-              color="onSurfaceVariant"
               accessibilityLabel={t("log.editEntry", { name, date })}
               onPress={() => router.push({ pathname: "/service-entry", params: { scooterId, entryId } })}
             />
           )}
           <IconButton
             icon={Trash}
-            color="onSurfaceVariant"
             accessibilityLabel={t("log.deleteEntry", { name, date })}
             onPress={onDelete}
           />

@@ -12,7 +12,7 @@ export function useCurrentSeason() {
   const { api } = useRider();
   return useQuery({
     queryKey: seasonKeys.current,
-    queryFn: () => api.sendRequest(currentSeasonSchema, { method: "GET", path: "/seasons/current" }),
+    queryFn: () => api.sendGet(currentSeasonSchema, "/seasons/current"),
   });
 }
 
@@ -20,6 +20,6 @@ export function useSeasonRecap() {
   const { api } = useRider();
   return useQuery({
     queryKey: seasonKeys.recap,
-    queryFn: () => api.sendRequest(seasonRecapResponseSchema, { method: "GET", path: "/seasons/recap" }),
+    queryFn: () => api.sendGet(seasonRecapResponseSchema, "/seasons/recap"),
   });
 }

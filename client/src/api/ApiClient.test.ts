@@ -1,7 +1,7 @@
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { expect, test, vi } from "vitest";
-import type { HttpClient } from "../../ports/HttpClient";
-import { createSessionApi } from "./sessionApi";
+import type { HttpClient } from "../ports/HttpClient";
+import { ApiClient } from "./ApiClient";
 
 const REQUEST = { method: "GET", path: "/profile" } as const;
 
@@ -11,7 +11,7 @@ const unauthenticatedHttp: HttpClient = {
 
 test("reports a 401 for the current token", async () => {
   const onUnauthenticated = vi.fn();
-  const api = createSessionApi(unauthenticatedHttp, "first-token", onUnauthenticated);
+  const api = new ApiClient(unauthenticatedHttp, { sessionToken: "first-token", onUnauthenticated });
 
   await expect(api.sendRequest(emptyResponseSchema, REQUEST)).rejects.toThrow("HTTP 401");
 
@@ -20,7 +20,7 @@ test("reports a 401 for the current token", async () => {
 
 test("does not report a 401 for a token that was replaced while its request was in flight", async () => {
   const onUnauthenticated = vi.fn();
-  const api = createSessionApi(unauthenticatedHttp, "first-token", onUnauthenticated);
+  const api = new ApiClient(unauthenticatedHttp, { sessionToken: "first-token", onUnauthenticated });
   const response = api.sendRequest(emptyResponseSchema, REQUEST);
 
   api.replaceToken("second-token");
