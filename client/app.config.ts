@@ -3,6 +3,7 @@ import type { ExpoConfig } from "expo/config";
 type Plugins = NonNullable<ExpoConfig["plugins"]>;
 
 const APP_ID = "app.kickwatt";
+const VERSION = "1.1.0";
 const BACKGROUND_COLOR = "#0f172a";
 const WIDGET = { name: "StartRide", description: "Start a ride and see this week’s distance." };
 
@@ -10,6 +11,13 @@ const { SERVER_URL, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY, FIREBASE_ANDRO
   process.env;
 if (!SERVER_URL) throw new Error("SERVER_URL must be set to the server's PUBLIC_URL");
 const { origin: serverUrl, hostname: linkHost } = new URL(SERVER_URL);
+
+/** Two digits for each part of the version, and two for further builds of it: 1.2.3 is 1020300. */
+const defaultBuildNumber = VERSION.split(".").reduce((total, part) => (total + Number(part)) * 100, 0);
+const buildNumber = process.env.BUILD_NUMBER || String(defaultBuildNumber);
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be a positive integer of at most 9 digits, but is "${buildNumber}"`);
+}
 
 const PERMISSION_PLUGINS: Plugins = [
   [
@@ -82,7 +90,7 @@ const config: ExpoConfig = {
   name: "Kickwatt",
   slug: "kickwatt",
   scheme: "kickwatt",
-  version: "1.1.0",
+  version: VERSION,
   platforms: ["ios", "android"],
   // The navigator locks every screen but Ride to portrait.
   orientation: "default",
@@ -92,12 +100,18 @@ const config: ExpoConfig = {
   locales: { de: "./assets/permission-texts.de.json" },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber,
     associatedDomains: [`applinks:${linkHost}`],
     googleServicesFile: FIREBASE_IOS_FILE,
+    infoPlist: {
+      // "Save Image" in the share sheet requires it.
+      NSPhotoLibraryAddUsageDescription: "Kickwatt saves the image of your ride to your photos.",
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(buildNumber),
     googleServicesFile: FIREBASE_ANDROID_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -114,7 +128,7 @@ const config: ExpoConfig = {
     ],
     // expo-task-manager schedules persisted jobs, which crash without this permission.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
-    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION"],
+    blockedPermissions: ["android.permission.ACTIVITY_RECOGNITION", "android.permission.SYSTEM_ALERT_WINDOW"],
   },
   plugins: [
     ["expo-router", { sitemap: false }],
@@ -131,12 +145,19 @@ const config: ExpoConfig = {
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#4ade80" }],
     [
       "expo-build-properties",
-      { ios: { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] } },
+      {
+        ios: {
+          enableSceneSupport: true,
+          useFrameworks: "static",
+          forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"],
+        },
+      },
     ],
     [
       "react-native-maps",
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
     ],
+    "./plugins/withoutBackgroundFetch",
     ...PERMISSION_PLUGINS,
     ...ENTRY_POINT_PLUGINS,
     // Firebase's plugins fail without its configuration files, but its pods are linked either way.

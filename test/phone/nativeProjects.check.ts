@@ -1,59 +1,17 @@
-import { execFileSync } from "node:child_process";
-import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import path from "node:path";
+import { version } from "@kickwatt/client/package.json";
 import { APP_ID, APP_SCHEME } from "@kickwatt/core/links/startLink";
-import { afterAll, describe, expect, test } from "vitest";
-import { CLIENT_DIRECTORY, LINK_HOST, runExpo } from "./runExpo";
-
-const PREBUILD_INPUTS = [
-  "package.json",
-  "app.config.ts",
-  "react-native.config.js",
-  "index.ts",
-  "assets",
-  "plugins",
-];
-
-/** Prebuilds a copy of the client, so that a developer's own android/ and ios/ stay untouched. */
-async function prebuildCopy(variables: Record<string, string>) {
-  const parentDirectory = path.join(CLIENT_DIRECTORY, ".expo");
-  mkdirSync(parentDirectory, { recursive: true });
-  const directory = mkdtempSync(path.join(parentDirectory, "prebuild-"));
-  afterAll(() => rmSync(directory, { recursive: true }));
-
-  for (const name of PREBUILD_INPUTS) {
-    cpSync(path.join(CLIENT_DIRECTORY, name), path.join(directory, name), { recursive: true });
-  }
-  writeFileSync(path.join(directory, "firebase-android.json"), "{}");
-  writeFileSync(
-    path.join(directory, "firebase-ios.plist"),
-    '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
-  );
-  await runExpo(directory, ["prebuild", "--no-install"], variables);
-  return { directory, readFile: (filePath: string) => readFileSync(path.join(directory, filePath), "utf8") };
-}
-
-function runAutolinking(projectDirectory: string, command: string, platform: string): string {
-  const cliArguments = [
-    "--no-install",
-    "expo-modules-autolinking",
-    command,
-    "--json",
-    "--platform",
-    platform,
-  ];
-  return execFileSync("npx", [...cliArguments, "--project-root", projectDirectory], { encoding: "utf8" });
-}
-
-function listCrashlyticsPhaseNames(projectDirectory: string): string[] {
-  const { dependencies } = JSON.parse(runAutolinking(projectDirectory, "react-native-config", "ios"));
-  return dependencies["@react-native-firebase/crashlytics"].platforms.ios.scriptPhases.map(
-    (phase: { name: string }) => phase.name,
-  );
-}
+import { describe, expect, test } from "vitest";
+import {
+  listCrashlyticsPhaseNames,
+  listMergedPermissions,
+  prebuildCopy,
+  runAutolinking,
+} from "./nativeProject";
+import { CLIENT_DIRECTORY, LINK_HOST } from "./runExpo";
 
 const plainBuild = await prebuildCopy({});
 const configuredBuild = await prebuildCopy({
+  BUILD_NUMBER: "4711",
   GOOGLE_MAPS_ANDROID_KEY: "android-maps-key",
   GOOGLE_MAPS_IOS_KEY: "ios-maps-key",
   FIREBASE_ANDROID_FILE: "./firebase-android.json",
@@ -62,33 +20,80 @@ const configuredBuild = await prebuildCopy({
 
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
 const INFO_PLIST = "ios/Kickwatt/Info.plist";
+const IOS_PERMISSIONS = [
+  "NFCReader",
+  "NSCamera",
+  "NSLocationWhenInUse",
+  "NSMotion",
+  "NSPhotoLibrary",
+  "NSPhotoLibraryAdd",
+];
 const ENTITLEMENTS = "ios/Kickwatt/Kickwatt.entitlements";
 
 describe("a build without keys", () => {
-  test.each([
-    "ACCESS_FINE_LOCATION",
-    "FOREGROUND_SERVICE",
-    "FOREGROUND_SERVICE_LOCATION",
-    "RECEIVE_BOOT_COMPLETED",
-    "NFC",
-  ])("requests Android's %s", (permission) => {
-    expect(plainBuild.readFile(MANIFEST)).toContain(
-      `<uses-permission android:name="android.permission.${permission}"/>`,
+  test("requests exactly these Android permissions", () => {
+    expect(listMergedPermissions(plainBuild.readFile(MANIFEST))).toEqual([
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "ACCESS_NETWORK_STATE",
+      "ACCESS_WIFI_STATE",
+      "CAMERA",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_LOCATION",
+      "INTERNET",
+      "MODIFY_AUDIO_SETTINGS",
+      "NFC",
+      "POST_NOTIFICATIONS",
+      "READ_EXTERNAL_STORAGE",
+      "RECEIVE_BOOT_COMPLETED",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
+  });
+
+  test("has exactly these iOS background modes", () => {
+    const [, modes] = plainBuild
+      .readFile(INFO_PLIST)
+      .match(/UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/);
+
+    expect(modes.match(/(?<=<string>)[\w-]+/g).sort()).toEqual(["location"]);
+  });
+
+  // expo-dev-client adds NSLocalNetwork, and removes it from release builds.
+  test("requests exactly these iOS permissions", () => {
+    expect(
+      plainBuild
+        .readFile(INFO_PLIST)
+        .match(/\w+(?=UsageDescription)/g)
+        .sort(),
+    ).toEqual([...IOS_PERMISSIONS, "NSLocalNetwork"].sort());
+  });
+
+  test.each(IOS_PERMISSIONS)("explains iOS's %s permission in English", (key) => {
+    expect(plainBuild.readFile(INFO_PLIST)).toMatch(
+      new RegExp(`<key>${key}UsageDescription</key>\\s*<string>Kickwatt `),
     );
   });
 
-  test("does not request Android's background location", () => {
-    expect(plainBuild.readFile(MANIFEST)).not.toContain("ACCESS_BACKGROUND_LOCATION");
+  test.each(IOS_PERMISSIONS)("explains iOS's %s permission in German", (key) => {
+    expect(plainBuild.readFile("ios/Kickwatt/Supporting/de.lproj/InfoPlist.strings")).toMatch(
+      new RegExp(`${key}UsageDescription"? = "Kickwatt `),
+    );
   });
 
-  test.each(["NSLocationWhenInUse", "NSMotion", "NSCamera", "NSPhotoLibrary", "NFCReader"])(
-    "explains iOS's %s permission",
-    (key) => {
-      expect(plainBuild.readFile(INFO_PLIST)).toMatch(
-        new RegExp(`<key>${key}UsageDescription</key>\\s*<string>Kickwatt `),
-      );
-    },
-  );
+  test("derives the build number from the version", () => {
+    const [major, minor, patch] = version.split(".").map(Number);
+
+    expect(plainBuild.readFile("android/app/build.gradle")).toContain(
+      `versionCode ${major * 1_000_000 + minor * 10_000 + patch * 100}`,
+    );
+  });
+
+  test("does not link expo-widgets on Android", () => {
+    expect(runAutolinking(CLIENT_DIRECTORY, "resolve", "android")).not.toContain(
+      '"packageName":"expo-widgets"',
+    );
+  });
 
   test.each([
     ["the package name that NFC stickers carry", "android/app/build.gradle", `applicationId '${APP_ID}'`],
@@ -117,14 +122,15 @@ describe("a build without keys", () => {
       'dataExtractionRules="@xml/secure_store_data_extraction_rules"',
     ],
     [
-      "the location background mode",
-      INFO_PLIST,
-      /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location/,
-    ],
-    [
       "the NFC entitlement without NDEF",
       ENTITLEMENTS,
       /readersession\.formats<\/key>\s*<array>\s*<string>TAG<\/string>\s*<\/array>/,
+    ],
+    ["the scene manifest", INFO_PLIST, "EXExpoAppSceneDelegate"],
+    [
+      "the app delegate for the scene life cycle",
+      "ios/Kickwatt/AppDelegate.swift",
+      "ExpoReactNativeFactoryProvider",
     ],
     ["the associated domain", ENTITLEMENTS, `applinks:${LINK_HOST}`],
     ["the iOS widget", "ios/ExpoWidgetsTarget/StartRide.swift", "struct StartRide: Widget"],
@@ -147,6 +153,9 @@ describe("a build without keys", () => {
 
 describe("a build with Maps keys and Firebase files", () => {
   test.each([
+    ["the Android build number", "android/app/build.gradle", "versionCode 4711"],
+    ["the iOS build number", INFO_PLIST, "<string>4711</string>"],
+    ["the iOS widget's build number", "ios/ExpoWidgetsTarget/Info.plist", "<string>4711</string>"],
     ["the Android Maps key", MANIFEST, "android-maps-key"],
     ["the iOS Maps key", INFO_PLIST, "ios-maps-key"],
     ["the Crashlytics Gradle plugin", "android/app/build.gradle", "com.google.firebase.crashlytics"],
