@@ -1,5 +1,10 @@
 import { expect, test } from "vitest";
-import { createQuantityFormatters, formatDuration } from "./quantities";
+import {
+  createQuantityFormatters,
+  formatDuration,
+  formatDurationLabel,
+  formatDurationQuantity,
+} from "./quantities";
 
 test.each([
   ["km", "en", 8440, "8.4 km"],
@@ -24,6 +29,24 @@ test.each([
   [3845, "1:04:05"],
 ])("formats %d s as %s", (seconds, expectedText) => {
   expect(formatDuration(seconds)).toBe(expectedText);
+});
+
+test.each([
+  [59.9, "59 s"],
+  [1010, "17 min"],
+  [3590, "1 h"],
+  [3900, "1 h 5 min"],
+])("labels %d s as %s", (seconds, expectedLabel) => {
+  expect(formatDurationLabel(seconds)).toBe(expectedLabel);
+});
+
+test.each([
+  [45, "45", "s"],
+  [2160, "36", "min"],
+  [3590, "1:00", "h"],
+  [3900, "1:05", "h"],
+])("formats %d s as the quantity %s %s", (seconds, value, unit) => {
+  expect(formatDurationQuantity(seconds)).toEqual({ value, unit });
 });
 
 test("a three-digit speed has no decimal", () => {

@@ -24,6 +24,27 @@ export function formatDuration(durationSeconds: number): string {
   return hours > 0 ? `${hours}:${String(minutes).padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** "45 s", "17 min", "2 h" or "1 h 5 min": a duration that cannot be read as a time of day. */
+export function formatDurationLabel(durationSeconds: number): string {
+  if (durationSeconds < 60) return `${Math.floor(durationSeconds)} s`;
+  const totalMinutes = Math.round(durationSeconds / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** For a Figure: 45 s, 17 min or 1:05 h. */
+export function formatDurationQuantity(durationSeconds: number): Quantity {
+  if (durationSeconds < 60) return { value: String(Math.floor(durationSeconds)), unit: "s" };
+  const totalMinutes = Math.round(durationSeconds / 60);
+  if (totalMinutes < 60) return { value: String(totalMinutes), unit: "min" };
+  return {
+    value: `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, "0")}`,
+    unit: "h",
+  };
+}
+
 /** Constructing an Intl.NumberFormat is slow on Hermes. */
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
