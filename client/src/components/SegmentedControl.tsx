@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1 active:opacity-70"
+            className="min-h-11 shrink grow p-1 active:opacity-70"
           >
             <View
               className={`grow items-center justify-center rounded-xl px-1 ${isSelected ? "bg-primary" : "bg-surface"}`}
@@ -37,8 +37,8 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="strong"
                 color={isSelected ? "onPrimary" : "onSurfaceVariant"}
-                numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+                className="text-center"
                 style={{ fontSize: 14 }}
               >
                 {option.label}
