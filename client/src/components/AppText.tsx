@@ -1,4 +1,5 @@
 import { Text, type TextProps } from "react-native";
+import { getTextColor } from "../theme/colors";
 import { FONT_FAMILIES, type ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 
@@ -24,5 +25,7 @@ export function AppText({ variant = "body", color, style, ...textProps }: AppTex
   const { lineHeight, ...font } = VARIANTS[variant];
   // iOS fits text by scaling only the font, so a fixed line that exceeds its frame by a rounding error ends at 4 pt.
   const lineStyle = textProps.adjustsFontSizeToFit ? { includeFontPadding: false } : { lineHeight };
-  return <Text {...textProps} style={[font, lineStyle, { color: colors[colorToken] }, style]} />;
+  return (
+    <Text {...textProps} style={[font, lineStyle, { color: getTextColor(colors, colorToken) }, style]} />
+  );
 }

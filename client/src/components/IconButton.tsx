@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { IconButton as PaperIconButton } from "react-native-paper";
+import { getTextColor } from "../theme/colors";
 import { TOUCH_TARGETS, type ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 
@@ -21,7 +22,7 @@ export function IconButton({
   const { colors } = useTheme();
   return (
     <PaperIconButton
-      icon={({ size }) => <Icon size={size} color={colors[color]} />}
+      icon={({ size }) => <Icon size={size} color={getTextColor(colors, color)} />}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
       style={{ margin: 0, width: SIZE, height: SIZE, borderRadius: SIZE / 2 }}

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { getTintedColors } from "./colors";
+import { getTextColor, getTintedColors } from "./colors";
 import { PALETTES } from "./tokens";
 
 const TEXT_TOKENS = [
@@ -37,7 +37,9 @@ describe.each([
 
   test.each(["background", "surface"])("for text on %s", (ground) => {
     expect(
-      TEXT_TOKENS.filter((token) => computeContrast(palette[token], palette[ground]) < minContrast),
+      TEXT_TOKENS.filter(
+        (token) => computeContrast(getTextColor(palette, token), palette[ground]) < minContrast,
+      ),
     ).toEqual([]);
   });
 
@@ -51,4 +53,18 @@ describe.each([
   test("for the primary button", () => {
     expect(computeContrast(palette.onPrimary, palette.primary)).toBeGreaterThanOrEqual(minContrast);
   });
+
+  test("for text on a volt fill", () => {
+    expect(computeContrast(palette.onVolt, palette.volt)).toBeGreaterThanOrEqual(minContrast);
+  });
+});
+
+test("the light theme's cards are lighter than its page", () => {
+  expect(computeLuminance(PALETTES.light.surface)).toBeGreaterThan(
+    computeLuminance(PALETTES.light.background),
+  );
+});
+
+test("the light theme has the dark theme's yellow", () => {
+  expect(PALETTES.light.volt).toBe(PALETTES.dark.volt);
 });

@@ -58,7 +58,7 @@ export function ActivityBell() {
           style={{ minWidth: 18, pointerEvents: "none" }}
         >
           <AppText
-            color="background"
+            color="onVolt"
             maxFontSizeMultiplier={1.2}
             style={{ fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 18 }}
           >

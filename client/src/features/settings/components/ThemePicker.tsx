@@ -49,7 +49,7 @@ export function ThemePicker() {
             )}
             {isLocked && (
               <View className={`${BADGE_CLASSES} bg-volt`}>
-                <Lock size={13} strokeWidth={2.6} color={colors.background} />
+                <Lock size={13} strokeWidth={2.6} color={colors.onVolt} />
               </View>
             )}
             <AppText

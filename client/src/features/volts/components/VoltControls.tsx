@@ -14,7 +14,7 @@ import { VoltCount } from "./VoltCount";
 function ReceivedVoltCount({ voltCount }: { voltCount: number }) {
   const { t } = useTranslation("volts");
   const { colors } = useTheme();
-  const color = voltCount > 0 ? colors.volt : colors.onSurfaceVariant;
+  const color = voltCount > 0 ? colors.voltText : colors.onSurfaceVariant;
   return (
     <View accessible aria-label={t("count", { count: voltCount })} className="flex-row items-center gap-1.5">
       <Zap size={20} color={color} fill={voltCount > 0 ? color : "none"} />
