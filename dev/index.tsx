@@ -5,7 +5,7 @@ import type { DeviceServices } from "@kickwatt/client/src/ports/DeviceServices";
 import { registerRootComponent } from "expo";
 import { router } from "expo-router";
 import { changeLanguage } from "i18next";
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import { createBrowserServices } from "./entry/createBrowserServices";
 import type * as PhoneEntry from "./entry/createPhoneServices";
 import type { DevTools } from "./entry/DevTools";
@@ -28,6 +28,7 @@ const tools: DevTools = {
   fakes,
   simulator,
   router,
+  dimensions: Dimensions,
   changeLanguage,
 };
 globalThis.kickwattDev = tools;

@@ -1,5 +1,6 @@
 import type { AppServices } from "@kickwatt/client/src/composition/createAppServices";
 import type { ImperativeRouter } from "expo-router";
+import type { Dimensions } from "react-native";
 import type { Fakes } from "../fakes/createFakes";
 import type { RideSimulator } from "../simulator/RideSimulator";
 
@@ -8,6 +9,7 @@ export interface DevTools {
   fakes: Fakes;
   simulator: RideSimulator;
   router: ImperativeRouter;
+  dimensions: Dimensions;
   changeLanguage: (language: string) => Promise<unknown>;
 }
 
