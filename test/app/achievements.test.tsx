@@ -17,7 +17,14 @@ function createAchievement(
 ): Achievement {
   const badges = BADGE_TIERS.map((tier, index) => {
     const threshold = THRESHOLDS[code][index];
-    return { code, tier, threshold, earnedAt: value >= threshold ? EARNED_AT : null, isCelebrated };
+    return {
+      code,
+      tier,
+      threshold,
+      earnedAt: value >= threshold ? EARNED_AT : null,
+      rideId: null,
+      isCelebrated,
+    };
   });
   return { code, value, badges };
 }

@@ -1,5 +1,4 @@
 import { profileSchema } from "@kickwatt/core/schemas/profile";
-import { scooterPageSchema } from "@kickwatt/core/schemas/scooter";
 import { expect, test } from "vitest";
 import { BERLIN } from "../inMemoryServer/fixtures";
 import { expectError } from "./contractClient";
@@ -48,28 +47,6 @@ export function defineAccountTests({ createSender, verifySignIn, requestMail, si
     const profile = { handle: "TAKEN", cityId: BERLIN.id, units: "km" };
 
     expectError(await sendRequest("POST", "/profile", profile), 409, "handle_taken");
-  });
-
-  test("lists the rider's scooter", async () => {
-    const { sendRequest } = await createRider();
-
-    const { items } = scooterPageSchema.parse((await sendRequest("GET", "/scooters")).body);
-
-    expect(items).toMatchObject([{ nickname: "Commuter", totalDistanceKm: 12.5, active: true }]);
-  });
-
-  test("refuses a free rider's second scooter", async () => {
-    const { sendRequest, scooterRequest } = await createRider();
-
-    expectError(await sendRequest("POST", "/scooters", scooterRequest), 403, "pro_required");
-  });
-
-  test("updates the scooter when its id is posted again", async () => {
-    const { sendRequest, scooter, scooterRequest } = await createRider();
-
-    await sendRequest("POST", "/scooters", { ...scooterRequest, id: scooter.id, nickname: "Renamed" });
-
-    expect((await sendRequest("GET", "/scooters")).body.items).toMatchObject([{ nickname: "Renamed" }]);
   });
 
   test("changes only the given profile fields", async () => {

@@ -5,6 +5,7 @@ import { startTestServer } from "../server/support/startTestServer";
 import { defineAccountTests } from "./accountContract";
 import { createContractClient } from "./contractClient";
 import { defineRideTests } from "./rideContract";
+import { defineScooterTests } from "./scooterContract";
 import { defineVoltTests } from "./voltContract";
 
 const realServer = await startTestServer();
@@ -20,6 +21,7 @@ describe.each([
 ])("$name", (server) => {
   const client = createContractClient(server);
   defineAccountTests(client);
+  defineScooterTests(client);
   defineRideTests(client);
   defineVoltTests(client);
 });

@@ -9,6 +9,7 @@ import { ZodError } from "zod";
 import { ACCOUNT_ROUTES, SIGN_IN_ROUTES } from "./accountRoutes";
 import { createTestProfile, createTestScooter } from "./fixtures";
 import { RIDE_ROUTES } from "./rideRoutes";
+import { SCOOTER_ROUTES } from "./scooterRoutes";
 import {
   createErrorResponse,
   createResponse,
@@ -18,7 +19,12 @@ import {
 } from "./state";
 import { VOLT_ROUTES } from "./voltRoutes";
 
-const SESSION_ROUTES: SessionRoutes = { ...ACCOUNT_ROUTES, ...RIDE_ROUTES, ...VOLT_ROUTES };
+const SESSION_ROUTES: SessionRoutes = {
+  ...ACCOUNT_ROUTES,
+  ...SCOOTER_ROUTES,
+  ...RIDE_ROUTES,
+  ...VOLT_ROUTES,
+};
 export const IMPLEMENTED_ROUTE_KEYS = Object.keys({ ...SIGN_IN_ROUTES, ...SESSION_ROUTES });
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 

@@ -5,15 +5,7 @@ import {
   verifyRequestSchema,
 } from "@kickwatt/core/schemas/auth";
 import { createProfileRequestSchema, updateProfileRequestSchema } from "@kickwatt/core/schemas/profile";
-import { createScooterRequestSchema } from "@kickwatt/core/schemas/scooter";
-import {
-  BERLIN,
-  createTestPage,
-  createTestProfile,
-  createTestScooter,
-  MAX_G30,
-  XIAOMI_PRO_2,
-} from "./fixtures";
+import { BERLIN, createTestPage, createTestProfile } from "./fixtures";
 import {
   createErrorResponse,
   createResponse,
@@ -21,8 +13,6 @@ import {
   type ServerState,
   type SessionRoutes,
 } from "./state";
-
-const SCOOTER_MODELS = [MAX_G30, XIAOMI_PRO_2];
 
 function isHandleTaken(state: ServerState, handle: unknown, accountId: string) {
   return state.accounts.some(({ id, profile }) => id !== accountId && profile?.handle === handle);
@@ -100,30 +90,5 @@ export const ACCOUNT_ROUTES: SessionRoutes = {
     }
     account.profile = createTestProfile({ ...account.profile, ...changes });
     return createResponse(account.profile);
-  },
-
-  "GET /scooter-models": () => createResponse(createTestPage(SCOOTER_MODELS)),
-  "GET /scooters": ({ state, account }) =>
-    createResponse({
-      ...createTestPage(state.scooters.filter(({ ownerId }) => ownerId === account.id)),
-      removedIds: [],
-    }),
-
-  "POST /scooters": ({ state, account, body }) => {
-    const request = createScooterRequestSchema.parse(body);
-    const existingScooter = state.scooters.find(({ id }) => id === request.id);
-    if (existingScooter?.ownerId === account.id) {
-      return createResponse(Object.assign(existingScooter, request), 201);
-    }
-    const hasScooter = state.scooters.some(({ ownerId }) => ownerId === account.id);
-    if (hasScooter && !account.profile?.isPro) return createErrorResponse("pro_required");
-    if (existingScooter) return createErrorResponse("id_conflict");
-    const scooter = createTestScooter({
-      ...request,
-      ownerId: account.id,
-      model: SCOOTER_MODELS.find(({ id }) => id === request.modelId),
-    });
-    state.scooters.push(scooter);
-    return createResponse(scooter, 201);
   },
 };

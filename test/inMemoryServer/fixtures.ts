@@ -56,6 +56,7 @@ export function createTestScooter(overrides: Partial<Scooter> = {}): Scooter {
     modelId: MAX_G30.id,
     model: MAX_G30,
     nickname: "Commuter",
+    maxSpeedKmh: (overrides.model ?? MAX_G30).ratedTopSpeedKmh,
     odometerStartKm: 0,
     totalDistanceKm: overrides.odometerStartKm ?? 0,
     active: true,

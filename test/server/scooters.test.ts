@@ -193,6 +193,14 @@ describe("after a downgrade", () => {
     ]);
   });
 
+  test("a later rejected ride does not make its scooter active", async () => {
+    const rider = await createDowngradedRider();
+
+    await server.uploadRide(rider, createSteadyRecording({ distanceM: 10, startedAtMs: Date.now() }));
+
+    expect((await listScooters(rider))[0]).toMatchObject({ nickname: "Weekender", active: true });
+  });
+
   test("an upgrade makes every scooter active again", async () => {
     const rider = await createDowngradedRider();
 

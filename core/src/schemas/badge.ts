@@ -1,17 +1,11 @@
 import { z } from "zod";
-import { createPageSchema, timestampSchema } from "./common";
+import { createPageSchema, idSchema, timestampSchema } from "./common";
 
-/** In display order. No badge rewards speed. */
-export const BADGE_CODES = [
-  "distance",
-  "rides",
-  "longestRide",
-  "hexagons",
-  "climb",
-  "streak",
-  "voltsGiven",
-  "voltsReceived",
-] as const;
+/** The badges that rides earn, and that an edit or a deletion can withdraw. None rewards speed. */
+export const RIDE_BADGE_CODES = ["distance", "rides", "longestRide", "hexagons", "climb", "streak"] as const;
+
+/** In display order. */
+export const BADGE_CODES = [...RIDE_BADGE_CODES, "voltsGiven", "voltsReceived"] as const;
 export type BadgeCode = (typeof BADGE_CODES)[number];
 
 /** Lowest first. */
@@ -31,6 +25,8 @@ const badgeSchema = earnedBadgeSchema.extend({
   /** Metres for distance, longestRide and climb; days for streak; otherwise a count. */
   threshold: z.number(),
   earnedAt: timestampSchema.nullable(),
+  /** The ride that earned the badge. Null for an unearned badge and for a volt badge. */
+  rideId: idSchema.nullable(),
   isCelebrated: z.boolean(),
 });
 /** One tier of an achievement, earned or not. */

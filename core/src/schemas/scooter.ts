@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_SPEED_KMH } from "../ride/thresholds";
 import { calendarDateSchema } from "./calendarDate";
 import { createPageSchema, createTextSchema, creationIdSchema, idSchema, timestampSchema } from "./common";
 
@@ -23,6 +24,8 @@ export const scooterSchema = z.object({
   model: scooterModelSchema,
   /** Empty when the rider gave none. */
   nickname: z.string(),
+  /** The model's ratedTopSpeedKmh, unless the rider has raised it. */
+  maxSpeedKmh: z.number(),
   odometerStartKm: z.number(),
   /** odometerStartKm plus the scooter's verified rides. */
   totalDistanceKm: z.number(),
@@ -50,6 +53,8 @@ export type CreateScooterRequest = z.infer<typeof createScooterRequestSchema>;
 export const updateScooterRequestSchema = createScooterRequestSchema
   .omit({ id: true })
   .extend({
+    /** A value below the model's rating restores the rating, as does a new modelId without maxSpeedKmh. */
+    maxSpeedKmh: z.number().positive().max(MAX_SPEED_KMH),
     warrantyEnd: calendarDateSchema.nullable(),
     nfcTagId: createTextSchema(MAX_NFC_TAG_ID_LENGTH).min(1).nullable(),
   })

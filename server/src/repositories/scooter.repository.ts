@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 import type { CreateScooterRequest, Scooter } from "@kickwatt/core/schemas/scooter";
 import { queryExists, queryRows, type Queryable } from "../db/database";
 
-/** An ORDER BY list over scooters that puts the most recently used one first. */
-export const BY_LAST_USE = `(SELECT max(started_at) FROM rides WHERE scooter_id = scooters.id) DESC NULLS LAST,
+/** An ORDER BY list over scooters that puts the one with the latest verified ride first. */
+export const BY_LAST_USE = `
+  (SELECT max(started_at) FROM rides WHERE scooter_id = scooters.id AND status = 'verified') DESC NULLS LAST,
   scooters.created_at, scooters.id`;
 
 /** Returns a rider's scooters, the most recently used first. Without Pro, only that one is active. */
@@ -12,6 +13,7 @@ export function findScooters(db: Queryable, ownerId: string): Promise<Scooter[]>
     db,
     `SELECT scooters.id, owner_id AS "ownerId", model_id AS "modelId", nickname,
        json_build_object('id', models.id, 'brand', brand, 'model', model, 'ratedTopSpeedKmh', rated_top_speed_kmh) AS model,
+       greatest(rated_top_speed_kmh, raised_max_speed_kmh) AS "maxSpeedKmh",
        odometer_start_km AS "odometerStartKm",
        odometer_start_km::numeric + coalesce(usage.distance_m, 0) / 1000 AS "totalDistanceKm",
        row_number() OVER by_last_use = 1 OR EXISTS (SELECT FROM pro_profiles WHERE profile_id = $1) AS active,
@@ -59,7 +61,8 @@ export function isScooterOwner(db: Queryable, scooterId: string, ownerId: string
 
 export async function updateScooterRow(db: Queryable, scooter: Scooter): Promise<void> {
   await db.query(
-    `UPDATE scooters SET model_id = $2, nickname = $3, odometer_start_km = $4, warranty_end = $5, nfc_tag_id = $6
+    `UPDATE scooters SET model_id = $2, nickname = $3, odometer_start_km = $4, warranty_end = $5, nfc_tag_id = $6,
+       raised_max_speed_kmh = (SELECT $7::float8 FROM scooter_models WHERE id = $2 AND rated_top_speed_kmh < $7)
      WHERE id = $1`,
     [
       scooter.id,
@@ -68,6 +71,7 @@ export async function updateScooterRow(db: Queryable, scooter: Scooter): Promise
       scooter.odometerStartKm,
       scooter.warrantyEnd,
       scooter.nfcTagId,
+      scooter.maxSpeedKmh,
     ],
   );
 }

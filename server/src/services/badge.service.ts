@@ -1,7 +1,7 @@
 import {
   BADGE_CODES,
+  RIDE_BADGE_CODES,
   type Achievement,
-  type BadgeCode,
   type EarnedBadge,
 } from "@kickwatt/core/schemas/badge";
 import type { Page } from "@kickwatt/core/schemas/common";
@@ -13,16 +13,26 @@ import {
   findEarnedBadges,
   getProgressValues,
   insertReachedBadges,
+  rebuildRideBadges,
   updateCelebratedBadges,
 } from "../repositories/badge.repository";
 import { canViewProfile } from "../repositories/rider.repository";
+import { addRideToTotals, rebuildRideTotals } from "../repositories/rideTotals.repository";
 import type { Viewer } from "../repositories/session.repository";
 
-const RIDE_BADGE_CODES: BadgeCode[] = ["distance", "rides", "longestRide", "hexagons", "climb", "streak"];
+/**
+ * Counts a ride whose first verdict is Verified, at a cost that does not grow with its owner's history. Call it once,
+ * with the profile locked and its cell_count up to date.
+ */
+export async function awardRideBadges(db: Queryable, ride: { id: string; ownerId: string }): Promise<void> {
+  await addRideToTotals(db, ride.id);
+  await insertReachedBadges(db, ride.ownerId, RIDE_BADGE_CODES, ride.id);
+}
 
-/** Awards the ride badges that the rider has reached. Called in the verification transaction. */
-export function awardRideBadges(db: Queryable, profileId: string): Promise<void> {
-  return insertReachedBadges(db, profileId, RIDE_BADGE_CODES);
+/** Awards and withdraws ride badges from all verified rides. Call it after an edit or a deletion, with the profile locked. */
+export async function recomputeRideBadges(db: Queryable, profileId: string): Promise<void> {
+  await rebuildRideTotals(db, profileId);
+  await rebuildRideBadges(db, profileId);
 }
 
 export async function listAchievements({ pool }: Dependencies, viewer: Viewer): Promise<Page<Achievement>> {

@@ -29,7 +29,7 @@ import {
   markScooterRemoved,
   updateScooterRow,
 } from "../repositories/scooter.repository";
-import { findScooterModels, hasScooterModel } from "../repositories/scooterModel.repository";
+import { findScooterModel, findScooterModels } from "../repositories/scooterModel.repository";
 import { deleteServiceEntriesByScooter } from "../repositories/serviceEntry.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { requirePro } from "./proAccess";
@@ -63,10 +63,10 @@ export async function requireActiveScooter(
   return scooter;
 }
 
-async function requireKnownModel(db: Queryable, modelId: string): Promise<void> {
-  if (!(await hasScooterModel(db, modelId))) {
-    throw new ApiError("validation_failed", `modelId: unknown model ${modelId}`);
-  }
+async function requireKnownModel(db: Queryable, modelId: string): Promise<ScooterModel> {
+  const model = await findScooterModel(db, modelId);
+  if (!model) throw new ApiError("validation_failed", `modelId: unknown model ${modelId}`);
+  return model;
 }
 
 async function applyScooterChanges(
@@ -76,7 +76,8 @@ async function applyScooterChanges(
   changes: UpdateScooterRequest,
 ): Promise<Scooter> {
   const scooter = await requireActiveScooter(db, viewer, scooterId);
-  if (changes.modelId) await requireKnownModel(db, changes.modelId);
+  const model = changes.modelId ? await requireKnownModel(db, changes.modelId) : scooter.model;
+  const maxSpeedKmh = model.id === scooter.modelId ? scooter.maxSpeedKmh : model.ratedTopSpeedKmh;
   // A rewritten sticker no longer starts the scooter that it was written for before.
   if (changes.nfcTagId) await clearNfcTagId(db, viewer.id, changes.nfcTagId);
   // An odometer correction is not distance ridden, so every maintenance item keeps its progress.
@@ -84,7 +85,7 @@ async function applyScooterChanges(
     await offsetLastDoneKm(db, scooterId, changes.odometerStartKm - scooter.odometerStartKm);
   }
 
-  await updateScooterRow(db, { ...scooter, ...changes });
+  await updateScooterRow(db, { ...scooter, maxSpeedKmh, ...changes });
   return requireOwnScooter(db, viewer, scooterId);
 }
 

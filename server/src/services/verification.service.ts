@@ -48,7 +48,7 @@ async function storeVerification(client: PoolClient, ride: RideUpload): Promise<
   const sharedCellIds = listCrossedCells([decodePolyline(trimmedPolyline ?? "")]);
   await addRideToRankings(client, ride, listCrossedCells(result.sections));
   await addSharedCells(client, ride.id, sharedCellIds);
-  await awardRideBadges(client, ride.ownerId);
+  await awardRideBadges(client, ride);
 }
 
 /** Recomputes a ride from its raw points. Does nothing for a ride that has a verdict or was deleted. */

@@ -26,9 +26,6 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
     const changes = { lastDoneAt, lastDoneDate: lastDoneAt.slice(0, 10), distanceSinceDoneKm: 0 };
     return createResponse(Object.assign(items.find((item) => item.id === id) ?? {}, changes));
   });
-  server.overrideRoute("PATCH /scooters/:id", ({ body }) =>
-    createResponse(Object.assign(rider.scooter, body)),
-  );
   server.overrideRoute("DELETE /scooters/:id", ({ state, id }) => {
     state.scooters = state.scooters.filter((scooter) => scooter.id !== id);
     return createResponse("", 204);

@@ -12,7 +12,7 @@ const t = await createInstance().init({
 });
 
 function createBadge(code: BadgeCode, threshold: number): Badge {
-  return { code, threshold, tier: "silver", earnedAt: null, isCelebrated: false };
+  return { code, threshold, tier: "silver", earnedAt: null, rideId: null, isCelebrated: false };
 }
 
 test.each<[BadgeCode, number, number, Units, string]>([

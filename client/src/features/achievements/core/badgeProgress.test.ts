@@ -16,6 +16,7 @@ function createAchievement(code: BadgeCode, value: number, earnedTierCount: numb
     tier,
     threshold: 10 ** (index + 1),
     earnedAt: index < earnedTierCount ? earnedAt : null,
+    rideId: null,
     isCelebrated: false,
   }));
   return { code, value, badges };
