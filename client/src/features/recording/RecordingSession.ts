@@ -1,3 +1,4 @@
+import { roundPoint } from "@kickwatt/core/ride/roundPoint";
 import { ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
@@ -84,6 +85,7 @@ export class RecordingSession {
   }
 
   private parseFix(fix: LocationFix): RidePoint | undefined {
-    return ridePointSchema.safeParse({ ...fix, accelMag: this.motionSampler.getAccelMag(fix.t) }).data;
+    const { data } = ridePointSchema.safeParse({ ...fix, accelMag: this.motionSampler.getAccelMag(fix.t) });
+    return data && roundPoint(data);
   }
 }
