@@ -73,8 +73,9 @@ test.each([
     isEnabled: true,
     expected: "approximate",
   },
-  { permission: { granted: false, status: "undetermined" }, isEnabled: true, expected: "undetermined" },
-  { permission: { granted: false, status: "denied" }, isEnabled: true, expected: "denied" },
+  { permission: { status: "undetermined", canAskAgain: true }, isEnabled: true, expected: "undetermined" },
+  { permission: { status: "denied", canAskAgain: true }, isEnabled: true, expected: "undetermined" },
+  { permission: { status: "denied", canAskAgain: false }, isEnabled: true, expected: "denied" },
   { permission: { granted: true, ios: { accuracy: "full" } }, isEnabled: false, expected: "servicesOff" },
 ])("reports $expected for $permission", async ({ permission, isEnabled, expected }) => {
   jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission);

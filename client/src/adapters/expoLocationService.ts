@@ -38,9 +38,8 @@ function convertLocation({ timestamp, coords }: Location.LocationObject): Locati
 
 async function determineAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return "servicesOff";
-  if (!permission.granted) {
-    return permission.status === Location.PermissionStatus.UNDETERMINED ? "undetermined" : "denied";
-  }
+  // Android reports an expired "Only this time" as DENIED, although it shows its prompt again.
+  if (!permission.granted) return permission.canAskAgain ? "undetermined" : "denied";
   return permission.android?.accuracy === "fine" || permission.ios?.accuracy === "full"
     ? "granted"
     : "approximate";

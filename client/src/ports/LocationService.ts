@@ -1,6 +1,6 @@
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 
-/** Only "granted" allows a ride: precise location is permitted and switched on. */
+/** Only "granted" allows a ride: precise location is permitted and switched on. "undetermined" can be requested. */
 export type LocationAccess = "granted" | "undetermined" | "denied" | "approximate" | "servicesOff";
 
 export type LocationFix = Omit<RidePoint, "accelMag">;
