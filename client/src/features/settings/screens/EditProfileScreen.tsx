@@ -3,6 +3,7 @@ import { createProfileRequestSchema } from "@kickwatt/core/schemas/profile";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { pickDirtyFields } from "../../../api/pickDirtyFields";
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { Notice } from "../../../components/Notice";
@@ -25,6 +26,7 @@ export function EditProfileScreen() {
     resolver: zodResolver(profileFormSchema),
     defaultValues: { handle: profile.handle, cityId: profile.cityId },
   });
+  const { dirtyFields, isDirty } = formState;
   const handle = useController({ control, name: "handle" });
   const cityId = useController({ control, name: "cityId" });
   const updateProfile = useUpdateProfile();
@@ -56,12 +58,12 @@ export function EditProfileScreen() {
         <ErrorNotice error={updateProfile.error} />
         <Button
           label={t("common:save")}
-          onPress={handleSubmit((changes) => updateProfile.mutate(changes))}
+          onPress={handleSubmit((values) => updateProfile.mutate(pickDirtyFields(values, dirtyFields)))}
           isLoading={updateProfile.isPending}
           className="mt-auto"
         />
       </ScrollContent>
-      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={updateProfile.isSuccess} />
+      <UnsavedChangesGuard hasChanges={isDirty} isSaved={updateProfile.isSuccess} />
     </Screen>
   );
 }
