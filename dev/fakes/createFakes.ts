@@ -3,6 +3,7 @@ import { asyncStorageTokenStore } from "./asyncStorageTokenStore";
 import { FakeCrashReporter } from "./FakeCrashReporter";
 import { FakeDatePicker } from "./FakeDatePicker";
 import { FakeHaptics } from "./FakeHaptics";
+import { FakeLinkService } from "./FakeLinkService";
 import { FakeLocationService } from "./FakeLocationService";
 import { FakeMotionService } from "./FakeMotionService";
 import { FakeNetworkService } from "./FakeNetworkService";
@@ -28,7 +29,7 @@ export function createFakes() {
     photos: new FakePhotoService(),
     nfc: new FakeNfcService(),
     widgets: new FakeWidgetService(),
-    getLaunchLink: () => null,
+    links: new FakeLinkService(),
     DatePicker: FakeDatePicker,
     MapView: TilelessMapView,
   };

@@ -70,8 +70,11 @@ jest.mock("expo-secure-store", () => {
     setItemAsync: async (key, value) => values.set(key, value),
   };
 });
-jest.mock("@kickwatt/client/src/adapters/nativeLaunchLink", () => ({
-  getNativeLaunchLink: () => ({ url: null, isReplayed: false }),
+jest.mock("@kickwatt/client/src/adapters/nativeLinkService", () => ({
+  nativeLinkService: {
+    getLaunchLink: () => ({ url: null, isReplayed: false }),
+    onLinkOpened: () => () => undefined,
+  },
 }));
 
 const RIDE_DURATION_SECONDS = 20;

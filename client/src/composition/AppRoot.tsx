@@ -12,8 +12,8 @@ void preventAutoHideAsync();
 
 /** The launch path is passed in because on Android the router gives up on it after 150 ms, and follows a replayed link. */
 function AppRouter() {
-  const { getLaunchLink } = useServices();
-  const [launchPath] = useState(() => getLaunchPath(getLaunchLink()));
+  const { links } = useServices();
+  const [launchPath] = useState(() => getLaunchPath(links.getLaunchLink()));
   useEffect(() => {
     hideSplashScreen();
   }, []);

@@ -14,7 +14,7 @@ import { openExpoDatabase } from "../adapters/expoSqliteDatabase";
 import { GoogleMapView } from "../adapters/GoogleMapView";
 import { NativeDatePicker } from "../adapters/NativeDatePicker";
 import { createNetInfoNetworkService } from "../adapters/netInfoNetworkService";
-import { getNativeLaunchLink } from "../adapters/nativeLaunchLink";
+import { nativeLinkService } from "../adapters/nativeLinkService";
 import { createNfcManagerService } from "../adapters/nfcManagerService";
 import { secureSessionTokenStore } from "../adapters/secureSessionTokenStore";
 import { unavailableBilling } from "../adapters/unavailableBilling";
@@ -55,7 +55,7 @@ export function createDeviceServices({ serverUrl, hasMapsKey }: DeviceConfig): D
     photos: expoPhotoService,
     nfc: createNfcManagerService(APP_ID),
     widgets: Platform.OS === "android" ? createAndroidWidgetService() : createIosWidgetService(),
-    getLaunchLink: getNativeLaunchLink,
+    links: nativeLinkService,
     DatePicker: NativeDatePicker,
     MapView: hasMapsKey ? GoogleMapView : TilelessMapView,
   };

@@ -2,6 +2,7 @@ import { MaintenanceEffects } from "../features/garage/maintenance/components/Ma
 import { BillingEffects } from "../features/paywall/components/BillingEffects";
 import { BadgeCelebration } from "../features/achievements/components/BadgeCelebration";
 import { ActivityEffects } from "../features/activity/components/ActivityEffects";
+import { DeferredLinkRedirect } from "../features/auth/components/DeferredLinkRedirect";
 import { GarageSetupRedirect } from "../features/auth/components/GarageSetupRedirect";
 import { ProfileSync } from "../features/profiles/components/ProfileSync";
 import { RecordingEffects } from "../features/recording/components/RecordingEffects";
@@ -13,6 +14,7 @@ export function RiderEffects() {
     <>
       <ProfileSync />
       <GarageSetupRedirect />
+      <DeferredLinkRedirect />
       <RecordingEffects />
       <ActivityEffects />
       <BadgeCelebration />

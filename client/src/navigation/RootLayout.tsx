@@ -1,10 +1,12 @@
 import { Stack } from "expo-router";
 import { ToastHost } from "../components/ToastHost";
+import { useLinkDeferral } from "../features/auth/hooks/useLinkDeferral";
 import { useSession } from "../features/auth/hooks/useSession";
 import { useStackOptions } from "./useStackOptions";
 
 export function RootLayout() {
   const { status } = useSession();
+  useLinkDeferral();
 
   return (
     <>

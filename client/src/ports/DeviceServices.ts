@@ -3,7 +3,7 @@ import type { CrashReporter } from "./CrashReporter";
 import type { DatePickerProps } from "./DatePicker";
 import type { Haptics } from "./Haptics";
 import type { HttpClient } from "./HttpClient";
-import type { LaunchLink } from "./LaunchLink";
+import type { LinkService } from "./LinkService";
 import type { LocationService } from "./LocationService";
 import type { MapViewProps } from "./MapView";
 import type { MotionService } from "./MotionService";
@@ -25,8 +25,7 @@ export interface DeviceServices {
   getNowMs: () => number;
   /** Called once. */
   openDatabase: () => Promise<SqliteDatabase>;
-  /** Null where the router reads the launch URL itself. */
-  getLaunchLink: () => LaunchLink | null;
+  links: LinkService;
   http: HttpClient;
   network: NetworkService;
   sessionTokenStore: SessionTokenStore;

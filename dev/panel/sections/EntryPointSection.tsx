@@ -14,11 +14,11 @@ const WRITE_OUTCOMES = [
   "cancelled",
 ] as const;
 
-export function EntryPointSection({ fakes: { nfc, widgets }, services, router }: DevTools) {
+export function EntryPointSection({ fakes: { links, nfc, widgets }, services, router }: DevTools) {
   const { hardware, outcome, stickerUrl } = useStore(nfc.store);
   const { content } = useStore(widgets.store);
-  const openLink = (url: string, isReplayed = false) =>
-    router.navigate(getLaunchPath({ url, isReplayed }) ?? "/");
+  const openLink = (url: string) => links.openLink(url);
+  const replayLink = () => router.navigate(getLaunchPath({ url: APP_START_URL, isReplayed: true }) ?? "/");
 
   return (
     <PanelSection title="Widget, tile and NFC">
@@ -31,7 +31,7 @@ export function EntryPointSection({ fakes: { nfc, widgets }, services, router }:
           label="Tap a stranger's sticker"
           onPress={() => openLink(`${services.serverUrl}/${createStartLinkPath(randomUUID())}`)}
         />
-        <PanelButton label="Replay a link" onPress={() => openLink(APP_START_URL, true)} />
+        <PanelButton label="Replay a link" onPress={replayLink} />
       </PanelRow>
       <PanelChoice
         label="NFC hardware"

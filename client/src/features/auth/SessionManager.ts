@@ -9,6 +9,7 @@ import type { RideRecorder } from "../recording/RideRecorder";
 import type { UploadQueue } from "../upload/UploadQueue";
 import type { VoltQueue } from "../volts/VoltQueue";
 import { AccountDeletion, verifySession } from "./AccountDeletion";
+import { SignInProgress } from "./SignInProgress";
 import {
   deleteStoredSession,
   readStoredSession,
@@ -46,6 +47,7 @@ interface SessionDependencies extends Pick<
 /** Moves the app between signed out, onboarding and signed in. Restoring a session needs no network. */
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: "restoring" }));
+  readonly progress = new SignInProgress();
   private readonly deletion: AccountDeletion;
 
   constructor(private readonly dependencies: SessionDependencies) {
@@ -55,7 +57,7 @@ export class SessionManager {
   async restoreSession(): Promise<void> {
     const { sessionTokenStore, crashReporter } = this.dependencies;
     try {
-      await this.deletion.loadRecord();
+      await Promise.all([this.deletion.loadRecord(), this.progress.loadProgress()]);
       const session = await readStoredSession(sessionTokenStore);
       if (this.deletion.getStatus(session?.profile?.id) === "confirmed") {
         return await this.closeSession("accountDeleted");

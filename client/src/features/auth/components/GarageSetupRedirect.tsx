@@ -1,17 +1,19 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { useEffect } from "react";
-import { useSession, useSessionManager } from "../hooks/useSession";
+import { useIsNewRider, useSessionManager } from "../hooks/useSession";
+
+const GARAGE_SETUP_PATHNAME = "/add-scooter";
 
 /** Continues from onboarding to Garage setup. */
 export function GarageSetupRedirect() {
   const session = useSessionManager();
-  const state = useSession();
-  const isNewRider = state.status === "signedIn" && state.isNewRider;
+  const isNewRider = useIsNewRider();
+  const isSetupOpen = usePathname() === GARAGE_SETUP_PATHNAME;
   useEffect(() => {
     if (!isNewRider) return;
-    router.push("/add-scooter");
     // The session outlives this component when Android recreates the activity.
-    session.clearNewRiderFlag();
-  }, [isNewRider, session]);
+    if (isSetupOpen) session.clearNewRiderFlag();
+    else router.push({ pathname: GARAGE_SETUP_PATHNAME, params: { onboarding: "true" } });
+  }, [isNewRider, isSetupOpen, session]);
   return null;
 }

@@ -8,3 +8,9 @@ export const [SessionManagerContext, useSessionManager] =
 export function useSession(): SessionState {
   return useStore(useSessionManager().store);
 }
+
+/** True from the end of onboarding until Garage setup has opened. */
+export function useIsNewRider(): boolean {
+  const state = useSession();
+  return state.status === "signedIn" && state.isNewRider;
+}

@@ -9,6 +9,7 @@ import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { useSignIn } from "../api/signIn";
+import { DeferredLinkNotice } from "../components/DeferredLinkNotice";
 import { SignInCodeForm } from "../components/SignInCodeForm";
 
 export function CheckMailScreen() {
@@ -36,6 +37,7 @@ export function CheckMailScreen() {
           onSubmit={(code) => signIn.mutate({ email, code })}
           mutation={signIn}
         />
+        <DeferredLinkNotice missingStep="signIn" />
       </ScrollContent>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { ScrollContent } from "../../../components/ScrollContent";
 import { TextLink } from "../../../components/TextLink";
+import { DeferredLinkNotice } from "../components/DeferredLinkNotice";
 import { SignInForm } from "../components/SignInForm";
 import { SignInHero } from "../components/SignInHero";
 import { useSession } from "../hooks/useSession";
@@ -24,6 +25,7 @@ export function SignInScreen() {
         {signOutReason === "accountDeleted" && (
           <Notice icon={CircleCheck} tone="primary" message={t("accountDeleted")} />
         )}
+        <DeferredLinkNotice missingStep="signIn" />
         <SignInForm />
         <View>
           <AppText variant="caption" className="text-center">

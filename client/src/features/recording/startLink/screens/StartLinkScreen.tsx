@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import Nfc from "lucide-react-native/icons/nfc";
+import Play from "lucide-react-native/icons/play";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../../components/EmptyState";
@@ -52,10 +53,12 @@ function StartLinkContent({ scooterId }: { scooterId: string | undefined }) {
   );
 }
 
-/** Opened by the widgets, the quick settings tile and NFC stickers. */
+/** Opened by the widgets, the quick settings tile and NFC stickers. A link that waited for sign-in has confirm set. */
 export function StartLinkScreen() {
-  const { t } = useTranslation("entryPoints");
-  const { scooter: scooterId } = useLocalSearchParams<{ scooter?: string }>();
+  const { t } = useTranslation(["entryPoints", "auth"]);
+  const { scooter: scooterId, confirm } = useLocalSearchParams<{ scooter?: string; confirm?: string }>();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const needsConfirmation = confirm !== undefined && !isConfirmed;
   const [wasRideRunning] = useState(useIsRideRunning());
 
   useEffect(() => {
@@ -65,7 +68,20 @@ export function StartLinkScreen() {
   return (
     <Screen>
       <ScreenHeader navigation="close" title={t("startLink.title")} />
-      <ScrollContent>{!wasRideRunning && <StartLinkContent scooterId={scooterId} />}</ScrollContent>
+      <ScrollContent>
+        {!wasRideRunning && needsConfirmation && (
+          <EmptyState
+            icon={Play}
+            title={t("auth:deferredLink.confirmStart.title")}
+            message={t("auth:deferredLink.confirmStart.message")}
+            action={{
+              label: t("auth:deferredLink.confirmStart.action"),
+              onPress: () => setIsConfirmed(true),
+            }}
+          />
+        )}
+        {!wasRideRunning && !needsConfirmation && <StartLinkContent scooterId={scooterId} />}
+      </ScrollContent>
     </Screen>
   );
 }
