@@ -34,9 +34,9 @@ const tools: DevTools = {
 globalThis.kickwattDev = tools;
 
 /** A reload stands for process death: the simulator carries on from the ride's last stored point. */
-async function continueRestoredRide({ localRides }: DevTools["services"]): Promise<void> {
-  const ride = await localRides.findRunningRide();
-  const lastPoint = ride && (await localRides.listPoints(ride.id)).at(-1);
+async function continueRestoredRide({ runningRides }: DevTools["services"]): Promise<void> {
+  const ride = await runningRides.findRunningRide();
+  const lastPoint = ride && (await runningRides.listPoints(ride.id)).at(-1);
   if (lastPoint) simulator.continueFrom(lastPoint);
 }
 

@@ -10,7 +10,7 @@ test("acceptance 2: with the permission denied, Start shows the explanation and 
   await pressButton("Start ride");
 
   expect(await screen.findByText("Kickwatt can't use your location")).toBeOnTheScreen();
-  expect(await phone.services.localRides.findRunningRide()).toBeNull();
+  expect(await phone.services.runningRides.findRunningRide()).toBeNull();
 });
 
 test("acceptance 3: 6 s stationary shows Auto-paused, then 3 s above 5 km/h shows Recording", async () => {

@@ -22,14 +22,14 @@ async function openRoute(path: string) {
 }
 
 async function storePendingRide(
-  { services: { localRides }, rider: { profileId } }: TestPhone,
+  { services: { runningRides }, rider: { profileId } }: TestPhone,
   scooterId: string,
 ) {
   const recording = createSteadyRecording({ distanceM: 1200, startedAtMs: Date.now() - 10 * MINUTE_MS });
   const ride = { ...recording, id: randomUUID(), profileId, scooterId, fixOffsetMs: 0, clockOffsetMs: 0 };
-  await localRides.insertRunningRide(ride);
-  await localRides.insertPoints(ride.id, recording.points);
-  await localRides.finishRide(ride, recording.endedAtMs, verifyRide(recording));
+  await runningRides.insertRunningRide(ride);
+  await runningRides.insertPoints(ride.id, recording.points);
+  await runningRides.finishRide(ride, recording.endedAtMs, verifyRide(recording));
   return ride.id;
 }
 

@@ -17,7 +17,7 @@ describe("Garage", () => {
     await pressControl("radio", /^Weekender,/);
     await startRide();
 
-    expect(await phone.services.localRides.findRunningRide()).toMatchObject({ scooterId: weekender.id });
+    expect(await phone.services.runningRides.findRunningRide()).toMatchObject({ scooterId: weekender.id });
   });
 
   test("the server's refusal of a second scooter opens the Paywall", async () => {

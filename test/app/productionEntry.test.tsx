@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { secureSessionTokenStore } from "@kickwatt/client/src/adapters/secureSessionTokenStore";
 import { writeStoredSession } from "@kickwatt/client/src/features/auth/storedSession";
-import { LocalRideRepository } from "@kickwatt/client/src/services/localRides/LocalRideRepository";
+import { RunningRideRepository } from "@kickwatt/client/src/services/localRides/RunningRideRepository";
 import { LocalDatabase } from "@kickwatt/client/src/storage/LocalDatabase";
 import { createStraightTrack } from "@kickwatt/core/testing/syntheticTrack";
 import { render, screen } from "@testing-library/react-native";
@@ -85,7 +85,7 @@ async function storeRunningRide(startedAtMs) {
   await writeStoredSession(secureSessionTokenStore, rider);
   const database = openSqlJsDatabase();
   openDatabaseAsync.mockReturnValue(database);
-  await new LocalRideRepository(new LocalDatabase(() => database)).insertRunningRide({
+  await new RunningRideRepository(new LocalDatabase(() => database)).insertRunningRide({
     id: randomUUID(),
     profileId: rider.profile.id,
     scooterId: rider.scooter.id,

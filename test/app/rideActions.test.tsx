@@ -109,7 +109,7 @@ describe("Finish sheet", () => {
     const phone = await launchRunningRide();
     await pressButton("Finish");
     await pressButton(label);
-    expect(await phone.services.localRides.findRunningRide()).not.toBeNull();
+    expect(await phone.services.runningRides.findRunningRide()).not.toBeNull();
   });
 
   test("a confirmed Discard returns to Home without a ride", async () => {

@@ -22,12 +22,12 @@ function storeRide(page: Page, recording: RideRecording) {
   return page.evaluate(
     async (json) => {
       const { ride, result } = JSON.parse(json);
-      const { localRides, session } = kickwattDev.services;
+      const { runningRides, session } = kickwattDev.services;
       const { profileId, queryClient, uploadQueue } = session.store.getState().rider;
       const [scooter] = queryClient.getQueryData(["scooters"]);
-      await localRides.insertRunningRide({ ...ride, profileId, scooterId: scooter.id });
-      await localRides.insertPoints(ride.id, ride.points);
-      await localRides.finishRide(ride, ride.endedAtMs, result);
+      await runningRides.insertRunningRide({ ...ride, profileId, scooterId: scooter.id });
+      await runningRides.insertPoints(ride.id, ride.points);
+      await runningRides.finishRide(ride, ride.endedAtMs, result);
       await queryClient.invalidateQueries({ queryKey: ["localRides"] });
       uploadQueue.retryNow();
       return ride.id;

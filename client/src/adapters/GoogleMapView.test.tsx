@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import type { MapViewProps } from "../ports/MapView";
 import { GoogleMapView } from "./GoogleMapView";
 
@@ -71,6 +72,19 @@ test("passes a polyline with one colour for each coordinate", () => {
   expect(screen.getByTestId("polyline").props).toMatchObject({
     coordinates: NATIVE_PATH,
     strokeColors: colors,
+  });
+});
+
+test("passes a dashed line with a pattern in metres on iOS and in pixels on Android", () => {
+  const coordinates = [REGION.centre, { lat: 52.01, lon: 13 }];
+
+  renderMap({ dashedLines: [{ id: "bus", coordinates, color: "#94a3b8", strokeWidth: 3 }] });
+
+  // 5 points, on a window of 750 points at 2 pixels each that spans 13.7 km.
+  const expectedLength = expect.closeTo(Platform.OS === "ios" ? 91.4 : 10, 1);
+  expect(screen.getByTestId("polyline").props).toMatchObject({
+    strokeColor: "#94a3b8",
+    lineDashPattern: [expectedLength, expectedLength],
   });
 });
 

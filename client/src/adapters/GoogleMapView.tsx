@@ -1,12 +1,10 @@
-import type { Coordinate } from "@kickwatt/core/geo/coordinates";
+import { computeDistanceM } from "@kickwatt/core/geo/coordinates";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import MapView, {
   Marker,
   Polygon,
-  Polyline,
   PROVIDER_GOOGLE,
-  type LatLng,
   type MapStyleElement,
   type Region,
 } from "react-native-maps";
@@ -14,13 +12,14 @@ import type { MapPolygon, MapRegion, MapViewProps } from "../ports/MapView";
 import { mixColors } from "../theme/colors";
 import { SPEED_COLORS, type Palette } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
-
-function convertCoordinate({ lat, lon }: Coordinate): LatLng {
-  return { latitude: lat, longitude: lon };
-}
+import { convertCoordinate, GoogleDashedLine, GooglePolyline } from "./GoogleMapLines";
 
 function convertRegion({ centre, latSpan, lonSpan }: MapRegion): Region {
   return { ...convertCoordinate(centre), latitudeDelta: latSpan, longitudeDelta: lonSpan };
+}
+
+function computeRegionWidthM({ centre, lonSpan }: MapRegion): number {
+  return computeDistanceM(centre, { ...centre, lon: centre.lon + lonSpan });
 }
 
 /** Memoized, so that a pan sends only the polygons that it revealed to the native map. */
@@ -60,6 +59,7 @@ export function GoogleMapView({
   targetRegion,
   bottomInset = 0,
   polylines = [],
+  dashedLines = [],
   polygons = [],
   markers = [],
   isInteractive = false,
@@ -70,17 +70,22 @@ export function GoogleMapView({
   const mapRef = useRef<MapView>(null);
   // Android has no native map to pad or move until onMapReady.
   const [isReady, setIsReady] = useState(false);
+  const [visibleRegion, setVisibleRegion] = useState(initialRegion);
+  // Every map is about as wide as the window.
+  const metresPerPoint = computeRegionWidthM(visibleRegion) / useWindowDimensions().width;
 
   useEffect(() => {
     if (isReady && targetRegion) mapRef.current?.animateToRegion(convertRegion(targetRegion));
   }, [isReady, targetRegion]);
 
   function reportRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) {
-    onRegionChange?.({
+    const region = {
       centre: { lat: latitude, lon: longitude },
       latSpan: latitudeDelta,
       lonSpan: longitudeDelta,
-    });
+    };
+    setVisibleRegion(region);
+    onRegionChange?.(region);
   }
 
   return (
@@ -103,13 +108,11 @@ export function GoogleMapView({
       {polygons.map(({ id, ...polygon }) => (
         <GooglePolygon key={id} {...polygon} />
       ))}
-      {polylines.map(({ id, coordinates, colors: strokeColors, strokeWidth }) => (
-        <Polyline
-          key={id}
-          coordinates={coordinates.map(convertCoordinate)}
-          strokeColors={strokeColors}
-          strokeWidth={strokeWidth}
-        />
+      {dashedLines.map(({ id, ...line }) => (
+        <GoogleDashedLine key={id} {...line} metresPerPoint={metresPerPoint} />
+      ))}
+      {polylines.map(({ id, ...polyline }) => (
+        <GooglePolyline key={id} {...polyline} />
       ))}
       {markers.map(({ id, coordinate, title, fillColor, strokeColor }) => (
         <Marker key={id} coordinate={convertCoordinate(coordinate)} title={title} anchor={{ x: 0.5, y: 0.5 }}>

@@ -5,6 +5,7 @@ import { deleteLocalRiderData } from "../features/auth/deleteLocalRiderData";
 import { SessionManager } from "../features/auth/SessionManager";
 import { RideRecorder } from "../features/recording/RideRecorder";
 import { LocalRideRepository } from "../services/localRides/LocalRideRepository";
+import { RunningRideRepository } from "../services/localRides/RunningRideRepository";
 import { clearWidget } from "../features/widgets/clearWidget";
 import { initializeI18n } from "../i18n/initializeI18n";
 import type { DeviceServices } from "../ports/DeviceServices";
@@ -31,9 +32,16 @@ export function createAppServices(device: DeviceServices): AppServices {
   const { crashReporter, getNowMs, http, location, motion, photos, push, sessionTokenStore, sharing } =
     device;
   const database = new LocalDatabase(device.openDatabase);
+  const runningRides = new RunningRideRepository(database);
   const localRides = new LocalRideRepository(database);
-  const services: SharedServices = { ...device, publicApi: new ApiClient(http), database, localRides };
-  const recorder = new RideRecorder({ location, motion, localRides, getNowMs, crashReporter });
+  const services: SharedServices = {
+    ...device,
+    publicApi: new ApiClient(http),
+    database,
+    runningRides,
+    localRides,
+  };
+  const recorder = new RideRecorder({ location, motion, runningRides, getNowMs, crashReporter });
   const session = new SessionManager({
     http,
     sessionTokenStore,

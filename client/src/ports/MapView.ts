@@ -11,6 +11,14 @@ export interface MapPolyline {
   strokeWidth: number;
 }
 
+/** A dashed line in one colour, drawn below the polylines. */
+export interface MapDashedLine {
+  id: string;
+  coordinates: Coordinate[];
+  color: string;
+  strokeWidth: number;
+}
+
 export interface MapPolygon {
   /** Must change with the geometry: on iOS, Google Maps redraws a polygon only when its vertex count changes. */
   id: string;
@@ -40,7 +48,9 @@ export interface MapViewProps {
   /** The height of a view that covers the map's bottom edge. The map provider's logo stays above it. */
   bottomInset?: number;
   polylines?: MapPolyline[];
+  dashedLines?: MapDashedLine[];
   polygons?: MapPolygon[];
+  /** A change of the markers alone redraws no other shape. */
   markers?: MapMarker[];
   isInteractive?: boolean;
   /** Called with the visible region after the first layout, and when a pan or a zoom ends. */

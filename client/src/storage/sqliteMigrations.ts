@@ -44,4 +44,8 @@ export const SQLITE_MIGRATIONS = [
      file_name TEXT NOT NULL,
      added_at_ms INTEGER NOT NULL
    );`,
+
+  `ALTER TABLE rides ADD COLUMN excluded_ranges TEXT NOT NULL DEFAULT '[]';
+   ALTER TABLE rides ADD COLUMN title TEXT;
+   ALTER TABLE rides ADD COLUMN is_hidden_from_others INTEGER NOT NULL DEFAULT 0;`,
 ];

@@ -16,13 +16,13 @@ export function createFinishedRecording(ageMs = 0) {
 
 /** Stores recording as a ride that this phone has finished, lets the queue upload it and returns its id. */
 export async function storeLocalRide(phone: TestPhone, recording: RideRecording = createFinishedRecording()) {
-  const { localRides } = phone.services;
+  const { runningRides } = phone.services;
   const { profileId, queryClient, uploadQueue } = phone.rider;
   const ride = { ...recording, id: randomUUID(), profileId, scooterId: phone.server.state.scooters[0].id };
   await act(async () => {
-    await localRides.insertRunningRide(ride);
-    await localRides.insertPoints(ride.id, ride.points);
-    await localRides.finishRide(ride, ride.endedAtMs, verifyRide(recording));
+    await runningRides.insertRunningRide(ride);
+    await runningRides.insertPoints(ride.id, ride.points);
+    await runningRides.finishRide(ride, ride.endedAtMs, verifyRide(recording), recording.excludedRanges);
     void queryClient.invalidateQueries({ queryKey: localRideKeys.all });
     uploadQueue.retryNow();
   });

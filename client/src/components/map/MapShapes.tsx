@@ -5,7 +5,7 @@ import { Circle, Path } from "react-native-svg";
 import type { MapPolygon, MapPolyline, MapViewProps } from "../../ports/MapView";
 import { projectToPixel, type Camera, type Size } from "./projection";
 
-interface MapShapesProps extends Pick<MapViewProps, "polygons" | "polylines" | "markers"> {
+interface MapShapesProps extends Pick<MapViewProps, "polygons" | "polylines" | "dashedLines"> {
   camera: Camera;
   size: Size;
 }
@@ -43,7 +43,7 @@ export const MapShapes = memo(function MapShapes({
   size,
   polygons = [],
   polylines = [],
-  markers = [],
+  dashedLines = [],
 }: MapShapesProps) {
   const createPath = (coordinates: Coordinate[]) =>
     line()(coordinates.map((coordinate) => projectToPixel(coordinate, camera, size)));
@@ -60,6 +60,17 @@ export const MapShapes = memo(function MapShapes({
           strokeLinejoin="round"
         />
       ))}
+      {dashedLines.map(({ id, coordinates, color, strokeWidth }) => (
+        <Path
+          key={id}
+          d={createPath(coordinates) ?? ""}
+          fill="none"
+          stroke={color}
+          strokeWidth={strokeWidth}
+          strokeDasharray={[strokeWidth, strokeWidth * 2.5]}
+          strokeLinecap="round"
+        />
+      ))}
       {polylines.flatMap((polyline) =>
         groupSegmentsByColor(polyline).map(([color, segments]) => (
           <Path
@@ -72,10 +83,17 @@ export const MapShapes = memo(function MapShapes({
           />
         )),
       )}
-      {markers.map(({ id, coordinate, fillColor, strokeColor }) => {
-        const [x, y] = projectToPixel(coordinate, camera, size);
-        return <Circle key={id} cx={x} cy={y} r={7} fill={fillColor} stroke={strokeColor} strokeWidth={3} />;
-      })}
     </>
   );
 });
+
+export function MapMarkers({
+  camera,
+  size,
+  markers = [],
+}: Pick<MapShapesProps, "camera" | "size"> & Pick<MapViewProps, "markers">) {
+  return markers.map(({ id, coordinate, fillColor, strokeColor }) => {
+    const [x, y] = projectToPixel(coordinate, camera, size);
+    return <Circle key={id} cx={x} cy={y} r={7} fill={fillColor} stroke={strokeColor} strokeWidth={3} />;
+  });
+}

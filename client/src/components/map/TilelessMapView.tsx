@@ -7,7 +7,7 @@ import { mixColors } from "../../theme/colors";
 import { useTheme } from "../../theme/useTheme";
 import { useLayoutSize } from "../useLayoutSize";
 import { MapGrid } from "./MapGrid";
-import { MapShapes } from "./MapShapes";
+import { MapMarkers, MapShapes } from "./MapShapes";
 import {
   createCameraTransform,
   fitCamera,
@@ -31,6 +31,7 @@ function MapCanvas({
   onRegionChange,
   polygons,
   polylines,
+  dashedLines,
   markers,
 }: MapViewProps & { size: Size }) {
   const { colors } = useTheme();
@@ -71,10 +72,11 @@ function MapCanvas({
             <MapShapes
               polygons={polygons}
               polylines={polylines}
-              markers={markers}
+              dashedLines={dashedLines}
               camera={cameras.settled}
               size={size}
             />
+            <MapMarkers markers={markers} camera={cameras.settled} size={size} />
           </G>
         </Svg>
       </View>

@@ -3,13 +3,13 @@ import { ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
 import type { RunningRide } from "../../services/localRides/localRide";
-import type { LocalRideRepository } from "../../services/localRides/LocalRideRepository";
+import type { RunningRideRepository } from "../../services/localRides/RunningRideRepository";
 import { ActiveRide } from "./core/ActiveRide";
 import type { AutoFinishReason, LiveRide } from "./core/liveRide";
 import { MotionSampler } from "./core/MotionSampler";
 
 export interface SessionDependencies extends Pick<DeviceServices, "getNowMs" | "crashReporter"> {
-  localRides: LocalRideRepository;
+  runningRides: RunningRideRepository;
 }
 
 /** One running ride and its copy in SQLite. What a write could not store stays in memory for the next write. */
@@ -45,14 +45,14 @@ export class RecordingSession {
 
   /** Never rejects: isStorageFailing tells the outcome. */
   async saveProgress(): Promise<void> {
-    const { localRides, crashReporter } = this.dependencies;
+    const { runningRides, crashReporter } = this.dependencies;
     const row = this.ride.getRow();
     const rowJson = JSON.stringify(row);
     try {
       // The row comes first, because its pauses and offsets decide how the points are replayed.
-      if (rowJson !== this.savedRowJson) await localRides.updateRunningRide(row);
+      if (rowJson !== this.savedRowJson) await runningRides.updateRunningRide(row);
       this.savedRowJson = rowJson;
-      await localRides.insertPoints(row.id, this.unsavedPoints);
+      await runningRides.insertPoints(row.id, this.unsavedPoints);
       this.unsavedPoints = [];
       this.isStorageFailing = false;
     } catch (error) {
@@ -63,7 +63,7 @@ export class RecordingSession {
 
   /** Stores the ride as pending. If that fails, it rejects and the ride can go on. */
   async saveFinishedRide(end: "now" | "lastMovement"): Promise<void> {
-    const { localRides, getNowMs } = this.dependencies;
+    const { runningRides, getNowMs } = this.dependencies;
     await this.saveProgress();
     const row = this.ride.getRow();
     if (this.isStorageFailing) {
@@ -72,9 +72,9 @@ export class RecordingSession {
 
     const { result, finishedAtMs, lastMovedAtMs } = this.ride.finishRide(getNowMs());
     try {
-      await localRides.finishRide(row, end === "now" ? finishedAtMs : lastMovedAtMs, result);
+      await runningRides.finishRide(row, end === "now" ? finishedAtMs : lastMovedAtMs, result);
     } catch (error) {
-      this.ride = new ActiveRide(row, await localRides.listPoints(row.id));
+      this.ride = new ActiveRide(row, await runningRides.listPoints(row.id));
       throw error;
     }
   }

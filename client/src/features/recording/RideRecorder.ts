@@ -35,11 +35,11 @@ export class RideRecorder {
 
   /** Continues the ride that was running when the process ended, or finishes it if it is over by now. */
   restoreRide(): Promise<void> {
-    const { localRides, getNowMs } = this.dependencies;
+    const { runningRides, getNowMs } = this.dependencies;
     return this.runExclusively(async () => {
-      const row = await localRides.findRunningRide();
+      const row = await runningRides.findRunningRide();
       if (!row) return this.tracker.stopTracking();
-      const session = this.openSession(row, await localRides.listPoints(row.id));
+      const session = this.openSession(row, await runningRides.listPoints(row.id));
       const finishReason = session.ride.getFinishReason(getNowMs());
       if (finishReason) await this.finishAutomatically(session, finishReason);
       else await this.tracker.checkAccess({ isRestartForced: true });
@@ -48,7 +48,7 @@ export class RideRecorder {
 
   /** Does nothing while a ride is running. */
   startRide(profileId: string, scooterId: string): Promise<void> {
-    const { localRides, getNowMs } = this.dependencies;
+    const { runningRides, getNowMs } = this.dependencies;
     return this.runExclusively(async () => {
       if (this.session) return;
       // If the insert fails, the first fix finds no ride and stops the tracking.
@@ -62,7 +62,7 @@ export class RideRecorder {
         clockOffsetMs: 0,
         manualPauses: [],
       };
-      await localRides.insertRunningRide(row);
+      await runningRides.insertRunningRide(row);
       this.dismissAutoFinishedRide();
       this.openSession(row, []);
     });
@@ -90,8 +90,7 @@ export class RideRecorder {
   discardRide(): Promise<void> {
     return this.runExclusively(async () => {
       if (!this.session) return;
-      const { profileId, id } = this.session.ride.getRow();
-      await this.dependencies.localRides.deleteRide(profileId, id);
+      await this.dependencies.runningRides.deleteRunningRide();
       await this.closeSession();
     });
   }

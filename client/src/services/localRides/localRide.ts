@@ -21,10 +21,18 @@ export interface RunningRide extends ClockOffsets {
 export const UPLOAD_STATUSES = ["pending", "verified", "rejected"] as const;
 export type UploadStatus = (typeof UPLOAD_STATUSES)[number];
 
-/** A finished own ride, from the phone or from the server. */
-export interface RideSummary {
-  id: string;
+/** The fields of a finished ride that its owner can edit. */
+export interface EditableRideFields {
   scooterId: string;
+  excludedRanges: readonly { startedAtMs: number; endedAtMs: number; reason: "transit" | "manual" }[];
+  /** Null until the rider names the ride. */
+  title: string | null;
+  isHiddenFromOthers: boolean;
+}
+
+/** A finished own ride, from the phone or from the server. */
+export interface RideSummary extends EditableRideFields {
+  id: string;
   startedAtMs: number;
   endedAtMs: number;
   status: UploadStatus;

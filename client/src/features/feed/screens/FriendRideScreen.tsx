@@ -14,7 +14,7 @@ import { useServerRide } from "../../rides/api/rides";
 import { RideStatsCard } from "../../rides/components/RideStatsCard";
 import { WeatherAttribution } from "../../rides/components/WeatherAttribution";
 import { WeatherStat } from "../../rides/components/WeatherStat";
-import { getTimeOfDay } from "../../rides/core/rideSummary";
+import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
 import { useOpenInMapApp } from "../../rides/share/hooks/useOpenInMapApp";
 import { VoltBar } from "../../volts/components/VoltBar";
 import { RideOwnerRow } from "../components/RideOwnerRow";
@@ -25,6 +25,7 @@ import { SharedRouteMap } from "../components/SharedRouteMap";
 export function FriendRideScreen({ ride }: { ride: Ride }) {
   const { t } = useTranslation(["rides", "share"]);
   const { formatDayAndTime } = useFormatters();
+  const formatRideTitle = useRideTitleFormatter();
   const query = useServerRide(ride.id);
   const openInMapApp = useOpenInMapApp();
   const route = useMemo(() => decodePolyline(ride.trimmedPolyline ?? ""), [ride.trimmedPolyline]);
@@ -32,10 +33,7 @@ export function FriendRideScreen({ ride }: { ride: Ride }) {
 
   return (
     <Screen>
-      <ScreenHeader
-        title={t(`title.${getTimeOfDay(Date.parse(ride.startedAt))}`)}
-        subtitle={formatDayAndTime(ride.startedAt)}
-      >
+      <ScreenHeader title={formatRideTitle(null, ride.startedAt)} subtitle={formatDayAndTime(ride.startedAt)}>
         {hasRoute && (
           <IconButton
             color="onSurface"

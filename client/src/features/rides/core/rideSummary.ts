@@ -5,6 +5,9 @@ function summarizeServerRide(ride: Ride): RideSummary {
   return {
     id: ride.id,
     scooterId: ride.scooterId,
+    excludedRanges: [],
+    title: null,
+    isHiddenFromOthers: false,
     startedAtMs: Date.parse(ride.startedAt),
     endedAtMs: Date.parse(ride.endedAt),
     status: ride.status === "uploading" ? "pending" : ride.status,
@@ -24,12 +27,4 @@ export function mergeRides(localRides: RideSummary[], serverRides: Ride[]): Ride
     }
   }
   return [...ridesById.values()].sort((a, b) => b.startedAtMs - a.startedAtMs);
-}
-
-/** The part of the phone's local day that names a ride. */
-export function getTimeOfDay(timeMs: number): "morning" | "afternoon" | "evening" | "night" {
-  const hour = new Date(timeMs).getHours();
-  if (hour < 5 || hour >= 22) return "night";
-  if (hour < 12) return "morning";
-  return hour < 17 ? "afternoon" : "evening";
 }

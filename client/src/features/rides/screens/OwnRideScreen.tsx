@@ -18,7 +18,7 @@ import { rideKeys } from "../api/rideKeys";
 import { RideActionsSheet } from "../components/RideActionsSheet";
 import { RideOverview } from "../components/RideOverview";
 import { UploadStatusChip } from "../components/UploadStatusChip";
-import { getTimeOfDay } from "../core/rideSummary";
+import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
 import type { OwnRide } from "../hooks/useRideLookup";
 
 const TABS = ["overview", "analytics"] as const;
@@ -29,6 +29,7 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
   const { t } = useTranslation(["rides", "share"]);
   const { queryClient } = useRider();
   const { formatDayAndTime } = useFormatters();
+  const formatRideTitle = useRideTitleFormatter();
   const { width, fontScale } = useWindowDimensions();
   const [tab, setTab] = useState<(typeof TABS)[number]>("overview");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -55,7 +56,7 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
   return (
     <Screen>
       <ScreenHeader
-        title={t(`title.${getTimeOfDay(ride.startedAtMs)}`)}
+        title={formatRideTitle(ride.title, ride.startedAtMs)}
         subtitle={formatDayAndTime(ride.startedAtMs)}
       >
         {isChipInHeader && <UploadStatusChip status={ride.status} />}

@@ -9,7 +9,7 @@ import { formatDuration, type Quantity } from "../../../../format/quantities";
 import type { RideSummary } from "../../../../services/localRides/localRide";
 import { useFormatters } from "../../../../services/useFormatters";
 import { FONT_FAMILIES, PALETTES } from "../../../../theme/tokens";
-import { getTimeOfDay } from "../../core/rideSummary";
+import { useRideTitleFormatter } from "../../../../services/useRideTitleFormatter";
 import type { ImageLayout } from "../core/imageLayouts";
 
 /** The image looks the same whatever the rider's theme. */
@@ -77,6 +77,7 @@ export function ShareImage({ ride, layout }: { ride: RideSummary; layout: ImageL
   const { t } = useTranslation(["common", "rides"]);
   const { handle } = useProfile();
   const { formatDate, formatDistance, formatSpeed } = useFormatters();
+  const formatRideTitle = useRideTitleFormatter();
   const route = useMemo(() => decodePolyline(ride.trimmedPolyline ?? ""), [ride.trimmedPolyline]);
   const {
     width,
@@ -127,7 +128,7 @@ export function ShareImage({ ride, layout }: { ride: RideSummary; layout: ImageL
       </G>
 
       <Text {...CAPTION_STYLE} x={margin} y={distanceBaseline - distanceFontSize * 0.7 - 32}>
-        {`${t(`rides:title.${getTimeOfDay(ride.startedAtMs)}`)} · ${formatDate(ride.startedAtMs)}`}
+        {`${formatRideTitle(ride.title, ride.startedAtMs)} · ${formatDate(ride.startedAtMs)}`}
       </Text>
       <ImageFigure
         x={margin}
