@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+import { formatExcludedRanges } from "@kickwatt/core/ride/rideTransfer";
 import { ridePageSchema, ridePointsSchema, rideSchema } from "@kickwatt/core/schemas/ride";
 import { describe, expect, test } from "vitest";
 import { expectError } from "./contractClient";
@@ -19,7 +21,12 @@ export function defineRideTests({ createRider }) {
       const sendBatch = (startIndex, endIndex?) =>
         sendRequest("POST", `${ridePath}/points`, { startIndex, points: points.slice(startIndex, endIndex) });
       const getRide = async () => rideSchema.parse((await sendRequest("GET", ridePath)).body);
-      return { sendRequest, ride, points, sendBatch, getRide };
+      const editRide = (changes) => sendRequest("PATCH", ridePath, changes);
+      const createRangesFrom = (pointIndex) =>
+        formatExcludedRanges([
+          { startedAtMs: points[pointIndex].t + 1, endedAtMs: points.at(-1).t + 1, reason: "manual" },
+        ]);
+      return { sendRequest, ride, points, sendBatch, getRide, editRide, createRangesFrom };
     }
 
     test("verifies batches that arrive in reverse order", async () => {
@@ -65,6 +72,32 @@ export function defineRideTests({ createRider }) {
       const { body } = await sendRequest("GET", `/rides/${ride.id}/points`);
 
       expect(ridePointsSchema.parse(body).points).toEqual(points);
+    });
+
+    test("returns the uploaded title and hidden flag", async () => {
+      const { getRide } = await startUpload({ title: " To  work ", isHiddenFromOthers: true });
+
+      expect(await getRide()).toMatchObject({ title: "To work", isHiddenFromOthers: true });
+    });
+
+    test("keeps an edit when the metadata is sent again", async () => {
+      const { sendRequest, ride, editRide } = await startUpload();
+      await editRide({ title: "To work" });
+
+      expect((await sendRequest("POST", "/rides", ride)).body.title).toBe("To work");
+    });
+
+    test("refuses an edit that names an unknown scooter", async () => {
+      const { editRide } = await startUpload();
+
+      expectError(await editRide({ scooterId: randomUUID() }), 400, "validation_failed");
+    });
+
+    test("refuses an edit after the ride's deletion", async () => {
+      const { sendRequest, ride, editRide } = await startUpload();
+      await sendRequest("DELETE", `/rides/${ride.id}`);
+
+      expectError(await editRide({ title: "To work" }), 409, "ride_deleted");
     });
 
     test("refuses an upload after the ride's deletion", async () => {

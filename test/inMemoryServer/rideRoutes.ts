@@ -1,7 +1,12 @@
 import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
 import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
 import { verifyRide } from "@kickwatt/core/ride/verifyRide";
-import { createRideRequestSchema, pointBatchRequestSchema } from "@kickwatt/core/schemas/rideUpload";
+import type { Ride } from "@kickwatt/core/schemas/ride";
+import {
+  createRideRequestSchema,
+  pointBatchRequestSchema,
+  updateRideRequestSchema,
+} from "@kickwatt/core/schemas/rideUpload";
 import { createTestPage, createTestRide } from "./fixtures";
 import { createErrorResponse, createResponse, type ServerState, type SessionRoutes } from "./state";
 
@@ -12,28 +17,24 @@ function findRidePoints(state: ServerState, rideId: string) {
   return upload && { points: [...upload.pointsByIndex.values()], manualPauses: upload.request.manualPauses };
 }
 
-function verifyIfComplete(state: ServerState, rideId: string) {
-  const ride = state.rides.get(rideId);
-  const ridePoints = findRidePoints(state, rideId);
-  if (!ride || !ridePoints || ridePoints.points.length !== state.uploads.get(rideId)?.request.pointCount) {
-    return;
-  }
+function getMeasurementKey({ scooterId, excludedRanges }: Ride) {
+  return JSON.stringify([scooterId, excludedRanges]);
+}
+
+/** Returns ride with its verdict, or unchanged while points are missing. */
+function verifyIfComplete(state: ServerState, ride: Ride): Ride {
+  const ridePoints = findRidePoints(state, ride.id);
+  if (!ridePoints || ridePoints.points.length !== state.uploads.get(ride.id)?.request.pointCount) return ride;
   const { metrics, rejectReason, sections } = verifyRide(parseRideRecording(ride, ridePoints));
   const status = rejectReason ? "rejected" : "verified";
-  state.rides.set(rideId, {
-    ...ride,
-    ...metrics,
-    status,
-    rejectReason,
-    trimmedPolyline: createTrimmedPolyline(sections),
-  });
+  return { ...ride, ...metrics, status, rejectReason, trimmedPolyline: createTrimmedPolyline(sections) };
 }
 
 /** Visibility is not modelled: every ride in the state is visible to every rider. */
 export const RIDE_ROUTES: SessionRoutes = {
   "POST /rides": ({ state, account, body }) => {
     const request = createRideRequestSchema.parse(body);
-    const { id, scooterId, startedAt, endedAt } = request;
+    const { id, startedAt, endedAt } = request;
     if (state.deletedRideIds.has(id)) return createErrorResponse("ride_deleted");
     if (state.rides.has(id)) return createResponse(state.rides.get(id));
 
@@ -41,15 +42,14 @@ export const RIDE_ROUTES: SessionRoutes = {
     const ride = createTestRide({
       ...ZERO_METRICS,
       ...owner,
+      ...updateRideRequestSchema.parse(body),
       id,
-      scooterId,
       startedAt,
       endedAt,
       status: "uploading",
     });
-    state.rides.set(id, ride);
     state.uploads.set(id, { request, pointsByIndex: new Map() });
-    verifyIfComplete(state, id);
+    state.rides.set(id, verifyIfComplete(state, ride));
     return createResponse(ride, 201);
   },
 
@@ -61,7 +61,7 @@ export const RIDE_ROUTES: SessionRoutes = {
       return createErrorResponse("validation_failed");
     }
     points.forEach((point, offset) => upload.pointsByIndex.set(startIndex + offset, point));
-    verifyIfComplete(state, id);
+    state.rides.set(id, verifyIfComplete(state, state.rides.get(id)));
     return createResponse({ receivedPointCount: upload.pointsByIndex.size });
   },
 
@@ -72,6 +72,29 @@ export const RIDE_ROUTES: SessionRoutes = {
 
   "GET /rides/:id": ({ state, id }) =>
     state.rides.has(id) ? createResponse(state.rides.get(id)) : createErrorResponse("not_found"),
+
+  "PATCH /rides/:id": ({ state, account, id, body }) => {
+    const changes = updateRideRequestSchema.parse(body);
+    const ride = state.rides.get(id);
+    if (ride?.ownerId !== account.id) {
+      return createErrorResponse(state.deletedRideIds.has(id) ? "ride_deleted" : "not_found");
+    }
+    let editedRide = { ...ride, ...changes };
+    if (editedRide.scooterId !== ride.scooterId) {
+      const model = state.scooters.find((scooter) => scooter.id === editedRide.scooterId)?.model;
+      if (!model) return createErrorResponse("validation_failed");
+      editedRide.scooterModelName = `${model.brand} ${model.model}`;
+    }
+    if (ride.status !== "uploading" && getMeasurementKey(editedRide) !== getMeasurementKey(ride)) {
+      if (ride.isSeasonClosed) return createErrorResponse("season_closed");
+      editedRide = verifyIfComplete(state, editedRide);
+      if (ride.status === "verified" && editedRide.rejectReason) {
+        return createErrorResponse("edit_would_reject");
+      }
+    }
+    state.rides.set(id, editedRide);
+    return createResponse(editedRide);
+  },
 
   "GET /rides/:id/points": ({ state, id }) =>
     state.uploads.has(id) ? createResponse(findRidePoints(state, id)) : createErrorResponse("not_found"),

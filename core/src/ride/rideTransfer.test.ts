@@ -12,9 +12,16 @@ test("ends an open manual pause with the ride", () => {
 });
 
 test("a recording survives the round trip through its request", () => {
-  const recording = createRecording(POINTS, [
-    { startedAtMs: TRACK_START_MS + 1500, endedAtMs: TRACK_START_MS + 9001 },
-  ]);
+  const recording = {
+    ...createRecording(POINTS, [{ startedAtMs: TRACK_START_MS + 1500, endedAtMs: TRACK_START_MS + 9001 }]),
+    excludedRanges: [
+      {
+        startedAtMs: TRACK_START_MS + 20_001,
+        endedAtMs: TRACK_START_MS + 30_000,
+        reason: "transit" as const,
+      },
+    ],
+  };
   const request = createRideRequest("ride", "scooter", recording);
   expect(parseRideRecording(request, { points: POINTS, manualPauses: request.manualPauses })).toEqual(
     recording,

@@ -1,7 +1,10 @@
-import type { RidePoint, RidePoints } from "../schemas/ride";
+import type { Ride, RidePoint, RidePoints } from "../schemas/ride";
 import type { CreateRideRequest, PointBatchRequest } from "../schemas/rideUpload";
 import { MAX_BATCH_POINT_COUNT } from "./thresholds";
-import type { RideRecording } from "./verifyRide";
+import type { RideRecording as Recording } from "./verifyRide";
+
+type ExcludedRange = ReturnType<typeof parseTimeRange> & { reason: "transit" | "manual" };
+type RideRecording = Recording & { excludedRanges?: readonly ExcludedRange[] };
 
 interface TimeRange {
   startedAt: string;
@@ -14,6 +17,17 @@ function formatTimeRange(startedAtMs: number, endedAtMs: number): TimeRange {
 
 function parseTimeRange({ startedAt, endedAt }: TimeRange) {
   return { startedAtMs: Date.parse(startedAt), endedAtMs: Date.parse(endedAt) };
+}
+
+export function formatExcludedRanges(ranges: readonly ExcludedRange[]): Ride["excludedRanges"] {
+  return ranges.map(({ startedAtMs, endedAtMs, reason }) => ({
+    ...formatTimeRange(startedAtMs, endedAtMs),
+    reason,
+  }));
+}
+
+export function parseExcludedRanges(ranges: Ride["excludedRanges"]): ExcludedRange[] {
+  return ranges.map((range) => ({ ...parseTimeRange(range), reason: range.reason }));
 }
 
 /** Builds the body of POST /rides. A pause that was still open at Finish ends with the ride. */
@@ -30,6 +44,7 @@ export function createRideRequest(
     manualPauses: recording.manualPauses.map(({ startedAtMs, endedAtMs }) =>
       formatTimeRange(startedAtMs, endedAtMs ?? Math.max(startedAtMs, recording.endedAtMs)),
     ),
+    excludedRanges: formatExcludedRanges(recording.excludedRanges ?? []),
   };
 }
 
@@ -43,6 +58,14 @@ export function createPointBatches(points: readonly RidePoint[]): PointBatchRequ
 }
 
 /** Rebuilds a recording from its API representation. */
-export function parseRideRecording(ride: TimeRange, { points, manualPauses }: RidePoints): RideRecording {
-  return { ...parseTimeRange(ride), manualPauses: manualPauses.map(parseTimeRange), points };
+export function parseRideRecording(
+  ride: TimeRange & Partial<Pick<Ride, "excludedRanges">>,
+  { points, manualPauses }: RidePoints,
+): RideRecording {
+  return {
+    ...parseTimeRange(ride),
+    manualPauses: manualPauses.map(parseTimeRange),
+    excludedRanges: parseExcludedRanges(ride.excludedRanges ?? []),
+    points,
+  };
 }

@@ -24,6 +24,8 @@ export type RidePoint = z.infer<typeof ridePointSchema>;
 
 export const manualPauseSchema = z.object({ startedAt: timestampSchema, endedAt: timestampSchema });
 
+export const excludedRangeSchema = manualPauseSchema.extend({ reason: z.enum(["transit", "manual"]) });
+
 export const ridePointsSchema = z.object({
   points: z.array(ridePointSchema),
   manualPauses: z.array(manualPauseSchema),
@@ -58,7 +60,10 @@ export const rejectReasonSchema = z.enum([
 ]);
 export type RejectReason = z.infer<typeof rejectReasonSchema>;
 
-/** A ride as one viewer may see it. Its metrics are 0 while the status is "uploading". */
+/**
+ * A ride as one viewer may see it. Its metrics are 0 while the status is "uploading".
+ * The defaults complete a response that an earlier release cached.
+ */
 export const rideSchema = rideMetricsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
@@ -66,12 +71,24 @@ export const rideSchema = rideMetricsSchema.extend({
   scooterId: idSchema,
   /** Brand and model. */
   scooterModelName: z.string(),
+  title: z.string().nullable().default(null),
+  /** The owner's city at the first verdict. */
+  city: z.string().nullable().default(null),
+  isHiddenFromOthers: z.boolean().default(false),
+  /** Empty for everyone but the owner. */
+  excludedRanges: z.array(excludedRangeSchema).default([]),
   startedAt: timestampSchema,
   endedAt: timestampSchema,
   status: z.enum(["uploading", "verified", "rejected"]),
   rejectReason: rejectReasonSchema.nullable(),
   /** False when the top speed is above twice the model's rated speed. */
   isTopSpeedRanked: z.boolean(),
+  /** Why a verified ride is on no board. */
+  unrankedReason: z.enum(["average_speed_too_high"]).nullable().default(null),
+  /** False when the ride was uploaded after its season had closed. */
+  isSeasonRanked: z.boolean().default(true),
+  /** The ranges and the scooter of a closed season's ride cannot change. */
+  isSeasonClosed: z.boolean().default(false),
   /** The cells that this ride was its owner's first to cross. */
   newCellCount: z.int(),
   weather: weatherSchema.nullable(),

@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { MAX_BATCH_POINT_COUNT, MAX_RIDE_DURATION_MS, MAX_RIDE_POINT_COUNT } from "../ride/thresholds";
 import { HOUR_MS } from "../units/conversions";
-import { idSchema, timestampSchema } from "./common";
-import { manualPauseSchema, ridePointSchema } from "./ride";
+import { createTextSchema, idSchema, timestampSchema } from "./common";
+import { excludedRangeSchema, manualPauseSchema, ridePointSchema } from "./ride";
 
+export const MAX_EXCLUDED_RANGE_COUNT = 100;
+export const MAX_RIDE_TITLE_LENGTH = 60;
 const MAX_MANUAL_PAUSE_COUNT = 10_000;
 
 function getDurationMs({ startedAt, endedAt }: { startedAt: string; endedAt: string }): number {
@@ -12,8 +14,25 @@ function getDurationMs({ startedAt, endedAt }: { startedAt: string; endedAt: str
 
 const ORDER_ERROR = { path: ["endedAt"], error: "must not precede startedAt" };
 
-export const createRideRequestSchema = z
+/** One line of text. A blank title is null, for which the app shows its default. */
+export const rideTitleSchema = createTextSchema(MAX_RIDE_TITLE_LENGTH).transform(
+  (title) => title.replace(/\s+/g, " ") || null,
+);
+
+export const updateRideRequestSchema = z
   .object({
+    excludedRanges: z
+      .array(excludedRangeSchema.refine((range) => getDurationMs(range) >= 0, ORDER_ERROR))
+      .max(MAX_EXCLUDED_RANGE_COUNT),
+    scooterId: idSchema,
+    title: rideTitleSchema.nullable(),
+    isHiddenFromOthers: z.boolean(),
+  })
+  .partial();
+export type UpdateRideRequest = z.infer<typeof updateRideRequestSchema>;
+
+export const createRideRequestSchema = updateRideRequestSchema
+  .extend({
     id: idSchema,
     scooterId: idSchema,
     startedAt: timestampSchema,

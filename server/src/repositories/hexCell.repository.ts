@@ -52,3 +52,8 @@ export async function updateCellCounts(db: Queryable, ownerId: string, rideIds: 
     [ownerId],
   );
 }
+
+export async function deleteRideCells(db: Queryable, rideId: string): Promise<void> {
+  await db.query("DELETE FROM hex_cells WHERE first_ride_id = $1", [rideId]);
+  await db.query("DELETE FROM ride_cells WHERE ride_id = $1", [rideId]);
+}

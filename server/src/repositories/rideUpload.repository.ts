@@ -2,8 +2,8 @@ import type { Ride, RidePoint } from "@kickwatt/core/schemas/ride";
 import type { CreateRideRequest, PointBatchRequest } from "@kickwatt/core/schemas/rideUpload";
 import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
 
-/** A ride's metadata as the phone sent it. */
-export interface RideUpload extends CreateRideRequest {
+/** A ride's metadata as the phone sent it, with its edits. */
+export interface RideUpload extends Required<CreateRideRequest> {
   ownerId: string;
   status: Ride["status"];
   isUploadComplete: boolean;
@@ -16,8 +16,9 @@ export async function insertRideUpload(
   ride: CreateRideRequest,
 ): Promise<boolean> {
   const { rowCount } = await db.query(
-    `INSERT INTO rides (id, owner_id, scooter_id, started_at, ended_at, point_count, manual_pauses)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING`,
+    `INSERT INTO rides (id, owner_id, scooter_id, started_at, ended_at, point_count, manual_pauses,
+       excluded_ranges, title, is_hidden_from_others)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) ON CONFLICT (id) DO NOTHING`,
     [
       ride.id,
       ownerId,
@@ -26,6 +27,9 @@ export async function insertRideUpload(
       new Date(ride.endedAt),
       ride.pointCount,
       JSON.stringify(ride.manualPauses),
+      JSON.stringify(ride.excludedRanges ?? []),
+      ride.title,
+      ride.isHiddenFromOthers ?? false,
     ],
   );
   return rowCount === 1;
@@ -35,10 +39,23 @@ export function findRideUpload(db: Queryable, rideId: string): Promise<RideUploa
   return queryOptionalRow(
     db,
     `SELECT id, owner_id AS "ownerId", scooter_id AS "scooterId", started_at AS "startedAt", ended_at AS "endedAt",
-       point_count AS "pointCount", manual_pauses AS "manualPauses", status,
+       point_count AS "pointCount", manual_pauses AS "manualPauses", excluded_ranges AS "excludedRanges",
+       title, is_hidden_from_others AS "isHiddenFromOthers", status,
        upload_completed_at IS NOT NULL AS "isUploadComplete"
      FROM rides WHERE id = $1`,
     [rideId],
+  );
+}
+
+/** A ride with a verdict takes the model of its new scooter. */
+export async function updateEditableFields(db: Queryable, ride: RideUpload): Promise<void> {
+  await db.query(
+    `UPDATE rides SET scooter_id = $2, excluded_ranges = $3, title = $4, is_hidden_from_others = $5,
+       model_id = CASE
+         WHEN scooter_id = $2 OR status = 'uploading' THEN model_id ELSE (SELECT model_id FROM scooters WHERE id = $2)
+       END
+     WHERE id = $1`,
+    [ride.id, ride.scooterId, JSON.stringify(ride.excludedRanges), ride.title, ride.isHiddenFromOthers],
   );
 }
 

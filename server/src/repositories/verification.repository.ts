@@ -4,12 +4,12 @@ import type { RideUpload } from "./rideUpload.repository";
 
 export function hasOverlappingVerifiedRide(
   db: Queryable,
-  { ownerId, startedAt, endedAt }: RideUpload,
+  { id, ownerId, startedAt, endedAt }: RideUpload,
 ): Promise<boolean> {
   return queryExists(
     db,
-    "SELECT FROM rides WHERE owner_id = $1 AND status = 'verified' AND started_at < $3 AND ended_at > $2",
-    [ownerId, startedAt, endedAt],
+    "SELECT FROM rides WHERE owner_id = $1 AND status = 'verified' AND started_at < $3 AND ended_at > $2 AND id <> $4",
+    [ownerId, startedAt, endedAt, id],
   );
 }
 
@@ -39,8 +39,9 @@ export async function updateVerdict(
   await db.query(
     `UPDATE rides SET status = $2, reject_reason = $3, is_top_speed_ranked = $4, trimmed_polyline = $5,
        distance_m = $6, moving_seconds = $7, top_speed_kmh = $8, avg_speed_kmh = $9, elev_gain_m = $10,
-       city_id = cities.id, country_code = cities.country_code, model_id = scooters.model_id,
-       local_date = (started_at AT TIME ZONE cities.time_zone)::date
+       city_id = coalesce(rides.city_id, cities.id), country_code = coalesce(rides.country_code, cities.country_code),
+       model_id = coalesce(rides.model_id, scooters.model_id),
+       local_date = coalesce(local_date, (started_at AT TIME ZONE cities.time_zone)::date)
      FROM scooters
      JOIN profiles ON profiles.id = scooters.owner_id
      JOIN cities ON cities.id = profiles.city_id
@@ -67,4 +68,12 @@ export async function insertSplits(db: Queryable, rideId: string, splits: Split[
        AS splits (unit text, index integer, "distanceM" float8, seconds integer, "avgSpeedKmh" float8)`,
     [rideId, JSON.stringify(splits)],
   );
+}
+
+export function isSeasonClosed(db: Queryable, rideStartedAt: string): Promise<boolean> {
+  return queryExists(db, "SELECT WHERE find_closed_season_id($1, now()) IS NOT NULL", [rideStartedAt]);
+}
+
+export async function deleteSplits(db: Queryable, rideId: string): Promise<void> {
+  await db.query("DELETE FROM splits WHERE ride_id = $1", [rideId]);
 }

@@ -1,11 +1,16 @@
 import { GPX_MIME_TYPE } from "@kickwatt/core/ride/gpx";
 import { pageQuerySchema } from "@kickwatt/core/schemas/common";
-import { createRideRequestSchema, pointBatchRequestSchema } from "@kickwatt/core/schemas/rideUpload";
+import {
+  createRideRequestSchema,
+  pointBatchRequestSchema,
+  updateRideRequestSchema,
+} from "@kickwatt/core/schemas/rideUpload";
 import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import { deleteRide, getRide, getRideGpx, getRidePoints, listRides } from "../services/ride.service";
+import { editRide } from "../services/rideEdit.service";
 import { addPointBatch, createRide } from "../services/rideUpload.service";
 
 export function addRideRoutes(router: Router, dependencies: Dependencies): void {
@@ -30,6 +35,13 @@ export function addRideRoutes(router: Router, dependencies: Dependencies): void 
 
   router.get("/rides/:id", async (request, response) => {
     response.json(await getRide(dependencies, getViewer(request), parseIdParam(request)));
+  });
+
+  router.patch("/rides/:id", async (request, response) => {
+    const viewer = getViewer(request);
+    const rideId = parseIdParam(request);
+    await editRide(dependencies, viewer, rideId, parseInput(updateRideRequestSchema, request.body));
+    response.json(await getRide(dependencies, viewer, rideId));
   });
 
   router.get("/rides/:id/points", async (request, response) => {

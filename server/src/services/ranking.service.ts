@@ -1,6 +1,11 @@
 import type { PoolClient } from "pg";
 import { removeSharedCells } from "../repositories/heatMap.repository";
-import { claimCells, reassignCells, updateCellCounts } from "../repositories/hexCell.repository";
+import {
+  claimCells,
+  deleteRideCells,
+  reassignCells,
+  updateCellCounts,
+} from "../repositories/hexCell.repository";
 import { ensureLeaderboards, rebuildEntries } from "../repositories/leaderboardEntry.repository";
 import { lockProfile } from "../repositories/profile.repository";
 import { deleteRideRow } from "../repositories/ride.repository";
@@ -32,4 +37,13 @@ export async function deleteRideAndUpdateRankings(client: PoolClient, ride: Ride
   await deleteRideRow(client, ride.id);
   await updateCellCounts(client, ride.ownerId, successorRideIds);
   await rebuildEntries(client, ride.ownerId, leaderboardIds);
+}
+
+/** Takes a ride's cells back before it is measured again. */
+export async function releaseRideCells(client: PoolClient, ride: RideKey): Promise<void> {
+  const changedRideIds = [ride.id, ...(await reassignCells(client, ride.ownerId, ride.id))];
+  await removeSharedCells(client, ride.id);
+  await deleteRideCells(client, ride.id);
+  await updateCellCounts(client, ride.ownerId, changedRideIds);
+  await rebuildEntries(client, ride.ownerId, await ensureLeaderboards(client, changedRideIds));
 }

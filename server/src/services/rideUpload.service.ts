@@ -25,7 +25,7 @@ import { requireOwnRide } from "./ride.service";
 const MAX_CLOCK_SKEW_HOURS = 24;
 
 /** The profile lock orders an upload call against the ride's deletion and against its other batches. */
-async function lockUndeletedRide(client: PoolClient, viewer: Viewer, rideId: string): Promise<void> {
+export async function lockUndeletedRide(client: PoolClient, viewer: Viewer, rideId: string): Promise<void> {
   await lockProfile(client, viewer.id);
   if (await hasRideTombstone(client, viewer.id, rideId)) {
     throw new ApiError("ride_deleted", `ride ${rideId} was deleted`);

@@ -25,7 +25,7 @@ import { addRideToRankings, lockRiderRankings } from "./ranking.service";
 
 const STALL_TIMEOUT_SECONDS = 15;
 
-async function storeVerification(client: PoolClient, ride: RideUpload): Promise<void> {
+export async function storeVerification(client: PoolClient, ride: RideUpload): Promise<void> {
   const points = await findPoints(client, ride.id);
   const result = verifyRide(parseRideRecording(ride, { points, manualPauses: ride.manualPauses }));
   const isOverlapping = await hasOverlappingVerifiedRide(client, ride);

@@ -4,6 +4,11 @@ const PAGE = { cursor: "", limit: 20 };
 const PROFILE = { handle: "robin", cityId: 2950159, units: "km" };
 const SCOOTER = { modelId: UNKNOWN_ID, nickname: "Commuter", odometerStartKm: 0 };
 const MAINTENANCE_ITEM = { name: "Bearings", intervalKm: 500, intervalDays: 30 };
+const RIDE_FIELDS = {
+  excludedRanges: [{ startedAt: TIMESTAMP, endedAt: TIMESTAMP, reason: "manual" }],
+  title: "To work",
+  isHiddenFromOthers: false,
+};
 export const SERVICE_ENTRY = {
   date: "2026-06-01",
   kind: "brakes",
@@ -49,11 +54,13 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
       endedAt: TIMESTAMP,
       pointCount: 1,
       manualPauses: [],
+      ...RIDE_FIELDS,
     },
   },
   "POST /rides/:id/points": { resource: "ride", body: { startIndex: 0, points: [] } },
   "GET /rides": { query: PAGE },
   "GET /rides/:id": { resource: "ride" },
+  "PATCH /rides/:id": { resource: "ride", body: { ...RIDE_FIELDS, scooterId: UNKNOWN_ID } },
   "GET /rides/:id/points": { resource: "ride" },
   "GET /rides/:id/gpx": { resource: "ride" },
   "DELETE /rides/:id": { resource: "ride" },
