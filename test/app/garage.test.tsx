@@ -53,6 +53,15 @@ describe("Garage", () => {
     expect(await screen.findByText("Bis 45 km/h")).toBeOnTheScreen();
   });
 
+  test("the name of a speed class follows the units", async () => {
+    const { phone, scooter } = await createGaragePhone({ units: "mi" });
+    scooter.model = { ...scooter.model, brand: "Other", model: "Up to 25 km/h", ratedTopSpeedKmh: 25 };
+
+    await phone.launchApp("/garage");
+
+    expect(await screen.findByText("Up to 16 mph")).toBeOnTheScreen();
+  });
+
   test("closing the form after a change of model asks first", async () => {
     const { phone, scooter } = await createGaragePhone();
     scooter.model = { ...scooter.model, id: randomUUID(), model: "F2" };

@@ -9,11 +9,12 @@ import { Avatar } from "../../../components/Avatar";
 import { Chip } from "../../../components/Chip";
 import { useFormatters } from "../../../services/useFormatters";
 import { useNowMs } from "../../../hooks/useNowMs";
-import { formatModelName } from "../../garage/core/scooterNames";
+import { useScooterNames } from "../../garage/hooks/useScooterNames";
 
 /** Who rode, when and on what, and the hexagons that the ride unlocked. */
 export function RideOwnerRow({ ride }: { ride: Ride }) {
   const { t } = useTranslation("feed");
+  const { formatModelName } = useScooterNames();
   const { formatTimeAgo, formatNumber } = useFormatters();
   // Keeps "12 min ago" current.
   useNowMs(MINUTE_MS);

@@ -16,7 +16,7 @@ import { useTheme } from "../../../theme/useTheme";
 import { useDueLabel } from "../maintenance/hooks/useDueLabel";
 import { useSetting } from "../../../services/settings/useSetting";
 import { useRemoveScooter } from "../api/scooters";
-import { getScooterNames } from "../core/scooterNames";
+import { useScooterNames } from "../hooks/useScooterNames";
 import { getScooterPath } from "../core/scooterTabs";
 import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
 import { useSelectedScooter } from "../hooks/useSelectedScooter";
@@ -41,6 +41,7 @@ function SelectionChip({ scooter }: { scooter: Scooter }) {
 
 function RemoveScooterSheet({ scooter, onClose }: { scooter: Scooter; onClose: () => void }) {
   const { t } = useTranslation("garage");
+  const { getScooterNames } = useScooterNames();
   const removeScooter = useRemoveScooter(scooter.id);
   return (
     <ConfirmSheet
@@ -56,6 +57,7 @@ function RemoveScooterSheet({ scooter, onClose }: { scooter: Scooter; onClose: (
 
 export function GarageScooterCard({ scooter }: { scooter: Scooter }) {
   const { t } = useTranslation("garage");
+  const { getScooterNames } = useScooterNames();
   const { colors } = useTheme();
   const { formatKilometres } = useKilometreFormatters();
   const dueLabel = useDueLabel(scooter);

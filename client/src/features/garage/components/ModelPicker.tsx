@@ -11,10 +11,12 @@ import { Skeleton } from "../../../components/Skeleton";
 import { useContentPadding } from "../../../components/useContentPadding";
 import { useFormatters } from "../../../services/useFormatters";
 import { useScooterModels } from "../api/scooters";
-import { GENERIC_BRAND, getModelNames } from "../core/scooterNames";
+import { listSpeedClassModels } from "../core/catalogue";
+import { useScooterNames } from "../hooks/useScooterNames";
 import { searchModels } from "../core/searchModels";
 
 function ModelRow({ model, onPress }: { model: ScooterModel; onPress: () => void }) {
+  const { getModelNames } = useScooterNames();
   const { formatSpeedLabel } = useFormatters();
   const { title, subtitle } = getModelNames(model);
   return (
@@ -54,7 +56,7 @@ export function ModelPicker({ onSelect }: { onSelect: (model: ScooterModel) => v
             </AppText>
             <FlashList
               key={query}
-              data={matches.length > 0 ? matches : models.filter((model) => model.brand === GENERIC_BRAND)}
+              data={matches.length > 0 ? matches : listSpeedClassModels(models)}
               keyExtractor={(model) => model.id}
               automaticallyAdjustKeyboardInsets
               keyboardShouldPersistTaps="handled"

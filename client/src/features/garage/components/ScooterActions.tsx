@@ -8,11 +8,12 @@ import { IconButton } from "../../../components/IconButton";
 import type { ColorToken } from "../../../theme/tokens";
 import { WriteStickerSheet } from "../nfc/components/WriteStickerSheet";
 import { useIsNfcSupported } from "../nfc/api/nfcSupport";
-import { getScooterNames } from "../core/scooterNames";
+import { useScooterNames } from "../hooks/useScooterNames";
 
 /** The buttons that write a sticker and edit the scooter. A read-only scooter has neither. */
 export function ScooterActions({ scooter, color }: { scooter: Scooter; color?: ColorToken }) {
   const { t } = useTranslation("garage");
+  const { getScooterNames } = useScooterNames();
   const isNfcSupported = useIsNfcSupported();
   const [isStickerSheetOpen, setIsStickerSheetOpen] = useState(false);
   const name = getScooterNames(scooter).title;

@@ -9,7 +9,7 @@ import { RadioRow } from "../../../components/RadioRow";
 import { Sheet } from "../../../components/Sheet";
 import { useHaptics } from "../../../services/useHaptics";
 import { useSetting } from "../../../services/settings/useSetting";
-import { getScooterNames } from "../core/scooterNames";
+import { useScooterNames } from "../hooks/useScooterNames";
 import { getScooterPath } from "../core/scooterTabs";
 import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
 
@@ -22,6 +22,7 @@ interface ScooterOptionProps {
 
 function ScooterOption({ scooter, isSelected, onSelect, onOpen }: ScooterOptionProps) {
   const { t } = useTranslation("garage");
+  const { getScooterNames } = useScooterNames();
   const { formatKilometres } = useKilometreFormatters();
   const { title, subtitle } = getScooterNames(scooter);
   return (

@@ -12,7 +12,7 @@ import { ChipButton } from "../../../components/Chip";
 import { useTheme } from "../../../theme/useTheme";
 import { useDueLabel } from "../maintenance/hooks/useDueLabel";
 import { useScooters } from "../api/scooters";
-import { getScooterNames } from "../core/scooterNames";
+import { useScooterNames } from "../hooks/useScooterNames";
 import { getScooterPath } from "../core/scooterTabs";
 import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
 import { ScooterChoiceSheet } from "./ScooterChoiceSheet";
@@ -20,6 +20,7 @@ import { ScooterChoiceSheet } from "./ScooterChoiceSheet";
 /** The scooter for the next ride, on Home. It opens the choice of scooter, or the Scooter page when there is no choice. */
 export function ScooterSelector({ scooter }: { scooter: Scooter }) {
   const { t } = useTranslation("garage");
+  const { getScooterNames } = useScooterNames();
   const { colors } = useTheme();
   const { formatKilometres } = useKilometreFormatters();
   const activeScooters = useScooters().data?.filter(({ active }) => active) ?? [];

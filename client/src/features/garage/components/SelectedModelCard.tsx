@@ -5,10 +5,11 @@ import { Card } from "../../../components/Card";
 import { ChipButton } from "../../../components/Chip";
 import { ListRow } from "../../../components/ListRow";
 import { useTheme } from "../../../theme/useTheme";
-import { getModelNames } from "../core/scooterNames";
+import { useScooterNames } from "../hooks/useScooterNames";
 
 export function SelectedModelCard({ model, onChange }: { model: ScooterModel; onChange: () => void }) {
   const { t } = useTranslation("garage");
+  const { getModelNames } = useScooterNames();
   const { colors } = useTheme();
   return (
     <Card>

@@ -17,7 +17,7 @@ import { ReadOnlyNotice } from "../components/ReadOnlyNotice";
 import { ScooterActions } from "../components/ScooterActions";
 import { ScooterSummary } from "../components/ScooterSummary";
 import { ScooterTabBar } from "../components/ScooterTabBar";
-import { getModelNames, getScooterNames } from "../core/scooterNames";
+import { useScooterNames } from "../hooks/useScooterNames";
 import { SCOOTER_TABS, type ScooterTab } from "../core/scooterTabs";
 
 const TAB_COMPONENTS: Record<ScooterTab, ComponentType<{ scooter: Scooter }>> = {
@@ -30,6 +30,7 @@ const TAB_COMPONENTS: Record<ScooterTab, ComponentType<{ scooter: Scooter }>> = 
 
 export function ScooterScreen() {
   const { t } = useTranslation("garage");
+  const { getModelNames, getScooterNames } = useScooterNames();
   const params = useLocalSearchParams<{ id: string; tab?: string }>();
   const query = useScooters();
   const scooter = query.data?.find(({ id }) => id === params.id);

@@ -7,7 +7,7 @@ import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { Card } from "../../../components/Card";
 import { useTheme } from "../../../theme/useTheme";
-import { formatModelName } from "../../garage/core/scooterNames";
+import { useScooterNames } from "../../garage/hooks/useScooterNames";
 import { HoneycombBanner } from "./HoneycombBanner";
 
 function ProfileFact({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
@@ -35,6 +35,7 @@ export function ProfileCard({
   scooterModelName,
   children,
 }: PropsWithChildren<ProfileCardProps>) {
+  const { formatModelName } = useScooterNames();
   return (
     <Card className="gap-3 overflow-hidden">
       <HoneycombBanner height={62} />

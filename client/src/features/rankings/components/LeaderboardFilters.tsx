@@ -19,7 +19,7 @@ import { useProfile } from "../../../services/useRider";
 import { useIsPro } from "../../../services/pro/useIsPro";
 import { openPaywall } from "../../../services/pro/openPaywall";
 import { useScooters } from "../../garage/api/scooters";
-import { getModelNames } from "../../garage/core/scooterNames";
+import { useScooterNames } from "../../garage/hooks/useScooterNames";
 import { FilterSelect } from "./FilterSelect";
 
 const METRIC_ICONS = { distance: Route, topSpeed: Gauge, explorers: Hexagon };
@@ -32,6 +32,7 @@ interface LeaderboardFiltersProps {
 
 export function LeaderboardFilters({ filter, onChange }: LeaderboardFiltersProps) {
   const { t } = useTranslation("leaderboards");
+  const { getModelNames } = useScooterNames();
   const { city } = useProfile();
   const isPro = useIsPro();
   const lastUsedScooter = useScooters().data?.[0];

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Chip } from "../../../components/Chip";
 import { navigateBack } from "../../../components/navigateBack";
-import { getScooterNames } from "../../garage/core/scooterNames";
+import { useScooterNames } from "../../garage/hooks/useScooterNames";
 import { useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { useRunningRideScooter } from "../hooks/useRunningRideScooter";
 import { RideIconButton } from "./RideIconButton";
@@ -22,6 +22,7 @@ const GPS_APPEARANCES = {
 
 export function RideHeader({ isLocked = false }: { isLocked?: boolean }) {
   const { t } = useTranslation("recording");
+  const { getScooterNames } = useScooterNames();
   const scooter = useRunningRideScooter();
   const fault = useRecordingFault();
   const isLocationUnavailable = fault !== null && fault !== "storage";

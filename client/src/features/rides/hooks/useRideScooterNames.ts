@@ -1,5 +1,5 @@
 import { useScooters } from "../../garage/api/scooters";
-import { formatModelName } from "../../garage/core/scooterNames";
+import { useScooterNames } from "../../garage/hooks/useScooterNames";
 import type { OwnRide } from "./useRideLookup";
 
 /** The names of a ride's scooter, where known. A scooter that has left the garage has no nickname. */
@@ -7,6 +7,7 @@ export function useRideScooterNames({ ride, serverRide }: OwnRide): {
   nickname: string | null;
   modelName: string | null;
 } {
+  const { formatModelName } = useScooterNames();
   const scooter = useScooters().data?.find(({ id }) => id === ride.scooterId);
   const garageModelName = scooter ? `${scooter.model.brand} ${scooter.model.model}` : null;
   const modelName = serverRide?.scooterModelName ?? garageModelName;

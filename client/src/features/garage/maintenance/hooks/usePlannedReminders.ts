@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../../../services/useFormatters";
 import type { LocalReminder } from "../../../../ports/PushService";
 import { useScooters } from "../../api/scooters";
-import { getScooterNames } from "../../core/scooterNames";
+import { useScooterNames } from "../../hooks/useScooterNames";
 import { getScooterPath } from "../../core/scooterTabs";
 import { useAllMaintenanceItems } from "../api/maintenanceItems";
 import { getItemReminderTimeMs, getWarrantyReminderTimeMs } from "../core/reminderTimes";
@@ -15,6 +15,7 @@ import { useMaintenanceTexts } from "./useMaintenanceTexts";
 /** The reminders that the rider's active scooters need. Null until the whole garage is loaded. */
 export function usePlannedReminders(): LocalReminder[] | null {
   const { t } = useTranslation("maintenance");
+  const { getScooterNames } = useScooterNames();
   const { formatDate } = useFormatters();
   const { getItemName } = useMaintenanceTexts();
   const scooters = useScooters().data;
@@ -62,5 +63,5 @@ export function usePlannedReminders(): LocalReminder[] | null {
           .map((item) => planItemReminder(scooter, item)),
       ])
       .filter((reminder) => reminder !== null);
-  }, [scooters, items, t, formatDate, getItemName]);
+  }, [scooters, items, t, formatDate, getItemName, getScooterNames]);
 }

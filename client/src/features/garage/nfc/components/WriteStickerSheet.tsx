@@ -17,7 +17,7 @@ import { Sheet } from "../../../../components/Sheet";
 import { showErrorToast } from "../../../../components/showToast";
 import { useServices } from "../../../../services/useServices";
 import type { ColorToken } from "../../../../theme/tokens";
-import { getScooterNames } from "../../core/scooterNames";
+import { useScooterNames } from "../../hooks/useScooterNames";
 import { useWriteSticker, type StickerState } from "../hooks/useWriteSticker";
 
 const STATE_APPEARANCES: Record<StickerState, { icon: LucideIcon; tone: ColorToken }> = {
@@ -33,6 +33,7 @@ const STATE_APPEARANCES: Record<StickerState, { icon: LucideIcon; tone: ColorTok
 
 export function WriteStickerSheet({ scooter, onClose }: { scooter: Scooter; onClose: () => void }) {
   const { t } = useTranslation(["entryPoints", "common"]);
+  const { getScooterNames } = useScooterNames();
   const { nfc } = useServices();
   const { state, writeSticker, tagIdUpdate } = useWriteSticker(scooter.id);
   const name = getScooterNames(scooter).title;

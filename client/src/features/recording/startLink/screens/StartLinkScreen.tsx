@@ -12,13 +12,14 @@ import { ScrollContent } from "../../../../components/ScrollContent";
 import { Skeleton } from "../../../../components/Skeleton";
 import { openPaywall } from "../../../../services/pro/openPaywall";
 import { useScooters } from "../../../garage/api/scooters";
-import { getScooterNames } from "../../../garage/core/scooterNames";
+import { useScooterNames } from "../../../garage/hooks/useScooterNames";
 import { useSelectedScooter } from "../../../garage/hooks/useSelectedScooter";
 import { useIsRideRunning } from "../../hooks/useLiveRide";
 import { AutomaticStart } from "../components/AutomaticStart";
 
 function StartLinkContent({ scooterId }: { scooterId: string | undefined }) {
   const { t } = useTranslation("entryPoints", { keyPrefix: "startLink" });
+  const { getScooterNames } = useScooterNames();
   const scooters = useScooters();
   const selectedScooter = useSelectedScooter();
   const scooter = scooterId ? scooters.data?.find(({ id }) => id === scooterId) : selectedScooter;
