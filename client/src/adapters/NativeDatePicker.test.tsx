@@ -67,6 +67,12 @@ describe("on Android", () => {
     expect(onConfirm).toHaveBeenCalledWith("2026-05-31");
   });
 
+  test("cancels when the dialog fails to open", () => {
+    getDialogOptions()?.onError?.(new Error("The activity is not attached"));
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+  });
+
   test("cancels when the dialog is dismissed", () => {
     getDialogOptions()?.onDismiss?.();
 

@@ -30,6 +30,8 @@ function AndroidDateDialog(props: DatePickerProps) {
       value: parseLocalDate(props.initialDate),
       onValueChange: (_event, date) => props.onConfirm(formatLocalDate(date)),
       onDismiss: props.onCancel,
+      // The library calls no other callback when the dialog fails to open, and the field could not open it again.
+      onError: props.onCancel,
     }),
   );
 

@@ -1,7 +1,9 @@
 import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
+import { readdirSync } from "node:fs";
 import { expoPhotoService } from "./expoPhotoService";
 
+jest.mock("expo-file-system", () => jest.requireActual("./testing/nodeFileSystem"));
 jest.mock("expo-image-picker", () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -41,6 +43,16 @@ test("copies a picked photo into the documents directory under the returned name
   expect(await new File(Paths.document, "documents", fileName).text()).toBe("pixels");
 });
 
+test("stores a second photo beside the first", async () => {
+  stubPickedPhoto();
+  const firstFileName = await importLibraryPhoto();
+  stubPickedPhoto();
+
+  const secondFileName = await importLibraryPhoto();
+
+  expect(readdirSync(`${Paths.document.path}/documents`)).toEqual([firstFileName, secondFileName].sort());
+});
+
 test("leaves no copy in the cache directory", async () => {
   const pickedFile = stubPickedPhoto();
 
@@ -50,7 +62,7 @@ test("leaves no copy in the cache directory", async () => {
 });
 
 test("resolves a file name against the current document directory", () => {
-  expect(expoPhotoService.getPhotoUri("a.jpg")).toBe(`${Paths.document.uri}documents/a.jpg`);
+  expect(expoPhotoService.getPhotoUri("a.jpg")).toBe(`${Paths.document.uri}/documents/a.jpg`);
 });
 
 test("opens the camera once its permission is granted", async () => {

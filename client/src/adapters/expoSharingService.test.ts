@@ -1,42 +1,14 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { readdirSync } from "node:fs";
 import { Linking, PixelRatio, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import { expoSharingService } from "./expoSharingService";
 
-const mockContentsByUri = new Map<string, string>();
-
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  Directory: class {
-    readonly uri: string;
-    constructor(parentUri: string, name: string) {
-      this.uri = `${parentUri}/${name}/`;
-    }
-    get exists() {
-      return [...mockContentsByUri.keys()].some((uri) => uri.startsWith(this.uri));
-    }
-    create() {}
-    delete() {
-      if (!this.exists) throw new Error(`${this.uri} does not exist`);
-      for (const uri of mockContentsByUri.keys()) if (uri.startsWith(this.uri)) mockContentsByUri.delete(uri);
-    }
-  },
-  File: class {
-    readonly uri: string;
-    constructor(directory: { uri: string }, name: string) {
-      this.uri = directory.uri + name;
-    }
-    create(options?: { overwrite?: boolean }) {
-      if (mockContentsByUri.has(this.uri) && !options?.overwrite) throw new Error(`${this.uri} exists`);
-    }
-    write(content: string) {
-      mockContentsByUri.set(this.uri, content);
-    }
-  },
-}));
+jest.mock("expo-file-system", () => jest.requireActual("./testing/nodeFileSystem"));
 
 const STORY_IMAGE = { viewRef: { current: null }, widthPx: 1080, heightPx: 1920 };
 const GPX_FILE = {
@@ -48,7 +20,6 @@ const GPX_FILE = {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockContentsByUri.clear();
   jest.mocked(captureRef).mockResolvedValue("file:///tmp/ride.png");
 });
 
@@ -75,18 +46,18 @@ test.each(["/tmp/ride.png", "file:///tmp/ride.png"])("shares the capture %s as a
 test("shares a text file from the cache directory with its types", async () => {
   await expoSharingService.shareTextFile(GPX_FILE);
 
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/exports/ride.gpx", {
+  expect(shareAsync).toHaveBeenCalledWith(`${Paths.cache.uri}/exports/ride.gpx`, {
     mimeType: "application/gpx+xml",
     UTI: "com.topografix.gpx",
   });
 });
 
 test("replaces an earlier file of the same name", async () => {
-  mockContentsByUri.set("file:///cache/exports/ride.gpx", "<previous/>");
+  await expoSharingService.shareTextFile({ ...GPX_FILE, content: "<previous/>" });
 
   await expoSharingService.shareTextFile(GPX_FILE);
 
-  expect(mockContentsByUri.get("file:///cache/exports/ride.gpx")).toBe("<gpx/>");
+  expect(await new File(Paths.cache, "exports", "ride.gpx").text()).toBe("<gpx/>");
 });
 
 test("deleteSharedFiles deletes a shared text file", async () => {
@@ -94,7 +65,7 @@ test("deleteSharedFiles deletes a shared text file", async () => {
 
   await expoSharingService.deleteSharedFiles();
 
-  expect([...mockContentsByUri.keys()]).toEqual([]);
+  expect(readdirSync(Paths.cache.path)).toEqual([]);
 });
 
 test("deleteSharedFiles resolves when nothing was shared", async () => {
