@@ -29,6 +29,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 // A query can notify its observers between two steps of a test.
 notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
 
+// React records a stack trace for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => AsyncStorage.clear());
