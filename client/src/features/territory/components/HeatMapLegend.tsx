@@ -10,7 +10,8 @@ import { ActivityIndicator } from "react-native-paper";
 import { AppText } from "../../../components/AppText";
 import { Notice } from "../../../components/Notice";
 import { useTheme } from "../../../theme/useTheme";
-import { listHeatColors } from "../core/cellStyles";
+import { getOutlinedCellStyle, listHeatColors } from "../core/cellStyles";
+import { CellSwatch } from "./CellSwatch";
 
 interface HeatMapLegendProps {
   query: UseQueryResult<HeatMap>;
@@ -37,10 +38,14 @@ export function HeatMapLegend({ query, isAreaTooLarge }: HeatMapLegendProps) {
       <AppText variant="caption">{t("heatMap.low")}</AppText>
       <View className="flex-row overflow-hidden rounded-full">
         {listHeatColors(colors).map((color) => (
-          <View key={color} className="h-2 w-5" style={{ backgroundColor: color }} />
+          <View key={color} className="h-2 w-4" style={{ backgroundColor: color }} />
         ))}
       </View>
       <AppText variant="caption">{t("heatMap.high")}</AppText>
+      <View className="ml-1 flex-row items-center gap-1.5">
+        <CellSwatch size={18} {...getOutlinedCellStyle(colors)} />
+        <AppText variant="caption">{t("heatMap.own")}</AppText>
+      </View>
       {query.isPending && <ActivityIndicator size={14} aria-label={t("common:loading")} />}
     </View>
   );

@@ -1,26 +1,25 @@
 import type { Territory } from "@kickwatt/core/schemas/territory";
 import { createHeatMapQuery } from "@kickwatt/core/territory/heatMap";
 import Focus from "lucide-react-native/icons/focus";
-import { useMemo, useState, type PropsWithChildren } from "react";
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "../../../components/IconButton";
+import { useLayoutSize } from "../../../components/useLayoutSize";
 import { useServices } from "../../../services/useServices";
 import { useHeatMap } from "../api/territory";
 import { createFocusViewport } from "../core/mapFocus";
 import { useHeatPolygons } from "../hooks/useHeatPolygons";
 import { useTerritoryPolygons } from "../hooks/useTerritoryPolygons";
 import { HeatMapLegend } from "./HeatMapLegend";
-import { TerritoryStatsCard } from "./TerritoryStatsCard";
-
-/** The height of the stats card and its margin. */
-const STATS_CARD_INSET = 104;
 
 interface TerritoryMapProps {
   territory: Territory;
   /** The cell that the map opens on. */
   focusCellId: string;
   isHeatMapOn: boolean;
+  /** Covers the bottom of the map. */
+  card: ReactNode;
 }
 
 /** children are notices, shown at the top of the map. */
@@ -28,12 +27,14 @@ export function TerritoryMap({
   territory,
   focusCellId,
   isHeatMapOn,
+  card,
   children,
 }: PropsWithChildren<TerritoryMapProps>) {
   const { t } = useTranslation("territory");
   const { MapView } = useServices();
   const [targetRegion, setTargetRegion] = useState(() => createFocusViewport(focusCellId));
   const [visibleRegion, setVisibleRegion] = useState(targetRegion);
+  const cardLayout = useLayoutSize();
 
   const heatMapArea = createHeatMapQuery(visibleRegion);
   const heatMapQuery = useHeatMap(isHeatMapOn ? heatMapArea : null);
@@ -50,9 +51,9 @@ export function TerritoryMap({
         targetRegion={targetRegion}
         onRegionChange={setVisibleRegion}
         polygons={polygons}
-        bottomInset={STATS_CARD_INSET}
+        bottomInset={cardLayout.size?.height}
       />
-      <View pointerEvents="box-none" className="absolute inset-0 gap-2 p-4">
+      <View pointerEvents="box-none" className="absolute inset-0 gap-2 px-4 pt-4">
         {children}
         {isHeatMapOn && <HeatMapLegend query={heatMapQuery} isAreaTooLarge={heatMapArea === null} />}
         <View className="mt-auto self-end rounded-full border border-outline bg-surface">
@@ -63,7 +64,9 @@ export function TerritoryMap({
             onPress={() => setTargetRegion(createFocusViewport(focusCellId))}
           />
         </View>
-        <TerritoryStatsCard territory={territory} />
+        <View onLayout={cardLayout.onLayout} className="pb-4">
+          {card}
+        </View>
       </View>
     </View>
   );

@@ -1,7 +1,8 @@
+import type { CellState } from "@kickwatt/core/territory/CellLayer";
 import type { MapPolygon } from "../../../ports/MapView";
-import { SPEED_COLORS, type ColorToken, type Palette } from "../../../theme/tokens";
+import { SPEED_COLORS, type Palette } from "../../../theme/tokens";
 
-type PolygonStyle = Pick<MapPolygon, "fillColor" | "strokeColor" | "strokeWidth">;
+type CellStyle = Required<Pick<MapPolygon, "fillColor" | "strokeColor" | "strokeWidth" | "zIndex">>;
 
 /** Turns #rrggbb into #rrggbbaa. */
 function addOpacity(color: string, opacity: number): string {
@@ -24,30 +25,29 @@ export function listHeatColors(palette: Palette): string[] {
   ];
 }
 
-interface TerritoryStyleOptions {
-  tone: ColorToken;
-  isDetailed: boolean;
-  isHeatMapOn: boolean;
+/** The heat map has a zIndex of 0. A shared edge takes the colour of the higher state. */
+const STATE_STYLES = {
+  locked: { tone: "onSurfaceVariant", fillOpacity: 0, strokeOpacity: 0.2, zIndex: 1 },
+  unlocked: { tone: "primary", fillOpacity: 0.3, strokeOpacity: 0.9, zIndex: 2 },
+  new: { tone: "volt", fillOpacity: 0.6, strokeOpacity: 1, zIndex: 3 },
+} as const;
+
+export function getCellStyle(palette: Palette, state: CellState): CellStyle {
+  const { tone, fillOpacity, strokeOpacity, zIndex } = STATE_STYLES[state];
+  return {
+    fillColor: addOpacity(palette[tone], fillOpacity),
+    strokeColor: addOpacity(palette[tone], strokeOpacity),
+    strokeWidth: 1,
+    zIndex,
+  };
 }
 
-/** Merged shapes have no stroke, which would show the seams between tiles. Above the heat map, cells are faint. */
-export function getTerritoryStyle(
-  palette: Palette,
-  { tone, isDetailed, isHeatMapOn }: TerritoryStyleOptions,
-): PolygonStyle {
-  const strokeWidth = isDetailed ? 1 : 0;
-  if (isHeatMapOn) {
-    return {
-      fillColor: addOpacity(palette.primary, isDetailed ? 0.04 : 0.1),
-      strokeColor: addOpacity(palette.primary, 0.4),
-      strokeWidth,
-    };
-  }
-  // A coarse cell can be in both layers, so this week's is nearly opaque to keep one colour.
-  const mergedOpacity = tone === "volt" ? 0.9 : 0.55;
+/** Above the heat map, an own cell is a strong outline. None is yellow, which is a heat level there. */
+export function getOutlinedCellStyle(palette: Palette): CellStyle {
   return {
-    fillColor: addOpacity(palette[tone], isDetailed ? 0.3 : mergedOpacity),
-    strokeColor: addOpacity(palette[tone], 0.9),
-    strokeWidth,
+    fillColor: addOpacity(palette.primary, 0.1),
+    strokeColor: palette.primary,
+    strokeWidth: 2,
+    zIndex: STATE_STYLES.unlocked.zIndex,
   };
 }

@@ -1,37 +1,25 @@
 import type { Territory } from "@kickwatt/core/schemas/territory";
-import { CellLayer, isDetailedViewport } from "@kickwatt/core/territory/CellLayer";
+import { CellLayer } from "@kickwatt/core/territory/CellLayer";
 import { useMemo } from "react";
 import type { MapPolygon, MapRegion } from "../../../ports/MapView";
 import { useTheme } from "../../../theme/useTheme";
-import { getTerritoryStyle } from "../core/cellStyles";
+import { getCellStyle, getOutlinedCellStyle } from "../core/cellStyles";
 
-/** The rider's cells around region, with this week's in the volt colour. */
+/** The locked, unlocked and new hexagons around region. */
 export function useTerritoryPolygons(
   { cellIds, weekCellIds }: Territory,
   region: MapRegion,
   isHeatMapOn: boolean,
 ): MapPolygon[] {
   const { colors } = useTheme();
-  const layers = useMemo(() => {
-    const weekCellIdSet = new Set(weekCellIds);
-    return [
-      { tone: "primary", layer: new CellLayer(cellIds.filter((cellId) => !weekCellIdSet.has(cellId))) },
-      { tone: "volt", layer: new CellLayer(weekCellIds) },
-    ] as const;
-  }, [cellIds, weekCellIds]);
+  const layer = useMemo(() => new CellLayer(cellIds, weekCellIds), [cellIds, weekCellIds]);
 
-  return useMemo(
-    () =>
-      layers.flatMap(({ tone, layer }, layerIndex) => {
-        const style = getTerritoryStyle(colors, {
-          tone,
-          isHeatMapOn,
-          isDetailed: isDetailedViewport(region),
-        });
-        return layer
-          .listShapes(region)
-          .map((shape) => ({ ...shape, ...style, id: `${tone}:${shape.id}`, zIndex: layerIndex + 1 }));
-      }),
-    [layers, region, colors, isHeatMapOn],
-  );
+  return useMemo(() => {
+    const styles = {
+      locked: getCellStyle(colors, "locked"),
+      unlocked: isHeatMapOn ? getOutlinedCellStyle(colors) : getCellStyle(colors, "unlocked"),
+      new: isHeatMapOn ? getOutlinedCellStyle(colors) : getCellStyle(colors, "new"),
+    };
+    return layer.listShapes(region).map(({ state, ...shape }) => ({ ...shape, ...styles[state] }));
+  }, [layer, region, colors, isHeatMapOn]);
 }

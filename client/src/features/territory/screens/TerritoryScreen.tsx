@@ -9,9 +9,10 @@ import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { useIsPro } from "../../../services/pro/useIsPro";
 import { territoryKeys, useTerritory } from "../api/territory";
-import { EmptyTerritory, type StartActionProps } from "../components/EmptyTerritory";
+import { FirstCellCard, type StartActionProps } from "../components/FirstCellCard";
 import { HeatMapSwitch } from "../components/HeatMapSwitch";
 import { TerritoryMap } from "../components/TerritoryMap";
+import { TerritoryStatsCard } from "../components/TerritoryStatsCard";
 import { selectFocusCellId } from "../core/mapFocus";
 
 export function TerritoryScreen({ startAction }: StartActionProps) {
@@ -22,26 +23,28 @@ export function TerritoryScreen({ startAction }: StartActionProps) {
   const [isHeatMapSelected, setIsHeatMapSelected] = useState(false);
   const isHeatMapOn = useIsPro() && isHeatMapSelected;
   useRefetchOnFocus(territoryKeys.all);
+  const firstCellCard = <FirstCellCard startAction={startAction} />;
 
   return (
     <Screen>
       <ScreenHeader navigation="none" title={t("tabs.territory")}>
         {focusCellId ? <HeatMapSwitch isOn={isHeatMapOn} onChange={setIsHeatMapSelected} /> : null}
       </ScreenHeader>
-      {territory && focusCellId && (territory.cellCount > 0 || isHeatMapOn) ? (
+      {territory && focusCellId ? (
         // The key opens the map on the new cells after a ride.
         <TerritoryMap
           key={focusCellId}
           territory={territory}
           focusCellId={focusCellId}
           isHeatMapOn={isHeatMapOn}
+          card={territory.cellCount > 0 ? <TerritoryStatsCard territory={territory} /> : firstCellCard}
         >
           <StaleDataNotice query={query} />
         </TerritoryMap>
       ) : (
         <ScrollContent onRefresh={query.refetch}>
           <QueryContent query={query} skeleton={<Skeleton heights={[360, 84]} />}>
-            {() => <EmptyTerritory startAction={startAction} />}
+            {() => firstCellCard}
           </QueryContent>
         </ScrollContent>
       )}
