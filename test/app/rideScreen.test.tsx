@@ -1,6 +1,6 @@
 import * as statModule from "@kickwatt/client/src/components/Stat";
 import { TRACK_ORIGIN } from "@kickwatt/core/testing/syntheticTrack";
-import { listCrossedCells } from "@kickwatt/core/territory/cells";
+import { h3 } from "@kickwatt/core/territory/h3";
 import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
@@ -80,7 +80,10 @@ describe("states", () => {
 
   test.each([
     { cellIds: [], expectedText: "1 new hexagon so far" },
-    { cellIds: listCrossedCells([[TRACK_ORIGIN]]), expectedText: "Pauses by itself when you stop" },
+    {
+      cellIds: [h3.latLngToCell(TRACK_ORIGIN.lat, TRACK_ORIGIN.lon, 9)],
+      expectedText: "Pauses by itself when you stop",
+    },
   ])("shows '$expectedText' with the unlocked cells $cellIds", async ({ cellIds, expectedText }) => {
     const phone = new TestPhone();
     await phone.createSignedInRider();
@@ -92,7 +95,7 @@ describe("states", () => {
     });
     await phone.launchApp();
     await startRide();
-    await phone.rideLegs({ seconds: 3, speedKmh: 6 });
+    await phone.rideLegs({ seconds: 14, speedKmh: 6 });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 

@@ -25,9 +25,10 @@ function getMeasurementKey({ scooterId, excludedRanges }: Ride) {
 function verifyIfComplete(state: ServerState, ride: Ride): Ride {
   const ridePoints = findRidePoints(state, ride.id);
   if (!ridePoints || ridePoints.points.length !== state.uploads.get(ride.id)?.request.pointCount) return ride;
-  const { metrics, rejectReason, sections } = verifyRide(parseRideRecording(ride, ridePoints));
+  const result = verifyRide(parseRideRecording(ride, ridePoints));
+  const { metrics, rejectReason } = result;
   const status = rejectReason ? "rejected" : "verified";
-  return { ...ride, ...metrics, status, rejectReason, trimmedPolyline: createTrimmedPolyline(sections) };
+  return { ...ride, ...metrics, status, rejectReason, trimmedPolyline: createTrimmedPolyline(result) };
 }
 
 /** Visibility is not modelled: every ride in the state is visible to every rider. */

@@ -107,7 +107,8 @@ async function describeRide({
   startedAtMs,
   speedKmh,
 }: PlannedRide): Promise<CountedRide> {
-  const { metrics, sections } = verifyRide(recording);
+  const result = verifyRide(recording);
+  const { metrics, sections } = result;
   const modelId = await getModelId(server.dependencies, rider.modelName);
   return {
     id,
@@ -119,7 +120,7 @@ async function describeRide({
     distanceM: metrics.distanceM,
     topSpeedKmh: speedKmh === UNRANKED_SPEED_KMH ? 0 : speedKmh,
     cellIds: listCrossedCells(sections),
-    sharedCellIds: listCrossedCells([decodePolyline(createTrimmedPolyline(sections) ?? "")]),
+    sharedCellIds: listCrossedCells([decodePolyline(createTrimmedPolyline(result) ?? "")]),
   };
 }
 

@@ -21,11 +21,26 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Compares the latitudes first, which settles most distant pairs without trigonometry. */
+export function isWithinRadius(centre: Coordinate, coordinate: Coordinate, radiusM: number): boolean {
+  if (Math.abs(coordinate.lat - centre.lat) * METRES_PER_DEGREE > radiusM) return false;
+  return computeDistanceM(centre, coordinate) <= radiusM;
+}
+
 export function computePathLengthM(path: readonly Coordinate[]): number {
   return path.reduce(
     (sum, coordinate, index) => sum + computeDistanceM(path[index - 1] ?? coordinate, coordinate),
     0,
   );
+}
+
+/** Reads only as much of path as it needs. */
+export function hasMinLength(path: readonly Coordinate[], minLengthM: number): boolean {
+  let lengthM = 0;
+  return path.some((coordinate, index) => {
+    lengthM += computeDistanceM(path[index - 1] ?? coordinate, coordinate);
+    return lengthM >= minLengthM;
+  });
 }
 
 export function interpolateCoordinate(from: Coordinate, to: Coordinate, fraction: number): Coordinate {

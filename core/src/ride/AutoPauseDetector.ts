@@ -1,9 +1,9 @@
-import { isGap, isStationaryGap } from "./interval";
+import { isGap, isSlowGap, isStationaryGap } from "./interval";
 import { PAUSE_DELAY_MS, PAUSE_SPEED_KMH, RESUME_DELAY_MS, RESUME_SPEED_KMH } from "./thresholds";
-import type { SpeedSample } from "./types";
+import type { SpeedSample, StepKind } from "./types";
 
-/** Called once for each sample, in order. isMoving describes the interval that ends at the sample. */
-type SampleListener = (sample: SpeedSample, isMoving: boolean) => void;
+/** Called once for each sample, in order. kind describes the interval that ends at the sample. */
+type SampleListener = (sample: SpeedSample, kind: StepKind) => void;
 
 /**
  * The recording / auto-paused state machine. Samples past a threshold are buffered until the delay confirms or
@@ -24,8 +24,8 @@ export class AutoPauseDetector {
     const crossedAtMs = this.crossedAtMs ?? this.previousTimeMs ?? point.t;
     this.previousTimeMs = point.t;
 
-    if (isStationaryGap(interval)) {
-      this.addStationaryGap(sample, crossedAtMs);
+    if (isStationaryGap(interval) || isSlowGap(interval)) {
+      this.addGapWithStop(sample, crossedAtMs);
     } else if (isGap(interval) && source !== "positionJump") {
       this.bufferedSamples.push(sample);
       this.stoppedAtMs = null;
@@ -37,7 +37,8 @@ export class AutoPauseDetector {
 
   /** Assigns the buffered samples to the current state. */
   flushSamples(): void {
-    for (const sample of this.bufferedSamples) this.onSample?.(sample, this.stoppedAtMs === null);
+    const kind = this.stoppedAtMs === null ? "moving" : "stopped";
+    for (const sample of this.bufferedSamples) this.onSample?.(sample, kind);
     this.bufferedSamples = [];
     this.crossedAtMs = null;
   }
@@ -61,11 +62,12 @@ export class AutoPauseDetector {
   }
 
   /** A stop that began and ended between two fixes counts no time, but does not pause a rider who is moving again. */
-  private addStationaryGap(sample: SpeedSample, crossedAtMs: number): void {
+  private addGapWithStop(sample: SpeedSample, crossedAtMs: number): void {
     const wasMoving = this.stoppedAtMs === null && this.crossedAtMs === null;
-    this.bufferedSamples.push(sample);
     this.stoppedAtMs ??= crossedAtMs;
     this.flushSamples();
+    const holdsRiding = wasMoving && isSlowGap(sample.interval) && sample.interval?.distanceM !== 0;
+    this.onSample?.(sample, holdsRiding ? "slowGap" : "stopped");
     if (wasMoving && sample.thresholdSpeedKmh > RESUME_SPEED_KMH) this.stoppedAtMs = null;
   }
 }

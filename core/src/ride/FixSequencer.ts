@@ -1,8 +1,8 @@
 import { MAX_GAP_MS, MIN_INTERVAL_MS } from "./thresholds";
 import type { ManualPause } from "./types";
 
-/** "restart" is the first fix of a ride, and the first after a manual pause or a gap over MAX_GAP_MS. */
-type FixContinuity = "skip" | "continue" | "restart";
+/** "afterGap" is the first fix of a ride, and the first after a gap over MAX_GAP_MS. */
+type FixContinuity = "skip" | "continue" | "afterPause" | "afterGap";
 
 /** Relates each fix to the last one used, by time alone. */
 export class FixSequencer {
@@ -28,6 +28,7 @@ export class FixSequencer {
     const intervalMs = timeMs - this.lastUsedTimeMs;
     if (!isAfterPause && intervalMs < MIN_INTERVAL_MS) return "skip";
     this.lastUsedTimeMs = timeMs;
-    return isAfterPause || intervalMs > MAX_GAP_MS ? "restart" : "continue";
+    if (isAfterPause) return "afterPause";
+    return intervalMs > MAX_GAP_MS ? "afterGap" : "continue";
   }
 }

@@ -49,10 +49,10 @@ describe("distance and moving time", () => {
     });
   });
 
-  test("500 m of pushing during a stop counts its time at 5 km/h", () => {
+  test("500 m of pushing during a stop counts nothing", () => {
     expect(measureLegs(MINUTE, STOP, { seconds: 500, speedKmh: 3.6 }, MINUTE)).toMatchObject({
-      distanceM: 1100,
-      movingSeconds: 480,
+      distanceM: 600,
+      movingSeconds: 120,
     });
   });
 
@@ -77,8 +77,8 @@ describe("gaps", () => {
   });
 
   test.each([
-    { seconds: 300, speedKmh: 18, expectedSeconds: 420 },
-    { seconds: 301, speedKmh: 18, expectedSeconds: 120 },
+    { seconds: 900, speedKmh: 18, expectedSeconds: 1020 },
+    { seconds: 901, speedKmh: 18, expectedSeconds: 120 },
     { seconds: 30, speedKmh: 3.1, expectedSeconds: 150 },
     { seconds: 30, speedKmh: 2.9, expectedSeconds: 120 },
   ])(
@@ -94,8 +94,8 @@ describe("gaps", () => {
     );
   });
 
-  test("a gap over 5 minutes splits the route into two sections", () => {
-    const points = createStraightTrack([MINUTE, { ...TUNNEL, seconds: 301 }, MINUTE]);
+  test("a gap over 15 minutes splits the route into two sections", () => {
+    const points = createStraightTrack([MINUTE, { ...TUNNEL, seconds: 901 }, MINUTE]);
     expect(measurePoints(points).sections).toHaveLength(2);
   });
 });
@@ -162,10 +162,12 @@ describe("top speed", () => {
   });
 
   test("a speed from displacement spans no gap over 15 s", () => {
-    const legs = [MINUTE, { seconds: 16, speedKmh: 60, isGap: true }, MINUTE].map((leg) => ({
-      ...leg,
-      overrides: { speedMs: null },
-    }));
+    const legs = [MINUTE, { seconds: 16, speedKmh: 60, isGap: true }, { seconds: 120, speedKmh: 10 }].map(
+      (leg) => ({
+        ...leg,
+        overrides: { speedMs: null },
+      }),
+    );
     expect(measureLegs(...legs).topSpeedKmh).toBe(18);
   });
 
@@ -228,7 +230,7 @@ describe("elevation gain", () => {
 
   test("leaves out the altitude gained between two sections", () => {
     expect(
-      measureGainM([MINUTE, { ...TUNNEL, seconds: 400 }, MINUTE], (index) => (index > 60 ? 140 : 40)),
+      measureGainM([MINUTE, { ...TUNNEL, seconds: 1000 }, MINUTE], (index) => (index > 60 ? 140 : 40)),
     ).toBe(0);
   });
 

@@ -1,33 +1,33 @@
-import type { RejectReason, RideMetrics, RidePoint, Split } from "../schemas/ride";
-import { computeSpeedKmh, roundToDecimals, type Units } from "../units/conversions";
+import type { RidePoint } from "../schemas/ride";
+import { AltitudeFilter } from "./AltitudeFilter";
 import { AutoPauseDetector } from "./AutoPauseDetector";
+import { FalsePositionFilter } from "./FalsePositionFilter";
 import { FixSequencer } from "./FixSequencer";
+import { FrozenPositionFilter } from "./FrozenPositionFilter";
+import { isLongJump, measureInterval } from "./interval";
+import { MeanSpeedFilter } from "./MeanSpeedFilter";
 import { OutlierFilter } from "./OutlierFilter";
 import { SpeedEstimator } from "./SpeedEstimator";
-import { TopSpeedTracker } from "./TopSpeedTracker";
-import { TrackBuilder } from "./TrackBuilder";
-import type { ManualPause, TrackSection } from "./types";
-import { RideVerifier } from "./verification/RideVerifier";
+import type { ManualPause, MeasuredFix, RideStep, SpeedSample, StepKind } from "./types";
 
-export interface RideResult {
-  /** Null when the ride passes verification. */
-  rejectReason: RejectReason | null;
-  metrics: RideMetrics;
-  /** Kilometre splits, then mile splits. */
-  splits: Split[];
-  sections: TrackSection[];
-}
+/** The kind of the step that leads to a pipeline's first fix. */
+type RestartKind = Extract<StepKind, "manualPause" | "unmeasured">;
 
-/** Reduces a ride's stored points to its metrics, with constant work per point. Phone and server both run it. */
+/** Filters a ride's stored points and turns them into steps, with constant work per point. */
 export class RideEngine {
-  pointCount = 0;
+  /** Only ever appended. The filters can delay a step until later points have arrived. */
+  readonly steps: RideStep[] = [];
   private readonly sequencer: FixSequencer;
-  private readonly track = new TrackBuilder();
-  private readonly topSpeed = new TopSpeedTracker();
-  private readonly verifier = new RideVerifier();
-  private pipeline = this.createPipeline();
+  private readonly altitudeFilter = new AltitudeFilter();
+  private readonly meanSpeedFilter = new MeanSpeedFilter();
+  private pipeline = this.createPipeline("unmeasured");
+  private lastFix: MeasuredFix | null = null;
 
-  constructor(manualPauses: readonly ManualPause[] = []) {
+  /** onSample receives each fix that passes the position filters. */
+  constructor(
+    manualPauses: readonly ManualPause[] = [],
+    private readonly onSample?: (sample: SpeedSample) => void,
+  ) {
     this.sequencer = new FixSequencer(manualPauses);
   }
 
@@ -38,67 +38,59 @@ export class RideEngine {
 
   /** point has passed filterPoints and is later than every point before it. */
   addPoint(point: RidePoint): void {
-    this.pointCount += 1;
     const continuity = this.sequencer.classifyFix(point.t);
     if (continuity === "skip") return;
-    if (continuity === "restart") {
-      this.flushPipeline();
-      this.pipeline = this.createPipeline();
+    if (continuity !== "continue") {
+      this.flushPoints();
+      this.pipeline = this.createPipeline(continuity === "afterPause" ? "manualPause" : "unmeasured");
     }
-    this.pipeline.outlierFilter.addPoint(point);
+    this.pipeline.falsePositionFilter.addPoint(point);
   }
 
-  getMetrics(): RideMetrics {
-    const { distanceM, movingSeconds, elevation } = this.track;
-    return {
-      distanceM: roundToDecimals(distanceM, 1),
-      movingSeconds: Math.round(movingSeconds),
-      avgSpeedKmh: roundToDecimals(computeSpeedKmh(distanceM, movingSeconds), 2),
-      topSpeedKmh: roundToDecimals(this.topSpeed.topSpeedKmh, 1),
-      elevGainM: roundToDecimals(elevation.gainM, 1),
-    };
-  }
-
-  findRecentSplit(units: Units, maxAgeSeconds: number): Split | null {
-    return this.track.splits[units].findRecentSplit(maxAgeSeconds);
-  }
-
-  /** Sections and their points are only ever appended. */
-  getSections(): readonly TrackSection[] {
-    return this.track.sections;
-  }
-
-  /** Counts the buffered points. If points are added afterwards, the metrics can differ from those of a replay. */
-  finishRide(): RideResult {
-    this.flushPipeline();
-    const metrics = this.getMetrics();
-    // With fixes too sparse for any 3-second mean, the average is the best lower bound of the top speed.
-    const topSpeedKmh = metrics.topSpeedKmh || roundToDecimals(metrics.avgSpeedKmh, 1);
-    return {
-      rejectReason: this.verifier.getRejectReason(this.pointCount, topSpeedKmh),
-      metrics: { ...metrics, topSpeedKmh },
-      splits: [...this.track.splits.km.listSplits(), ...this.track.splits.mi.listSplits()],
-      sections: this.track.sections,
-    };
-  }
-
-  /** The stages whose state must not span a manual pause or a long gap. */
-  private createPipeline() {
-    const speedEstimator = new SpeedEstimator();
-    const autoPause = new AutoPauseDetector((sample, isMoving) => {
-      this.track.addSample(sample, isMoving);
-      this.topSpeed.addSample(sample, isMoving);
-    });
-    const outlierFilter = new OutlierFilter((point) => {
-      const sample = speedEstimator.estimateSpeed(point);
-      this.verifier.addSample(sample);
-      autoPause.addSample(sample);
-    });
-    return { outlierFilter, autoPause };
-  }
-
-  private flushPipeline(): void {
+  /** Turns the buffered points into steps, at the end of the recording. */
+  flushPoints(): void {
+    this.pipeline.falsePositionFilter.flushRun();
+    this.pipeline.frozenPositionFilter.flushRepetitions();
     this.pipeline.outlierFilter.flushCandidate();
     this.pipeline.autoPause.flushSamples();
+  }
+
+  /** The stages whose state must not span a manual pause or a long gap, from the last to the first. */
+  private createPipeline(restartKind: RestartKind) {
+    const speedEstimator = new SpeedEstimator();
+    const autoPause = new AutoPauseDetector((sample, kind) =>
+      this.appendStep(sample, sample.interval ? kind : restartKind),
+    );
+    const outlierFilter = new OutlierFilter((point) => {
+      const sample = speedEstimator.estimateSpeed(point);
+      this.onSample?.(sample);
+      autoPause.addSample(sample);
+    });
+    const frozenPositionFilter = new FrozenPositionFilter((point) => outlierFilter.addPoint(point));
+    const falsePositionFilter = new FalsePositionFilter((point) => frozenPositionFilter.addPoint(point));
+    return { falsePositionFilter, frozenPositionFilter, outlierFilter, autoPause };
+  }
+
+  private appendStep(sample: SpeedSample, kind: StepKind): void {
+    const { t, lat, lon, alt } = sample.point;
+    const altitudeM = alt === null ? null : this.altitudeFilter.filterAltitude(t, alt);
+    const topSpeedKmh = this.meanSpeedFilter.filterSample(sample, kind === "moving");
+    const from = this.lastFix;
+    const to = { t, lat, lon, speedKmh: sample.speedKmh, altitudeM };
+    this.lastFix = to;
+    if (!from) return;
+
+    const interval = sample.interval ?? measureInterval(from, to);
+    this.steps.push({
+      kind: kind !== "manualPause" && isLongJump(interval) ? "unmeasured" : kind,
+      from,
+      to,
+      startedAtMs: from.t,
+      endedAtMs: to.t,
+      distanceM: interval.distanceM,
+      seconds: interval.seconds,
+      speedKmh: interval.speedKmh,
+      topSpeedKmh,
+    });
   }
 }

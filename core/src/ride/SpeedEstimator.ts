@@ -1,8 +1,15 @@
 import { computeDistanceM, computePathLengthM } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
-import { getReceiverSpeedKmh, isGap, isStationaryGap, measureInterval } from "./interval";
+import {
+  exceedsMaxSpeed,
+  getReceiverSpeedKmh,
+  isGap,
+  isSlowGap,
+  isStationaryGap,
+  measureInterval,
+} from "./interval";
 import { RestDetector } from "./RestDetector";
-import { MAX_SPEED_KMH, PAUSE_SPEED_KMH } from "./thresholds";
+import { PAUSE_SPEED_KMH } from "./thresholds";
 import { TimeWindow } from "./TimeWindow";
 import type { Interval, SpeedSample } from "./types";
 
@@ -11,17 +18,20 @@ const FALSE_ZERO_DISTANCE_M = 5;
 const MAX_DISAGREEMENT_KMH = 10;
 const MAX_DISAGREEMENT_RATIO = 0.5;
 const MAX_DRIFT_SPEED_KMH = 10;
+/** This many consecutive intervals above MAX_SPEED_KMH are a train's speed and no correction. */
+const MIN_SUSTAINED_JUMP_COUNT = 5;
 
 /** Uses the receiver's speed unsmoothed, and displacement where that is missing or contradicts the positions. */
 export class SpeedEstimator {
   private readonly recentPoints = new TimeWindow<RidePoint>(DISPLACEMENT_WINDOW_MS);
   private readonly restDetector = new RestDetector();
   private previous: SpeedSample | null = null;
+  private consecutiveJumpCount = 0;
 
   estimateSpeed(point: RidePoint): SpeedSample {
     const { previous } = this;
     const interval = previous && measureInterval(previous.point, point);
-    const isJump = previous && interval && interval.speedKmh > MAX_SPEED_KMH;
+    const isJump = previous && interval && exceedsMaxSpeed(interval);
 
     if (isJump) {
       this.recentPoints.clearEntries();
@@ -33,10 +43,17 @@ export class SpeedEstimator {
     this.recentPoints.addEntry(point);
     this.restDetector.addReading(point.t, point.accelMag);
 
+    this.consecutiveJumpCount = isJump ? this.consecutiveJumpCount + 1 : 0;
     this.previous = isJump
-      ? { ...previous, point, interval, source: "positionJump" }
+      ? this.createJumpSample(previous, point, interval)
       : this.createSample(point, interval);
     return this.previous;
+  }
+
+  private createJumpSample(previous: SpeedSample, point: RidePoint, interval: Interval): SpeedSample {
+    const sample: SpeedSample = { ...previous, point, interval, source: "positionJump" };
+    if (this.consecutiveJumpCount < MIN_SUSTAINED_JUMP_COUNT) return sample;
+    return { ...sample, speedKmh: interval.speedKmh, thresholdSpeedKmh: interval.speedKmh };
   }
 
   private createSample(point: RidePoint, interval: Interval | null): SpeedSample {
@@ -44,8 +61,8 @@ export class SpeedEstimator {
     const displacementKmh = measureInterval(this.recentPoints.entries[0] ?? point, point).speedKmh;
 
     if (receiverKmh !== null) {
-      // The displacement across a stationary gap is not comparable with the speed at its end.
-      const isComparable = interval !== null && !isStationaryGap(interval);
+      // The displacement across a gap that holds a stop is not comparable with the speed at its end.
+      const isComparable = interval !== null && !isStationaryGap(interval) && !isSlowGap(interval);
       const isContradicted =
         isComparable && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
       if (!isContradicted) {

@@ -10,19 +10,25 @@ export class SplitTracker {
   private readonly splitLengthM: number;
   private distanceM = 0;
   private movingSeconds = 0;
-  private splitStartSeconds = 0;
+  /** The moving time at the end of each completed split. */
+  private readonly boundariesSeconds: number[] = [];
 
   constructor(private readonly unit: Units) {
     this.splitLengthM = METRES_PER_UNIT[unit];
   }
 
+  /** A lower distanceM than the last takes back the splits beyond it. */
   updateTotals(distanceM: number, movingSeconds: number): void {
+    while (distanceM < this.completedSplits.length * this.splitLengthM) {
+      this.completedSplits.pop();
+      this.boundariesSeconds.pop();
+    }
     let boundaryM = (this.completedSplits.length + 1) * this.splitLengthM;
     while (distanceM >= boundaryM) {
       const fraction = (boundaryM - this.distanceM) / (distanceM - this.distanceM);
       const boundarySeconds = this.movingSeconds + (movingSeconds - this.movingSeconds) * fraction;
       this.completedSplits.push(this.createSplit(this.splitLengthM, boundarySeconds));
-      this.splitStartSeconds = boundarySeconds;
+      this.boundariesSeconds.push(boundarySeconds);
       boundaryM += this.splitLengthM;
     }
     this.distanceM = distanceM;
@@ -31,7 +37,7 @@ export class SplitTracker {
 
   /** The last completed split, if it ended within maxAgeSeconds of moving time. */
   findRecentSplit(maxAgeSeconds: number): Split | null {
-    if (this.movingSeconds - this.splitStartSeconds > maxAgeSeconds) return null;
+    if (this.movingSeconds - this.getSplitStartSeconds() > maxAgeSeconds) return null;
     return this.completedSplits.at(-1) ?? null;
   }
 
@@ -42,14 +48,18 @@ export class SplitTracker {
     return [...this.completedSplits, this.createSplit(roundToDecimals(remainderM, 1), this.movingSeconds)];
   }
 
+  private getSplitStartSeconds(): number {
+    return this.boundariesSeconds.at(-1) ?? 0;
+  }
+
   private createSplit(distanceM: number, endSeconds: number): Split {
     return {
       index: this.completedSplits.length,
       unit: this.unit,
       distanceM,
       // Rounding the boundaries makes the splits add up to the moving time.
-      seconds: Math.round(endSeconds) - Math.round(this.splitStartSeconds),
-      avgSpeedKmh: roundToDecimals(computeSpeedKmh(distanceM, endSeconds - this.splitStartSeconds), 1),
+      seconds: Math.round(endSeconds) - Math.round(this.getSplitStartSeconds()),
+      avgSpeedKmh: roundToDecimals(computeSpeedKmh(distanceM, endSeconds - this.getSplitStartSeconds()), 1),
     };
   }
 }

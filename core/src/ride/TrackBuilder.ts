@@ -1,85 +1,128 @@
 import { computeDistanceM, offsetCoordinate, projectCoordinate, type Coordinate } from "../geo/coordinates";
-import { KMH_PER_MPS, SECOND_MS } from "../units/conversions";
-import { ElevationTracker } from "./ElevationTracker";
+import type { RideMetrics } from "../schemas/ride";
+import { computeSpeedKmh, KMH_PER_MPS, roundToDecimals } from "../units/conversions";
+import { ClimbTracker } from "./ClimbTracker";
+import { exceedsMaxSpeed } from "./interval";
+import { removeTrailingItems } from "./sortedArrays";
 import { SplitTracker } from "./SplitTracker";
-import { MAX_CORRECTION_M, RESUME_SPEED_KMH } from "./thresholds";
-import type { SpeedSample, TrackPoint, TrackSection } from "./types";
+import { MAX_STOP_DISPLACEMENT_M, MIN_RIDING_SPEED_KMH } from "./thresholds";
+import type { MeasuredFix, RideStep, TrackSection } from "./types";
 
-/** A larger displacement during a stop exceeds GPS drift and slow traffic, and counts as movement. */
-const MAX_STOP_DISPLACEMENT_M = 100;
+/** A step's top speed draws on the fixes of this long before it, which must not be excluded ones. */
+const TOP_SPEED_HOLDOFF_MS = 8000;
 
-/** Accumulates the counted route with its distance, moving time, elevation gain and splits. */
+/** Sums steps into the counted route with its metrics and splits. */
 export class TrackBuilder {
   readonly sections: TrackSection[] = [];
-  readonly elevation = new ElevationTracker();
   readonly splits = { km: new SplitTracker("km"), mi: new SplitTracker("mi") };
-  distanceM = 0;
-  movingSeconds = 0;
+  private readonly climb = new ClimbTracker();
+  private distanceM = 0;
+  private movingSeconds = 0;
+  /** Each step that raised the top speed. */
+  private readonly topSpeedSteps: RideStep[] = [];
+  private excludedUntilMs = -Infinity;
   private openSection: TrackSection | null = null;
-  private previous: SpeedSample | null = null;
   /** Where the current stop began, moved by each position jump since. Null without such a jump. */
   private correctedStopPosition: Coordinate | null = null;
 
-  addSample(sample: SpeedSample, isMoving: boolean): void {
-    const { previous } = this;
-    const { point, interval } = sample;
-    this.previous = sample;
-    const isJump = sample.source === "positionJump";
+  addStep(step: RideStep, isExcluded: boolean): void {
+    if (isExcluded) this.excludedUntilMs = step.endedAtMs;
+    if (isExcluded || step.kind === "unmeasured" || step.kind === "manualPause") this.closeSection();
+    else if (step.kind !== "stopped") this.countStep(step);
+    else if (exceedsMaxSpeed(step)) this.correctStopPosition(step);
+  }
 
-    if (!previous || !interval || (isJump && interval.distanceM > MAX_CORRECTION_M)) this.closeSection();
-    else if (isMoving) this.connectSection(previous);
-    else if (isJump) this.correctStopPosition(previous.point, point);
-    if (point.alt !== null) this.elevation.addAltitude(point.t, point.alt);
-    if (!interval || !isMoving) return;
+  /** Takes back the steps after timeMs, which is the start or the end of an excluded range. */
+  removeAfter(timeMs: number): void {
+    removeTrailingItems(this.sections, (section) => (section[1]?.t ?? Infinity) > timeMs);
+    const lastSection = this.sections.at(-1) ?? [];
+    removeTrailingItems(lastSection, (point) => point.t > timeMs);
+    // The line across a stop counts only with the step that follows it.
+    if (lastSection.at(-1)?.movingSeconds === lastSection.at(-2)?.movingSeconds) lastSection.pop();
+    removeTrailingItems(this.topSpeedSteps, (step) => step.endedAtMs > timeMs);
 
-    this.distanceM += isJump ? (sample.speedKmh / KMH_PER_MPS) * interval.seconds : interval.distanceM;
-    this.movingSeconds += interval.seconds;
-    this.appendTrackPoint(sample);
+    const { t = -Infinity, distanceM = 0, movingSeconds = 0 } = lastSection.at(-1) ?? {};
+    this.distanceM = distanceM;
+    this.movingSeconds = movingSeconds;
+    this.updateSplits();
+    this.climb.removeAfter(t);
+    this.excludedUntilMs = timeMs;
+    this.closeSection();
+  }
+
+  getMetrics(): RideMetrics {
+    const avgSpeedKmh = roundToDecimals(computeSpeedKmh(this.distanceM, this.movingSeconds), 2);
+    const topSpeedKmh = roundToDecimals(this.topSpeedSteps.at(-1)?.topSpeedKmh ?? 0, 1);
+    return {
+      distanceM: roundToDecimals(this.distanceM, 1),
+      movingSeconds: Math.round(this.movingSeconds),
+      avgSpeedKmh,
+      // A gap counts towards the average and has no 3-second mean.
+      topSpeedKmh: Math.max(topSpeedKmh, avgSpeedKmh),
+      elevGainM: roundToDecimals(this.climb.getGainM(), 1),
+    };
+  }
+
+  private countStep(step: RideStep): void {
+    this.connectSection(step.from);
+    const seconds = step.kind === "slowGap" ? this.estimateRidingSeconds(step.distanceM) : step.seconds;
+    this.distanceM += exceedsMaxSpeed(step) ? (step.to.speedKmh / KMH_PER_MPS) * seconds : step.distanceM;
+    this.movingSeconds += seconds;
+    this.appendTrackPoint(step.to);
+
+    const isTopSpeed = step.topSpeedKmh > (this.topSpeedSteps.at(-1)?.topSpeedKmh ?? 0);
+    if (isTopSpeed && step.startedAtMs - this.excludedUntilMs >= TOP_SPEED_HOLDOFF_MS) {
+      this.topSpeedSteps.push(step);
+    }
+  }
+
+  private estimateRidingSeconds(distanceM: number): number {
+    const speedKmh = Math.max(computeSpeedKmh(this.distanceM, this.movingSeconds), MIN_RIDING_SPEED_KMH);
+    return distanceM / (speedKmh / KMH_PER_MPS);
   }
 
   private closeSection(): void {
     this.openSection = null;
-    this.elevation.resetBaseline();
+    this.climb.resetBaseline();
   }
 
-  private correctStopPosition(jumpStart: Coordinate, jumpEnd: Coordinate): void {
+  private correctStopPosition({ from, to }: RideStep): void {
     const stopPosition = this.correctedStopPosition ?? this.openSection?.at(-1);
-    if (!stopPosition) return;
-    this.correctedStopPosition = offsetCoordinate(stopPosition, projectCoordinate(jumpStart, jumpEnd));
+    if (stopPosition) {
+      this.correctedStopPosition = offsetCoordinate(stopPosition, projectCoordinate(from, to));
+    }
   }
 
-  /** Makes the open section end at start. After a stop, this counts the straight line from where it began. */
-  private connectSection(start: SpeedSample): void {
-    const lastPoint = this.openSection?.at(-1);
-    if (lastPoint?.t === start.point.t) return;
-    if (lastPoint) this.addStopDisplacement(lastPoint, start);
+  /** Makes the route end at start. After a stop, this counts a short straight line from where the stop began. */
+  private connectSection(start: MeasuredFix): void {
+    const stopPoint = this.openSection?.at(-1);
+    if (stopPoint?.t === start.t) return;
+    if (stopPoint) {
+      // The smaller displacement is correct both for a permanent jump and for one that drifts back.
+      const displacementM = Math.min(
+        computeDistanceM(stopPoint, start),
+        computeDistanceM(this.correctedStopPosition ?? stopPoint, start),
+      );
+      if (displacementM > MAX_STOP_DISPLACEMENT_M) this.closeSection();
+      else this.distanceM += displacementM;
+    }
     this.appendTrackPoint(start);
   }
 
-  /** Distance without time would inflate the average, so a long line counts the least time that it can have taken. */
-  private addStopDisplacement(stopPoint: TrackPoint, { point }: SpeedSample): void {
-    // The smaller displacement is correct both for a permanent jump and for one that drifts back.
-    const displacementM = Math.min(
-      computeDistanceM(stopPoint, point),
-      computeDistanceM(this.correctedStopPosition ?? stopPoint, point),
-    );
-    this.distanceM += displacementM;
-    if (displacementM <= MAX_STOP_DISPLACEMENT_M) return;
-    const stopSeconds = (point.t - stopPoint.t) / SECOND_MS;
-    this.movingSeconds += Math.min(stopSeconds, displacementM / (RESUME_SPEED_KMH / KMH_PER_MPS));
-  }
-
-  private appendTrackPoint({ point, speedKmh }: SpeedSample): void {
+  private appendTrackPoint({ t, lat, lon, speedKmh, altitudeM }: MeasuredFix): void {
     if (!this.openSection) {
       this.openSection = [];
       this.sections.push(this.openSection);
     }
     this.correctedStopPosition = null;
-    const { t, lat, lon, alt } = point;
     const { distanceM, movingSeconds } = this;
-    const altitudeM = alt === null ? null : this.elevation.updateGain();
     this.openSection.push({ t, lat, lon, distanceM, movingSeconds, speedKmh, altitudeM });
-    this.splits.km.updateTotals(distanceM, movingSeconds);
-    this.splits.mi.updateTotals(distanceM, movingSeconds);
+    if (altitudeM !== null) this.climb.addAltitude(t, altitudeM);
+    this.updateSplits();
+  }
+
+  private updateSplits(): void {
+    this.splits.km.updateTotals(this.distanceM, this.movingSeconds);
+    this.splits.mi.updateTotals(this.distanceM, this.movingSeconds);
   }
 }

@@ -25,7 +25,8 @@ function listSegments(recording: RideRecording): RidePoint[][] {
   const sequencer = new FixSequencer(recording.manualPauses);
   const segments: RidePoint[][] = [];
   for (const point of filterRecordingPoints(recording)) {
-    if (sequencer.classifyFix(point.t) === "restart") segments.push([]);
+    const continuity = sequencer.classifyFix(point.t);
+    if (continuity === "afterPause" || continuity === "afterGap") segments.push([]);
     segments.at(-1)?.push(point);
   }
   return segments;

@@ -1,10 +1,20 @@
-import { computeDistanceM } from "../geo/coordinates";
+import { computeDistanceM, type Coordinate } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { computeSpeedKmh, KMH_PER_MPS, SECOND_MS } from "../units/conversions";
-import { MAX_ACCELERATION_MPS2, MIN_GAP_SECONDS, PAUSE_SPEED_KMH } from "./thresholds";
+import {
+  MAX_ACCELERATION_MPS2,
+  MAX_CORRECTION_M,
+  MAX_SHORT_GAP_SECONDS,
+  MAX_SPEED_KMH,
+  MIN_GAP_SECONDS,
+  MIN_RIDING_SPEED_KMH,
+  PAUSE_SPEED_KMH,
+} from "./thresholds";
 import type { Interval } from "./types";
 
-export function measureInterval(from: RidePoint, to: RidePoint): Interval {
+type TimedCoordinate = Coordinate & { t: number };
+
+export function measureInterval(from: TimedCoordinate, to: TimedCoordinate): Interval {
   const distanceM = computeDistanceM(from, to);
   const seconds = (to.t - from.t) / SECOND_MS;
   return { distanceM, seconds, speedKmh: computeSpeedKmh(distanceM, seconds) };
@@ -19,6 +29,21 @@ export function isStationaryGap(interval: Interval | null): boolean {
   return interval !== null && isGap(interval) && interval.speedKmh <= PAUSE_SPEED_KMH;
 }
 
+export function isSlowGap(interval: Interval | null): boolean {
+  return (
+    interval !== null && interval.seconds > MAX_SHORT_GAP_SECONDS && interval.speedKmh < MIN_RIDING_SPEED_KMH
+  );
+}
+
+export function exceedsMaxSpeed(interval: Interval): boolean {
+  return interval.speedKmh > MAX_SPEED_KMH;
+}
+
+/** True for an interval that is too fast for a scooter and too long for a receiver's correction. */
+export function isLongJump(interval: Interval): boolean {
+  return interval.distanceM > MAX_CORRECTION_M && exceedsMaxSpeed(interval);
+}
+
 export function getReceiverSpeedKmh(point: RidePoint): number | null {
   return point.speedMs === null ? null : point.speedMs * KMH_PER_MPS;
 }
@@ -31,4 +56,8 @@ export function exceedsMaxAcceleration(
 ): boolean {
   if (fromKmh === null || toKmh === null) return false;
   return (toKmh - fromKmh) / KMH_PER_MPS / seconds > MAX_ACCELERATION_MPS2;
+}
+
+export function hasSamePosition(first: Coordinate, second: Coordinate): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
 }

@@ -1,10 +1,8 @@
 import type { Ride, RidePoint, RidePoints } from "../schemas/ride";
 import type { CreateRideRequest, PointBatchRequest } from "../schemas/rideUpload";
 import { MAX_BATCH_POINT_COUNT } from "./thresholds";
-import type { RideRecording as Recording } from "./verifyRide";
-
-type ExcludedRange = ReturnType<typeof parseTimeRange> & { reason: "transit" | "manual" };
-type RideRecording = Recording & { excludedRanges?: readonly ExcludedRange[] };
+import type { ExcludedRange } from "./types";
+import type { RideRecording } from "./verifyRide";
 
 interface TimeRange {
   startedAt: string;

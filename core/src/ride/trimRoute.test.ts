@@ -6,10 +6,14 @@ import { createTrimmedPolyline } from "./trimRoute";
 
 type Vertex = [eastM: number, northM: number];
 
+const TRACK_POINT = { t: 0, distanceM: 0, movingSeconds: 0, speedKmh: 0, altitudeM: null };
+
 /** Returns the shared vertices, rounded to 10 m. */
 function trimSections(...sections: Vertex[][]): Vertex[] | null {
-  const paths = sections.map((section) => section.map(([x, y]) => offsetCoordinate(TRACK_ORIGIN, { x, y })));
-  const polyline = createTrimmedPolyline(paths);
+  const paths = sections.map((section) =>
+    section.map(([x, y]) => ({ ...TRACK_POINT, ...offsetCoordinate(TRACK_ORIGIN, { x, y }) })),
+  );
+  const polyline = createTrimmedPolyline({ sections: paths, excludedParts: [], recordingEnds: [] });
   if (polyline === null) return null;
   return decodePolyline(polyline)
     .map((coordinate) => projectCoordinate(TRACK_ORIGIN, coordinate))

@@ -3,9 +3,12 @@ import {
   computePathLengthM,
   densifyPath,
   interpolateCoordinate,
+  isWithinRadius,
   type Coordinate,
 } from "../geo/coordinates";
 import { encodePolyline, simplifyPath } from "../geo/paths";
+import { MIN_SECTION_LENGTH_M } from "./thresholds";
+import type { RideResult, TimeRange, TrackSection } from "./types";
 
 const MAX_TRIM_M = 200;
 const MAX_TRIM_FRACTION = 0.1;
@@ -56,7 +59,7 @@ function excludeCircles(path: Path, centres: Path, radiusM: number): Path[] {
   const subpaths: Coordinate[][] = [];
   let isInSubpath = false;
   for (const coordinate of densifyPath(path, SAMPLE_STEP_M)) {
-    const isOutside = centres.every((centre) => computeDistanceM(centre, coordinate) > radiusM);
+    const isOutside = !centres.some((centre) => isWithinRadius(centre, coordinate, radiusM));
     if (isOutside && !isInSubpath) subpaths.push([]);
     if (isOutside) subpaths.at(-1)?.push(coordinate);
     isInSubpath = isOutside;
@@ -64,18 +67,47 @@ function excludeCircles(path: Path, centres: Path, radiusM: number): Path[] {
   return subpaths;
 }
 
-/** Returns the encoded part of a route that other riders may see, or null when nothing remains. */
-export function createTrimmedPolyline(sections: readonly Path[]): string | null {
-  const paths = joinAdjacentPaths(sections);
-  const start = paths[0]?.[0];
-  const end = paths.at(-1)?.at(-1);
-  if (!start || !end) return null;
+function listEnds(path: Path): Coordinate[] {
+  return [...path.slice(0, 1), ...path.slice(-1)];
+}
 
-  const routeLengthM = paths.reduce((sum, path) => sum + computePathLengthM(path), 0);
+/** Groups the sections that no excluded range separates. */
+function splitIntoLegs(sections: readonly TrackSection[], excludedRanges: readonly TimeRange[]): Path[][] {
+  const legs = Array.from({ length: excludedRanges.length + 1 }, (): Path[] => []);
+  for (const section of sections) {
+    const startedAtMs = section[0]?.t ?? 0;
+    const legIndex = excludedRanges.filter((range) => range.endedAtMs <= startedAtMs).length;
+    legs[legIndex]?.push(section);
+  }
+  // A few steps at the end of a walk must not take the place of the parking spot as the end of a leg.
+  return legs.map((leg) =>
+    joinAdjacentPaths(leg).filter((path) => computePathLengthM(path) >= MIN_SECTION_LENGTH_M),
+  );
+}
+
+/**
+ * Returns the encoded part of a route that other riders may see, or null when nothing remains. Each leg between
+ * excluded ranges loses trimM at both ends, and the route loses whatever comes within trimM / 2 of the end of a leg,
+ * a range or the recording. The longest remaining line is shared. Legs of 3 km and 2 km around a bus ride give the
+ * first leg from 200 m to 2,800 m.
+ */
+export function createTrimmedPolyline({
+  sections,
+  excludedParts,
+  recordingEnds,
+}: Pick<RideResult, "sections" | "excludedParts" | "recordingEnds">): string | null {
+  const legs = splitIntoLegs(sections, excludedParts);
+  const hiddenPositions = [
+    ...recordingEnds,
+    ...excludedParts.flatMap((part) => listEnds(part.path)),
+    ...legs.flatMap((leg) => listEnds(leg.flatMap(listEnds))),
+  ];
+
+  const routeLengthM = legs.flat().reduce((sum, path) => sum + computePathLengthM(path), 0);
   const trimM = Math.min(MAX_TRIM_M, routeLengthM * MAX_TRIM_FRACTION);
-  const trimmedPaths = reversePaths(trimStart(reversePaths(trimStart(paths, trimM)), trimM));
-  const [longestSubpath] = trimmedPaths
-    .flatMap((path) => excludeCircles(path, [start, end], trimM / 2))
+  const [longestSubpath] = legs
+    .flatMap((leg) => reversePaths(trimStart(reversePaths(trimStart(leg, trimM)), trimM)))
+    .flatMap((path) => excludeCircles(path, hiddenPositions, trimM / 2))
     .map((path) => ({ path, lengthM: computePathLengthM(path) }))
     .sort((a, b) => b.lengthM - a.lengthM);
   if (!longestSubpath || longestSubpath.lengthM === 0) return null;

@@ -9,7 +9,7 @@ import {
   TRACK_START_MS,
   type TrackLeg,
 } from "../testing/syntheticTrack";
-import { isTopSpeedRankable, verifyRide } from "./verifyRide";
+import { isSpeedRankable, verifyRide } from "./verifyRide";
 
 const MINUTE: TrackLeg = { seconds: 60, speedKmh: 18 };
 
@@ -157,9 +157,6 @@ describe("properties", () => {
 test.each([
   { topSpeedKmh: 50, expected: true },
   { topSpeedKmh: 50.1, expected: false },
-])(
-  "isTopSpeedRankable is $expected for $topSpeedKmh km/h on a 25 km/h model",
-  ({ topSpeedKmh, expected }) => {
-    expect(isTopSpeedRankable(topSpeedKmh, 25)).toBe(expected);
-  },
-);
+])("isSpeedRankable is $expected for $topSpeedKmh km/h on a 25 km/h model", ({ topSpeedKmh, expected }) => {
+  expect(isSpeedRankable(topSpeedKmh, 25)).toBe(expected);
+});

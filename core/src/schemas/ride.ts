@@ -56,6 +56,7 @@ export const rejectReasonSchema = z.enum([
   "too_few_points",
   "speed_too_high",
   "acceleration_too_high",
+  "distance_too_short",
   "overlapping_ride",
 ]);
 export type RejectReason = z.infer<typeof rejectReasonSchema>;

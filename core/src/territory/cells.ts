@@ -1,37 +1,76 @@
-import { densifyPath, type Coordinate } from "../geo/coordinates";
-import { h3 } from "./h3";
+import { densifyPath, hasMinLength, type Coordinate } from "../geo/coordinates";
+import { MIN_SECTION_LENGTH_M } from "../ride/thresholds";
+import { CellLocator } from "./CellLocator";
 
 export const CELL_RESOLUTION = 9;
 /** A resolution 9 cell has edges of about 200 m. */
 const SAMPLE_STEP_M = 10;
 
-/** Returns each cell along paths once, in the order of the first crossing. */
-export function listCrossedCells(paths: readonly (readonly Coordinate[])[]): string[] {
-  const cellIds = new Set<string>();
-  for (const path of paths) {
-    for (const { lat, lon } of densifyPath(path, SAMPLE_STEP_M)) {
-      cellIds.add(h3.latLngToCell(lat, lon, CELL_RESOLUTION));
-    }
-  }
-  return [...cellIds];
+type Path = readonly Coordinate[];
+
+interface RouteIndex {
+  pathIndex: number;
+  coordinateIndex: number;
 }
 
-/** The cells of a route that grows. An update reads only the coordinates that were appended since the last one. */
-export class CellTracker {
-  /** In the order of the first crossing. The array is replaced only when a new cell is crossed. */
-  cellIds: readonly string[] = [];
-  private readonly crossedCellIds = new Set<string>();
-  private pathIndex = 0;
-  /** The last coordinate that was read, which starts the next segment. */
-  private coordinateIndex = 0;
+function isBefore(first: RouteIndex, second: RouteIndex): boolean {
+  return (first.pathIndex - second.pathIndex || first.coordinateIndex - second.coordinateIndex) < 0;
+}
 
-  updateCells(paths: readonly (readonly Coordinate[])[]): void {
-    const [openPath = [], ...newPaths] = paths.slice(this.pathIndex);
-    for (const cellId of listCrossedCells([openPath.slice(this.coordinateIndex), ...newPaths])) {
-      if (!this.crossedCellIds.has(cellId)) this.cellIds = [...this.cellIds, cellId];
-      this.crossedCellIds.add(cellId);
-    }
-    this.pathIndex = Math.max(0, paths.length - 1);
-    this.coordinateIndex = Math.max(0, (paths.at(-1)?.length ?? 0) - 1);
+/** The index after the last coordinate that unlocks a cell. A last path that is still too short is read again. */
+function getEndIndex(paths: readonly Path[]): RouteIndex {
+  const lastPath = paths.at(-1) ?? [];
+  return {
+    pathIndex: Math.max(0, paths.length - 1),
+    coordinateIndex: hasMinLength(lastPath, MIN_SECTION_LENGTH_M) ? lastPath.length : 0,
+  };
+}
+
+/** The cells of a route that changes at its end. An update reads only the coordinates appended since the last one. */
+export class CellTracker {
+  /** In the order of the first crossing. The array is replaced only when its content changes. */
+  cellIds: readonly string[] = [];
+  private readonly firstCrossings = new Map<string, RouteIndex>();
+  private readonly locator = new CellLocator(CELL_RESOLUTION);
+  private nextIndex: RouteIndex = { pathIndex: 0, coordinateIndex: 0 };
+
+  updateCells(paths: readonly Path[]): void {
+    const { pathIndex, coordinateIndex } = this.nextIndex;
+    paths
+      .slice(pathIndex)
+      .forEach((path, offset) => this.readPath(path, pathIndex + offset, offset === 0 ? coordinateIndex : 0));
+    this.nextIndex = getEndIndex(paths);
+    this.publishCellIds();
   }
+
+  /** Forgets the cells beyond the end of paths, after the route was shortened. */
+  truncateCells(paths: readonly Path[]): void {
+    this.nextIndex = getEndIndex(paths);
+    for (const [cellId, crossing] of this.firstCrossings) {
+      if (!isBefore(crossing, this.nextIndex)) this.firstCrossings.delete(cellId);
+    }
+    this.publishCellIds();
+  }
+
+  private readPath(path: Path, pathIndex: number, startIndex: number): void {
+    if (!hasMinLength(path, MIN_SECTION_LENGTH_M)) return;
+    for (let coordinateIndex = Math.max(1, startIndex); coordinateIndex < path.length; coordinateIndex++) {
+      const segment = densifyPath(path.slice(coordinateIndex - 1, coordinateIndex + 1), SAMPLE_STEP_M);
+      for (const coordinate of coordinateIndex === 1 ? segment : segment.slice(1)) {
+        const cellId = this.locator.findCellId(coordinate);
+        if (!this.firstCrossings.has(cellId)) this.firstCrossings.set(cellId, { pathIndex, coordinateIndex });
+      }
+    }
+  }
+
+  private publishCellIds(): void {
+    if (this.firstCrossings.size !== this.cellIds.length) this.cellIds = [...this.firstCrossings.keys()];
+  }
+}
+
+/** Returns each cell along paths once, in the order of the first crossing. A path under MIN_SECTION_LENGTH_M has none. */
+export function listCrossedCells(paths: readonly Path[]): string[] {
+  const tracker = new CellTracker();
+  tracker.updateCells(paths);
+  return [...tracker.cellIds];
 }

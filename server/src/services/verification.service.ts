@@ -1,7 +1,7 @@
 import { decodePolyline } from "@kickwatt/core/geo/paths";
 import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
 import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
-import { isTopSpeedRankable, verifyRide } from "@kickwatt/core/ride/verifyRide";
+import { isSpeedRankable, verifyRide } from "@kickwatt/core/ride/verifyRide";
 import { listCrossedCells } from "@kickwatt/core/territory/cells";
 import type { PoolClient } from "pg";
 import type { Dependencies } from "../composition/dependencies";
@@ -30,12 +30,12 @@ export async function storeVerification(client: PoolClient, ride: RideUpload): P
   const result = verifyRide(parseRideRecording(ride, { points, manualPauses: ride.manualPauses }));
   const isOverlapping = await hasOverlappingVerifiedRide(client, ride);
   const rejectReason = result.rejectReason ?? (isOverlapping ? "overlapping_ride" : null);
-  const trimmedPolyline = createTrimmedPolyline(result.sections);
+  const trimmedPolyline = createTrimmedPolyline(result);
 
   await updateVerdict(client, ride.id, {
     rejectReason,
     metrics: result.metrics,
-    isTopSpeedRanked: isTopSpeedRankable(
+    isTopSpeedRanked: isSpeedRankable(
       result.metrics.topSpeedKmh,
       await getRatedTopSpeedKmh(client, ride.scooterId),
     ),

@@ -70,13 +70,8 @@ export class RecordingSession {
       throw new Error(`Ride ${row.id} cannot be finished with ${this.unsavedPoints.length} unsaved points`);
     }
 
-    const { result, finishedAtMs, lastMovedAtMs } = this.ride.finishRide(getNowMs());
-    try {
-      await runningRides.finishRide(row, end === "now" ? finishedAtMs : lastMovedAtMs, result);
-    } catch (error) {
-      this.ride = new ActiveRide(row, await runningRides.listPoints(row.id));
-      throw error;
-    }
+    const { recording, result } = this.ride.previewFinish(getNowMs(), end);
+    await runningRides.finishRide(row, recording.endedAtMs, result, recording.excludedRanges);
   }
 
   createSnapshot(): LiveRide {

@@ -1,4 +1,4 @@
-import type { RideResult } from "@kickwatt/core/ride/RideEngine";
+import type { RideResult } from "@kickwatt/core/ride/types";
 import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { z } from "zod";
@@ -92,7 +92,7 @@ export class RunningRideRepository {
         JSON.stringify(manualPauses),
         JSON.stringify(excludedRanges),
         JSON.stringify(result.metrics),
-        createTrimmedPolyline(result.sections),
+        createTrimmedPolyline(result),
         ride.id,
       ],
     );

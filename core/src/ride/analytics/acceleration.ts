@@ -3,6 +3,7 @@ import { FixSequencer } from "../FixSequencer";
 import { exceedsMaxAcceleration } from "../interval";
 import { SpeedEstimator } from "../SpeedEstimator";
 import { MIN_GAP_SECONDS, MIN_INTERVAL_MS } from "../thresholds";
+import { overlapsAnyRange } from "../timeRanges";
 import type { SpeedSample } from "../types";
 import { filterRecordingPoints, type RideRecording } from "../verifyRide";
 
@@ -87,12 +88,18 @@ function countHardStops(samples: AccelerationSample[]): number {
   ).length;
 }
 
-/** Returns null when the recording has no consecutive receiver speeds. Speeds above topSpeedKmh are excluded. */
+/** Leaves out the excluded ranges and speeds above topSpeedKmh. Returns null without consecutive receiver speeds. */
 export function analyzeAcceleration(
   recording: RideRecording,
   topSpeedKmh: number,
 ): AccelerationAnalysis | null {
-  const samples = listReceiverRuns(listSpeedSamples(recording), topSpeedKmh).flatMap(measureAccelerations);
+  const { excludedRanges = [] } = recording;
+  const samples = listReceiverRuns(listSpeedSamples(recording), topSpeedKmh)
+    .flatMap(measureAccelerations)
+    .filter(
+      ({ startTimeMs, endTimeMs }) =>
+        !overlapsAnyRange({ startedAtMs: startTimeMs, endedAtMs: endTimeMs }, excludedRanges),
+    );
   if (samples.length === 0) return null;
   return {
     samples,

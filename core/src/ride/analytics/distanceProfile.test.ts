@@ -7,10 +7,10 @@ function createSections(legs: TrackLeg[]) {
   return verifyRide(createRecording(createStraightTrack(legs))).sections;
 }
 
-/** 1 km at 18 km/h and 40 m, then 1 km at 36 km/h and 70 m. */
+/** 1 km at 18 km/h and 40 m, then 1 km at 36 km/h and 55 m. */
 const SECTIONS = createSections([
   { seconds: 200, speedKmh: 18 },
-  { seconds: 100, speedKmh: 36, overrides: { alt: 70 } },
+  { seconds: 100, speedKmh: 36, overrides: { alt: 55 } },
 ]);
 
 test.each([
@@ -22,12 +22,12 @@ test.each([
   expect(point?.value).toBeCloseTo(expectedSpeedKmh);
 });
 
-test("the elevation profile spans the ride", () => {
+test("the elevation profile spans the ride and is relative to its start", () => {
   const profile = createElevationProfile(SECTIONS);
 
   expect([profile[0], profile.at(-1)]).toEqual([
-    { distanceM: 0, value: 40 },
-    { distanceM: expect.closeTo(2000), value: 70 },
+    { distanceM: 0, value: 0 },
+    { distanceM: expect.closeTo(2000), value: 15 },
   ]);
 });
 

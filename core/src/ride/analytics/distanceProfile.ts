@@ -27,13 +27,15 @@ function averageByDistance(points: ProfilePoint[]): ProfilePoint[] {
   }));
 }
 
-/** Altitude in metres over distance. Empty for a ride without altitude. */
+/** Metres above the start over distance, since a phone's absolute altitude can be tens of metres off. Empty for a ride without altitude. */
 export function createElevationProfile(sections: readonly TrackSection[]): ProfilePoint[] {
   const points = sections
     .flat()
     .flatMap(({ distanceM, altitudeM }) => (altitudeM === null ? [] : { distanceM, value: altitudeM }));
   // A ride's first fixes have no mean altitude yet, so the profile starts at the first that is known.
-  return points[0] ? averageByDistance([{ distanceM: 0, value: points[0].value }, ...points]) : [];
+  const profile = points[0] ? averageByDistance([{ distanceM: 0, value: points[0].value }, ...points]) : [];
+  const startAltitudeM = profile[0]?.value ?? 0;
+  return profile.map(({ distanceM, value }) => ({ distanceM, value: value - startAltitudeM }));
 }
 
 /** Speed in km/h over distance, capped at topSpeedKmh. */

@@ -22,7 +22,6 @@ function findMedianKmh(readings: SpeedReading[]): number {
 
 /** Follows the 5-fix median of one speed signal and detects its sustained impossible acceleration. */
 export class MedianSpeedMonitor {
-  hasExcessiveAcceleration = false;
   /** Null until the window is full. */
   medianKmh: number | null = null;
   private readings: SpeedReading[] = [];
@@ -38,13 +37,17 @@ export class MedianSpeedMonitor {
     const isExcessive = exceedsMaxAcceleration(this.medianKmh, medianKmh, riseSeconds);
 
     this.consecutiveRiseCount = isExcessive ? this.consecutiveRiseCount + 1 : 0;
-    this.hasExcessiveAcceleration ||= this.consecutiveRiseCount >= MIN_CONSECUTIVE_RISE_COUNT;
     this.medianKmh = medianKmh;
     this.readings.shift();
+  }
+
+  hasExcessiveAcceleration(): boolean {
+    return this.consecutiveRiseCount >= MIN_CONSECUTIVE_RISE_COUNT;
   }
 
   clearHistory(): void {
     this.readings = [];
     this.medianKmh = null;
+    this.consecutiveRiseCount = 0;
   }
 }

@@ -14,21 +14,21 @@ function hasSteadySpeed(intervals: Interval[]): boolean {
 
 /** Detects one impossible rise of position speed between two steady speeds, which GPS noise does not produce. */
 export class SpeedStepDetector {
-  hasDetected = false;
   private intervals: Interval[] = [];
 
-  addInterval(interval: Interval): void {
+  /** True when interval completes the steady speed that follows such a rise. */
+  detectStep(interval: Interval): boolean {
     this.intervals.push(interval);
-    if (this.intervals.length < 2 * STEADY_INTERVAL_COUNT) return;
-
+    if (this.intervals.length > 2 * STEADY_INTERVAL_COUNT) this.intervals.shift();
     const before = this.intervals[STEADY_INTERVAL_COUNT - 1];
     const after = this.intervals[STEADY_INTERVAL_COUNT];
-    if (before && after && exceedsMaxAcceleration(before.speedKmh, after.speedKmh, after.seconds)) {
-      this.hasDetected ||=
-        hasSteadySpeed(this.intervals.slice(0, STEADY_INTERVAL_COUNT)) &&
-        hasSteadySpeed(this.intervals.slice(STEADY_INTERVAL_COUNT));
-    }
-    this.intervals.shift();
+    if (!before || !after || this.intervals.length < 2 * STEADY_INTERVAL_COUNT) return false;
+
+    return (
+      exceedsMaxAcceleration(before.speedKmh, after.speedKmh, after.seconds) &&
+      hasSteadySpeed(this.intervals.slice(0, STEADY_INTERVAL_COUNT)) &&
+      hasSteadySpeed(this.intervals.slice(STEADY_INTERVAL_COUNT))
+    );
   }
 
   clearHistory(): void {

@@ -191,14 +191,14 @@ describe("batching", () => {
     });
   });
 
-  test.each(["finishedAtMs", "lastMovedAtMs"] as const)(
+  test.each(["now", "lastMovement"] as const)(
     "the server computes the live metrics for a ride that ends at %s",
-    (endField) => {
+    (end) => {
       checkRecordedRides(({ activeRide, storedPoints, timeMs }) => {
-        const finishedRide = activeRide.finishRide(timeMs);
+        const finishedRide = activeRide.previewFinish(timeMs, end);
         const { metrics } = verifyRide({
           ...activeRide.getRow(),
-          endedAtMs: finishedRide[endField],
+          endedAtMs: finishedRide.recording.endedAtMs,
           points: storedPoints,
         });
         expect(metrics).toEqual(finishedRide.result.metrics);

@@ -1,46 +1,48 @@
+import { createFinishPreview, type FinishPreview, type RideEnd } from "@kickwatt/core/ride/finishPreview";
+import { LiveMeasurement } from "@kickwatt/core/ride/LiveMeasurement";
 import { filterPoints, hasUsableAccuracy } from "@kickwatt/core/ride/pointFilter";
-import { RideEngine, type RideResult } from "@kickwatt/core/ride/RideEngine";
 import { Speedometer } from "@kickwatt/core/ride/Speedometer";
 import { MAX_RIDE_DURATION_MS, MAX_RIDE_POINT_COUNT, PAUSE_SPEED_KMH } from "@kickwatt/core/ride/thresholds";
+import type { TransitSettings } from "@kickwatt/core/ride/transit/TransitDetector";
 import type { ManualPause } from "@kickwatt/core/ride/types";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
-import { CellTracker } from "@kickwatt/core/territory/cells";
 import { HOUR_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { RunningRide } from "../../../services/localRides/localRide";
-import type { AutoFinishReason, LiveRide, RideState } from "./liveRide";
+import type { AutoFinishReason, LiveRide, LiveTransit, RideState } from "./liveRide";
 import { PausedMovementDetector } from "./PausedMovementDetector";
 import { RideClock } from "./RideClock";
 import { SignalMonitor } from "./SignalMonitor";
 
 const MAX_IDLE_MS = HOUR_MS;
-const RECENT_SPLIT_SECONDS = 8;
 
 /** The running ride in memory. Replaying the stored points restores all of its metrics. */
 export class ActiveRide {
   private readonly clock: RideClock;
-  private readonly engine = new RideEngine();
+  private readonly points: RidePoint[] = [];
+  private measurement: LiveMeasurement;
   private readonly speedometer = new Speedometer();
   private readonly signal = new SignalMonitor();
-  private readonly cells = new CellTracker();
   private manualPauses: ManualPause[] = [];
-  /** Null outside a manual pause, and once the rider has answered the suggestion to resume. */
+  /** Null outside a manual pause. */
   private pausedMovement: PausedMovementDetector | null = null;
   private lastPointTimeMs: number;
 
   constructor(
-    private readonly ride: RunningRide,
-    storedPoints: RidePoint[] = [],
+    private ride: RunningRide & { scooterMaxSpeedKmh?: number | null; ridingConfirmedAtMs?: number[] },
+    storedPoints: readonly RidePoint[] = [],
   ) {
     this.clock = new RideClock(ride.startedAtMs, ride);
+    this.measurement = new LiveMeasurement(this.getTransitSettings());
     this.lastPointTimeMs = ride.startedAtMs - 1;
     for (const { startedAtMs, endedAtMs } of ride.manualPauses) {
       this.startManualPause(startedAtMs);
       if (endedAtMs !== null) this.endManualPause(endedAtMs);
     }
     for (const point of storedPoints) {
-      this.measurePoint(point);
+      this.appendPoint(point);
       this.displayFix(point);
     }
+    this.measurement.addPoints(storedPoints);
   }
 
   /** The row from which the constructor restores this ride. */
@@ -66,7 +68,8 @@ export class ActiveRide {
         manualPauses: this.manualPauses,
       });
       if (!point) continue;
-      this.measurePoint(point);
+      this.appendPoint(point);
+      this.measurement.addPoints([point]);
       points.push(point);
     }
     return { points, finishReason: null };
@@ -85,7 +88,7 @@ export class ActiveRide {
   }
 
   dismissResumeSuggestion(): void {
-    this.pausedMovement = null;
+    this.pausedMovement?.dismissSuggestion();
   }
 
   /** Why the ride must finish itself, or null while it may go on. */
@@ -93,15 +96,24 @@ export class ActiveRide {
     return this.getFinishReasonAt(this.clock.advanceNowMs(deviceNowMs));
   }
 
-  /** Counts the buffered fixes. The ride must not be used afterwards. */
-  finishRide(deviceNowMs: number): { result: RideResult; finishedAtMs: number; lastMovedAtMs: number } {
-    const { startedAtMs } = this.ride;
-    const result = this.engine.finishRide();
-    return {
-      result,
-      finishedAtMs: Math.min(this.clock.advanceNowMs(deviceNowMs), startedAtMs + MAX_RIDE_DURATION_MS),
-      lastMovedAtMs: result.sections.at(-1)?.at(-1)?.t ?? startedAtMs,
+  /** Answers "I'm riding": the current transit range counts, for as long as it goes on. */
+  confirmRiding(): void {
+    const range = this.measurement.findCurrentTransit(this.lastPointTimeMs);
+    if (!range) return;
+    this.ride = {
+      ...this.ride,
+      ridingConfirmedAtMs: [...(this.ride.ridingConfirmedAtMs ?? []), range.peakAtMs],
     };
+    this.measurement = new LiveMeasurement(this.getTransitSettings(), this.manualPauses);
+    this.measurement.addPoints(this.points);
+  }
+
+  /** The ride as it would be saved. This reads every point once and changes nothing. */
+  previewFinish(deviceNowMs: number, end: RideEnd): FinishPreview {
+    const { startedAtMs } = this.ride;
+    const endedAtMs = Math.min(this.clock.advanceNowMs(deviceNowMs), startedAtMs + MAX_RIDE_DURATION_MS);
+    const recording = { startedAtMs, endedAtMs, manualPauses: this.manualPauses, points: [...this.points] };
+    return createFinishPreview(recording, this.getTransitSettings(), end);
   }
 
   createSnapshot(deviceNowMs: number, isAccelerometerAtRest: boolean): LiveRide {
@@ -110,7 +122,7 @@ export class ActiveRide {
     const { state, idleSinceMs } = this.getActivity(nowMs, isAccelerometerAtRest);
     const gpsState = this.signal.getState(nowMs);
     return {
-      ...this.engine.getMetrics(),
+      ...this.measurement.getFigures(),
       id,
       profileId,
       scooterId,
@@ -119,19 +131,28 @@ export class ActiveRide {
       elapsedSeconds: Math.floor((nowMs - startedAtMs) / SECOND_MS),
       idleSeconds: Math.floor((nowMs - idleSinceMs) / SECOND_MS),
       speedKmh: gpsState === "good" ? this.getReadoutKmh(state) : null,
-      pointCount: this.engine.pointCount,
-      isResumeSuggested: this.pausedMovement?.hasDetected ?? false,
-      recentSplits: {
-        km: this.engine.findRecentSplit("km", RECENT_SPLIT_SECONDS),
-        mi: this.engine.findRecentSplit("mi", RECENT_SPLIT_SECONDS),
-      },
-      crossedCellIds: this.cells.cellIds,
+      pointCount: this.points.length,
+      isResumeSuggested: this.pausedMovement?.isResumeSuggested() ?? false,
+      transit: this.findTransit(nowMs),
+      position: this.signal.lastUsableFix,
     };
   }
 
-  private measurePoint(point: RidePoint): void {
-    this.engine.addPoint(point);
-    this.cells.updateCells(this.engine.getSections());
+  private getTransitSettings(): TransitSettings {
+    return {
+      maxSpeedKmh: this.ride.scooterMaxSpeedKmh ?? null,
+      ridingConfirmedAtMs: this.ride.ridingConfirmedAtMs,
+    };
+  }
+
+  private findTransit(nowMs: number): LiveTransit | null {
+    const range =
+      this.pausedMovement?.findCurrentTransit(nowMs) ?? this.measurement.findCurrentTransit(nowMs);
+    return range && { startedAtMs: range.startedAtMs, topSpeedKmh: range.topSpeedKmh };
+  }
+
+  private appendPoint(point: RidePoint): void {
+    this.points.push(point);
     this.clock.advanceTo(point.t);
     this.lastPointTimeMs = point.t;
   }
@@ -141,13 +162,18 @@ export class ActiveRide {
     if (!hasUsableAccuracy(fix)) return;
     this.speedometer.addPoint(fix);
     const isInPause = fix.t > (this.findOpenPause()?.startedAtMs ?? Infinity);
-    if (isInPause) this.pausedMovement?.addSpeed(fix.t, this.speedometer.getSpeedKmh() ?? 0);
+    if (isInPause) this.pausedMovement?.addFix(fix, this.speedometer.getSpeedKmh() ?? 0);
   }
 
   private startManualPause(startedAtMs: number): void {
     this.manualPauses = [...this.manualPauses, { startedAtMs, endedAtMs: null }];
-    this.pausedMovement = new PausedMovementDetector(startedAtMs, this.speedometer.getSpeedKmh() ?? 0);
-    this.engine.addManualPause(startedAtMs);
+    this.pausedMovement = new PausedMovementDetector(
+      startedAtMs,
+      this.speedometer.getSpeedKmh() ?? 0,
+      this.ride.scooterMaxSpeedKmh ?? null,
+    );
+    if (this.measurement.findCurrentTransit(startedAtMs)) this.pausedMovement.dismissSuggestion();
+    this.measurement.addManualPause(startedAtMs);
     this.clock.advanceTo(startedAtMs);
   }
 
@@ -188,7 +214,7 @@ export class ActiveRide {
     const { state, idleSinceMs } = this.getActivity(timeMs, false);
     if (timeMs - idleSinceMs >= MAX_IDLE_MS) return state === "recording" ? "noFixes" : "paused";
     const isAtLimit =
-      timeMs - this.ride.startedAtMs > MAX_RIDE_DURATION_MS || this.engine.pointCount >= MAX_RIDE_POINT_COUNT;
+      timeMs - this.ride.startedAtMs > MAX_RIDE_DURATION_MS || this.points.length >= MAX_RIDE_POINT_COUNT;
     return isAtLimit ? "limit" : null;
   }
 }

@@ -37,10 +37,10 @@ describe("a change of the phone's clock", () => {
   test("R10: the ride is verified with its full distance", () => {
     const ride = createRideWithClockChange(SET_BACK);
     ride.rideLegs(MINUTE);
-    const { finishedAtMs } = ride.activeRide.finishRide(ride.getDeviceNowMs());
+    const { recording } = ride.activeRide.previewFinish(ride.getDeviceNowMs(), "now");
     const result = verifyRide({
       ...ride.activeRide.getRow(),
-      endedAtMs: finishedAtMs,
+      endedAtMs: recording.endedAtMs,
       points: ride.storedPoints,
     });
     expect(result).toMatchObject({ rejectReason: null, metrics: { distanceM: 595 } });

@@ -8,17 +8,17 @@ const SIGNAL_TIMEOUT_MS = 6000;
 
 /** Derives the GPS state from the age and accuracy of the latest fixes. */
 export class SignalMonitor {
+  lastUsableFix: RidePoint | null = null;
   private lastFixTimeMs = -Infinity;
-  private lastUsableFixTimeMs = -Infinity;
 
   addFix(fix: RidePoint): void {
     this.lastFixTimeMs = Math.max(this.lastFixTimeMs, fix.t);
-    if (hasUsableAccuracy(fix)) this.lastUsableFixTimeMs = Math.max(this.lastUsableFixTimeMs, fix.t);
+    if (hasUsableAccuracy(fix) && fix.t > (this.lastUsableFix?.t ?? -Infinity)) this.lastUsableFix = fix;
   }
 
   getState(nowMs: number): GpsState {
-    if (nowMs - this.lastUsableFixTimeMs <= MAX_FIX_AGE_MS) return "good";
+    if (this.lastUsableFix && nowMs - this.lastUsableFix.t <= MAX_FIX_AGE_MS) return "good";
     if (nowMs - this.lastFixTimeMs <= SIGNAL_TIMEOUT_MS) return "weak";
-    return this.lastUsableFixTimeMs === -Infinity ? "searching" : "none";
+    return this.lastUsableFix ? "none" : "searching";
   }
 }

@@ -1,3 +1,5 @@
+import type { Coordinate } from "@kickwatt/core/geo/coordinates";
+import type { TrackSection } from "@kickwatt/core/ride/types";
 import type { RideMetrics, Split } from "@kickwatt/core/schemas/ride";
 import type { Units } from "@kickwatt/core/units/conversions";
 import type { LocationAccess } from "../../../ports/LocationService";
@@ -8,7 +10,14 @@ export type GpsState = "searching" | "good" | "weak" | "none";
 export type RecordingFault = Exclude<LocationAccess, "granted" | "undetermined"> | "storage";
 export type AutoFinishReason = "paused" | "noFixes" | "limit";
 
-/** What the screens show of the running ride at one instant. */
+/** The bus, train or car that the rider seems to be in. */
+export interface LiveTransit {
+  startedAtMs: number;
+  /** The highest speed that was held for 10 s. */
+  topSpeedKmh: number;
+}
+
+/** What the screens show of the running ride at one instant. Metrics, cells and sections leave transit out. */
 export interface LiveRide extends RideMetrics {
   id: string;
   profileId: string;
@@ -21,12 +30,19 @@ export interface LiveRide extends RideMetrics {
   /** Null when no recent fix gives a speed. */
   speedKmh: number | null;
   pointCount: number;
-  /** True from when the rider starts moving during a manual pause until they answer. */
+  /** True from when the rider starts moving during a manual pause until they answer or transit is detected. */
   isResumeSuggested: boolean;
   /** The kilometre and the mile that were completed in the last seconds. */
   recentSplits: Record<Units, Split | null>;
-  /** Keeps its identity until a new cell is crossed. */
+  /** Keeps its identity until it changes. */
   crossedCellIds: readonly string[];
+  /** Lasts through the vehicle's short stops, and is detected in a manual pause too. */
+  transit: LiveTransit | null;
+  /** The latest accurate fix, also in a pause. */
+  position: Coordinate | null;
+  /** The counted route. It is mutated in place, and only appended to while routeRevision stays the same. */
+  sections: readonly TrackSection[];
+  routeRevision: number;
 }
 
 export interface AutoFinishedRide {

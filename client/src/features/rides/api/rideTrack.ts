@@ -1,4 +1,4 @@
-import type { RideResult } from "@kickwatt/core/ride/RideEngine";
+import type { RideResult } from "@kickwatt/core/ride/types";
 import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
 import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
 import { ridePointsSchema, type RidePoints } from "@kickwatt/core/schemas/ride";

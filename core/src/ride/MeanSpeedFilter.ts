@@ -7,16 +7,18 @@ const MEAN_WINDOW_MS = 3000;
 const SPIKE_HOLDOFF_MS = 10_000;
 const DISPLACEMENT_CAP_WINDOW_MS = 10_000;
 const MAX_DISPLACEMENT_GAP_SECONDS = 15;
+/** Positions cut corners and lag a little, so a true speed can exceed theirs by this factor. */
+const MAX_POSITION_SPEED_FACTOR = 1.15;
 
-/** The highest 3-second mean of the speed while moving, leaving out what follows a spike. */
-export class TopSpeedTracker {
-  topSpeedKmh = 0;
+/** The 3-second means of the speed, of which the highest counted one is the top speed. */
+export class MeanSpeedFilter {
   private readonly meanWindow = new TimeWindow<{ t: number; sample: SpeedSample }>(MEAN_WINDOW_MS);
   private readonly capWindow = new TimeWindow<RidePoint>(DISPLACEMENT_CAP_WINDOW_MS);
   private previous: SpeedSample | null = null;
   private ignoredUntilMs = -Infinity;
 
-  addSample(sample: SpeedSample, isMoving: boolean): void {
+  /** Returns the mean that ends at sample, capped by the positions. Returns 0 in a stop and after a spike. */
+  filterSample(sample: SpeedSample, isMoving: boolean): number {
     const { point, interval } = sample;
     if (this.isSpike(sample)) this.ignoredUntilMs = point.t + SPIKE_HOLDOFF_MS;
     this.previous = sample;
@@ -27,10 +29,7 @@ export class TopSpeedTracker {
     this.meanWindow.addEntry({ t: point.t, sample });
     this.capWindow.addEntry(point);
 
-    if (!this.meanWindow.isFull()) return;
-    const meanKmh = this.computeMeanKmh();
-    if (meanKmh <= this.topSpeedKmh) return;
-    this.topSpeedKmh = Math.max(this.topSpeedKmh, Math.min(meanKmh, this.computeCapKmh(point)));
+    return this.meanWindow.isFull() ? Math.min(this.computeMeanKmh(), this.computeCapKmh(point)) : 0;
   }
 
   private isSpike({ point, interval }: SpeedSample): boolean {
@@ -62,7 +61,10 @@ export class TopSpeedTracker {
   }
 
   private computeCapKmh(point: RidePoint): number {
-    if (this.meanWindow.entries.every(({ sample }) => sample.source === "receiver")) return Infinity;
+    if (this.meanWindow.entries.every(({ sample }) => sample.source === "receiver")) {
+      const firstPoint = this.meanWindow.entries[0]?.sample.point ?? point;
+      return measureInterval(firstPoint, point).speedKmh * MAX_POSITION_SPEED_FACTOR;
+    }
     const [oldestPoint] = this.capWindow.entries;
     return oldestPoint && this.capWindow.isFull() ? measureInterval(oldestPoint, point).speedKmh : 0;
   }

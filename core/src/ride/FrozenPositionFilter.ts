@@ -1,0 +1,37 @@
+import type { RidePoint } from "../schemas/ride";
+import { getReceiverSpeedKmh, hasSamePosition } from "./interval";
+import { JumpDetector } from "./JumpDetector";
+import { MAX_CORRECTION_M, MIN_RIDING_SPEED_KMH } from "./thresholds";
+
+/**
+ * A receiver without signal can repeat its last position, and jump when the signal returns. This filter buffers
+ * exact repetitions, and drops them if a jump follows, which leaves a gap.
+ */
+export class FrozenPositionFilter {
+  private readonly jumpDetector = new JumpDetector();
+  private lastEmitted: RidePoint | null = null;
+  private repetitions: RidePoint[] = [];
+
+  constructor(private readonly onPoint: (point: RidePoint) => void) {}
+
+  addPoint(point: RidePoint): void {
+    const jump = this.jumpDetector.detectJump(point);
+    if (this.lastEmitted && hasSamePosition(this.lastEmitted, point)) {
+      this.repetitions.push(point);
+      return;
+    }
+
+    // A phone at rest repeats its position too, and a short jump there is only a correction.
+    const isRiding = (getReceiverSpeedKmh(point) ?? 0) >= MIN_RIDING_SPEED_KMH;
+    if (jump && (isRiding || jump.distanceM > MAX_CORRECTION_M)) this.repetitions = [];
+    this.flushRepetitions();
+    this.lastEmitted = point;
+    this.onPoint(point);
+  }
+
+  flushRepetitions(): void {
+    if (this.repetitions.length === 0) return;
+    for (const point of this.repetitions) this.onPoint(point);
+    this.repetitions = [];
+  }
+}

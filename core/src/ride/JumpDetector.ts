@@ -1,0 +1,30 @@
+import type { RidePoint } from "../schemas/ride";
+import { exceedsMaxSpeed, getReceiverSpeedKmh, measureInterval } from "./interval";
+import type { Interval } from "./types";
+
+/** A vehicle's speed changes by less than this factor from one interval to the next. */
+const MAX_SPEED_CHANGE_FACTOR = 2;
+
+/** Tells a jump of the position from the steady progress of a vehicle that exceeds MAX_SPEED_KMH. */
+export class JumpDetector {
+  private previous: RidePoint | null = null;
+  private beforePrevious: RidePoint | null = null;
+
+  /** Returns the interval from the previous point if it is a jump, and null otherwise. */
+  detectJump(point: RidePoint): Interval | null {
+    const { previous, beforePrevious } = this;
+    this.beforePrevious = previous;
+    this.previous = point;
+    if (!previous) return null;
+
+    const interval = measureInterval(previous, point);
+    if (!exceedsMaxSpeed(interval)) return null;
+    const minSteadyKmh = interval.speedKmh / MAX_SPEED_CHANGE_FACTOR;
+    if ((getReceiverSpeedKmh(point) ?? 0) > minSteadyKmh) return null;
+    const continuesProgress =
+      beforePrevious !== null &&
+      measureInterval(beforePrevious, previous).speedKmh > minSteadyKmh &&
+      measureInterval(beforePrevious, point).speedKmh > minSteadyKmh;
+    return continuesProgress ? null : interval;
+  }
+}

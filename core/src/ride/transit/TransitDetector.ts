@@ -1,0 +1,129 @@
+import { SECOND_MS } from "../../units/conversions";
+import { isStopStep } from "../steps";
+import { LONG_STOP_SECONDS } from "../thresholds";
+import type { RideStep, TimeRange } from "../types";
+import { findOverspeedWindow, isOverspeedGap, type OverspeedWindow } from "./overspeed";
+import { RangeEndFinder, RIDING_CONFIRMATION_SECONDS } from "./RangeEndFinder";
+import { getTransitLimits, type TransitLimits } from "./transitLimits";
+
+/** A range that holds only a gap is over when it is found. The rider has this long to object. */
+const GAP_NOTICE_MS = 30_000;
+
+export interface TransitSettings {
+  /** The scooter's. Null when it is unknown, and then nothing is transit. */
+  maxSpeedKmh: number | null;
+  /** The peakAtMs of each range at the time when the rider answered "I'm riding". */
+  ridingConfirmedAtMs?: readonly number[];
+}
+
+/** endedAtMs is Infinity while the range grows. */
+export interface TransitRange extends TimeRange {
+  /** The speed and the end of the fastest overspeed window. */
+  topSpeedKmh: number;
+  peakAtMs: number;
+}
+
+/**
+ * Finds the bus, train and car legs of a recording, one step at a time. A range starts from an overspeed window and
+ * grows in both directions, until RangeEndFinder finds the scooter again. For 5 min at 20 km/h, a 3 min wait, a bus
+ * that reaches 55 km/h and halts for 30 s, a 2 min wait and another ride, the range runs from one wait to the other.
+ */
+export class TransitDetector {
+  private readonly ranges: TransitRange[] = [];
+  private readonly limits: TransitLimits;
+  private readonly ridingConfirmedAtMs: readonly number[];
+  private stepCount = 0;
+  private lastMovedAtMs = -Infinity;
+  /** Follows the last range for as long as another overspeed window would join it. */
+  private endFinder: RangeEndFinder | null = null;
+
+  /** steps may be appended to between the calls of readNewSteps. */
+  constructor(
+    private readonly steps: readonly RideStep[],
+    { maxSpeedKmh, ridingConfirmedAtMs = [] }: TransitSettings,
+  ) {
+    this.limits = getTransitLimits(maxSpeedKmh ?? Infinity);
+    this.ridingConfirmedAtMs = ridingConfirmedAtMs;
+  }
+
+  readNewSteps(): void {
+    for (const step of this.steps.slice(this.stepCount)) {
+      const window = findOverspeedWindow(this.steps, this.stepCount, this.limits);
+      if (window) this.addWindow(window);
+      else if (!isOverspeedGap(step, this.limits)) this.followLastRange(step);
+      else if (this.endFinder) this.addWindow(step);
+      else this.startRange(step, step.startedAtMs);
+      if (!isStopStep(step)) this.lastMovedAtMs = step.endedAtMs;
+      this.stepCount += 1;
+    }
+  }
+
+  /** The ranges so far, without those in which the rider confirmed riding. */
+  listRanges(): TransitRange[] {
+    return this.ranges.filter((range) => !this.isRidingConfirmed(range));
+  }
+
+  /** The range of the vehicle that the rider is in at nowMs, if any. */
+  findCurrentRange(nowMs: number): TransitRange | null {
+    const range = this.ranges.at(-1);
+    if (!range || this.isRidingConfirmed(range)) return null;
+    // A standing phone can deliver no steps, so a long stop is recognized by the clock.
+    const isLongStop = nowMs - this.lastMovedAtMs >= LONG_STOP_SECONDS * SECOND_MS;
+    return !isLongStop && nowMs < range.endedAtMs + GAP_NOTICE_MS ? range : null;
+  }
+
+  /** Ends a range that still grows at the end of the recording. */
+  closeLastRange(): void {
+    const range = this.ranges.at(-1);
+    const lastStep = this.steps.at(-1);
+    if (range && lastStep && this.endFinder) {
+      range.endedAtMs = this.endFinder.resolveEndMs(lastStep.endedAtMs);
+    }
+  }
+
+  private isRidingConfirmed({ startedAtMs, endedAtMs }: TimeRange): boolean {
+    return this.ridingConfirmedAtMs.some((timeMs) => timeMs > startedAtMs && timeMs <= endedAtMs);
+  }
+
+  private startRange({ endedAtMs, speedKmh }: OverspeedWindow, startedAtMs: number): TransitRange {
+    const range = { startedAtMs, endedAtMs, topSpeedKmh: speedKmh, peakAtMs: endedAtMs };
+    this.ranges.push(range);
+    return range;
+  }
+
+  private addWindow(window: OverspeedWindow): void {
+    const joinedRange = this.endFinder && this.ranges.at(-1);
+    const range = joinedRange ?? this.startRange(window, this.findStartMs(window));
+    range.endedAtMs = Infinity;
+    if (window.speedKmh > range.topSpeedKmh) {
+      range.topSpeedKmh = window.speedKmh;
+      range.peakAtMs = window.endedAtMs;
+    }
+    this.endFinder = new RangeEndFinder(this.limits, "forward", window.endedAtMs);
+  }
+
+  /** Reads back no further than the previous range, so that no step is read by two searches. */
+  private findStartMs(window: OverspeedWindow): number {
+    const minTimeMs = this.ranges.at(-1)?.endedAtMs ?? this.steps[0]?.startedAtMs ?? window.startedAtMs;
+    const startFinder = new RangeEndFinder(this.limits, "backward", window.startedAtMs);
+    for (let index = this.stepCount; startFinder.endMs === null; index--) {
+      const step = this.steps[index];
+      if (!step || step.startedAtMs < minTimeMs) break;
+      startFinder.addStep(step);
+    }
+    return startFinder.resolveEndMs(minTimeMs);
+  }
+
+  private followLastRange(step: RideStep): void {
+    const { endFinder } = this;
+    const range = this.ranges.at(-1);
+    if (!endFinder || !range) return;
+    endFinder.addStep(step);
+    range.endedAtMs = endFinder.findLikelyEndMs() ?? Infinity;
+    if (endFinder.endMs === null) return;
+    // "I'm riding" must not also keep the train that the rider boards after a wait.
+    if (endFinder.ridingSeconds >= RIDING_CONFIRMATION_SECONDS || this.isRidingConfirmed(range)) {
+      this.endFinder = null;
+    }
+  }
+}
