@@ -1,10 +1,8 @@
 import { addDays } from "@kickwatt/core/maintenance/calendarDays";
-import type { MaintenanceItem } from "@kickwatt/core/schemas/maintenance";
-import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import type { Dependencies } from "@kickwatt/server/composition/dependencies";
 import { getLocalDate } from "@kickwatt/server/repositories/localDate.repository";
 import { createCustomItem } from "@kickwatt/server/services/maintenance.service";
-import { createScooter, requireOwnScooter, updateScooter } from "@kickwatt/server/services/scooter.service";
+import { createScooter, updateScooter } from "@kickwatt/server/services/scooter.service";
 import { createServiceEntry } from "@kickwatt/server/services/serviceEntry.service";
 import { getModelId } from "./demoAccounts";
 import { getSeededRider, type SeededRider } from "./seedRiders";
@@ -20,6 +18,7 @@ const SAMPLE_CODES = [
 
 const SERVICE_LOG = [
   { ageDays: 11, kind: "tyrePressure", note: "", costCents: null, currency: null },
+  { ageDays: 24, kind: "screws", note: "", costCents: null, currency: null },
   {
     ageDays: 26,
     kind: "Puncture repair",
@@ -31,16 +30,11 @@ const SERVICE_LOG = [
   { ageDays: 140, kind: "Annual inspection", note: "", costCents: 7900, currency: "EUR" },
 ];
 
-type ItemUsage = [kind: MaintenanceItem["kind"], elapsedDays: number, distanceSinceDoneKm: number];
-
-async function backdateItems({ pool }: Dependencies, scooter: Scooter, usages: ItemUsage[]): Promise<void> {
-  for (const [kind, elapsedDays, distanceSinceDoneKm] of usages) {
-    await pool.query(
-      `UPDATE maintenance_items SET last_done_at = now() - make_interval(days => $3), last_done_km = $4
-       WHERE scooter_id = $1 AND kind = $2`,
-      [scooter.id, kind, elapsedDays, scooter.totalDistanceKm - distanceSinceDoneKm],
-    );
-  }
+async function backdateItems({ pool }: Dependencies, scooterId: string, ageDays: number): Promise<void> {
+  await pool.query(
+    "UPDATE maintenance_items SET last_done_at = now() - make_interval(days => $2) WHERE scooter_id = $1",
+    [scooterId, ageDays],
+  );
 }
 
 async function seedProGarage(dependencies: Dependencies, rider: SeededRider): Promise<void> {
@@ -53,13 +47,12 @@ async function seedProGarage(dependencies: Dependencies, rider: SeededRider): Pr
     intervalKm: 500,
     intervalDays: 90,
   });
-  await backdateItems(dependencies, scooter, [
-    ["tyrePressure", 11, 40],
-    ["brakes", 58, 312],
-    ["screws", 24, 84],
-    ["tyreWear", 52, 284],
-    ["custom", 24, 84],
-  ]);
+  await backdateItems(dependencies, scooter.id, 60);
+  // Shorter than the age of the brakes' service entry, so that they are due.
+  await dependencies.pool.query(
+    "UPDATE maintenance_items SET interval_days = 56 WHERE scooter_id = $1 AND kind = 'brakes'",
+    [scooter.id],
+  );
   for (const { ageDays, ...entry } of SERVICE_LOG) {
     await createServiceEntry(dependencies, rider, scooter.id, { ...entry, date: addDays(today, -ageDays) });
   }
@@ -74,8 +67,7 @@ export async function seedGarages(dependencies: Dependencies, riders: SeededRide
   await seedProGarage(dependencies, getSeededRider(riders, TEST_LOGIN_HANDLES.pro));
 
   const freeRider = getSeededRider(riders, TEST_LOGIN_HANDLES.free);
-  const freeScooter = await requireOwnScooter(pool, freeRider, freeRider.scooterId);
-  await backdateItems(dependencies, freeScooter, [["tyrePressure", 9, 30]]);
+  await backdateItems(dependencies, freeRider.scooterId, 9);
 
   for (const { brand, code, description, validDays } of SAMPLE_CODES) {
     await pool.query(

@@ -15,11 +15,13 @@ const ROUTES = [
   { route: "GET /scooters/:scooterId/maintenance", readOnlyStatus: 200 },
   { route: "POST /scooters/:scooterId/maintenance", body: ITEM, readOnlyStatus: 403 },
   { route: "PUT /maintenance-items/:itemId", body: ITEM, readOnlyStatus: 403 },
+  { route: "PATCH /maintenance-items/:itemId", body: ITEM, readOnlyStatus: 403 },
   { route: "POST /maintenance-items/:itemId/done", readOnlyStatus: 403 },
   { route: "DELETE /maintenance-items/:itemId", readOnlyStatus: 204 },
   { route: "GET /scooters/:scooterId/service-entries", readOnlyStatus: 200 },
   { route: "POST /scooters/:scooterId/service-entries", body: ENTRY, readOnlyStatus: 403 },
   { route: "PUT /service-entries/:entryId", body: ENTRY, readOnlyStatus: 403 },
+  { route: "PATCH /service-entries/:entryId", body: ENTRY, readOnlyStatus: 403 },
   { route: "DELETE /service-entries/:entryId", readOnlyStatus: 204 },
 ];
 

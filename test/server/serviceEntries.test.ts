@@ -57,6 +57,31 @@ test("PUT replaces an entry's fields", async () => {
   ]);
 });
 
+test("PATCH changes only the fields that it is sent", async () => {
+  const rider = await server.createRider({ isPro: true });
+  const { body: entry } = await addEntry(rider, { costCents: 1250, currency: "EUR" });
+
+  const { body } = await server.sendRequest(rider, `PATCH /service-entries/${entry.id}`, { kind: "screws" });
+
+  expect(body).toEqual({ ...entry, kind: "screws" });
+});
+
+test.each([
+  { currency: "HRK", expectedStatus: 200 },
+  { currency: "EUO", expectedStatus: 400 },
+])(
+  "PATCH to $currency of an entry in the withdrawn HRK returns $expectedStatus",
+  async ({ currency, expectedStatus }) => {
+    const rider = await server.createRider({ isPro: true });
+    const { body: entry } = await addEntry(rider, { costCents: 1250, currency: "EUR" });
+    await server.queryRows("UPDATE service_entries SET currency = 'HRK' WHERE id = $1", [entry.id]);
+
+    const { status } = await server.sendRequest(rider, `PATCH /service-entries/${entry.id}`, { currency });
+
+    expect(status).toBe(expectedStatus);
+  },
+);
+
 test("DELETE removes an entry and its cost", async () => {
   const rider = await server.createRider({ isPro: true });
   const { body: entry } = await addEntry(rider, { costCents: 1250, currency: "EUR" });
@@ -94,6 +119,7 @@ test.each([
   ["costCents", { costCents: 2 ** 31, currency: "EUR" }],
   ["currency", { costCents: 100 }],
   ["currency", { costCents: 100, currency: "€" }],
+  ["currency", { costCents: 100, currency: "EUO" }],
 ])("returns 400 that names an invalid %s", async (field, overrides) => {
   const response = await addEntry(await server.createRider({ isPro: true }), overrides);
 

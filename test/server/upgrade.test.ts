@@ -1,37 +1,15 @@
 import { h3 } from "@kickwatt/core/territory/h3";
 import { listCellRanges } from "@kickwatt/core/territory/heatMap";
-import { deriveDatabaseUrl, dropDatabase, ensureDatabase } from "@kickwatt/dev/server/databases";
-import { createLogger } from "@kickwatt/server/composition/createLogger";
-import { createPool } from "@kickwatt/server/db/database";
-import { migrateDatabase, SQL_MIGRATION_OPTIONS } from "@kickwatt/server/db/migrateDatabase";
 import { findHeatCells } from "@kickwatt/server/repositories/heatMap.repository";
 import { findProfile } from "@kickwatt/server/repositories/profile.repository";
 import { findTerritoryJson } from "@kickwatt/server/repositories/territory.repository";
-import { runner as runSqlMigrations } from "node-pg-migrate";
-import { afterAll, describe, expect, test } from "vitest";
-import { createUniqueName } from "./support/startTestServer";
+import { describe, expect, test } from "vitest";
+import { upgradeDatabase } from "./support/upgradeDatabase";
 
 const PROFILE_ID = "00000000-0000-4000-8000-000000000001";
 const MUNICH_CENTRE = { lat: 48.14, lon: 11.58 };
 const PARENT_ID = h3.latLngToCell(MUNICH_CENTRE.lat, MUNICH_CENTRE.lon, 8);
 const CELL_IDS = h3.cellToChildren(PARENT_ID, 9);
-
-/** Applies the first migrationCount migrations, runs insertSql, and then migrates as `npm run migrate` does. */
-async function upgradeDatabase(migrationCount: number, insertSql: string) {
-  const databaseUrl = deriveDatabaseUrl(createUniqueName("upgrade"));
-  const logger = createLogger("error");
-  await ensureDatabase(databaseUrl);
-  const pool = createPool(databaseUrl, logger);
-  afterAll(async () => {
-    await pool.end();
-    await dropDatabase(databaseUrl);
-  });
-
-  await runSqlMigrations({ ...SQL_MIGRATION_OPTIONS, databaseUrl, count: migrationCount, logger });
-  await pool.query(insertSql);
-  await migrateDatabase(databaseUrl, logger);
-  return pool;
-}
 
 describe("a database of release 1.0.0", async () => {
   const pool = await upgradeDatabase(

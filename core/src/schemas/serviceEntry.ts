@@ -32,19 +32,28 @@ export const serviceLogSchema = createPageSchema(serviceEntrySchema).extend({
 });
 export type ServiceLog = z.infer<typeof serviceLogSchema>;
 
+const ENTRY_FIELDS = {
+  date: calendarDateSchema,
+  kind: serviceKindSchema,
+  note: createTextSchema(MAX_NOTE_LENGTH),
+  costCents: z.int().min(0).max(MAX_COST_CENTS).nullable(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, "must be a three-letter code")
+    .nullable(),
+};
+
+export const serviceEntryChangesSchema = z.object(ENTRY_FIELDS).partial();
+export type ServiceEntryChanges = z.infer<typeof serviceEntryChangesSchema>;
+
 export const serviceEntryRequestSchema = z
   .object({
-    date: calendarDateSchema,
-    kind: serviceKindSchema,
-    note: createTextSchema(MAX_NOTE_LENGTH).default(""),
-    costCents: z.int().min(0).max(MAX_COST_CENTS).nullable().default(null),
-    currency: z
-      .string()
-      .trim()
-      .toUpperCase()
-      .regex(/^[A-Z]{3}$/, "must be a three-letter code")
-      .nullable()
-      .default(null),
+    ...ENTRY_FIELDS,
+    note: ENTRY_FIELDS.note.default(""),
+    costCents: ENTRY_FIELDS.costCents.default(null),
+    currency: ENTRY_FIELDS.currency.default(null),
   })
   .refine(({ costCents, currency }) => (costCents === null) === (currency === null), {
     path: ["currency"],

@@ -4,23 +4,40 @@ import type {
   MaintenanceItem,
   MaintenanceItemRequest,
 } from "@kickwatt/core/schemas/maintenance";
-import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
 
-export type MaintenanceRow = Omit<MaintenanceItem, "distanceSinceDoneKm" | "isDue">;
+export type MaintenanceRow = Omit<MaintenanceItem, "isDue">;
 
+/** The latest service entry of the row items. An entry with a future date does not count yet. */
+const SELECT_LATEST_ENTRY = `
+  SELECT * FROM service_entries AS entries
+  WHERE entries.scooter_id = items.scooter_id AND lower(entries.kind) = lower(coalesce(items.name, items.kind))
+    AND done_at <= statement_timestamp()
+  ORDER BY done_at DESC LIMIT 1`;
+
+// greatest ignores NULL, so last_service.done_at is NULL only for an item that was never done.
 const SELECT_ITEMS = `
-  SELECT items.id, scooter_id AS "scooterId", kind, items.name,
+  SELECT items.id, items.scooter_id AS "scooterId", items.kind, items.name,
     interval_km AS "intervalKm", interval_days AS "intervalDays",
-    last_done_at AS "lastDoneAt", (last_done_at AT TIME ZONE cities.time_zone)::date AS "lastDoneDate",
-    last_done_km AS "lastDoneKm"
+    greatest(last_done_at, entry.done_at) AS "lastDoneAt",
+    (greatest(last_done_at, entry.done_at) AT TIME ZONE cities.time_zone)::date AS "lastDoneDate",
+    odometer_start_km::numeric + distance.before_km AS "lastDoneKm",
+    distance.total_km - distance.before_km AS "distanceSinceDoneKm",
+    CASE WHEN entry.done_at > last_done_at AND note = '' AND cost_cents IS NULL THEN entry.id END AS "undoableEntryId"
   FROM maintenance_items AS items
   JOIN scooters ON scooters.id = items.scooter_id
   JOIN profiles ON profiles.id = scooters.owner_id
-  JOIN cities ON cities.id = profiles.city_id`;
+  JOIN cities ON cities.id = profiles.city_id
+  LEFT JOIN LATERAL (${SELECT_LATEST_ENTRY}) AS entry ON true
+  CROSS JOIN LATERAL (SELECT greatest(entry.done_at, CASE WHEN was_done THEN last_done_at END) AS done_at) AS last_service
+  CROSS JOIN LATERAL (
+    SELECT coalesce(sum(distance_m), 0) / 1000 AS total_km,
+      coalesce(sum(distance_m) FILTER (WHERE started_at <= last_service.done_at), 0) / 1000 AS before_km
+    FROM rides WHERE rides.scooter_id = items.scooter_id AND status = 'verified'
+  ) AS distance`;
 
 export function findMaintenanceRows(db: Queryable, scooterId: string): Promise<MaintenanceRow[]> {
-  return queryRows(db, `${SELECT_ITEMS} WHERE scooter_id = $1 ORDER BY sort_order`, [scooterId]);
+  return queryRows(db, `${SELECT_ITEMS} WHERE items.scooter_id = $1 ORDER BY sort_order`, [scooterId]);
 }
 
 export function findOwnMaintenanceRow(
@@ -31,16 +48,16 @@ export function findOwnMaintenanceRow(
   return queryOptionalRow(db, `${SELECT_ITEMS} WHERE owner_id = $1 AND items.id = $2`, [ownerId, itemId]);
 }
 
-/** The item counts from now and from the scooter's total distance. Returns its id, or null when that id is in use. */
+/** Returns the item's id, or null when that id is in use. */
 export async function insertMaintenanceRow(
   db: Queryable,
-  scooter: Scooter,
+  scooterId: string,
   { id = randomUUID(), ...item }: CreateCustomItemRequest & Pick<MaintenanceItem, "kind">,
 ): Promise<string | null> {
   const { rowCount } = await db.query(
-    `INSERT INTO maintenance_items (id, scooter_id, last_done_km, kind, name, interval_km, interval_days)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING`,
-    [id, scooter.id, scooter.totalDistanceKm, item.kind, item.name, item.intervalKm, item.intervalDays],
+    `INSERT INTO maintenance_items (id, scooter_id, kind, name, interval_km, interval_days)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING`,
+    [id, scooterId, item.kind, item.name, item.intervalKm, item.intervalDays],
   );
   return rowCount === 1 ? id : null;
 }
@@ -54,14 +71,14 @@ export async function updateMaintenanceRow(
   await db.query(sql, [itemId, name, intervalKm, intervalDays]);
 }
 
-export async function resetMaintenanceRow(db: Queryable, itemId: string, lastDoneKm: number): Promise<void> {
-  const sql = "UPDATE maintenance_items SET last_done_at = now(), last_done_km = $2 WHERE id = $1";
-  await db.query(sql, [itemId, lastDoneKm]);
-}
-
-export async function offsetLastDoneKm(db: Queryable, scooterId: string, offsetKm: number): Promise<void> {
-  const sql = "UPDATE maintenance_items SET last_done_km = last_done_km + $2 WHERE scooter_id = $1";
-  await db.query(sql, [scooterId, offsetKm]);
+/** Copies the time of the item's latest service entry onto the item. */
+export async function storeLastServiceTime(db: Queryable, itemId: string): Promise<void> {
+  await db.query(
+    `UPDATE maintenance_items AS items
+     SET was_done = true, last_done_at = greatest(last_done_at, (SELECT done_at FROM (${SELECT_LATEST_ENTRY}) AS entry))
+     WHERE id = $1 AND EXISTS (${SELECT_LATEST_ENTRY})`,
+    [itemId],
+  );
 }
 
 export async function deleteMaintenanceRow(db: Queryable, itemId: string): Promise<void> {

@@ -5,7 +5,7 @@ import type {
   ServiceEntry,
   ServiceEntryRequest,
 } from "@kickwatt/core/schemas/serviceEntry";
-import { queryExists, queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 
 const ENTRY_COLUMNS = `id, scooter_id AS "scooterId", date, kind, note, cost_cents AS "costCents", currency,
@@ -55,13 +55,20 @@ export function findOwnServiceEntry(
   );
 }
 
-export function hasServiceEntry(
+/** Moves done_at of the latest entry of that date and kind to now. Returns false when there is no such entry. */
+export async function updateServiceTime(
   db: Queryable,
   scooterId: string,
   { date, kind }: Pick<ServiceEntry, "date" | "kind">,
 ): Promise<boolean> {
-  const sql = "SELECT FROM service_entries WHERE scooter_id = $1 AND date = $2 AND kind = $3";
-  return queryExists(db, sql, [scooterId, date, kind]);
+  const { rowCount } = await db.query(
+    `UPDATE service_entries SET done_at = now() WHERE id = (
+       SELECT id FROM service_entries WHERE scooter_id = $1 AND date = $2 AND lower(kind) = lower($3)
+       ORDER BY done_at DESC LIMIT 1
+     )`,
+    [scooterId, date, kind],
+  );
+  return rowCount === 1;
 }
 
 /** Returns null when the id is in use. */
@@ -72,8 +79,9 @@ export function insertServiceEntry(
 ): Promise<ServiceEntry | null> {
   return queryOptionalRow(
     db,
-    `INSERT INTO service_entries (id, scooter_id, date, kind, note, cost_cents, currency)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT (id) DO NOTHING RETURNING ${ENTRY_COLUMNS}`,
+    `INSERT INTO service_entries (id, scooter_id, date, kind, note, cost_cents, currency, done_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, compute_service_time($2, $3, now()))
+     ON CONFLICT (id) DO NOTHING RETURNING ${ENTRY_COLUMNS}`,
     [id, scooterId, entry.date, entry.kind, entry.note, entry.costCents, entry.currency],
   );
 }
@@ -85,7 +93,8 @@ export function updateServiceEntryRow(
 ): Promise<ServiceEntry> {
   return queryRow(
     db,
-    `UPDATE service_entries SET date = $2, kind = $3, note = $4, cost_cents = $5, currency = $6
+    `UPDATE service_entries SET date = $2, kind = $3, note = $4, cost_cents = $5, currency = $6,
+       done_at = CASE WHEN date = $2 THEN done_at ELSE compute_service_time(scooter_id, $2, now()) END
      WHERE id = $1 RETURNING ${ENTRY_COLUMNS}`,
     [entryId, entry.date, entry.kind, entry.note, entry.costCents, entry.currency],
   );

@@ -1,5 +1,6 @@
 import {
   createCustomItemRequestSchema,
+  maintenanceItemChangesSchema,
   maintenanceItemRequestSchema,
 } from "@kickwatt/core/schemas/maintenance";
 import type { Router } from "express";
@@ -29,6 +30,13 @@ export function addMaintenanceRoutes(router: Router, dependencies: Dependencies)
   router.put("/maintenance-items/:id", async (request, response) => {
     const item = parseInput(maintenanceItemRequestSchema, request.body);
     response.json(await updateMaintenanceItem(dependencies, getViewer(request), parseIdParam(request), item));
+  });
+
+  router.patch("/maintenance-items/:id", async (request, response) => {
+    const changes = parseInput(maintenanceItemChangesSchema, request.body);
+    response.json(
+      await updateMaintenanceItem(dependencies, getViewer(request), parseIdParam(request), changes),
+    );
   });
 
   router.post("/maintenance-items/:id/done", async (request, response) => {

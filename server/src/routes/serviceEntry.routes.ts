@@ -1,6 +1,7 @@
 import { pageQuerySchema } from "@kickwatt/core/schemas/common";
 import {
   createServiceEntryRequestSchema,
+  serviceEntryChangesSchema,
   serviceEntryRequestSchema,
 } from "@kickwatt/core/schemas/serviceEntry";
 import type { Router } from "express";
@@ -30,6 +31,11 @@ export function addServiceEntryRoutes(router: Router, dependencies: Dependencies
   router.put("/service-entries/:id", async (request, response) => {
     const entry = parseInput(serviceEntryRequestSchema, request.body);
     response.json(await updateServiceEntry(dependencies, getViewer(request), parseIdParam(request), entry));
+  });
+
+  router.patch("/service-entries/:id", async (request, response) => {
+    const changes = parseInput(serviceEntryChangesSchema, request.body);
+    response.json(await updateServiceEntry(dependencies, getViewer(request), parseIdParam(request), changes));
   });
 
   router.delete("/service-entries/:id", async (request, response) => {

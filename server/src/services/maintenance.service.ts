@@ -3,34 +3,34 @@ import { computeMaintenanceStatus } from "@kickwatt/core/maintenance/maintenance
 import type { Page } from "@kickwatt/core/schemas/common";
 import {
   MAX_MAINTENANCE_ITEM_COUNT,
+  maintenanceItemRequestSchema,
   type CreateCustomItemRequest,
   type MaintenanceItem,
+  type MaintenanceItemChanges,
   type MaintenanceItemRequest,
 } from "@kickwatt/core/schemas/maintenance";
-import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
 import { ApiError, requireFound, requireInserted } from "../http/ApiError";
+import { parseInput } from "../http/parseInput";
 import { getLocalDate } from "../repositories/localDate.repository";
 import {
   deleteMaintenanceRow,
   findMaintenanceRows,
   findOwnMaintenanceRow,
   insertMaintenanceRow,
-  resetMaintenanceRow,
+  storeLastServiceTime,
   updateMaintenanceRow,
   type MaintenanceRow,
 } from "../repositories/maintenance.repository";
 import { lockProfile } from "../repositories/profile.repository";
-import { hasServiceEntry, insertServiceEntry } from "../repositories/serviceEntry.repository";
+import { insertServiceEntry, updateServiceTime } from "../repositories/serviceEntry.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { requirePro } from "./proAccess";
 import { requireActiveScooter, requireOwnScooter } from "./scooter.service";
 
-function addDueStatus(row: MaintenanceRow, scooter: Scooter, today: string): MaintenanceItem {
-  // Deleting a ride can take the total distance below lastDoneKm.
-  const item = { ...row, distanceSinceDoneKm: Math.max(0, scooter.totalDistanceKm - row.lastDoneKm) };
-  return { ...item, isDue: computeMaintenanceStatus(item, today).isDue };
+function addDueStatus(row: MaintenanceRow, today: string): MaintenanceItem {
+  return { ...row, isDue: computeMaintenanceStatus(row, today).isDue };
 }
 
 async function requireOwnRow(db: Queryable, viewer: Viewer, itemId: string): Promise<MaintenanceRow> {
@@ -42,13 +42,8 @@ function requireName({ name }: MaintenanceItemRequest): string {
   return name;
 }
 
-async function getItem(
-  db: Queryable,
-  viewer: Viewer,
-  scooter: Scooter,
-  itemId: string,
-): Promise<MaintenanceItem> {
-  return addDueStatus(await requireOwnRow(db, viewer, itemId), scooter, await getLocalDate(db, viewer.id));
+async function getItem(db: Queryable, viewer: Viewer, itemId: string): Promise<MaintenanceItem> {
+  return addDueStatus(await requireOwnRow(db, viewer, itemId), await getLocalDate(db, viewer.id));
 }
 
 export async function listMaintenanceItems(
@@ -56,10 +51,10 @@ export async function listMaintenanceItems(
   viewer: Viewer,
   scooterId: string,
 ): Promise<Page<MaintenanceItem>> {
-  const scooter = await requireOwnScooter(pool, viewer, scooterId);
+  await requireOwnScooter(pool, viewer, scooterId);
   const today = await getLocalDate(pool, viewer.id);
   const rows = await findMaintenanceRows(pool, scooterId);
-  return { items: rows.map((row) => addDueStatus(row, scooter, today)), nextCursor: null };
+  return { items: rows.map((row) => addDueStatus(row, today)), nextCursor: null };
 }
 
 export function createCustomItem(
@@ -70,7 +65,7 @@ export function createCustomItem(
 ): Promise<MaintenanceItem> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
-    const scooter = await requireActiveScooter(client, viewer, scooterId);
+    await requireActiveScooter(client, viewer, scooterId);
     requirePro(viewer, "customMaintenance");
     const item = { ...request, kind: "custom", name: requireName(request) } as const;
 
@@ -78,14 +73,14 @@ export function createCustomItem(
     const existingRow = rows.find((row) => row.id === request.id);
     if (existingRow?.kind === "custom") {
       await updateMaintenanceRow(client, existingRow.id, item);
-      return getItem(client, viewer, scooter, existingRow.id);
+      return getItem(client, viewer, existingRow.id);
     }
 
     if (rows.length >= MAX_MAINTENANCE_ITEM_COUNT) {
       throw new ApiError("validation_failed", `items: a scooter has at most ${MAX_MAINTENANCE_ITEM_COUNT}`);
     }
-    const itemId = requireInserted(await insertMaintenanceRow(client, scooter, item), item.id);
-    return getItem(client, viewer, scooter, itemId);
+    const itemId = requireInserted(await insertMaintenanceRow(client, scooterId, item), item.id);
+    return getItem(client, viewer, itemId);
   });
 }
 
@@ -94,21 +89,24 @@ export function updateMaintenanceItem(
   { pool }: Dependencies,
   viewer: Viewer,
   itemId: string,
-  request: MaintenanceItemRequest,
+  changes: MaintenanceItemChanges,
 ): Promise<MaintenanceItem> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
-    const { kind, scooterId } = await requireOwnRow(client, viewer, itemId);
-    const scooter = await requireActiveScooter(client, viewer, scooterId);
-    if (!isDefaultInterval(kind, request)) requirePro(viewer, "customMaintenance");
+    const row = await requireOwnRow(client, viewer, itemId);
+    await requireActiveScooter(client, viewer, row.scooterId);
+    const item = parseInput(maintenanceItemRequestSchema, { ...row, ...changes });
+    if (!isDefaultInterval(row.kind, item)) requirePro(viewer, "customMaintenance");
 
-    const name = kind === "custom" ? requireName(request) : null;
-    await updateMaintenanceRow(client, itemId, { ...request, name });
-    return getItem(client, viewer, scooter, itemId);
+    const name = row.kind === "custom" ? requireName(item) : null;
+    // The service entries keep the old name, so they stop matching the item.
+    if (name !== row.name) await storeLastServiceTime(client, itemId);
+    await updateMaintenanceRow(client, itemId, { ...item, name });
+    return getItem(client, viewer, itemId);
   });
 }
 
-/** Restarts the item's interval and logs the work. A repeat on the same day adds no second service entry. */
+/** Logs the work, which restarts the item's interval. A repeat on the same day adds no second service entry. */
 export function markItemDone(
   { pool }: Dependencies,
   viewer: Viewer,
@@ -117,15 +115,14 @@ export function markItemDone(
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     const { kind, name, scooterId } = await requireOwnRow(client, viewer, itemId);
-    const scooter = await requireActiveScooter(client, viewer, scooterId);
-    await resetMaintenanceRow(client, itemId, scooter.totalDistanceKm);
+    await requireActiveScooter(client, viewer, scooterId);
 
     const date = await getLocalDate(client, viewer.id);
     const entry = { date, kind: name ?? kind, note: "", costCents: null, currency: null };
-    if (!(await hasServiceEntry(client, scooterId, entry))) {
+    if (!(await updateServiceTime(client, scooterId, entry))) {
       await insertServiceEntry(client, scooterId, entry);
     }
-    return getItem(client, viewer, scooter, itemId);
+    return getItem(client, viewer, itemId);
   });
 }
 

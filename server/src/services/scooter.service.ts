@@ -14,11 +14,7 @@ import { runTransaction, type Queryable } from "../db/database";
 import { ApiError, requireFound, requireInserted } from "../http/ApiError";
 import { findDiscountCodes } from "../repositories/discountCode.repository";
 import { getLocalDate } from "../repositories/localDate.repository";
-import {
-  deleteMaintenanceRowsByScooter,
-  insertMaintenanceRow,
-  offsetLastDoneKm,
-} from "../repositories/maintenance.repository";
+import { deleteMaintenanceRowsByScooter, insertMaintenanceRow } from "../repositories/maintenance.repository";
 import { lockProfile } from "../repositories/profile.repository";
 import {
   clearNfcTagId,
@@ -80,10 +76,6 @@ async function applyScooterChanges(
   const maxSpeedKmh = model.id === scooter.modelId ? scooter.maxSpeedKmh : model.ratedTopSpeedKmh;
   // A rewritten sticker no longer starts the scooter that it was written for before.
   if (changes.nfcTagId) await clearNfcTagId(db, viewer.id, changes.nfcTagId);
-  // An odometer correction is not distance ridden, so every maintenance item keeps its progress.
-  if (changes.odometerStartKm !== undefined) {
-    await offsetLastDoneKm(db, scooterId, changes.odometerStartKm - scooter.odometerStartKm);
-  }
 
   await updateScooterRow(db, { ...scooter, maxSpeedKmh, ...changes });
   return requireOwnScooter(db, viewer, scooterId);
@@ -108,11 +100,10 @@ export function createScooter(
     await requireKnownModel(client, request.modelId);
 
     const scooterId = requireInserted(await insertScooter(client, viewer.id, request), request.id);
-    const scooter = await requireOwnScooter(client, viewer, scooterId);
     for (const kind of STANDARD_KINDS) {
-      await insertMaintenanceRow(client, scooter, { kind, name: null, ...DEFAULT_INTERVALS[kind] });
+      await insertMaintenanceRow(client, scooterId, { kind, name: null, ...DEFAULT_INTERVALS[kind] });
     }
-    return scooter;
+    return requireOwnScooter(client, viewer, scooterId);
   });
 }
 

@@ -1,15 +1,18 @@
 import { calendarDateSchema } from "@kickwatt/core/schemas/calendarDate";
 import type { PageQuery } from "@kickwatt/core/schemas/common";
-import type {
-  CreateServiceEntryRequest,
-  ServiceEntry,
-  ServiceEntryRequest,
-  ServiceLog,
+import {
+  serviceEntryRequestSchema,
+  type CreateServiceEntryRequest,
+  type ServiceEntry,
+  type ServiceEntryChanges,
+  type ServiceLog,
 } from "@kickwatt/core/schemas/serviceEntry";
+import { isCurrencyCode } from "@kickwatt/core/text/currencies";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
-import { requireFound, requireInserted } from "../http/ApiError";
+import { ApiError, requireFound, requireInserted } from "../http/ApiError";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
+import { parseInput } from "../http/parseInput";
 import { lockProfile } from "../repositories/profile.repository";
 import {
   deleteServiceEntryRow,
@@ -27,6 +30,12 @@ const entryKeysetSchema = timeKeysetSchema.extend({ date: calendarDateSchema });
 
 async function requireOwnEntry(db: Queryable, viewer: Viewer, entryId: string): Promise<ServiceEntry> {
   return requireFound(await findOwnServiceEntry(db, viewer.id, entryId), `service entry ${entryId}`);
+}
+
+function requireKnownCurrency(currency: string | null): void {
+  if (currency !== null && !isCurrencyCode(currency)) {
+    throw new ApiError("validation_failed", `currency: ${currency} is not an ISO 4217 code`);
+  }
 }
 
 export async function getServiceLog(
@@ -54,6 +63,7 @@ export function createServiceEntry(
     await lockProfile(client, viewer.id);
     await requireActiveScooter(client, viewer, scooterId);
     if (request.costCents !== null) requirePro(viewer, "costTracking");
+    requireKnownCurrency(request.currency);
 
     const existingEntry = request.id ? await findOwnServiceEntry(client, viewer.id, request.id) : null;
     if (existingEntry?.scooterId === scooterId) {
@@ -68,12 +78,15 @@ export function updateServiceEntry(
   { pool }: Dependencies,
   viewer: Viewer,
   entryId: string,
-  request: ServiceEntryRequest,
+  changes: ServiceEntryChanges,
 ): Promise<ServiceEntry> {
   return runTransaction(pool, async (client) => {
     await lockProfile(client, viewer.id);
     const entry = await requireOwnEntry(client, viewer, entryId);
     await requireActiveScooter(client, viewer, entry.scooterId);
+    const request = parseInput(serviceEntryRequestSchema, { ...entry, ...changes });
+    // An entry in a currency that has been withdrawn stays editable.
+    if (request.currency !== entry.currency) requireKnownCurrency(request.currency);
     const isCostChanged = request.costCents !== entry.costCents || request.currency !== entry.currency;
     if (isCostChanged && request.costCents !== null) requirePro(viewer, "costTracking");
     return updateServiceEntryRow(client, entryId, request);

@@ -51,7 +51,7 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
 
     addItem(kind: StandardKind, overrides: Partial<MaintenanceItem> = {}) {
       const lastDone = { lastDoneAt: "2026-06-10T10:00:00.000Z", lastDoneDate: "2026-06-10", lastDoneKm: 0 };
-      const status = { distanceSinceDoneKm: 0, isDue: false };
+      const status = { distanceSinceDoneKm: 0, undoableEntryId: null, isDue: false };
       const item = {
         id: randomUUID(),
         scooterId,

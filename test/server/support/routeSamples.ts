@@ -108,10 +108,12 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "GET /scooters/:id/maintenance": { resource: "scooter" },
   "POST /scooters/:id/maintenance": { resource: "scooter", body: MAINTENANCE_ITEM },
   "PUT /maintenance-items/:id": { resource: "maintenanceItem", body: MAINTENANCE_ITEM },
+  "PATCH /maintenance-items/:id": { resource: "maintenanceItem", body: MAINTENANCE_ITEM },
   "POST /maintenance-items/:id/done": { resource: "maintenanceItem" },
   "DELETE /maintenance-items/:id": { resource: "maintenanceItem" },
   "GET /scooters/:id/service-entries": { resource: "scooter", query: PAGE },
   "POST /scooters/:id/service-entries": { resource: "scooter", body: SERVICE_ENTRY },
   "PUT /service-entries/:id": { resource: "serviceEntry", body: SERVICE_ENTRY },
+  "PATCH /service-entries/:id": { resource: "serviceEntry", body: SERVICE_ENTRY },
   "DELETE /service-entries/:id": { resource: "serviceEntry" },
 };
