@@ -1,3 +1,4 @@
+import { t } from "i18next";
 import { useTranslation } from "react-i18next";
 
 /** The part of the phone's local day that names a ride. */
@@ -8,8 +9,13 @@ function getTimeOfDay(time: string | number): "morning" | "afternoon" | "evening
   return hour < 17 ? "afternoon" : "evening";
 }
 
-/** Returns a function that gives a ride's own title, or a default such as "Morning ride". */
-export function useRideTitleFormatter(): (title: string | null, startedAt: string | number) => string {
-  const { t } = useTranslation("rides");
-  return (title, startedAt) => title ?? t(`title.${getTimeOfDay(startedAt)}`);
+/** A ride's own title, or a default such as "Morning ride". */
+export function formatRideTitle(title: string | null, startedAt: string | number): string {
+  return title ?? t(`title.${getTimeOfDay(startedAt)}`, { ns: "rides" });
+}
+
+/** Returns formatRideTitle, and renders the component again when the language changes. */
+export function useRideTitleFormatter(): typeof formatRideTitle {
+  useTranslation("rides");
+  return formatRideTitle;
 }

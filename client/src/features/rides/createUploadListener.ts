@@ -1,14 +1,32 @@
 import type { QueryClient } from "@tanstack/react-query";
-import type { UploadListener } from "../upload/UploadQueue";
-import { localRideKeys } from "./api/rideKeys";
-import { removeRideFromCachedList } from "./api/rideListCache";
+import { router } from "expo-router";
+import { t } from "i18next";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { getErrorMessage } from "../../api/errorMessages";
+import { showToast } from "../../components/showToast";
+import type { UploadListener } from "../upload/EntrySender";
+import { removeRideFromCachedList, replaceCachedRide, replaceRideInCachedList } from "./api/rideCache";
+import { localRideKeys, rideKeys } from "./api/rideKeys";
 
 /** Applies the upload queue's changes to the query cache. */
 export function createUploadListener(queryClient: QueryClient): UploadListener {
   return {
-    onLocalRidesChanged: () => void queryClient.invalidateQueries({ queryKey: localRideKeys.all }),
+    onLocalRidesChanged: () => queryClient.invalidateQueries({ queryKey: localRideKeys.all }),
+    onServerRideEdited: async (ride) => {
+      // A response that is in flight can predate the edit.
+      await queryClient.cancelQueries({ queryKey: rideKeys.list });
+      await queryClient.cancelQueries({ queryKey: rideKeys.detail(ride.id) });
+      replaceCachedRide(queryClient, ride);
+      replaceRideInCachedList(queryClient, ride);
+    },
     onServerRideDeleted: (rideId) => removeRideFromCachedList(queryClient, rideId),
-    // A verdict or a deletion changes rides, rankings, territory, badges and maintenance.
+    onEditRefused: (rideId, error) =>
+      showToast(`${t("edit.refused", { ns: "rides" })}. ${getErrorMessage(error)}`, {
+        icon: CircleAlert,
+        tone: "error",
+        onPress: () => router.navigate(`/rides/${rideId}`),
+      }),
+    // A verdict, an edit or a deletion changes rides, rankings, territory, badges and maintenance.
     onEntryCompleted: () => void queryClient.invalidateQueries(),
   };
 }

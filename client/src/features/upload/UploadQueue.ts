@@ -1,41 +1,34 @@
-import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
-import type { Ride } from "@kickwatt/core/schemas/ride";
 import { Mutex } from "async-mutex";
-import { hasErrorCode, isNonRetryableError, type ApiClient } from "../../api/ApiClient";
+import { isNonRetryableError, ResponseError } from "../../api/ApiClient";
 import { reportUnexpectedError, subscribeToRetryTriggers } from "../../api/backgroundRequests";
 import type { CrashReporter } from "../../ports/CrashReporter";
-import type { LocalRideRepository } from "../../services/localRides/LocalRideRepository";
 import { loadProfileStore, type ProfileStore } from "../../storage/profileStorage";
-import { createQueueEntry, isSameRequest, type QueueEntry } from "./core/queueEntry";
-import { getPollDelayMs, getRetryDelayMs } from "./core/retrySchedule";
-import { findServerRide, uploadRide } from "./uploadRide";
+import {
+  createQueueEntry,
+  findNextEntry,
+  insertEditEntry,
+  isSameRequest,
+  type EntryProgress,
+  type QueueEntry,
+} from "./core/queueEntry";
+import { getRetryDelayMs } from "./core/retrySchedule";
+import type { RideEdit } from "./core/rideEdit";
+import { EntrySender, type SenderDependencies } from "./EntrySender";
 
-/** If the server lost confirmed batches, as after a restore, no verdict comes until they are sent again. */
-const POLLS_PER_RESEND = 20;
-
-/** How the queue tells the rest of the app what it changed. */
-export interface UploadListener {
-  onLocalRidesChanged(): void;
-  onServerRideDeleted(rideId: string): void;
-  /** Called after a verdict, a refusal or a confirmed deletion. */
-  onEntryCompleted(): void;
-}
-
-interface QueueDependencies {
-  profileId: string;
-  api: ApiClient;
-  localRides: LocalRideRepository;
+interface QueueDependencies extends SenderDependencies {
   crashReporter: CrashReporter;
-  listener: UploadListener;
 }
 
 interface QueueState {
   entries: QueueEntry[];
+  /** Kept until the rider dismisses it, because a refusal can arrive long after the edit. */
+  editRefusals: { rideId: string; errorCode: string | null }[];
 }
 
-/** Sends one rider's pending rides and ride deletions, one request at a time, until the server has answered each. */
+/** Sends one rider's pending rides, edits and deletions, one request at a time, until the server has answered each. */
 export class UploadQueue {
   private readonly unsubscribe: () => void;
+  private readonly sender: EntrySender;
   private readonly recheckedRideIds = new Set<string>();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly mutex = new Mutex();
@@ -44,7 +37,10 @@ export class UploadQueue {
   static async startQueue(dependencies: QueueDependencies): Promise<UploadQueue> {
     return new UploadQueue(
       dependencies,
-      await loadProfileStore<QueueState>(dependencies.profileId, "uploadQueue", { entries: [] }),
+      await loadProfileStore<QueueState>(dependencies.profileId, "uploadQueue", {
+        entries: [],
+        editRefusals: [],
+      }),
     );
   }
 
@@ -52,6 +48,7 @@ export class UploadQueue {
     private readonly dependencies: QueueDependencies,
     readonly store: ProfileStore<QueueState>,
   ) {
+    this.sender = new EntrySender(dependencies, (entry, progress) => this.updateEntry(entry, progress));
     this.unsubscribe = subscribeToRetryTriggers(() => this.retryNow());
     this.retryNow();
   }
@@ -59,13 +56,8 @@ export class UploadQueue {
   /** Picks up every pending ride from SQLite and makes all entries due, at any backoff step. */
   retryNow(): void {
     this.scheduleRun(async () => {
-      const pendingRides = await this.dependencies.localRides.listPendingRides(this.dependencies.profileId);
-      const { entries } = this.store.getState();
-      const newRides = pendingRides.filter((ride) => !entries.some((entry) => entry.rideId === ride.id));
-      this.setEntries([
-        ...entries.map((entry) => ({ ...entry, dueAtMs: 0 })),
-        ...newRides.map((ride) => createQueueEntry(ride.id, "upload")),
-      ]);
+      await this.enqueuePendingRides();
+      this.setEntries(this.store.getState().entries.map((entry) => ({ ...entry, dueAtMs: 0 })));
     });
   }
 
@@ -74,23 +66,32 @@ export class UploadQueue {
    * that was deleted on another phone, which deletes it here, and takes back a ride that it lost.
    */
   recheckRides(rideIds: string[]): void {
-    const { entries } = this.store.getState();
-    const newRideIds = rideIds.filter(
-      (rideId) => !this.recheckedRideIds.has(rideId) && !entries.some((entry) => entry.rideId === rideId),
-    );
-    if (newRideIds.length === 0) return;
-    for (const rideId of newRideIds) this.recheckedRideIds.add(rideId);
-    this.setEntries([...entries, ...newRideIds.map((rideId) => createQueueEntry(rideId, "upload"))]);
-    this.scheduleRun();
+    const addedRideIds = this.enqueueUploads(rideIds.filter((rideId) => !this.recheckedRideIds.has(rideId)));
+    for (const rideId of addedRideIds) this.recheckedRideIds.add(rideId);
+    if (addedRideIds.length > 0) this.scheduleRun();
   }
 
-  /** Deletes a ride from the phone now and from the server when it can. It replaces the ride's upload. */
+  /** Resolves once edit is stored. Screens display it on top of the ride until the server has answered. */
+  async enqueueRideEdit(rideId: string, edit: RideEdit): Promise<void> {
+    await this.store.setState(({ entries }) => ({ entries: insertEditEntry(entries, rideId, edit) }));
+    this.dismissEditRefusal(rideId);
+    this.retryNow();
+  }
+
+  dismissEditRefusal(rideId: string): void {
+    this.store.setState(({ editRefusals }) => ({
+      editRefusals: editRefusals.filter((refusal) => refusal.rideId !== rideId),
+    }));
+  }
+
+  /** Deletes a ride from the phone now and from the server when it can. It replaces the ride's upload and edits. */
   async enqueueRideDeletion(rideId: string): Promise<void> {
     const { localRides, profileId, listener } = this.dependencies;
     const otherEntries = this.store.getState().entries.filter((entry) => entry.rideId !== rideId);
-    await this.store.setState({ entries: [...otherEntries, createQueueEntry(rideId, "delete")] });
+    await this.store.setState({ entries: [...otherEntries, createQueueEntry(rideId, { action: "delete" })] });
+    this.dismissEditRefusal(rideId);
     await localRides.deleteRide(profileId, rideId);
-    listener.onLocalRidesChanged();
+    void listener.onLocalRidesChanged();
     this.scheduleRun();
   }
 
@@ -98,6 +99,22 @@ export class UploadQueue {
     this.isStopped = true;
     clearTimeout(this.timer);
     this.unsubscribe();
+  }
+
+  private async enqueuePendingRides(): Promise<void> {
+    const pendingRides = await this.dependencies.localRides.listPendingRides(this.dependencies.profileId);
+    this.enqueueUploads(pendingRides.map((ride) => ride.id));
+  }
+
+  /** Skips the rides whose upload or deletion is queued, and returns the ids of the others. */
+  private enqueueUploads(rideIds: string[]): string[] {
+    const { entries } = this.store.getState();
+    const newRideIds = rideIds.filter(
+      (rideId) => !entries.some((entry) => entry.rideId === rideId && entry.action !== "edit"),
+    );
+    const newEntries = newRideIds.map((rideId) => createQueueEntry(rideId, { action: "upload" }));
+    if (newEntries.length > 0) this.setEntries([...entries, ...newEntries]);
+    return newRideIds;
   }
 
   private scheduleRun(prepareEntries?: () => Promise<void>): void {
@@ -112,87 +129,50 @@ export class UploadQueue {
   private async processDueEntries(): Promise<void> {
     clearTimeout(this.timer);
     while (!this.isStopped) {
-      const { entries } = this.store.getState();
-      const nextDueAtMs = Math.min(...entries.map((entry) => entry.dueAtMs ?? Infinity));
-      const entry = entries.find(({ dueAtMs }) => dueAtMs === nextDueAtMs);
+      const entry = findNextEntry(this.store.getState().entries);
       if (!entry) return;
-      if (nextDueAtMs > Date.now()) {
-        this.timer = setTimeout(() => this.scheduleRun(), nextDueAtMs - Date.now());
+      const delayMs = (entry.dueAtMs ?? 0) - Date.now();
+      if (delayMs > 0) {
+        this.timer = setTimeout(() => this.scheduleRun(), delayMs);
         return;
       }
       try {
-        await (entry.action === "upload" ? this.sendUpload(entry) : this.sendDeletion(entry));
+        if (await this.sender.sendEntry(entry)) this.completeEntry(entry);
       } catch (error) {
         await this.handleFailure(entry, error);
       }
+      // An edit can make a ride pending whose upload was refused.
+      if (entry.action === "edit") await this.enqueuePendingRides();
     }
-  }
-
-  /** Returns the ride as the server holds it, or null when the phone no longer has the recording to send. */
-  private async pollOrUploadRide(entry: QueueEntry): Promise<Ride | null> {
-    const { api, localRides, profileId } = this.dependencies;
-    const isUploaded = entry.pollCount > 0;
-    if (isUploaded && entry.pollCount % POLLS_PER_RESEND !== 0) {
-      const ride = await findServerRide(api, entry.rideId);
-      if (ride) return ride;
-    }
-
-    const recording = await localRides.findRecording(profileId, entry.rideId);
-    if (!recording) return null;
-    const sentBatchCount = isUploaded ? 0 : entry.sentBatchCount;
-    // If a request below fails, the retry must continue the upload and not poll.
-    this.updateEntry(entry, { sentBatchCount, pollCount: 0 });
-    return uploadRide(api, recording, {
-      sentBatchCount,
-      onBatchSent: (batchCount) => this.updateEntry(entry, { sentBatchCount: batchCount }),
-    });
-  }
-
-  private async sendUpload(entry: QueueEntry): Promise<void> {
-    const ride = await this.pollOrUploadRide(entry);
-    if (!ride) return this.completeEntry(entry);
-
-    const { status, rejectReason } = ride;
-    if (status === "uploading") {
-      this.updateEntry(entry, {
-        failureCount: 0,
-        pollCount: entry.pollCount + 1,
-        dueAtMs: Date.now() + getPollDelayMs(entry.pollCount),
-      });
-    } else {
-      await this.dependencies.localRides.updateVerdict(entry.rideId, { status, rejectReason });
-      this.completeEntry(entry);
-    }
-  }
-
-  private async sendDeletion(entry: QueueEntry): Promise<void> {
-    const { api, localRides, profileId, listener } = this.dependencies;
-    // Repeated here in case the process ended between storing the entry and deleting the ride.
-    await localRides.deleteRide(profileId, entry.rideId);
-    await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/rides/${entry.rideId}` });
-    listener.onServerRideDeleted(entry.rideId);
-    this.completeEntry(entry);
   }
 
   private async handleFailure(entry: QueueEntry, error: unknown): Promise<void> {
-    const { localRides, profileId, crashReporter } = this.dependencies;
+    // The entry stays stored, so the rider's next sign-in sends it again.
+    if (this.isStopped) return;
     if (isNonRetryableError(error)) {
-      if (hasErrorCode(error, "ride_deleted")) await localRides.deleteRide(profileId, entry.rideId);
-      else await localRides.updateVerdict(entry.rideId, { status: "rejected", rejectReason: error.code });
+      await this.sender.storeRefusal(entry, error);
+      if (entry.action === "edit") {
+        const refusal = { rideId: entry.rideId, errorCode: error.code };
+        this.store.setState(({ editRefusals }) => ({ editRefusals: [refusal, ...editRefusals] }));
+      }
       return this.completeEntry(entry);
     }
 
-    reportUnexpectedError(crashReporter, error);
+    reportUnexpectedError(this.dependencies.crashReporter, error);
     const failureCount = entry.failureCount + 1;
     const delayMs = getRetryDelayMs(failureCount);
-    this.updateEntry(entry, { failureCount, dueAtMs: delayMs === null ? null : Date.now() + delayMs });
+    this.updateEntry(entry, {
+      failureCount,
+      errorCode: error instanceof ResponseError ? error.code : null,
+      dueAtMs: delayMs === null ? null : Date.now() + delayMs,
+    });
   }
 
-  private updateEntry(entry: QueueEntry, changes: Partial<QueueEntry>): void {
+  private updateEntry(entry: QueueEntry, progress: Partial<EntryProgress>): void {
     this.setEntries(
       this.store
         .getState()
-        .entries.map((other) => (isSameRequest(other, entry) ? { ...other, ...changes } : other)),
+        .entries.map((other) => (isSameRequest(other, entry) ? { ...other, ...progress } : other)),
     );
   }
 

@@ -35,15 +35,30 @@ export class LocalRideRepository {
     return selectRidePoints(this.database, rideId);
   }
 
-  updateVerdict(
-    rideId: string,
-    { status, rejectReason }: Pick<RideSummary, "status" | "rejectReason">,
-  ): Promise<void> {
-    return this.database.runStatement("UPDATE rides SET status = ?, reject_reason = ? WHERE id = ?", [
-      status,
-      rejectReason,
-      rideId,
-    ]);
+  /** Stores a verdict or a confirmed edit. The times, pauses and points of a finished ride never change. */
+  updateRide(ride: RideSummary): Promise<void> {
+    return this.database.runStatement(
+      `UPDATE rides SET scooter_id = ?, excluded_ranges = ?, title = ?, is_hidden_from_others = ?, status = ?,
+         reject_reason = ?, metrics = ?, trimmed_polyline = ?
+       WHERE id = ?`,
+      [
+        ride.scooterId,
+        JSON.stringify(ride.excludedRanges),
+        ride.title,
+        Number(ride.isHiddenFromOthers),
+        ride.status,
+        ride.rejectReason,
+        JSON.stringify(ride.metrics),
+        ride.trimmedPolyline,
+        ride.id,
+      ],
+    );
+  }
+
+  /** errorCode is the code with which the server refused the upload. */
+  markRideRejected(rideId: string, errorCode: string | null): Promise<void> {
+    const sql = "UPDATE rides SET status = 'rejected', reject_reason = ? WHERE id = ?";
+    return this.database.runStatement(sql, [errorCode, rideId]);
   }
 
   /** Oldest first. */

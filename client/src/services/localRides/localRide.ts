@@ -1,5 +1,7 @@
+import { parseExcludedRanges } from "@kickwatt/core/ride/rideTransfer";
 import type { ManualPause } from "@kickwatt/core/ride/types";
-import type { RideMetrics } from "@kickwatt/core/schemas/ride";
+import { rideMetricsSchema, type Ride, type RideMetrics } from "@kickwatt/core/schemas/ride";
+import { hashKey } from "@tanstack/react-query";
 
 /** Both are 0 unless the phone's clock was changed during the ride or disagrees with GPS time. */
 export interface ClockOffsets {
@@ -42,4 +44,31 @@ export interface RideSummary extends EditableRideFields {
   trimmedPolyline: string | null;
   /** True while another phone uploads the ride. Its metrics are then unknown and 0. */
   isUploadingFromOtherDevice?: boolean;
+}
+
+export function summarizeServerRide(ride: Ride): RideSummary {
+  return {
+    id: ride.id,
+    scooterId: ride.scooterId,
+    excludedRanges: parseExcludedRanges(ride.excludedRanges),
+    title: ride.title,
+    isHiddenFromOthers: ride.isHiddenFromOthers,
+    startedAtMs: Date.parse(ride.startedAt),
+    endedAtMs: Date.parse(ride.endedAt),
+    status: ride.status === "uploading" ? "pending" : ride.status,
+    rejectReason: ride.rejectReason,
+    metrics: rideMetricsSchema.parse(ride),
+    trimmedPolyline: ride.trimmedPolyline,
+    isUploadingFromOtherDevice: ride.status === "uploading",
+  };
+}
+
+function hashRideVersion(ride: RideSummary): string {
+  const { scooterId, excludedRanges, title, isHiddenFromOthers, status, rejectReason, metrics } = ride;
+  return hashKey([scooterId, excludedRanges, title, isHiddenFromOthers, status, rejectReason, metrics]);
+}
+
+/** False when an edit or a verdict lies between two copies of one ride. */
+export function isSameRideVersion(first: RideSummary, second: RideSummary): boolean {
+  return hashRideVersion(first) === hashRideVersion(second);
 }

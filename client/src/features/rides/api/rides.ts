@@ -8,7 +8,7 @@ import { getPollDelayMs } from "../../upload/core/retrySchedule";
 import { useVoltQueue } from "../../volts/hooks/useVoltQueue";
 import type { VoltSnapshotCache } from "../../volts/VoltSnapshotCache";
 import { rideKeys } from "./rideKeys";
-import { findRideInCachedList } from "./rideListCache";
+import { findRideInCachedList } from "./rideCache";
 
 /** Enough for a whole week, whose totals appear once all its rides have loaded. */
 const PAGE_SIZE = 50;

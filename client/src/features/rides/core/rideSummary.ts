@@ -1,22 +1,5 @@
-import { rideMetricsSchema, type Ride } from "@kickwatt/core/schemas/ride";
-import type { RideSummary } from "../../../services/localRides/localRide";
-
-function summarizeServerRide(ride: Ride): RideSummary {
-  return {
-    id: ride.id,
-    scooterId: ride.scooterId,
-    excludedRanges: [],
-    title: null,
-    isHiddenFromOthers: false,
-    startedAtMs: Date.parse(ride.startedAt),
-    endedAtMs: Date.parse(ride.endedAt),
-    status: ride.status === "uploading" ? "pending" : ride.status,
-    rejectReason: ride.rejectReason,
-    metrics: rideMetricsSchema.parse(ride),
-    trimmedPolyline: ride.trimmedPolyline,
-    isUploadingFromOtherDevice: ride.status === "uploading",
-  };
-}
+import type { Ride } from "@kickwatt/core/schemas/ride";
+import { summarizeServerRide, type RideSummary } from "../../../services/localRides/localRide";
 
 /** Newest first. The server's version of a ride wins once it has a verdict; before that it has no metrics. */
 export function mergeRides(localRides: RideSummary[], serverRides: Ride[]): RideSummary[] {
