@@ -67,7 +67,8 @@ function MapCanvas({
     <GestureDetector gesture={Gesture.Simultaneous(panGesture, pinchGesture)}>
       <View collapsable={false} className="absolute inset-0">
         <Svg {...size}>
-          <MapGrid {...size} color={colors.track} />
+          {/* The grid would cross the outlines of hexagons. */}
+          {!polygons?.length && <MapGrid {...size} color={colors.track} />}
           <G transform={createCameraTransform(cameras.settled, cameras.live, size)}>
             <MapShapes
               polygons={polygons}

@@ -4,15 +4,18 @@ import { AVATAR_COLORS, PALETTES, type ColorToken, type Palette } from "../../..
 
 export const TIER_TONES: Record<BadgeTier, ColorToken> = { bronze: "bronze", silver: "silver", gold: "volt" };
 
-export interface MedalColors {
+export interface MetalColors {
   metal: string;
   highlight: string;
   shade: string;
+}
+
+export interface MedalColors extends MetalColors {
   /** The field behind the emblem. */
   enamel: string;
 }
 
-/** A medal looks the same in every theme. The light theme's gold is a brown, chosen for text. */
+/** A medal looks the same in every theme. */
 const MEDAL_PALETTE = PALETTES.dark;
 
 const [PINK, BLUE, VIOLET, TEAL, ORANGE, LIME] = AVATAR_COLORS;
@@ -34,14 +37,17 @@ const SHADE_TINTS: Record<BadgeTier, string> = {
   gold: PALETTES.light.bronze,
 };
 
-export function getMedalColors(code: BadgeCode, tier: BadgeTier): MedalColors {
+export function getMetalColors(tier: BadgeTier): MetalColors {
   const metal = MEDAL_PALETTE[TIER_TONES[tier]];
   return {
     metal,
     highlight: mixColors(metal, MEDAL_PALETTE.onSurface, 0.6),
     shade: mixColors(metal, SHADE_TINTS[tier], 0.5),
-    enamel: mixColors(MEDAL_PALETTE.background, ENAMEL_HUES[code], 0.24),
   };
+}
+
+export function getMedalColors(code: BadgeCode, tier: BadgeTier): MedalColors {
+  return { ...getMetalColors(tier), enamel: mixColors(MEDAL_PALETTE.background, ENAMEL_HUES[code], 0.24) };
 }
 
 export function getLockedMedalColors({ surface, onSurfaceVariant }: Palette): MedalColors {
