@@ -4,6 +4,7 @@ const ADAPTER_LIBRARIES = [
   "@react-native-community/datetimepicker",
   "@react-native-community/netinfo",
   "@react-native-firebase/*",
+  "expo-audio",
   "expo-file-system",
   "expo-haptics",
   "expo-image-picker",

@@ -20,8 +20,11 @@ export default defineConfig(
       "no-nested-ternary": "error",
       "@typescript-eslint/consistent-type-imports": ["error", { disallowTypeAnnotations: false }],
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
-      // These modules throw when evaluated at import time on one of the platforms.
-      "@typescript-eslint/no-require-imports": ["error", { allow: ["^h3-js$", "createPhoneServices$"] }],
+      // Two modules throw when evaluated at import time on one of the platforms. Metro loads assets with require.
+      "@typescript-eslint/no-require-imports": [
+        "error",
+        { allow: ["^h3-js$", "createPhoneServices$", "\\.wav$"] },
+      ],
     },
   },
   {

@@ -40,6 +40,8 @@ const PERMISSION_PLUGINS: Plugins = [
       microphonePermission: false,
     },
   ],
+  // The defaults add microphone permissions and a media service. infoPlist declares the background mode.
+  ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
   [
     "react-native-nfc-manager",
     // App Store validation refuses the NDEF entitlement. TAG covers writing.
@@ -106,6 +108,8 @@ const config: ExpoConfig = {
     infoPlist: {
       // "Save Image" in the share sheet requires it.
       NSPhotoLibraryAddUsageDescription: "Kickwatt saves the image of your ride to your photos.",
+      // For the ride's tones. expo-location adds its own mode.
+      UIBackgroundModes: ["audio"],
     },
     config: { usesNonExemptEncryption: false },
   },

@@ -53,6 +53,13 @@ export class FakePushService implements PushService {
     this.store.setState(({ reminders }) => ({ reminders: reminders.filter(({ id }) => id !== reminderId) }));
   }
 
+  /** A reminder counts as displayed from its time on. */
+  async dismissReminder(reminderId: string) {
+    this.store.setState(({ reminders }) => ({
+      reminders: reminders.filter(({ id, fireAtMs }) => id !== reminderId || fireAtMs > Date.now()),
+    }));
+  }
+
   async cancelAllReminders() {
     this.store.setState({ reminders: [] });
   }

@@ -5,12 +5,14 @@ import { FakeDatePicker } from "./FakeDatePicker";
 import { FakeHaptics } from "./FakeHaptics";
 import { FakeLinkService } from "./FakeLinkService";
 import { FakeLocationService } from "./FakeLocationService";
+import { FakeLockScreen } from "./FakeLockScreen";
 import { FakeMotionService } from "./FakeMotionService";
 import { FakeNetworkService } from "./FakeNetworkService";
 import { FakeBilling } from "./FakeBilling";
 import { FakeSharingService } from "./FakeSharingService";
 import { FakePhotoService } from "./FakePhotoService";
 import { FakeNfcService } from "./FakeNfcService";
+import { FakeTonePlayer } from "./FakeTonePlayer";
 import { FakeWidgetService } from "./FakeWidgetService";
 import { FakePushService } from "./FakePushService";
 
@@ -22,6 +24,8 @@ export function createFakes() {
     location: new FakeLocationService(),
     motion: new FakeMotionService(),
     haptics: new FakeHaptics(),
+    tones: new FakeTonePlayer(),
+    lockScreen: new FakeLockScreen(),
     push: new FakePushService(),
     crashReporter: new FakeCrashReporter(),
     billing: new FakeBilling(),

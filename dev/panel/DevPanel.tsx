@@ -3,6 +3,7 @@ import type { DevTools } from "../entry/DevTools";
 import { PanelSection, PanelText } from "./controls";
 import { DeviceSection } from "./sections/DeviceSection";
 import { EntryPointSection } from "./sections/EntryPointSection";
+import { LockScreenSection } from "./sections/LockScreenSection";
 import { LoginSection } from "./sections/LoginSection";
 import { MailboxSection } from "./sections/MailboxSection";
 import { NotificationSection } from "./sections/NotificationSection";
@@ -16,6 +17,7 @@ const SECTIONS = [
   LoginSection,
   MailboxSection,
   SimulatorSection,
+  LockScreenSection,
   DeviceSection,
   NotificationSection,
   FriendSection,

@@ -51,6 +51,7 @@ jest.mock("expo-notifications", () => ({
   addNotificationReceivedListener: () => ({ remove: jest.fn() }),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: false }),
   scheduleNotificationAsync: jest.fn(),
@@ -60,7 +61,11 @@ jest.mock("expo-notifications", () => ({
 jest.mock("expo-sensors", () => ({
   Accelerometer: { setUpdateInterval: jest.fn(), addListener: () => ({ remove: jest.fn() }) },
 }));
-jest.mock("expo-widgets", () => ({ createWidget: () => ({ updateTimeline: jest.fn() }) }));
+jest.mock("expo-widgets", () => ({
+  createWidget: () => ({ updateTimeline: jest.fn() }),
+  createLiveActivity: () => ({ getInstances: () => [], start: jest.fn() }),
+}));
+jest.mock("expo-audio", () => ({}));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: async () => true }));
 jest.mock("expo-secure-store", () => {

@@ -1,41 +1,17 @@
-import type { Settings } from "@kickwatt/client/src/services/settings/settings";
 import { HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
-import { AccessibilityInfo, AppState } from "react-native";
+import { AccessibilityInfo } from "react-native";
+import { listSavedRides, restartServices, skipHour, startHeadlessRide } from "./support/headlessRide";
 import { advanceTime } from "./support/interactions";
-import { simulateDowntime } from "./support/rideControls";
-import { TestPhone } from "./support/TestPhone";
+import type { TestPhone } from "./support/TestPhone";
 
 /** 40 fixes, which span 195 m at the start of a ride. */
 const RIDING = { seconds: 40, speedKmh: 18 };
 const STOP = { seconds: 20, speedKmh: 0 };
 
-/** Starts a ride as with the screen off: the services run and no component is mounted. */
-async function startHeadlessRide(settings: Partial<Settings> = {}) {
-  AppState.currentState = "background";
-  const phone = new TestPhone();
-  phone.fakes.network.store.setState({ isOnline: false });
-  await phone.createSignedInRider();
-  await phone.startServices();
-  await phone.rider.settingsStore.setState(settings);
-  await phone.services.recorder.startRide(phone.rider.profileId, "scooter");
-  return phone;
-}
-
-async function restartServices(phone: TestPhone, downtimeMs = 0) {
-  simulateDowntime(phone, downtimeMs);
-  await phone.startServices();
-}
-
-/** Runs only the timers of the 10 s after the hour. */
-async function skipHour() {
-  jest.setSystemTime(Date.now() + HOUR_MS);
-  await advanceTime(10_000);
-}
-
 const getRecorderState = (phone: TestPhone) => phone.services.recorder.store.getState();
-const listSavedRides = (phone: TestPhone) =>
-  phone.services.localRides.listRecentRides(phone.rider.profileId, 0);
-const listReminders = (phone: TestPhone) => phone.fakes.push.store.getState().reminders;
+/** Without the reminder that every running ride keeps scheduled. */
+const listReminders = (phone: TestPhone) =>
+  phone.fakes.push.store.getState().reminders.filter(({ title }) => title !== "Recording stopped");
 const isTracking = (phone: TestPhone) => phone.fakes.location.store.getState().isTracking;
 
 describe("a running ride", () => {
@@ -206,6 +182,15 @@ describe("a forgotten ride", () => {
     ]);
     expect(isTracking(phone)).toBe(false);
     expect(listReminders(phone)).toMatchObject([{ title: "Your ride finished itself" }]);
+  });
+
+  test("is not notified again at the next launch", async () => {
+    const phone = await startHeadlessRide();
+    await phone.rideLegs(RIDING);
+    await skipHour();
+    await phone.fakes.push.cancelAllReminders();
+    await restartServices(phone);
+    expect(listReminders(phone)).toEqual([]);
   });
 
   test("a moving ride does not finish when the clock is set 2 hours forward", async () => {

@@ -24,6 +24,10 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
     expect(sourcePaths).toContain("/client/src/adapters/expoLocationService.ts");
   });
 
+  test("comes with the four tones", () => {
+    expect(fileMetadata[platform].assets.filter(({ ext }) => ext === "wav")).toHaveLength(4);
+  });
+
   test("holds the routes", () => {
     expect(sourcePaths).toContain("/client/app/(rider)/ride.tsx");
   });

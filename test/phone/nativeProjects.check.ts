@@ -56,7 +56,20 @@ describe("a build without keys", () => {
       .readFile(INFO_PLIST)
       .match(/UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/);
 
-    expect(modes.match(/(?<=<string>)[\w-]+/g).sort()).toEqual(["location"]);
+    expect(modes.match(/(?<=<string>)[\w-]+/g).sort()).toEqual(["audio", "location"]);
+  });
+
+  test("requests no microphone access", () => {
+    expect(listMergedPermissions(plainBuild.readFile(MANIFEST))).not.toContain("RECORD_AUDIO");
+    expect(plainBuild.readFile(INFO_PLIST)).not.toContain("NSMicrophoneUsageDescription");
+  });
+
+  test("declares no audio service on Android", () => {
+    expect(plainBuild.readFile(MANIFEST)).not.toContain("expo.modules.audio.service");
+  });
+
+  test("supports Live Activities", () => {
+    expect(plainBuild.readFile(INFO_PLIST)).toMatch(/<key>NSSupportsLiveActivities<\/key>\s*<true\/>/);
   });
 
   // expo-dev-client adds NSLocalNetwork, and removes it from release builds.

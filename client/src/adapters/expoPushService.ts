@@ -79,6 +79,8 @@ export function createExpoPushService(): PushService {
     schedule: (reminder) => mutex.runExclusive(() => scheduleReminder(reminder)),
     cancelReminder: (reminderId) =>
       mutex.runExclusive(() => Notifications.cancelScheduledNotificationAsync(reminderId)),
+    dismissReminder: (reminderId) =>
+      mutex.runExclusive(() => Notifications.dismissNotificationAsync(reminderId)),
     cancelAllReminders: () => mutex.runExclusive(removeAllNotifications),
 
     async requestPermission() {

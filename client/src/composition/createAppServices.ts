@@ -53,7 +53,9 @@ export function createAppServices(device: DeviceServices): AppServices {
   });
 
   session.store.subscribe(({ status }) => {
-    if (status === "signedOut") clearWidget(device.widgets).catch(crashReporter.reportError);
+    if (status !== "signedOut") return;
+    clearWidget(device.widgets).catch(crashReporter.reportError);
+    device.lockScreen.removeRide().catch(crashReporter.reportError);
   });
 
   void recorder

@@ -2,7 +2,9 @@ import { APP_ID } from "@kickwatt/core/links/startLink";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { z } from "zod";
+import { createAndroidLockScreen } from "../../widgets/androidLockScreen";
 import { createAndroidWidgetService } from "../../widgets/androidWidget";
+import { createIosLockScreen } from "../../widgets/iosLockScreen";
 import { createIosWidgetService } from "../../widgets/iosWidget";
 import { createAxiosHttpClient } from "../adapters/axiosHttpClient";
 import { createCrashlyticsReporter } from "../adapters/crashlyticsReporter";
@@ -11,6 +13,7 @@ import { expoLocationService } from "../adapters/expoLocationService";
 import { expoMotionService } from "../adapters/expoMotionService";
 import { createExpoPushService } from "../adapters/expoPushService";
 import { openExpoDatabase } from "../adapters/expoSqliteDatabase";
+import { createExpoTonePlayer } from "../adapters/expoTonePlayer";
 import { GoogleMapView } from "../adapters/GoogleMapView";
 import { NativeDatePicker } from "../adapters/NativeDatePicker";
 import { createNetInfoNetworkService } from "../adapters/netInfoNetworkService";
@@ -49,6 +52,8 @@ export function createDeviceServices({ serverUrl, hasMapsKey }: DeviceConfig): D
     location: expoLocationService,
     motion: expoMotionService,
     haptics: expoHaptics,
+    tones: createExpoTonePlayer(),
+    lockScreen: Platform.OS === "android" ? createAndroidLockScreen() : createIosLockScreen(),
     push: createExpoPushService(),
     billing: unavailableBilling,
     sharing: expoSharingService,

@@ -8,7 +8,9 @@ import type { RiderSession } from "../features/auth/SessionManager";
 import { riderKeys } from "../features/follows/api/riders";
 import { DocumentRepository } from "../features/garage/documents/DocumentRepository";
 import { startDocumentCleanup } from "../features/garage/startDocumentCleanup";
-import { RideAlerts } from "../features/recording/RideAlerts";
+import { RideAlerts } from "../features/recording/alerts/RideAlerts";
+import { startLockScreenUpdates } from "../features/recording/alerts/startLockScreenUpdates";
+import { startRecordingWatchdog } from "../features/recording/alerts/startRecordingWatchdog";
 import type { RideRecorder } from "../features/recording/RideRecorder";
 import { createUploadListener } from "../features/rides/createUploadListener";
 import { startRideReconciliation } from "../features/rides/startRideReconciliation";
@@ -20,7 +22,7 @@ import { getProfileStorageKey, loadProfileStore } from "../storage/profileStorag
 import { ResponseCache } from "../storage/ResponseCache";
 
 export async function createRiderSession(
-  { database, localRides, haptics, photos, push, getNowMs, crashReporter }: SharedServices,
+  { database, localRides, haptics, tones, lockScreen, photos, push, getNowMs, crashReporter }: SharedServices,
   recorder: RideRecorder,
   api: ApiClient,
   profile: Profile,
@@ -43,21 +45,15 @@ export async function createRiderSession(
     crashReporter,
     affectedQueryKeys,
   });
-  const rideAlerts = new RideAlerts({
-    recorder,
-    haptics,
-    push,
-    getNowMs,
-    crashReporter,
-    profileId,
-    profileStore,
-    settingsStore,
-  });
+  const alertDependencies = { recorder, getNowMs, crashReporter, profileId, profileStore, settingsStore };
+  const rideAlerts = new RideAlerts({ ...alertDependencies, haptics, tones, push });
 
   const stopFunctions = [
     () => uploadQueue.stopQueue(),
     () => voltQueue.stopQueue(),
     () => rideAlerts.stopAlerts(),
+    startRecordingWatchdog({ ...alertDependencies, push }),
+    startLockScreenUpdates({ ...alertDependencies, lockScreen }),
     recorder.store.subscribe(({ ride }, previous) => {
       if (ride || !previous.ride) return;
       listener.onLocalRidesChanged();

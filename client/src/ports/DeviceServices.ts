@@ -5,6 +5,7 @@ import type { Haptics } from "./Haptics";
 import type { HttpClient } from "./HttpClient";
 import type { LinkService } from "./LinkService";
 import type { LocationService } from "./LocationService";
+import type { LockScreen } from "./LockScreen";
 import type { MapViewProps } from "./MapView";
 import type { MotionService } from "./MotionService";
 import type { NetworkService } from "./NetworkService";
@@ -15,6 +16,7 @@ import type { Billing } from "./Billing";
 import type { SharingService } from "./SharingService";
 import type { PhotoService } from "./PhotoService";
 import type { SqliteDatabase } from "./SqliteDatabase";
+import type { TonePlayer } from "./TonePlayer";
 import type { WidgetService } from "./WidgetService";
 
 /** Everything that an entry point hands to the app. */
@@ -32,6 +34,8 @@ export interface DeviceServices {
   location: LocationService;
   motion: MotionService;
   haptics: Haptics;
+  tones: TonePlayer;
+  lockScreen: LockScreen;
   push: PushService;
   crashReporter: CrashReporter;
   billing: Billing;

@@ -28,6 +28,8 @@ export interface PushService {
   onMessage(handler: (message: PushMessage) => void): () => void;
   schedule(reminder: LocalReminder): Promise<void>;
   cancelReminder(reminderId: string): Promise<void>;
+  /** Removes a reminder that is already displayed. */
+  dismissReminder(reminderId: string): Promise<void>;
   /** Removes every scheduled and every displayed reminder. */
   cancelAllReminders(): Promise<void>;
 }

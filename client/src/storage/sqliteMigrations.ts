@@ -48,4 +48,13 @@ export const SQLITE_MIGRATIONS = [
   `ALTER TABLE rides ADD COLUMN excluded_ranges TEXT NOT NULL DEFAULT '[]';
    ALTER TABLE rides ADD COLUMN title TEXT;
    ALTER TABLE rides ADD COLUMN is_hidden_from_others INTEGER NOT NULL DEFAULT 0;`,
+
+  `ALTER TABLE rides ADD COLUMN scooter_max_speed_kmh REAL;
+   ALTER TABLE rides ADD COLUMN riding_confirmed_at_ms TEXT NOT NULL DEFAULT '[]';
+
+   CREATE TABLE auto_finish_notices (
+     profile_id TEXT PRIMARY KEY,
+     ride_id TEXT REFERENCES rides ON DELETE CASCADE,
+     reason TEXT NOT NULL
+   );`,
 ];

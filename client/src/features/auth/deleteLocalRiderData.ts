@@ -9,6 +9,7 @@ export async function deleteLocalRiderData(
 ): Promise<void> {
   await deleteProfileStorage(profileId);
   await database.runStatement("DELETE FROM rides WHERE profile_id = ?", [profileId]);
+  await database.runStatement("DELETE FROM auto_finish_notices WHERE profile_id = ?", [profileId]);
   await database.runStatement("DELETE FROM cached_responses WHERE profile_id = ?", [profileId]);
   const documents = new DocumentRepository({ database, photos }, profileId);
   for (const document of await documents.listDocuments()) await documents.deleteDocument(document);

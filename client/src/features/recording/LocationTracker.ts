@@ -1,11 +1,11 @@
 import { t } from "i18next";
 import type { CrashReporter } from "../../ports/CrashReporter";
 import type { LocationService } from "../../ports/LocationService";
-import type { RecordingFault } from "./core/liveRide";
+import type { LocationFault } from "./core/recorderState";
 
 /** Keeps the location task running between Start and Finish, through a loss of access. */
 export class LocationTracker {
-  fault: RecordingFault | null = null;
+  fault: LocationFault | null = null;
   private isRequested = false;
 
   constructor(

@@ -16,6 +16,7 @@ export interface SessionDependencies extends Pick<DeviceServices, "getNowMs" | "
 export class RecordingSession {
   ride: ActiveRide;
   isStorageFailing = false;
+  lastDeliveryAtMs: number;
   readonly motionSampler = new MotionSampler();
   private unsavedPoints: RidePoint[] = [];
   private savedRowJson: string;
@@ -27,12 +28,15 @@ export class RecordingSession {
   ) {
     this.ride = new ActiveRide(row, storedPoints);
     this.savedRowJson = JSON.stringify(row);
+    this.lastDeliveryAtMs = dependencies.getNowMs();
   }
 
   /** Returns the reason if the fixes show that the ride is over. */
   async recordFixes(fixes: LocationFix[]): Promise<AutoFinishReason | null> {
     const validFixes = fixes.flatMap((fix) => this.parseFix(fix) ?? []);
-    const { points, finishReason } = this.ride.addFixes(validFixes, this.dependencies.getNowMs());
+    const nowMs = this.dependencies.getNowMs();
+    if (validFixes.length > 0) this.lastDeliveryAtMs = nowMs;
+    const { points, finishReason } = this.ride.addFixes(validFixes, nowMs);
     for (const point of points) this.unsavedPoints.push(point);
     await this.saveProgress();
     return finishReason;
@@ -41,6 +45,13 @@ export class RecordingSession {
   addDisplayFix(fix: LocationFix): void {
     const validFix = this.parseFix(fix);
     if (validFix) this.ride.addDisplayFix(validFix, this.dependencies.getNowMs());
+  }
+
+  setManuallyPaused(isPaused: boolean): Promise<void> {
+    const nowMs = this.dependencies.getNowMs();
+    this.lastDeliveryAtMs = nowMs;
+    this.ride.setManuallyPaused(isPaused, nowMs);
+    return this.saveProgress();
   }
 
   /** Never rejects: isStorageFailing tells the outcome. */

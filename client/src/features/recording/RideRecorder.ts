@@ -5,7 +5,8 @@ import { createStore } from "zustand";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
 import type { RunningRide } from "../../services/localRides/localRide";
-import type { AutoFinishReason, RecorderState } from "./core/liveRide";
+import type { AutoFinishReason } from "./core/liveRide";
+import type { RecorderState } from "./core/recorderState";
 import { LocationTracker } from "./LocationTracker";
 import { RecordingSession, type SessionDependencies } from "./RecordingSession";
 
@@ -16,7 +17,12 @@ type RecorderDependencies = SessionDependencies & Pick<DeviceServices, "location
 
 /** Records one ride at a time, with no component mounted. */
 export class RideRecorder {
-  readonly store = createStore<RecorderState>(() => ({ ride: null, fault: null, autoFinishedRide: null }));
+  readonly store = createStore<RecorderState>(() => ({
+    ride: null,
+    fault: null,
+    lastDeliveryAtMs: null,
+    autoFinishNotice: null,
+  }));
   private readonly tracker: LocationTracker;
   private session: RecordingSession | null = null;
   private stopSampling: (() => void) | null = null;
@@ -37,6 +43,8 @@ export class RideRecorder {
   restoreRide(): Promise<void> {
     const { runningRides, getNowMs } = this.dependencies;
     return this.runExclusively(async () => {
+      const notice = await runningRides.findAutoFinishNotice();
+      this.store.setState({ autoFinishNotice: notice && { ...notice, isRestored: true } });
       const row = await runningRides.findRunningRide();
       if (!row) return this.tracker.stopTracking();
       const session = this.openSession(row, await runningRides.listPoints(row.id));
@@ -47,7 +55,7 @@ export class RideRecorder {
   }
 
   /** Does nothing while a ride is running. */
-  startRide(profileId: string, scooterId: string): Promise<void> {
+  startRide(profileId: string, scooterId: string, scooterMaxSpeedKmh: number | null = null): Promise<void> {
     const { runningRides, getNowMs } = this.dependencies;
     return this.runExclusively(async () => {
       if (this.session) return;
@@ -61,18 +69,17 @@ export class RideRecorder {
         fixOffsetMs: 0,
         clockOffsetMs: 0,
         manualPauses: [],
+        scooterMaxSpeedKmh,
+        ridingConfirmedAtMs: [],
       };
       await runningRides.insertRunningRide(row);
-      this.dismissAutoFinishedRide();
+      this.dismissAutoFinishNotice();
       this.openSession(row, []);
     });
   }
 
   setManuallyPaused(isPaused: boolean): Promise<void> {
-    return this.runExclusively(async () => {
-      this.session?.ride.setManuallyPaused(isPaused, this.dependencies.getNowMs());
-      await this.session?.saveProgress();
-    });
+    return this.runExclusively(async () => this.session?.setManuallyPaused(isPaused));
   }
 
   /** Saves the ride as pending, which is where the upload queue finds it. Returns its id, or null if none was running. */
@@ -111,8 +118,10 @@ export class RideRecorder {
     this.publishSnapshot();
   }
 
-  dismissAutoFinishedRide(): void {
-    this.store.setState({ autoFinishedRide: null });
+  dismissAutoFinishNotice(): void {
+    const { runningRides, crashReporter } = this.dependencies;
+    this.store.setState({ autoFinishNotice: null });
+    runningRides.deleteAutoFinishNotice().catch(crashReporter.reportError);
   }
 
   private recordFixes(fixes: LocationFix[]): Promise<void> {
@@ -146,7 +155,9 @@ export class RideRecorder {
     const { id, profileId } = session.ride.getRow();
     await session.saveFinishedRide("lastMovement");
     await this.closeSession();
-    this.store.setState({ ride: null, fault: null, autoFinishedRide: { id, profileId, reason } });
+    const notice = { profileId, rideId: id, reason };
+    this.store.setState({ autoFinishNotice: { ...notice, isRestored: false } });
+    await this.dependencies.runningRides.insertAutoFinishNotice(notice);
   }
 
   /** Fix handlers can overlap with each other and with the rider's taps. The store shows each operation's outcome. */
@@ -184,6 +195,7 @@ export class RideRecorder {
     this.store.setState({
       ride: session?.createSnapshot() ?? null,
       fault: tracker.fault ?? (session?.isStorageFailing ? "storage" : null),
+      lastDeliveryAtMs: session?.lastDeliveryAtMs ?? null,
     });
   }
 }

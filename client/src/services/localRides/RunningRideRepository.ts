@@ -2,8 +2,8 @@ import type { RideResult } from "@kickwatt/core/ride/types";
 import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { z } from "zod";
-import type { LocalDatabase } from "../../storage/LocalDatabase";
-import type { RideSummary, RunningRide } from "./localRide";
+import { createJsonColumnSchema, type LocalDatabase } from "../../storage/LocalDatabase";
+import { AUTO_FINISH_REASONS, type AutoFinishNotice, type RideSummary, type RunningRide } from "./localRide";
 import { manualPausesColumnSchema, selectRidePoints } from "./rideRows";
 
 /** Keeps one INSERT under SQLite's limit of bound values. */
@@ -17,21 +17,33 @@ const runningRideRowSchema = z.object({
   fixOffsetMs: z.number(),
   clockOffsetMs: z.number(),
   manualPauses: manualPausesColumnSchema,
+  scooterMaxSpeedKmh: z.number().nullable(),
+  ridingConfirmedAtMs: createJsonColumnSchema(z.array(z.number())),
+});
+
+const noticeRowSchema = z.object({
+  profileId: z.string(),
+  rideId: z.string().nullable(),
+  reason: z.enum(AUTO_FINISH_REASONS),
 });
 
 const SELECT_RUNNING_RIDE = `
   SELECT id, profile_id AS profileId, scooter_id AS scooterId, started_at_ms AS startedAtMs,
-    fix_offset_ms AS fixOffsetMs, clock_offset_ms AS clockOffsetMs, manual_pauses AS manualPauses
+    fix_offset_ms AS fixOffsetMs, clock_offset_ms AS clockOffsetMs, manual_pauses AS manualPauses,
+    scooter_max_speed_kmh AS scooterMaxSpeedKmh, riding_confirmed_at_ms AS ridingConfirmedAtMs
   FROM rides WHERE status = 'recording'`;
 
 /** The ride between Start and Finish, with its raw points. LocalRideRepository reads it once it is finished. */
 export class RunningRideRepository {
   constructor(private readonly database: LocalDatabase) {}
 
-  insertRunningRide({ id, profileId, scooterId, startedAtMs }: RunningRide): Promise<void> {
-    const sql =
-      "INSERT INTO rides (id, profile_id, scooter_id, started_at_ms, status) VALUES (?, ?, ?, ?, 'recording')";
-    return this.database.runStatement(sql, [id, profileId, scooterId, startedAtMs]);
+  insertRunningRide(ride: RunningRide): Promise<void> {
+    const { id, profileId, scooterId, startedAtMs, scooterMaxSpeedKmh = null } = ride;
+    return this.database.runStatement(
+      `INSERT INTO rides (id, profile_id, scooter_id, started_at_ms, scooter_max_speed_kmh, status)
+       VALUES (?, ?, ?, ?, ?, 'recording')`,
+      [id, profileId, scooterId, startedAtMs, scooterMaxSpeedKmh],
+    );
   }
 
   async findRunningRide(): Promise<RunningRide | null> {
@@ -39,9 +51,21 @@ export class RunningRideRepository {
     return ride ?? null;
   }
 
-  updateRunningRide({ id, manualPauses, fixOffsetMs, clockOffsetMs }: RunningRide): Promise<void> {
-    const sql = "UPDATE rides SET manual_pauses = ?, fix_offset_ms = ?, clock_offset_ms = ? WHERE id = ?";
-    return this.database.runStatement(sql, [JSON.stringify(manualPauses), fixOffsetMs, clockOffsetMs, id]);
+  updateRunningRide(ride: RunningRide): Promise<void> {
+    return this.database.runStatement(
+      `UPDATE rides SET manual_pauses = ?, fix_offset_ms = ?, clock_offset_ms = ?, scooter_id = ?,
+         scooter_max_speed_kmh = ?, riding_confirmed_at_ms = ?
+       WHERE id = ?`,
+      [
+        JSON.stringify(ride.manualPauses),
+        ride.fixOffsetMs,
+        ride.clockOffsetMs,
+        ride.scooterId,
+        ride.scooterMaxSpeedKmh,
+        JSON.stringify(ride.ridingConfirmedAtMs),
+        ride.id,
+      ],
+    );
   }
 
   async insertPoints(rideId: string, points: RidePoint[]): Promise<void> {
@@ -101,5 +125,21 @@ export class RunningRideRepository {
   /** Cascades to the ride's points. */
   deleteRunningRide(): Promise<void> {
     return this.database.runStatement("DELETE FROM rides WHERE status = 'recording'", []);
+  }
+
+  insertAutoFinishNotice({ profileId, rideId, reason }: AutoFinishNotice): Promise<void> {
+    const sql = "INSERT OR REPLACE INTO auto_finish_notices (profile_id, ride_id, reason) VALUES (?, ?, ?)";
+    return this.database.runStatement(sql, [profileId, rideId, reason]);
+  }
+
+  /** There is at most one, because starting a ride deletes it. */
+  async findAutoFinishNotice(): Promise<AutoFinishNotice | null> {
+    const sql = "SELECT profile_id AS profileId, ride_id AS rideId, reason FROM auto_finish_notices";
+    const [notice] = await this.database.queryRows(noticeRowSchema, sql, []);
+    return notice ?? null;
+  }
+
+  deleteAutoFinishNotice(): Promise<void> {
+    return this.database.runStatement("DELETE FROM auto_finish_notices", []);
   }
 }

@@ -18,6 +18,20 @@ export interface RunningRide extends ClockOffsets {
   scooterId: string;
   startedAtMs: number;
   manualPauses: ManualPause[];
+  /** Sets the limit above which movement is transit. Null when it is unknown: nothing is transit then. */
+  scooterMaxSpeedKmh: number | null;
+  /** The ride times at which the rider answered "I'm riding". */
+  ridingConfirmedAtMs: number[];
+}
+
+export const AUTO_FINISH_REASONS = ["paused", "noFixes", "limit"] as const;
+
+/** Tells the rider that a ride finished itself. */
+export interface AutoFinishNotice {
+  profileId: string;
+  /** Null when the ride had no movement and was discarded. */
+  rideId: string | null;
+  reason: (typeof AUTO_FINISH_REASONS)[number];
 }
 
 export const UPLOAD_STATUSES = ["pending", "verified", "rejected"] as const;

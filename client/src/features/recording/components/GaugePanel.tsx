@@ -9,7 +9,7 @@ import { HexagonIcon } from "../../../components/HexagonIcon";
 import { Notice } from "../../../components/Notice";
 import { showErrorToast } from "../../../components/showToast";
 import { useServices } from "../../../services/useServices";
-import type { RecordingFault } from "../core/liveRide";
+import type { RecordingFault } from "../core/recorderState";
 import { useRecordingFault } from "../hooks/useLiveRide";
 import { RideIconButton } from "./RideIconButton";
 import { RideStateChip } from "./RideStateChip";

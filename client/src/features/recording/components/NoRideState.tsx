@@ -3,7 +3,8 @@ import Flag from "lucide-react-native/icons/flag";
 import Gauge from "lucide-react-native/icons/gauge";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/EmptyState";
-import { useAutoFinishedRide } from "../hooks/useLiveRide";
+import { getAutoFinishTexts } from "../core/autoFinishTexts";
+import { useAutoFinishNotice } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
 import { useStartRideAction } from "../hooks/useStartRideAction";
 
@@ -11,27 +12,26 @@ import { useStartRideAction } from "../hooks/useStartRideAction";
 export function NoRideState() {
   const { t } = useTranslation("recording");
   const recorder = useRecorder();
-  const finishedRide = useAutoFinishedRide();
-  const startAction = useStartRideAction();
-
-  function openReport(rideId: string) {
-    router.replace(`/rides/${rideId}`);
-    recorder.dismissAutoFinishedRide();
+  const notice = useAutoFinishNotice();
+  const startAction = { ...useStartRideAction(), label: t("noRide.start") };
+  if (!notice) {
+    return (
+      <EmptyState icon={Gauge} title={t("noRide.title")} message={t("noRide.message")} action={startAction} />
+    );
   }
 
-  return finishedRide ? (
+  const viewAction = {
+    label: t("autoFinished.viewRide"),
+    onPress: () => {
+      router.replace(`/rides/${notice.rideId}`);
+      recorder.dismissAutoFinishNotice();
+    },
+  };
+  return (
     <EmptyState
       icon={Flag}
-      title={t("autoFinished.title")}
-      message={t(`autoFinished.${finishedRide.reason}`)}
-      action={{ label: t("autoFinished.viewRide"), onPress: () => openReport(finishedRide.id) }}
-    />
-  ) : (
-    <EmptyState
-      icon={Gauge}
-      title={t("noRide.title")}
-      message={t("noRide.message")}
-      action={{ ...startAction, label: t("noRide.start") }}
+      {...getAutoFinishTexts(t, notice)}
+      action={notice.rideId ? viewAction : startAction}
     />
   );
 }

@@ -12,31 +12,33 @@ import { formatDuration } from "../../../format/quantities";
 import { useFormatters } from "../../../services/useFormatters";
 import { TOUCH_TARGETS } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
-import { useAutoFinishedRide, useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
+import { getAutoFinishTexts } from "../core/autoFinishTexts";
+import { useAutoFinishNotice, useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
 import { RideStateChip } from "./RideStateChip";
 
 function AutoFinishedBar() {
   const { t } = useTranslation("recording");
   const recorder = useRecorder();
-  const ride = useAutoFinishedRide();
-  if (!ride) return null;
+  const notice = useAutoFinishNotice();
+  if (!notice) return null;
+  const { title, message } = getAutoFinishTexts(t, notice);
 
   return (
     <View className="border-b border-outline py-1 pl-4 pr-1">
       <ListRow
         leading={<HexagonIcon icon={Flag} size={40} />}
-        title={t("autoFinished.title")}
-        subtitle={t(`autoFinished.${ride.reason}`)}
+        title={title}
+        subtitle={message}
         onPress={() => {
-          router.push(`/rides/${ride.id}`);
-          recorder.dismissAutoFinishedRide();
+          if (notice.rideId) router.push(`/rides/${notice.rideId}`);
+          recorder.dismissAutoFinishNotice();
         }}
         trailing={
           <IconButton
             icon={X}
             accessibilityLabel={t("close", { ns: "common" })}
-            onPress={() => recorder.dismissAutoFinishedRide()}
+            onPress={() => recorder.dismissAutoFinishNotice()}
           />
         }
       />

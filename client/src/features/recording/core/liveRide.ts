@@ -2,12 +2,9 @@ import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import type { TrackSection } from "@kickwatt/core/ride/types";
 import type { RideMetrics, Split } from "@kickwatt/core/schemas/ride";
 import type { Units } from "@kickwatt/core/units/conversions";
-import type { LocationAccess } from "../../../ports/LocationService";
 
 export type RideState = "recording" | "autoPaused" | "manualPause";
 export type GpsState = "searching" | "good" | "weak" | "none";
-/** What keeps the running ride from being measured or saved until the rider acts. */
-export type RecordingFault = Exclude<LocationAccess, "granted" | "undetermined"> | "storage";
 export type AutoFinishReason = "paused" | "noFixes" | "limit";
 
 /** The bus, train or car that the rider seems to be in. */
@@ -43,17 +40,4 @@ export interface LiveRide extends RideMetrics {
   /** The counted route. It is mutated in place, and only appended to while routeRevision stays the same. */
   sections: readonly TrackSection[];
   routeRevision: number;
-}
-
-export interface AutoFinishedRide {
-  id: string;
-  profileId: string;
-  reason: AutoFinishReason;
-}
-
-export interface RecorderState {
-  ride: LiveRide | null;
-  fault: RecordingFault | null;
-  /** The ride that finished itself, until the rider has seen the notice or starts another. */
-  autoFinishedRide: AutoFinishedRide | null;
 }

@@ -1,6 +1,8 @@
 import { useStore } from "zustand";
+import type { AutoFinishNotice } from "../../../services/localRides/localRide";
 import { useRider } from "../../../services/useRider";
-import type { AutoFinishedRide, LiveRide, RecordingFault } from "../core/liveRide";
+import type { LiveRide } from "../core/liveRide";
+import type { RecordingFault } from "../core/recorderState";
 import { useRecorder } from "./useRecorder";
 
 /** Selects one primitive of the running ride, so that a fix renders only what changed. Null when no ride runs. */
@@ -16,9 +18,9 @@ export function useRecordingFault(): RecordingFault | null {
   return useStore(useRecorder().store, ({ fault }) => fault);
 }
 
-/** The signed-in rider's ride that finished itself, until they dismiss the notice. */
-export function useAutoFinishedRide(): AutoFinishedRide | null {
+/** Null unless the notice is about a ride of the signed-in rider. */
+export function useAutoFinishNotice(): AutoFinishNotice | null {
   const { profileId } = useRider();
-  const ride = useStore(useRecorder().store, ({ autoFinishedRide }) => autoFinishedRide);
-  return ride?.profileId === profileId ? ride : null;
+  const notice = useStore(useRecorder().store, ({ autoFinishNotice }) => autoFinishNotice);
+  return notice?.profileId === profileId ? notice : null;
 }

@@ -1,8 +1,10 @@
+import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { showErrorToast } from "../../../components/showToast";
 import { useRider } from "../../../services/useRider";
 import { useServices } from "../../../services/useServices";
+import { scooterKeys } from "../../garage/api/scooters";
 import { useRecorder } from "./useRecorder";
 
 /**
@@ -12,7 +14,7 @@ import { useRecorder } from "./useRecorder";
 export function useStartRide(navigationMethod: "navigate" | "replace" = "navigate") {
   const { location, push, crashReporter } = useServices();
   const recorder = useRecorder();
-  const { profileId } = useRider();
+  const { profileId, queryClient } = useRider();
 
   /** Android's recording notification and the forgotten-ride reminder both need the permission. */
   async function requestNotificationPermission(): Promise<void> {
@@ -24,7 +26,10 @@ export function useStartRide(navigationMethod: "navigate" | "replace" = "navigat
       if (recorder.store.getState().ride) return "/ride";
       if (scooterId === null) return "/add-scooter";
       if ((await location.getAccess()) !== "granted") return `/location-access?scooterId=${scooterId}`;
-      await recorder.startRide(profileId, scooterId);
+      const scooter = queryClient
+        .getQueryData<Scooter[]>(scooterKeys.list)
+        ?.find(({ id }) => id === scooterId);
+      await recorder.startRide(profileId, scooterId, scooter?.maxSpeedKmh);
       requestNotificationPermission().catch(crashReporter.reportError);
       return "/ride";
     },

@@ -29,6 +29,8 @@ export class TestRide {
       fixOffsetMs: 0,
       clockOffsetMs: 0,
       manualPauses: [],
+      scooterMaxSpeedKmh: null,
+      ridingConfirmedAtMs: [],
     });
   }
 

@@ -1,15 +1,16 @@
 import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import { getFixedT } from "i18next";
 import { AccessibilityInfo, AppState } from "react-native";
-import { formatDuration } from "../../format/quantities";
-import { getDeviceLanguage } from "../../i18n/initializeI18n";
-import type { HapticEffect } from "../../ports/Haptics";
-import type { LocalReminder } from "../../ports/PushService";
-import type { RiderServices } from "../../services/useRider";
-import type { SharedServices } from "../../services/useServices";
-import type { AutoFinishedRide, LiveRide, RecorderState, RecordingFault } from "./core/liveRide";
-import { SpeedAlertTrigger } from "./core/speedAlert";
-import type { RideRecorder } from "./RideRecorder";
+import { formatDuration } from "../../../format/quantities";
+import type { DeviceServices } from "../../../ports/DeviceServices";
+import type { HapticEffect } from "../../../ports/Haptics";
+import type { LocalReminder } from "../../../ports/PushService";
+import type { Tone } from "../../../ports/TonePlayer";
+import { getAutoFinishTexts } from "../core/autoFinishTexts";
+import type { LiveRide } from "../core/liveRide";
+import type { RecorderState, RecordingFault } from "../core/recorderState";
+import { SpeedAlertTrigger } from "../core/speedAlert";
+import { getRiderLanguage, type AlertDependencies } from "./alertDependencies";
 
 const REMINDER_DELAY_MS = 10 * MINUTE_MS;
 /** A phone that is carried indoors loses its fixes without pausing. */
@@ -22,37 +23,34 @@ const REMINDER_IDS = {
   fault: "ride-fault",
 };
 
-type AlertDependencies = Pick<SharedServices, "haptics" | "push" | "getNowMs" | "crashReporter"> &
-  Pick<RiderServices, "profileId" | "settingsStore" | "profileStore"> & { recorder: RideRecorder };
+type RideAlertsDependencies = AlertDependencies & Pick<DeviceServices, "haptics" | "tones" | "push">;
 
-/** Tells a rider who is not looking at the screen what the recorder does: haptics, announcements and notifications. */
+/** Tells a rider who is not looking at the screen what the recorder does: haptics, tones, announcements and notifications. */
 export class RideAlerts {
   private readonly unsubscribeFunctions: (() => void)[];
   private speedAlert = new SpeedAlertTrigger();
   /** Unknown at launch: the platform keeps a reminder through process death. */
   private isReminderScheduled: boolean | null = null;
 
-  constructor(private readonly dependencies: AlertDependencies) {
+  constructor(private readonly dependencies: RideAlertsDependencies) {
     const { recorder, settingsStore } = dependencies;
     this.unsubscribeFunctions = [
       recorder.store.subscribe((state, previous) => this.reportChanges(state, previous)),
       settingsStore.subscribe(() => this.updateReminder()),
     ];
     this.updateReminder();
-    this.reportAutoFinish(recorder.store.getState().autoFinishedRide);
+    this.reportAutoFinish(recorder.store.getState().autoFinishNotice);
   }
 
   stopAlerts(): void {
     for (const unsubscribe of this.unsubscribeFunctions) unsubscribe();
   }
 
-  /** In a headless start no component has applied the language setting. */
   private get t() {
-    const { language } = this.dependencies.settingsStore.getState();
-    return getFixedT(language === "system" ? getDeviceLanguage() : language, "recording");
+    return getFixedT(getRiderLanguage(this.dependencies), "recording");
   }
 
-  private reportChanges({ ride, fault, autoFinishedRide }: RecorderState, previous: RecorderState): void {
+  private reportChanges({ ride, fault, autoFinishNotice }: RecorderState, previous: RecorderState): void {
     this.updateReminder();
     if (ride && previous.ride) this.reportProgress(ride, previous.ride);
     else this.speedAlert = new SpeedAlertTrigger();
@@ -62,18 +60,21 @@ export class RideAlerts {
       this.reportResumeSuggestion(isResumeSuggested);
     }
     if (fault !== previous.fault) this.reportFault(fault);
-    if (autoFinishedRide !== previous.autoFinishedRide) this.reportAutoFinish(autoFinishedRide);
+    if (autoFinishNotice !== previous.autoFinishNotice) this.reportAutoFinish(autoFinishNotice);
   }
 
   private reportProgress(ride: LiveRide, previous: LiveRide): void {
     const { units } = this.dependencies.profileStore.getState();
     const { speedAlertKmh } = this.dependencies.settingsStore.getState();
     if (ride.state !== previous.state) {
-      this.playEffect(ride.state === "recording" ? "resume" : "pause");
+      const event = ride.state === "recording" ? "resume" : "pause";
+      this.playEffect(event);
+      this.playTone(event);
       AccessibilityInfo.announceForAccessibility(this.t(`state.${ride.state}`));
     }
     const split = ride.recentSplits[units];
-    if (split && split !== previous.recentSplits[units]) {
+    if (split && split.index !== previous.recentSplits[units]?.index) {
+      this.playTone("split");
       AccessibilityInfo.announceForAccessibility(
         this.t(`split.${units}`, { number: split.index + 1, time: formatDuration(split.seconds) }),
       );
@@ -81,6 +82,7 @@ export class RideAlerts {
     // A paused ride may be on a train.
     if (ride.state !== "manualPause" && this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units)) {
       this.playEffect("alert");
+      this.playTone("alert");
     }
   }
 
@@ -98,14 +100,17 @@ export class RideAlerts {
     } else this.cancelNotification(id);
   }
 
-  private reportAutoFinish(ride: AutoFinishedRide | null): void {
-    if (ride?.profileId !== this.dependencies.profileId || this.isForgottenRideMuted()) return;
-    this.scheduleNotification({
-      id: REMINDER_IDS.autoFinished,
-      title: this.t("autoFinished.title"),
-      body: this.t(`autoFinished.${ride.reason}`),
-      path: `/rides/${ride.id}`,
-    });
+  private reportAutoFinish(notice: RecorderState["autoFinishNotice"]): void {
+    if (
+      notice?.profileId !== this.dependencies.profileId ||
+      notice.isRestored ||
+      this.isForgottenRideMuted()
+    ) {
+      return;
+    }
+    const { title, message } = getAutoFinishTexts(this.t, notice);
+    const path = notice.rideId ? `/rides/${notice.rideId}` : "/";
+    this.scheduleNotification({ id: REMINDER_IDS.autoFinished, title, body: message, path });
   }
 
   /** The platform's scheduler times the reminder, because no JavaScript timer is reliable with the screen off. */
@@ -146,12 +151,18 @@ export class RideAlerts {
     }
   }
 
+  private playTone(tone: Tone): void {
+    const { tones, settingsStore, crashReporter } = this.dependencies;
+    if (settingsStore.getState().areTonesEnabled) tones.playTone(tone).catch(crashReporter.reportError);
+  }
+
   private scheduleNotification(reminder: Omit<LocalReminder, "fireAtMs">, delayMs = 0): void {
     const { push, getNowMs, crashReporter } = this.dependencies;
     push.schedule({ ...reminder, fireAtMs: getNowMs() + delayMs }).catch(crashReporter.reportError);
   }
 
   private cancelNotification(id: string): void {
-    this.dependencies.push.cancelReminder(id).catch(this.dependencies.crashReporter.reportError);
+    const { push, crashReporter } = this.dependencies;
+    Promise.all([push.cancelReminder(id), push.dismissReminder(id)]).catch(crashReporter.reportError);
   }
 }
