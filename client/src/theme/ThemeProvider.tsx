@@ -1,11 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, useMemo, type PropsWithChildren } from "react";
+import { useContext, useEffect, useMemo, type PropsWithChildren } from "react";
 import {
   configureFonts,
   MD3DarkTheme,
   MD3LightTheme,
   PaperProvider,
+  ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from "react-native-paper";
 import { ThemeScope } from "./ThemeScope";
@@ -33,6 +34,20 @@ export function ThemeProvider({ themeName, children }: PropsWithChildren<{ theme
       <StatusBar style={themeName === "light" ? "dark" : "light"} />
       <ThemeScope>
         <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      </ThemeScope>
+    </ThemeNameContext>
+  );
+}
+
+/** Gives children another theme than the app's. A null themeName keeps the app's. */
+export function ThemeOverride({ themeName, children }: PropsWithChildren<{ themeName: ThemeName | null }>) {
+  const appThemeName = useContext(ThemeNameContext);
+  const appliedThemeName = themeName ?? appThemeName;
+  const paperTheme = useMemo(() => createPaperTheme(appliedThemeName), [appliedThemeName]);
+  return (
+    <ThemeNameContext value={appliedThemeName}>
+      <ThemeScope>
+        <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
       </ThemeScope>
     </ThemeNameContext>
   );

@@ -17,6 +17,8 @@ export const DARK_PALETTE = {
   voltTint: "#3f4135",
   /** Text and line icons in the volt tone, on voltTint, a card or the page. */
   voltText: "#facc15",
+  /** Parts that are left out of a ride, and the rider's position. */
+  info: "#38bdf8",
   warning: "#fb923c",
   error: "#f87171",
   silver: "#cbd5e1",
@@ -43,6 +45,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     onVolt: "#1c1917",
     voltTint: "#fde772",
     voltText: "#1c1917",
+    info: "#0369a1",
     warning: "#c2410c",
     error: "#b91c1c",
     silver: "#5d6c83",
@@ -62,6 +65,7 @@ export const PALETTES: Record<ThemeName, Palette> = {
     onVolt: "#000000",
     voltTint: "#262600",
     voltText: "#ffff00",
+    info: "#7dd3fc",
     warning: "#ffb000",
     error: "#ff8a8a",
     silver: "#e5e5e5",
