@@ -1,3 +1,4 @@
+import { isReservedHandle } from "@kickwatt/core/profile/reservedHandles";
 import type {
   CreateProfileRequest,
   HandleAvailability,
@@ -28,6 +29,21 @@ function rethrowAsApiError(error: unknown, { handle, cityId }: UpdateProfileRequ
   throw error;
 }
 
+/** A rider who already has a reserved handle keeps it. */
+async function isReservedForViewer({ pool }: Dependencies, viewer: Viewer, handle: string): Promise<boolean> {
+  return isReservedHandle(handle) && (await findProfile(pool, viewer.id))?.handle !== handle;
+}
+
+async function refuseReservedHandle(
+  dependencies: Dependencies,
+  viewer: Viewer,
+  handle: string,
+): Promise<void> {
+  if (await isReservedForViewer(dependencies, viewer, handle)) {
+    throw new ApiError("handle_taken", `handle: ${handle} is reserved`);
+  }
+}
+
 export async function getOwnProfile({ pool }: Dependencies, viewer: Viewer): Promise<Profile> {
   return requireFound(await findProfile(pool, viewer.id), `profile ${viewer.id}`);
 }
@@ -37,6 +53,7 @@ export async function createProfile(
   viewer: Viewer,
   request: CreateProfileRequest,
 ): Promise<Profile> {
+  await refuseReservedHandle(dependencies, viewer, request.handle);
   await insertProfile(dependencies.pool, viewer.id, request).catch((error) =>
     rethrowAsApiError(error, request),
   );
@@ -48,6 +65,7 @@ export async function updateProfile(
   viewer: Viewer,
   changes: UpdateProfileRequest,
 ): Promise<Profile> {
+  if (changes.handle) await refuseReservedHandle(dependencies, viewer, changes.handle);
   await updateProfileFields(dependencies.pool, viewer.id, changes).catch((error) =>
     rethrowAsApiError(error, changes),
   );
@@ -55,9 +73,10 @@ export async function updateProfile(
 }
 
 export async function checkHandleAvailability(
-  { pool }: Dependencies,
+  dependencies: Dependencies,
   viewer: Viewer,
   handle: string,
 ): Promise<HandleAvailability> {
-  return { isAvailable: !(await isHandleTakenByOther(pool, handle, viewer.id)) };
+  if (await isReservedForViewer(dependencies, viewer, handle)) return { isAvailable: false };
+  return { isAvailable: !(await isHandleTakenByOther(dependencies.pool, handle, viewer.id)) };
 }
