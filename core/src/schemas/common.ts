@@ -10,9 +10,17 @@ export const idParamsSchema = z.object({ id: idSchema });
 export const creationIdSchema = idSchema.optional();
 export const unitsSchema = z.enum(UNITS);
 
+const MAX_TIMESTAMP_MS = Date.UTC(10_000, 0) - 1;
+
+/** ISO 8601, within the limits of PostgreSQL's timestamptz input. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine((timestamp) => Date.parse(timestamp) >= 0, "must not precede 1970");
+  .regex(/(?:Z|[+-](?:0\d|1[0-5]):\d\d)$/, "must have an offset of at most 15:59")
+  .refine((timestamp) => !/\.\d{10}/.test(timestamp), "must have at most 9 fractional digits")
+  .refine((timestamp) => {
+    const timeMs = Date.parse(timestamp);
+    return timeMs >= 0 && timeMs <= MAX_TIMESTAMP_MS;
+  }, "must lie in the years 1970 to 9999");
 
 /** Trimmed user text. PostgreSQL's text type cannot store NUL. */
 export function createTextSchema(maxLength: number) {
