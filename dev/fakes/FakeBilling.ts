@@ -6,6 +6,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { Emitter } from "./Emitter";
 import { encodeFakeReceipt } from "./fakeReceipt";
 
 const MONTHLY: BillingProduct = {
@@ -23,10 +24,12 @@ const ANNUAL: BillingProduct = {
   trialDays: 0,
 };
 
+type Order = Pick<VerifiedPurchase, "productId" | "profileId">;
+
 interface FakeBillingState {
   hasProducts: boolean;
   purchaseOutcome: PurchaseResult["outcome"];
-  pendingProductId: string | null;
+  pendingOrder: Order | null;
   /** The store account's subscription. It outlives a reload, as it does in a real store. */
   subscription: VerifiedPurchase | null;
 }
@@ -34,7 +37,7 @@ interface FakeBillingState {
 const INITIAL_STATE: FakeBillingState = {
   hasProducts: true,
   purchaseOutcome: "purchased",
-  pendingProductId: null,
+  pendingOrder: null,
   subscription: null,
 };
 
@@ -49,11 +52,10 @@ export class FakeBilling implements Billing {
     persist(() => INITIAL_STATE, {
       name: "fakeBilling",
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ subscription }) => ({ subscription }),
+      partialize: ({ pendingOrder, subscription }) => ({ pendingOrder, subscription }),
     }),
   );
-  private listener: ((receipt: string) => void) | null = null;
-  private undeliveredReceipt: string | null = null;
+  private readonly changes = new Emitter<void>();
 
   async getProducts() {
     const { hasProducts, subscription } = this.store.getState();
@@ -61,45 +63,52 @@ export class FakeBilling implements Billing {
     return [subscription ? { ...MONTHLY, trialDays: 0 } : MONTHLY, ANNUAL];
   }
 
-  async purchase(productId: string): Promise<PurchaseResult> {
+  async purchase(productId: string, profileId: string): Promise<PurchaseResult> {
     const outcome = this.store.getState().purchaseOutcome;
-    if (outcome === "purchased") return { outcome, receipt: this.completePurchase(productId) };
-    if (outcome === "pending") this.store.setState({ pendingProductId: productId });
+    if (outcome === "purchased") return { outcome, receipt: this.completeOrder({ productId, profileId }) };
+    if (outcome === "pending") this.store.setState({ pendingOrder: { productId, profileId } });
     return { outcome };
   }
 
-  async restore() {
+  async getLatestReceipt() {
     const { subscription } = this.store.getState();
     return subscription && encodeFakeReceipt(subscription);
   }
 
-  onEntitlementChange(listener: (receipt: string) => void) {
-    this.listener = listener;
-    if (this.undeliveredReceipt) this.reportChange(this.undeliveredReceipt);
-    return () => {
-      this.listener = null;
-    };
+  restore() {
+    return this.getLatestReceipt();
+  }
+
+  onEntitlementChange(listener: () => void) {
+    return this.changes.addListener(listener);
   }
 
   approvePendingPurchase(): void {
-    const { pendingProductId } = this.store.getState();
-    if (pendingProductId) this.reportChange(this.completePurchase(pendingProductId));
+    const { pendingOrder } = this.store.getState();
+    if (!pendingOrder) return;
+    this.completeOrder(pendingOrder);
+    this.changes.emitEvent();
   }
 
-  /** Moves the subscription to state. Without a subscription, it starts a monthly one. */
+  /** Moves the subscription to state. Without a subscription, it starts a monthly one, as if bought outside the app. */
   changeEntitlement(state: EntitlementState): void {
-    this.reportChange(this.issueReceipt(state, this.store.getState().subscription?.productId ?? MONTHLY.id));
+    this.issueReceipt(
+      state,
+      this.store.getState().subscription ?? { productId: MONTHLY.id, profileId: null },
+    );
+    this.changes.emitEvent();
   }
 
-  private completePurchase(productId: string): string {
-    const isTrial = productId === MONTHLY.id && this.store.getState().subscription === null;
-    this.store.setState({ pendingProductId: null });
-    return this.issueReceipt(isTrial ? "trial" : "active", productId);
+  private completeOrder(order: Order): string {
+    const isTrial = order.productId === MONTHLY.id && this.store.getState().subscription === null;
+    this.store.setState({ pendingOrder: null });
+    return this.issueReceipt(isTrial ? "trial" : "active", order);
   }
 
-  private issueReceipt(state: EntitlementState, productId: string): string {
+  private issueReceipt(state: EntitlementState, { productId, profileId }: Order): string {
     const subscription = {
       subscriptionId: this.store.getState().subscription?.subscriptionId ?? randomUUID(),
+      profileId,
       productId,
       state,
       expiresAt: new Date(Date.now() + getRemainingDays(state, productId) * DAY_MS).toISOString(),
@@ -107,10 +116,5 @@ export class FakeBilling implements Billing {
     };
     this.store.setState({ subscription });
     return encodeFakeReceipt(subscription);
-  }
-
-  private reportChange(receipt: string): void {
-    this.undeliveredReceipt = this.listener ? null : receipt;
-    this.listener?.(receipt);
   }
 }

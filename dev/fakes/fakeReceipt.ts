@@ -1,4 +1,4 @@
-import { timestampSchema } from "@kickwatt/core/schemas/common";
+import { idSchema, timestampSchema } from "@kickwatt/core/schemas/common";
 import { ENTITLEMENT_STATES } from "@kickwatt/core/schemas/entitlement";
 import type { VerifiedPurchase } from "@kickwatt/server/ports/PurchaseVerifier";
 import { z } from "zod";
@@ -14,6 +14,7 @@ const receiptFieldsSchema = z.tuple([
   z.enum(ENTITLEMENT_STATES),
   timestampSchema,
   timestampSchema,
+  idSchema.optional(),
 ]);
 
 /** The unsigned receipt that FakeBilling issues and fakePurchaseVerifier accepts. */
@@ -23,13 +24,15 @@ export function encodeFakeReceipt({
   state,
   expiresAt,
   issuedAt,
+  profileId,
 }: VerifiedPurchase): string {
-  return [RECEIPT_PREFIX, subscriptionId, productId, state, expiresAt, issuedAt].join(FIELD_SEPARATOR);
+  const fields = [RECEIPT_PREFIX, subscriptionId, productId, state, expiresAt, issuedAt];
+  return (profileId ? [...fields, profileId] : fields).join(FIELD_SEPARATOR);
 }
 
 export function decodeFakeReceipt(receipt: string): VerifiedPurchase | null {
   const fields = receiptFieldsSchema.safeParse(receipt.split(FIELD_SEPARATOR)).data;
   if (!fields) return null;
-  const [, subscriptionId, productId, state, expiresAt, issuedAt] = fields;
-  return { subscriptionId, productId, state, expiresAt, issuedAt };
+  const [, subscriptionId, productId, state, expiresAt, issuedAt, profileId = null] = fields;
+  return { subscriptionId, productId, state, expiresAt, issuedAt, profileId };
 }

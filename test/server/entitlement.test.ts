@@ -19,6 +19,7 @@ function createReceiptIssuer() {
   return (changes: Partial<VerifiedPurchase> = {}) =>
     encodeFakeReceipt({
       subscriptionId,
+      profileId: null,
       productId: "pro.monthly",
       state: "active",
       expiresAt: FUTURE,
@@ -46,7 +47,7 @@ async function createSubscriber() {
 test("a new rider has no entitlement", async () => {
   const { body } = await server.sendRequest(await server.createRider(), "GET /entitlement");
 
-  expect(body).toEqual({ entitlement: null, isPro: false, proUntil: null });
+  expect(body).toEqual({ entitlement: null, subscription: null, isPro: false, proUntil: null });
 });
 
 test("stores the entitlement of an accepted receipt", async () => {
@@ -161,6 +162,85 @@ test("an expired subscription does not end a curator's grant", async () => {
   const { body } = await sendReceipt(rider, createReceiptIssuer()({ state: "expired" }));
 
   expect(body).toMatchObject({ isPro: true, entitlement: { source: "grant" } });
+});
+
+test("returns the subscription beside a grant that outlasts it", async () => {
+  const rider = await server.createRider({ isPro: true });
+  const expiresAt = new Date(Date.now() + DAY_MS).toISOString();
+
+  const { body } = await sendReceipt(rider, createReceiptIssuer()({ expiresAt }));
+
+  expect(body).toMatchObject({
+    entitlement: { source: "grant" },
+    subscription: { source: "store", expiresAt },
+  });
+});
+
+describe("a purchase that names its buyer", () => {
+  async function createAccounts() {
+    const [buyer, otherRider] = await Promise.all([server.createRider(), server.createRider()]);
+    const issueReceipt = createReceiptIssuer();
+    return { buyer, otherRider, issueReceipt, receipt: issueReceipt({ profileId: buyer.id }) };
+  }
+
+  test("gives no Pro to another account that sends it first", async () => {
+    const { otherRider, receipt } = await createAccounts();
+
+    const response = await sendReceipt(otherRider, receipt);
+
+    expect(response.body.error.code).toBe("receipt_in_use");
+    expect((await getProfile(otherRider)).isPro).toBe(false);
+  });
+
+  test("gives its buyer Pro when another account sends it", async () => {
+    const { buyer, otherRider, receipt } = await createAccounts();
+
+    await sendReceipt(otherRider, receipt);
+
+    expect((await getProfile(buyer)).isPro).toBe(true);
+  });
+
+  test("can be restored by its buyer after another account sent it", async () => {
+    const { buyer, otherRider, receipt } = await createAccounts();
+    await sendReceipt(otherRider, receipt);
+
+    expect(await sendReceipt(buyer, receipt)).toMatchObject({ status: 200, body: { isPro: true } });
+  });
+
+  test("moves an expired subscription to the account that buys it again", async () => {
+    const { buyer, otherRider, issueReceipt } = await createAccounts();
+    await sendReceipt(buyer, issueReceipt({ profileId: buyer.id, state: "expired" }));
+
+    const { body } = await sendReceipt(otherRider, issueReceipt({ profileId: otherRider.id }));
+
+    expect(body.isPro).toBe(true);
+  });
+
+  test("does not move a subscription back with an older receipt", async () => {
+    const { buyer, otherRider, issueReceipt, receipt } = await createAccounts();
+    await sendReceipt(otherRider, issueReceipt({ profileId: otherRider.id }));
+
+    await sendReceipt(buyer, receipt);
+
+    expect([(await getProfile(buyer)).isPro, (await getProfile(otherRider)).isPro]).toEqual([false, true]);
+  });
+
+  test("can be restored by a new account after its buyer's deletion", async () => {
+    const { buyer, otherRider, receipt } = await createAccounts();
+    await sendReceipt(buyer, receipt);
+    await server.sendRequest(buyer, "DELETE /account");
+
+    expect((await sendReceipt(otherRider, receipt)).body.isPro).toBe(true);
+  });
+});
+
+test("applies a renewal to its subscriber when another account sends it", async () => {
+  const { rider, issueReceipt } = await createSubscriber();
+  const expiresAt = "2099-02-01T00:00:00.000Z";
+
+  await sendReceipt(await server.createRider(), issueReceipt({ expiresAt }));
+
+  expect((await getProfile(rider)).proUntil).toBe(expiresAt);
 });
 
 describe("after a downgrade", () => {

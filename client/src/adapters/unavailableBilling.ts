@@ -4,6 +4,7 @@ import type { Billing } from "../ports/Billing";
 export const unavailableBilling: Billing = {
   getProducts: async () => [],
   purchase: async () => ({ outcome: "failed" }),
+  getLatestReceipt: async () => null,
   restore: async () => null,
   onEntitlementChange: () => () => undefined,
 };

@@ -9,7 +9,7 @@ export interface BillingProduct {
   trialDays: number;
 }
 
-/** A pending purchase awaits approval or payment. Its receipt arrives through onEntitlementChange. */
+/** A pending purchase awaits approval or payment. onEntitlementChange reports its completion, and nothing reports its refusal. */
 export type PurchaseResult =
   { outcome: "purchased"; receipt: string } | { outcome: "cancelled" | "pending" | "failed" };
 
@@ -17,12 +17,15 @@ export type PurchaseResult =
 export interface Billing {
   /** Empty when subscriptions are unavailable. */
   getProducts(): Promise<BillingProduct[]>;
-  purchase(productId: string): Promise<PurchaseResult>;
-  /** Resolves with the newest receipt of the store account, or null when it has never subscribed. */
-  restore(): Promise<string | null>;
   /**
-   * Reports each approval, renewal, payment problem and expiry, including one that happened while there was no
-   * listener. Returns the unsubscribe function.
+   * The store keeps profileId with the purchase and its renewals, as StoreKit's appAccountToken or Play's
+   * obfuscatedAccountId. The server reads it from the receipt.
    */
-  onEntitlementChange(listener: (receipt: string) => void): () => void;
+  purchase(productId: string, profileId: string): Promise<PurchaseResult>;
+  /** Resolves with the newest receipt of the store account, or null when it has never subscribed. It never prompts. */
+  getLatestReceipt(): Promise<string | null>;
+  /** As getLatestReceipt, after a refresh for which the store may ask the rider to sign in. */
+  restore(): Promise<string | null>;
+  /** Reports that an approval, renewal, payment problem or expiry has a new receipt. Returns the unsubscribe function. */
+  onEntitlementChange(listener: () => void): () => void;
 }

@@ -16,10 +16,12 @@ const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-/** entitlement is null for a rider who has never had Pro. */
-export const entitlementResponseSchema = profileSchema
-  .pick({ isPro: true, proUntil: true })
-  .extend({ entitlement: entitlementSchema.nullable() });
+export const entitlementResponseSchema = profileSchema.pick({ isPro: true, proUntil: true }).extend({
+  /** The entitlement that gives Pro for longest. Null for a rider who has never had Pro. */
+  entitlement: entitlementSchema.nullable(),
+  /** The store's entitlement, also while a grant outlasts it. Null for a rider who has never subscribed. */
+  subscription: entitlementSchema.nullable(),
+});
 export type EntitlementResponse = z.infer<typeof entitlementResponseSchema>;
 
 export const receiptRequestSchema = z.object({ receipt: z.string().min(1).max(MAX_RECEIPT_LENGTH) });

@@ -4,7 +4,7 @@ import type { DevTools } from "../../entry/DevTools";
 import { PanelButton, PanelChoice, PanelRow, PanelSection, PanelText } from "../controls";
 
 export function BillingSection({ fakes: { billing } }: DevTools) {
-  const { hasProducts, purchaseOutcome, pendingProductId, subscription } = useStore(billing.store);
+  const { hasProducts, purchaseOutcome, pendingOrder, subscription } = useStore(billing.store);
   return (
     <PanelSection title="Billing">
       <PanelChoice
@@ -25,7 +25,7 @@ export function BillingSection({ fakes: { billing } }: DevTools) {
         ))}
       </PanelRow>
       <PanelRow>
-        {pendingProductId !== null && (
+        {pendingOrder !== null && (
           <PanelButton label="Approve pending purchase" onPress={() => billing.approvePendingPurchase()} />
         )}
         <PanelButton

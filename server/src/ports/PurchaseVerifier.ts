@@ -3,6 +3,8 @@ import type { EntitlementState } from "@kickwatt/core/schemas/entitlement";
 export interface VerifiedPurchase {
   /** The store's id of the subscription. It is the same after a renewal or a change of plan. */
   subscriptionId: string;
+  /** The profile that the app named to the store at the purchase. Null for a purchase made outside the app. */
+  profileId: string | null;
   productId: string;
   state: EntitlementState;
   /** ISO 8601. In the grace state, the end of the grace period. */

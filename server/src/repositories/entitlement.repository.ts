@@ -1,35 +1,57 @@
 import type { Entitlement } from "@kickwatt/core/schemas/entitlement";
 import type { PoolClient } from "pg";
-import { queryOptionalRow, type Queryable } from "../db/database";
+import { queryRow, queryRows, type Queryable } from "../db/database";
 import type { VerifiedPurchase } from "../ports/PurchaseVerifier";
 
-/** Returns the entitlement that gives Pro for longest, or else the one that expired last. */
-export function findCurrentEntitlement(db: Queryable, profileId: string): Promise<Entitlement | null> {
-  return queryOptionalRow(
+/** Orders the entitlements by how long they give Pro. Expired ones follow, the latest first. */
+export function listEntitlements(db: Queryable, profileId: string): Promise<Entitlement[]> {
+  return queryRows(
     db,
     `SELECT product_id AS "productId", expires_at AS "expiresAt",
        CASE WHEN expires_at > now() THEN state ELSE 'expired' END AS state,
        CASE WHEN subscription_id IS NULL THEN 'grant' ELSE 'store' END AS source
      FROM entitlements WHERE profile_id = $1
-     ORDER BY entitlements.state = 'expired' OR expires_at <= now(), expires_at DESC LIMIT 1`,
+     ORDER BY entitlements.state = 'expired' OR expires_at <= now(), expires_at DESC`,
     [profileId],
   );
 }
 
-/** Binds the purchase's subscription to profileId. Returns null when it is bound to another profile. */
-export function claimSubscription(
-  client: PoolClient,
-  profileId: string,
-  { subscriptionId, issuedAt }: VerifiedPurchase,
-): Promise<{ isNewestReceipt: boolean } | null> {
-  return queryOptionalRow(
-    client,
-    `INSERT INTO store_subscriptions AS subscription (id, profile_id, receipt_issued_at) VALUES ($1, $2, $3)
-     ON CONFLICT (id) DO UPDATE SET receipt_issued_at = greatest(subscription.receipt_issued_at, $3)
-     WHERE subscription.profile_id = $2
-     RETURNING receipt_issued_at = $3 AS "isNewestReceipt"`,
+/**
+ * Returns the profile that a receipt belongs to: the holder of its subscription when a newer receipt is stored, else
+ * the profile that bought it, else the holder. Returns null when none of them exists.
+ */
+export async function findPurchaseOwnerId(
+  db: Queryable,
+  { subscriptionId, profileId, issuedAt }: VerifiedPurchase,
+): Promise<string | null> {
+  const { ownerId } = await queryRow<{ ownerId: string | null }>(
+    db,
+    `SELECT coalesce(
+       (SELECT profile_id FROM store_subscriptions WHERE id = $1 AND receipt_issued_at > $3),
+       (SELECT id FROM profiles WHERE id = $2),
+       (SELECT profile_id FROM store_subscriptions WHERE id = $1)
+     ) AS "ownerId"`,
     [subscriptionId, profileId, issuedAt],
   );
+  return ownerId;
+}
+
+/**
+ * Binds the purchase's subscription to ownerId. Returns false, and changes nothing, when a newer receipt is stored,
+ * or when another profile holds the subscription and ownerId is not its buyer.
+ */
+export async function claimSubscription(
+  client: PoolClient,
+  ownerId: string,
+  { subscriptionId, profileId, issuedAt }: VerifiedPurchase,
+): Promise<boolean> {
+  const { rowCount } = await client.query(
+    `INSERT INTO store_subscriptions AS subscription (id, profile_id, receipt_issued_at) VALUES ($1, $2, $3)
+     ON CONFLICT (id) DO UPDATE SET profile_id = $2, receipt_issued_at = $3
+     WHERE subscription.receipt_issued_at <= $3 AND (subscription.profile_id = $2 OR $4)`,
+    [subscriptionId, ownerId, issuedAt, ownerId === profileId],
+  );
+  return rowCount === 1;
 }
 
 /** Of two subscriptions to the same product, the one that gives Pro for longer holds the entitlement. */

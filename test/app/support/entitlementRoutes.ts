@@ -8,7 +8,12 @@ import { createResponse } from "../../inMemoryServer/state";
 export function stubEntitlementRoutes(server: InMemoryServer, profile: Profile) {
   let entitlement: Entitlement | null = null;
   const createEntitlementResponse = () =>
-    createResponse({ entitlement, isPro: profile.isPro, proUntil: profile.proUntil });
+    createResponse({
+      entitlement,
+      subscription: entitlement,
+      isPro: profile.isPro,
+      proUntil: profile.proUntil,
+    });
 
   server.overrideRoute("GET /entitlement", createEntitlementResponse);
   server.overrideRoute("POST /entitlement", ({ body }) => {

@@ -4,12 +4,13 @@ import { MEMORY_ONLY } from "../../../api/queryClient";
 import { useRider, type RiderServices } from "../../../services/useRider";
 import { useServices } from "../../../services/useServices";
 import { useHaptics } from "../../../services/useHaptics";
-import type { Billing, PurchaseResult } from "../../../ports/Billing";
+import type { Billing } from "../../../ports/Billing";
 import { paywallKeys } from "./entitlement";
 import { submitReceipt } from "./receipts";
+import { writePurchaseField } from "./unfinishedPurchase";
 
-/** "unconfirmed" is a purchase that the store completed and the server has not answered yet. */
-type CheckoutOutcome = PurchaseResult["outcome"] | "unconfirmed" | "restored" | "nothingToRestore";
+/** After "unfinished", useUnfinishedPurchase has the purchase's state. */
+type CheckoutOutcome = "purchased" | "cancelled" | "failed" | "unfinished" | "restored" | "nothingToRestore";
 
 type CheckoutRequest = { action: "purchase"; productId: string } | { action: "restore" };
 
@@ -29,14 +30,19 @@ async function purchaseProduct(
   rider: RiderServices,
   productId: string,
 ): Promise<CheckoutOutcome> {
-  const result = await billing.purchase(productId);
+  const result = await billing.purchase(productId, rider.profileId);
+  if (result.outcome === "pending") {
+    await writePurchaseField(rider, "purchasePendingSince", String(Date.now()));
+    return "unfinished";
+  }
   if (result.outcome !== "purchased") return result.outcome;
   try {
     const { isPro } = await submitReceipt(rider, result.receipt);
-    return isPro ? "purchased" : "unconfirmed";
+    return isPro ? "purchased" : "failed";
   } catch (error) {
     if (isNonRetryableError(error)) throw error;
-    return "unconfirmed";
+    await writePurchaseField(rider, "unsentReceipt", result.receipt);
+    return "unfinished";
   }
 }
 

@@ -2,15 +2,17 @@ import { entitlementResponseSchema } from "@kickwatt/core/schemas/entitlement";
 import { useQuery } from "@tanstack/react-query";
 import { useRider } from "../../../services/useRider";
 
-export const paywallKeys = { entitlement: ["entitlement"], products: ["billingProducts"] } as const;
+export const paywallKeys = {
+  entitlements: ["entitlements"],
+  products: ["billingProducts"],
+  unfinishedPurchase: ["unfinishedPurchase"],
+} as const;
 
-/** data is null for a rider who has never had Pro. */
-export function useEntitlement({ isEnabled = true } = {}) {
+export function useEntitlements({ isEnabled = true } = {}) {
   const { api } = useRider();
   return useQuery({
-    queryKey: paywallKeys.entitlement,
+    queryKey: paywallKeys.entitlements,
     queryFn: () => api.sendGet(entitlementResponseSchema, "/entitlement"),
-    select: (response) => response.entitlement,
     enabled: isEnabled,
   });
 }

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { Notice } from "../../../components/Notice";
 import type { Checkout } from "../api/checkout";
+import { useUnfinishedPurchase } from "../api/unfinishedPurchase";
 
 const OUTCOME_APPEARANCES = {
   cancelled: { icon: Info, tone: "onSurfaceVariant" },
@@ -17,10 +18,12 @@ const OUTCOME_APPEARANCES = {
   nothingToRestore: { icon: Info, tone: "onSurfaceVariant" },
 } as const;
 
-/** The result of the last purchase or restore. A completed purchase shows ProWelcome instead. */
-export function CheckoutNotice({ checkout: { data: outcome, error } }: { checkout: Checkout }) {
+/** The result of the last purchase or restore, or else the state of an unfinished purchase. A completed purchase shows ProWelcome instead. */
+export function CheckoutNotice({ checkout: { data, error } }: { checkout: Checkout }) {
   const { t } = useTranslation("billing");
-  if (outcome === undefined || outcome === "purchased") return <ErrorNotice error={error} />;
+  const unfinishedPurchase = useUnfinishedPurchase();
+  const outcome = data === undefined || data === "unfinished" ? unfinishedPurchase : data;
+  if (error || outcome === null || outcome === "purchased") return <ErrorNotice error={error} />;
   return (
     <Notice
       {...OUTCOME_APPEARANCES[outcome]}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { useFormatters } from "../../../services/useFormatters";
 import { navigateBack } from "../../../components/navigateBack";
-import { useEntitlement } from "../api/entitlement";
+import { useEntitlements } from "../api/entitlement";
 import { BenefitList } from "./BenefitList";
 import { PaywallHero } from "./PaywallHero";
 import { PaywallLayout } from "./PaywallLayout";
@@ -12,13 +12,13 @@ import { TrialReminderNotice } from "./TrialReminderNotice";
 export function ProWelcome({ isRestored }: { isRestored: boolean }) {
   const { t } = useTranslation(["billing", "common"]);
   const { formatDate } = useFormatters();
-  const entitlement = useEntitlement().data;
-  const isTrial = entitlement?.state === "trial";
+  const subscription = useEntitlements().data?.subscription;
+  const isTrial = subscription?.state === "trial";
   return (
     <PaywallLayout
       footer={
         <>
-          {isTrial && <TrialReminderNotice trialEndsAt={entitlement.expiresAt} />}
+          {isTrial && <TrialReminderNotice trialEndsAt={subscription.expiresAt} />}
           <Button label={t("common:continue")} onPress={navigateBack} className="mb-3" />
         </>
       }
@@ -28,7 +28,7 @@ export function ProWelcome({ isRestored }: { isRestored: boolean }) {
         title={t(isRestored ? "welcome.restoredTitle" : "welcome.title")}
         message={
           isTrial
-            ? t("welcome.trialMessage", { date: formatDate(entitlement.expiresAt) })
+            ? t("welcome.trialMessage", { date: formatDate(subscription.expiresAt) })
             : t("welcome.message")
         }
       />

@@ -1,12 +1,14 @@
-import type { Entitlement } from "@kickwatt/core/schemas/entitlement";
+import type { EntitlementResponse } from "@kickwatt/core/schemas/entitlement";
+import Gift from "lucide-react-native/icons/gift";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
 import { HexagonIcon } from "../../../components/HexagonIcon";
+import { Notice } from "../../../components/Notice";
 import { useFormatters } from "../../../services/useFormatters";
-import { getSubscriptionStatus } from "../core/subscriptionStatus";
+import { getSubscriptionStatus, isEntitlementRunning } from "../core/subscriptionStatus";
 import { TrialReminderNotice } from "./TrialReminderNotice";
 
 const STATUS_TONES = {
@@ -18,9 +20,13 @@ const STATUS_TONES = {
   expired: "onSurfaceVariant",
 } as const;
 
-export function SubscriptionCard({ entitlement }: { entitlement: Entitlement | null }) {
+/** A running subscription leads even while a grant outlasts it, because the rider pays for it. */
+export function SubscriptionCard({ entitlements }: { entitlements: EntitlementResponse }) {
   const { t } = useTranslation("billing");
   const { formatDate } = useFormatters();
+  const { entitlement: longestEntitlement, subscription } = entitlements;
+  const isSubscribed = isEntitlementRunning(subscription, Date.now());
+  const entitlement = isSubscribed ? subscription : longestEntitlement;
   const status = getSubscriptionStatus(entitlement, Date.now());
   return (
     <Card className="gap-3">
@@ -35,6 +41,13 @@ export function SubscriptionCard({ entitlement }: { entitlement: Entitlement | n
         {t(`subscription.${status}.message`, { date: entitlement && formatDate(entitlement.expiresAt) })}
       </AppText>
       {entitlement && status === "trial" && <TrialReminderNotice trialEndsAt={entitlement.expiresAt} />}
+      {isSubscribed && longestEntitlement?.source === "grant" && (
+        <Notice
+          icon={Gift}
+          tone="primary"
+          message={t("subscription.grantBeside", { date: formatDate(longestEntitlement.expiresAt) })}
+        />
+      )}
     </Card>
   );
 }

@@ -9,3 +9,8 @@ export function getSubscriptionStatus(
   if (entitlement.state === "expired" || Date.parse(entitlement.expiresAt) <= nowMs) return "expired";
   return entitlement.source === "grant" ? "grant" : entitlement.state;
 }
+
+/** True while entitlement gives Pro. A store subscription then renews unless the rider cancels it. */
+export function isEntitlementRunning(entitlement: Entitlement | null, nowMs: number): boolean {
+  return entitlement !== null && getSubscriptionStatus(entitlement, nowMs) !== "expired";
+}

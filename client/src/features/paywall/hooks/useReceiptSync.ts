@@ -1,22 +1,40 @@
 import { useEffect } from "react";
-import { reportUnexpectedError, subscribeToRetryTriggers } from "../../../api/backgroundRequests";
-import { useRider } from "../../../services/useRider";
+import { isNonRetryableError } from "../../../api/ApiClient";
+import { RetryLoop } from "../../../api/RetryLoop";
+import type { Billing } from "../../../ports/Billing";
+import { useRider, type RiderServices } from "../../../services/useRider";
 import { useServices } from "../../../services/useServices";
-import { submitReceipt, submitStoredReceipt } from "../api/receipts";
+import { submitReceipt } from "../api/receipts";
+import { readPurchaseField, useUnfinishedPurchase } from "../api/unfinishedPurchase";
 
-/** Sends the store's changes to the server. An unsent receipt is retried at launch, on reconnect and on foreground. */
+async function syncReceipts(billing: Billing, rider: RiderServices): Promise<void> {
+  const receipts = new Set([
+    await readPurchaseField(rider, "unsentReceipt"),
+    await billing.getLatestReceipt(),
+  ]);
+  for (const receipt of receipts) {
+    try {
+      if (receipt !== null) await submitReceipt(rider, receipt);
+    } catch (error) {
+      // The server refuses another account's receipt after it has applied it to that account.
+      if (!isNonRetryableError(error)) throw error;
+    }
+  }
+}
+
+/** Sends the unsent receipt and the store's latest one: at launch and sign-in, after a change, and until it succeeds. */
 export function useReceiptSync(): void {
   const { billing, crashReporter } = useServices();
   const rider = useRider();
+  const hasUnsentReceipt = useUnfinishedPurchase() === "unconfirmed";
 
   useEffect(() => {
-    const handleError = (error: unknown) => reportUnexpectedError(crashReporter, error);
-    const retryStoredReceipt = () => void submitStoredReceipt(rider).catch(handleError);
-    const unsubscribeFunctions = [
-      billing.onEntitlementChange((receipt) => submitReceipt(rider, receipt).catch(handleError)),
-      subscribeToRetryTriggers(retryStoredReceipt),
-    ];
-    retryStoredReceipt();
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [billing, crashReporter, rider]);
+    const retryLoop = new RetryLoop(() => syncReceipts(billing, rider), crashReporter);
+    const unsubscribe = billing.onEntitlementChange(() => void retryLoop.runTask());
+    void retryLoop.runTask();
+    return () => {
+      unsubscribe();
+      retryLoop.stopLoop();
+    };
+  }, [billing, crashReporter, rider, hasUnsentReceipt]);
 }

@@ -5,7 +5,7 @@ import { useServices } from "../../../services/useServices";
 import { useFormatters } from "../../../services/useFormatters";
 import { useNotificationPermission } from "../../../services/useNotificationPermission";
 import { useSetting } from "../../../services/settings/useSetting";
-import { useEntitlement } from "../api/entitlement";
+import { useEntitlements } from "../api/entitlement";
 import { useIsPro } from "../../../services/pro/useIsPro";
 
 const REMINDER_ID = "trialEnding";
@@ -23,11 +23,11 @@ export function useTrialReminder(): void {
   const { permission } = useNotificationPermission();
   const [mutedNotifications] = useSetting("mutedNotifications");
   const isPro = useIsPro();
-  const entitlement = useEntitlement({ isEnabled: isPro }).data;
+  const subscription = useEntitlements({ isEnabled: isPro }).data?.subscription;
 
-  const trialEndsAt = isPro && entitlement?.state === "trial" ? entitlement.expiresAt : null;
+  const trialEndsAt = isPro && subscription?.state === "trial" ? subscription.expiresAt : null;
   const isAllowed = permission === "granted" && !mutedNotifications.includes("trial");
-  const isLoading = permission === undefined || (isPro && entitlement === undefined);
+  const isLoading = permission === undefined || (isPro && subscription === undefined);
 
   useEffect(() => {
     if (isLoading) return;

@@ -9,7 +9,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { Skeleton } from "../../../components/Skeleton";
 import { useCheckout } from "../api/checkout";
-import { useEntitlement } from "../api/entitlement";
+import { useEntitlements } from "../api/entitlement";
 import { BenefitList } from "../components/BenefitList";
 import { CheckoutNotice } from "../components/CheckoutNotice";
 import { SubscriptionCard } from "../components/SubscriptionCard";
@@ -19,7 +19,7 @@ import { openStoreSubscriptions } from "../openStoreSubscriptions";
 
 export function SubscriptionScreen() {
   const { t } = useTranslation("billing");
-  const entitlementQuery = useEntitlement();
+  const entitlementQuery = useEntitlements();
   const checkout = useCheckout();
   const isPro = useIsPro();
 
@@ -33,10 +33,10 @@ export function SubscriptionScreen() {
       <ScreenHeader title={t("subscription.title")} />
       <ScrollContent gap={16} onRefresh={entitlementQuery.refetch}>
         <QueryContent query={entitlementQuery} skeleton={<Skeleton heights={[144]} />}>
-          {(entitlement) => <SubscriptionCard entitlement={entitlement} />}
+          {(entitlements) => <SubscriptionCard entitlements={entitlements} />}
         </QueryContent>
         {!isPro && <Button label={t("subscription.seePlans")} onPress={openPlans} />}
-        {entitlementQuery.data?.source === "store" && (
+        {entitlementQuery.data?.subscription && (
           <Button
             variant="secondary"
             icon={ExternalLink}

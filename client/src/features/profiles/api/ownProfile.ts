@@ -1,7 +1,7 @@
-import { profileSchema, type UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
+import { profileSchema, type Profile, type UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
-import { useRider } from "../../../services/useRider";
+import { useRider, type RiderServices } from "../../../services/useRider";
 
 export const ownProfileKeys = {
   profile: ["ownProfile"],
@@ -24,14 +24,24 @@ export function useOwnProfileRefresh(): void {
   });
 }
 
+/** Stores changes that the server has confirmed, and restarts a refresh that could revert them. */
+export async function applyProfileChanges(
+  { profileStore, queryClient }: RiderServices,
+  changes: Partial<Profile>,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: ownProfileKeys.profile });
+  profileStore.setState(changes);
+  void queryClient.invalidateQueries({ queryKey: ownProfileKeys.profile });
+}
+
 export function useUpdateProfile() {
-  const { api, profileStore, queryClient } = useRider();
+  const rider = useRider();
+  const { api, queryClient } = rider;
   return useMutation({
     mutationFn: (body: UpdateProfileRequest) =>
       api.sendRequest(profileSchema, { method: "PATCH", path: "/profile", body }),
     onSuccess: async (profile) => {
-      await queryClient.cancelQueries({ queryKey: ownProfileKeys.profile });
-      profileStore.setState(profile);
+      await applyProfileChanges(rider, profile);
       // The handle and the city appear in most responses.
       void queryClient.invalidateQueries();
     },

@@ -17,7 +17,8 @@ import { ListRow } from "../../../components/ListRow";
 import { Notice } from "../../../components/Notice";
 import { TextField } from "../../../components/TextField";
 import { useProfile } from "../../../services/useRider";
-import { useEntitlement } from "../../paywall/api/entitlement";
+import { useEntitlements } from "../../paywall/api/entitlement";
+import { isEntitlementRunning } from "../../paywall/core/subscriptionStatus";
 import { useIsPro } from "../../../services/pro/useIsPro";
 import { useSessionManager } from "../../auth/hooks/useSession";
 import { openStoreSubscriptions } from "../../paywall/openStoreSubscriptions";
@@ -35,7 +36,8 @@ export function DeleteAccountForm() {
   const session = useSessionManager();
   const { handle } = useProfile();
   const isPro = useIsPro();
-  const isGrant = useEntitlement({ isEnabled: isPro }).data?.source === "grant";
+  const entitlements = useEntitlements({ isEnabled: isPro }).data;
+  const mayBeSubscribed = entitlements ? isEntitlementRunning(entitlements.subscription, Date.now()) : isPro;
   const [typedHandle, setTypedHandle] = useState("");
   const deleteAccount = useMutation({ mutationFn: () => session.deleteAccount() });
 
@@ -57,7 +59,7 @@ export function DeleteAccountForm() {
           />
         ))}
       </SettingsSection>
-      {isPro && !isGrant && (
+      {mayBeSubscribed && (
         <Notice
           icon={CreditCard}
           tone="warning"
