@@ -1,10 +1,8 @@
-import type { SessionTokenStore } from "@kickwatt/client/src/ports/SessionTokenStore";
+import { createSessionTokenStore } from "@kickwatt/client/src/storage/createSessionTokenStore";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-const TOKEN_KEY = "dev/sessionToken";
-
-export const asyncStorageTokenStore: SessionTokenStore = {
-  readToken: () => AsyncStorage.getItem(TOKEN_KEY),
-  writeToken: (sessionToken) => AsyncStorage.setItem(TOKEN_KEY, sessionToken),
-  deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
-};
+export const asyncStorageTokenStore = createSessionTokenStore({
+  getItem: (key) => AsyncStorage.getItem(`dev/${key}`),
+  setItem: (key, value) => AsyncStorage.setItem(`dev/${key}`, value),
+  removeItem: (key) => AsyncStorage.removeItem(`dev/${key}`),
+});

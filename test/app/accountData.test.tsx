@@ -8,6 +8,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { z } from "zod";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
+import { createErrorResponse, createResponse } from "../inMemoryServer/state";
 import { createSteadyRecording } from "../support/createSteadyRecording";
 import { advanceTime, enterText, pressButton } from "./support/interactions";
 import { startRide } from "./support/rideControls";
@@ -15,6 +16,8 @@ import { launchSignedInApp, TestPhone } from "./support/TestPhone";
 
 const DELETED_NOTICE = "Your account and its data were deleted.";
 const EXPIRED_NOTICE = /^You were signed out/;
+const DELETION_QUESTION = "Was your account deleted?";
+const RIDER_DATA = ["rides", "documents", "photos"];
 
 async function openRoute(path: string) {
   act(() => router.push(path));
@@ -185,37 +188,89 @@ describe("account deletion", () => {
     );
   });
 
-  test("completes on a retry after a lost response", async () => {
+  test("keeps everything when the session ends after a 500", async () => {
     const { phone, profile } = await launchRiderWithLocalData();
-    loseDeletionResponse(phone);
+    phone.server.overrideRoute("DELETE /account", () => createErrorResponse("internal_error"));
     await requestDeletion();
 
-    await pressButton("Delete my account");
+    phone.server.state.accountsBySessionToken.clear();
+    await returnToForeground();
 
-    expect(await screen.findByText(DELETED_NOTICE)).toBeOnTheScreen();
-    expect(await listStoredData(phone, profile.id)).toEqual([]);
+    expect(screen.getByText(EXPIRED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toEqual(expect.arrayContaining(RIDER_DATA));
   });
 
-  test("completes at the next launch after a lost response", async () => {
+  test.each([
+    { event: "on a retry", continueApp: () => pressButton("Delete my account") },
+    { event: "at the next launch", continueApp: (phone) => phone.restartApp() },
+    { event: "at sign-out", continueApp: (phone) => act(() => phone.services.session.signOut()) },
+  ])("asks before deleting anything $event after a lost response", async ({ continueApp }) => {
     const { phone, profile } = await launchRiderWithLocalData();
     loseDeletionResponse(phone);
     await requestDeletion();
 
-    await phone.restartApp();
+    await continueApp(phone);
 
-    expect(await screen.findByText(DELETED_NOTICE)).toBeOnTheScreen();
-    expect(await listStoredData(phone, profile.id)).toEqual([]);
+    expect(await screen.findByText(DELETION_QUESTION)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toEqual(expect.arrayContaining(RIDER_DATA));
   });
 
-  test("completes at sign-out after a lost response", async () => {
-    const { phone, profile } = await launchRiderWithLocalData();
-    loseDeletionResponse(phone);
+  test("treats a proxy's 504 as a lost response", async () => {
+    const { phone } = await launchRiderWithLocalData();
+    phone.server.overrideRoute("DELETE /account", () => createResponse("Gateway Timeout", 504));
     await requestDeletion();
 
-    await act(() => phone.services.session.signOut());
-    await advanceTime(0);
+    phone.server.state.accountsBySessionToken.clear();
+    await returnToForeground();
 
-    expect(await listStoredData(phone, profile.id)).toEqual([]);
+    expect(screen.getByText(DELETION_QUESTION)).toBeOnTheScreen();
+  });
+
+  describe("with an unknown outcome", () => {
+    async function launchDeletionQuestion() {
+      const { phone, profile } = await launchRiderWithLocalData();
+      loseDeletionResponse(phone);
+      await requestDeletion();
+      await returnToForeground();
+      return { phone, profile };
+    }
+
+    test("asks again after a restart", async () => {
+      const { phone } = await launchDeletionQuestion();
+
+      await phone.restartApp();
+
+      expect(await screen.findByText(DELETION_QUESTION)).toBeOnTheScreen();
+    });
+
+    test("deletes the phone's data when the rider says so", async () => {
+      const { phone, profile } = await launchDeletionQuestion();
+
+      await pressButton("Delete them from this phone");
+
+      await screen.findByText("The account's data was deleted from this phone.");
+      expect(await listStoredData(phone, profile.id)).toEqual([]);
+    });
+
+    test("keeps the phone's data when the rider says so", async () => {
+      const { phone, profile } = await launchDeletionQuestion();
+
+      await pressButton("Keep them");
+      await phone.restartApp();
+
+      await screen.findByText("Email me a sign-in link");
+      expect(await listStoredData(phone, profile.id)).toEqual(expect.arrayContaining(RIDER_DATA));
+    });
+  });
+
+  test("on another phone makes no promise that the rides come back", async () => {
+    const { phone, account } = await launchRiderWithLocalData();
+    const { sessionToken } = phone.server.state.createSession(account);
+
+    await phone.server.sendRequest({ method: "DELETE", path: "/account", sessionToken });
+    await returnToForeground();
+
+    expect(screen.getByText(/unless your account was deleted\.$/)).toBeOnTheScreen();
   });
 
   test("continues an interrupted cleanup at the next launch", async () => {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Linking, StatusBar } from "react-native";
-import { createTestPage, createTestRide } from "../inMemoryServer/fixtures";
+import { BERLIN, createTestPage, createTestRide } from "../inMemoryServer/fixtures";
 import { createErrorResponse, createResponse } from "../inMemoryServer/state";
 import { advanceTime, enterText, pressButton, pressControl } from "./support/interactions";
 import { TestPhone } from "./support/TestPhone";
@@ -25,6 +25,33 @@ test("a changed handle shows in Settings", async () => {
   await pressButton("Save");
 
   expect(await screen.findByText("robin_2 · Berlin")).toBeOnTheScreen();
+});
+
+describe("a change of city", () => {
+  const POTSDAM = { ...BERLIN, id: 2852458, name: "Potsdam", region: "Brandenburg" };
+
+  async function selectPotsdam() {
+    const rider = await launchRoute("/edit-profile");
+    rider.phone.server.stubResponse("GET /cities", createTestPage([POTSDAM]));
+    await enterText("City", "pots");
+    await pressButton("Potsdam, Brandenburg, DE");
+    return rider;
+  }
+
+  test("keeps a handle that another phone has changed", async () => {
+    const { account } = await selectPotsdam();
+    account.profile.handle = "renamed";
+
+    await pressButton("Save");
+
+    expect(account.profile).toMatchObject({ handle: "renamed", cityId: POTSDAM.id });
+  });
+
+  test("says that earlier rides stay in their rankings", async () => {
+    await selectPotsdam();
+
+    expect(screen.getByText(/Earlier rides stay in their old rankings/)).toBeOnTheScreen();
+  });
 });
 
 test("a change of units converts the metrics on Home", async () => {
@@ -51,7 +78,7 @@ test("a change of units that fails is shown and not applied", async () => {
 });
 
 test.each([
-  { theme: "Light", expectedBackground: "#ffffff", expectedBarStyle: "dark-content" },
+  { theme: "Light", expectedBackground: "#f1f5f9", expectedBarStyle: "dark-content" },
   { theme: "High contrast", expectedBackground: "#000000", expectedBarStyle: "light-content" },
 ])(
   "the $theme theme sets the system background and the status bar",
@@ -161,6 +188,18 @@ describe("password", () => {
     await pressButton("I forgot my current password");
 
     await saveWithMailedCode(phone);
+
+    expect(await screen.findByText("Password saved")).toBeOnTheScreen();
+  });
+
+  test("the mail's link saves the new password too", async () => {
+    const phone = await launchWithOldSession({ hasPassword: false });
+    await pressButton("Save password");
+    await screen.findByText("We sent a code to robin@example.com.");
+
+    act(() =>
+      phone.fakes.links.openLink(`kickwatt://link/sign-in?token=${phone.server.state.mails[0].token}`),
+    );
 
     expect(await screen.findByText("Password saved")).toBeOnTheScreen();
   });

@@ -1,17 +1,19 @@
+import { MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { simulateReturnToForeground } from "@kickwatt/dev/fakes/simulateForeground";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { createErrorResponse } from "../inMemoryServer/state";
+import { createErrorResponse, createResponse } from "../inMemoryServer/state";
 import { advanceTime, enterText, pressButton } from "./support/interactions";
 import { startRide } from "./support/rideControls";
+import { completeOnboarding, requestSignInMail } from "./support/signInControls";
 import { launchSignedInApp, TestPhone } from "./support/TestPhone";
 
 const LINK_MAIL = { to: "linked@example.com", token: "link-token", code: "123456" };
 
 async function requestMail(phone) {
   await phone.launchApp();
-  await enterText("Email", " Robin@Example.com ");
-  await pressButton("Email me a sign-in link");
+  await requestSignInMail();
 }
 
 async function openSignInLink(phone = new TestPhone()) {
@@ -20,11 +22,10 @@ async function openSignInLink(phone = new TestPhone()) {
   return phone;
 }
 
-async function completeOnboarding() {
-  await enterText("Handle", "robin");
-  await enterText("City", "berl");
-  await pressButton("Berlin, Berlin, DE");
-  await pressButton("Continue");
+async function launchOnboarding() {
+  const phone = await openSignInLink();
+  await pressButton("Yes, sign me in");
+  return phone;
 }
 
 test("signs a rider in with the pasted code", async () => {
@@ -53,6 +54,127 @@ test("says that the mail could not be sent", async () => {
   await requestMail(phone);
 
   expect(await screen.findByText(/We couldn't send the mail/)).toBeOnTheScreen();
+});
+
+test("says that a mail is delayed", async () => {
+  const phone = new TestPhone();
+  phone.server.overrideRoute("POST /auth/email-link", () => createResponse({ isDelayed: true }, 202));
+
+  await requestMail(phone);
+
+  expect(await screen.findByText(/^Our mail is slow right now/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["code_attempts_exceeded", /^Too many wrong tries for this code/],
+  ["codes_locked", /^Codes are locked for up to a day/],
+])("names the lock %s instead of calling the code wrong", async (errorCode, expectedMessage) => {
+  const phone = new TestPhone();
+  phone.server.overrideRoute("POST /auth/verify", () => createErrorResponse(errorCode));
+  await requestMail(phone);
+
+  await enterText("6-digit code", phone.server.state.mails[0].code);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test("accepts the code after a restart on Check your mail", async () => {
+  const phone = new TestPhone();
+  phone.server.createRider({ handle: "robin" });
+  await requestMail(phone);
+
+  await phone.restartApp();
+  await enterText("6-digit code", phone.server.state.mails[0].code);
+
+  expect(await screen.findByText("Start ride")).toBeOnTheScreen();
+});
+
+test("starts at Sign-in once the mailed code has expired", async () => {
+  const phone = new TestPhone();
+  await requestMail(phone);
+  jest.setSystemTime(Date.now() + 15 * MINUTE_MS);
+
+  await phone.restartApp();
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
+});
+
+describe("a link that this phone did not request", () => {
+  async function openForeignLink() {
+    const phone = new TestPhone();
+    phone.server.createRider({ handle: "linked" });
+    await requestMail(phone);
+    phone.killApp();
+    return openSignInLink(phone);
+  }
+
+  test("names its account and does not sign in", async () => {
+    const phone = await openForeignLink();
+
+    expect(await screen.findByText("linked@example.com")).toBeOnTheScreen();
+    expect(phone.server.listRequests("POST /auth/verify")).toEqual([]);
+  });
+
+  test("signs in once the rider confirms", async () => {
+    await openForeignLink();
+
+    await pressButton("Yes, sign me in");
+
+    expect(await screen.findByText("Start ride")).toBeOnTheScreen();
+  });
+
+  test("returns to the rider's own sign-in when the rider declines", async () => {
+    await openForeignLink();
+
+    await pressButton("No, that's not me");
+
+    expect(await screen.findByText("robin@example.com")).toBeOnTheScreen();
+  });
+});
+
+describe("the session token", () => {
+  async function signOutOffline() {
+    const phone = await launchSignedInApp();
+    act(() => phone.fakes.network.store.setState({ isOnline: false }));
+    await act(() => phone.services.session.signOut());
+    return phone;
+  }
+
+  test("of an offline sign-out is revoked on reconnect", async () => {
+    const phone = await signOutOffline();
+
+    act(() => phone.fakes.network.store.setState({ isOnline: true }));
+    await advanceTime(0);
+
+    expect(phone.server.state.accountsBySessionToken.size).toBe(0);
+  });
+
+  test("of an offline sign-out is stored for the next launch", async () => {
+    const phone = await signOutOffline();
+
+    expect(await phone.fakes.sessionTokenStore.readClosedTokens()).toEqual([
+      ...phone.server.state.accountsBySessionToken.keys(),
+    ]);
+  });
+
+  test("of an earlier sign-out is revoked at launch", async () => {
+    const phone = new TestPhone();
+    await phone.fakes.sessionTokenStore.writeClosedTokens([phone.server.createRider().sessionToken]);
+
+    await phone.launchApp();
+
+    expect(phone.server.state.accountsBySessionToken.size).toBe(0);
+  });
+
+  test("that the keychain kept across a reinstall is revoked", async () => {
+    const phone = new TestPhone();
+    await phone.createSignedInRider();
+    await AsyncStorage.removeItem("session");
+
+    await phone.launchApp();
+
+    expect(phone.server.state.accountsBySessionToken.size).toBe(0);
+  });
 });
 
 test("signs a rider in with a password", async () => {
@@ -99,8 +221,49 @@ test("keeps the open session when a sign-in link arrives", async () => {
   expect(phone.rider.profileId).toBe(profile.id);
 });
 
+test("explains a sign-in link that arrives in an open session", async () => {
+  const phone = new TestPhone();
+  await phone.createSignedInRider();
+
+  await openSignInLink(phone);
+
+  expect(await screen.findByText(/^You're already signed in/)).toBeOnTheScreen();
+});
+
+describe("a handle that is taken after its availability check", () => {
+  async function submitTakenHandle() {
+    const phone = await launchOnboarding();
+    await enterText("Handle", "robin");
+    await screen.findByText("robin is available.");
+    phone.server.createRider({ handle: "robin" });
+    await completeOnboarding();
+  }
+
+  test("is no longer called available", async () => {
+    await submitTakenHandle();
+
+    expect(await screen.findByText("robin is taken. Try another.")).toBeOnTheScreen();
+    expect(screen.queryByText(/is available/)).toBeNull();
+  });
+
+  test("leaves no message beside the next handle", async () => {
+    await submitTakenHandle();
+
+    await enterText("Handle", "robin_2");
+
+    await screen.findByText("robin_2 is available.");
+    expect(screen.queryByText(/is taken/)).toBeNull();
+  });
+});
+
+test("shows the step of onboarding", async () => {
+  await launchOnboarding();
+
+  expect(await screen.findByLabelText("Step 2 of 3: Profile")).toBeOnTheScreen();
+});
+
 test("shows that a typed handle is taken", async () => {
-  const phone = await openSignInLink();
+  const phone = await launchOnboarding();
   phone.server.createRider({ handle: "mara" });
 
   await enterText("Handle", "@Mara");
@@ -109,7 +272,7 @@ test("shows that a typed handle is taken", async () => {
 });
 
 test("moves from onboarding to Garage setup", async () => {
-  await openSignInLink();
+  await launchOnboarding();
 
   await completeOnboarding();
 
@@ -117,7 +280,7 @@ test("moves from onboarding to Garage setup", async () => {
 });
 
 test("does not repeat Garage setup when the screens mount again in the same process", async () => {
-  const phone = await openSignInLink();
+  const phone = await launchOnboarding();
   await completeOnboarding();
   await screen.findByLabelText("Search brand or model");
   const { store } = phone.services.session;

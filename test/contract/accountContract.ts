@@ -26,6 +26,34 @@ export function defineAccountTests({ createSender, verifySignIn, requestMail, si
     expectError(await verifySignIn({ token }), 401, "invalid_link");
   });
 
+  test("names a link's account", async () => {
+    const { email, handle } = (await createRider()).profile;
+    const { token } = await requestMail(email);
+
+    expect((await createSender()("POST", "/auth/link-account", { token })).body).toEqual({ email, handle });
+  });
+
+  test("keeps a link valid after naming its account", async () => {
+    const { token } = await requestMail();
+    await createSender()("POST", "/auth/link-account", { token });
+
+    expect((await verifySignIn({ token })).status).toBe(200);
+  });
+
+  test("names no account for a used link", async () => {
+    const { token } = await requestMail();
+    await verifySignIn({ token });
+
+    expectError(await createSender()("POST", "/auth/link-account", { token }), 401, "invalid_link");
+  });
+
+  test("refuses a reserved handle", async () => {
+    const sendRequest = await signUp();
+    const profile = { handle: "support", cityId: BERLIN.id, units: "km" };
+
+    expectError(await sendRequest("POST", "/profile", profile), 409, "handle_taken");
+  });
+
   test("refuses a session token after sign-out", async () => {
     const { sendRequest } = await createRider();
     await sendRequest("POST", "/auth/sign-out");

@@ -15,8 +15,8 @@ export function createContractClient({ http, getLastMail }) {
   }
   const verifySignIn = (body) => createSender()("POST", "/auth/verify", body);
 
-  async function requestMail() {
-    await createSender()("POST", "/auth/email-link", { email: `${createUniqueName("rider")}@example.com` });
+  async function requestMail(email = `${createUniqueName("rider")}@example.com`) {
+    await createSender()("POST", "/auth/email-link", { email });
     return getLastMail();
   }
 

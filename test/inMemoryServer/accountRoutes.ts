@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from "node:crypto";
+import { isReservedHandle } from "@kickwatt/core/profile/reservedHandles";
 import {
   emailLinkRequestSchema,
   passwordSignInRequestSchema,
+  signInLinkSchema,
   verifyRequestSchema,
 } from "@kickwatt/core/schemas/auth";
 import { createProfileRequestSchema, updateProfileRequestSchema } from "@kickwatt/core/schemas/profile";
@@ -15,7 +17,8 @@ import {
 } from "./state";
 
 function isHandleTaken(state: ServerState, handle: unknown, accountId: string) {
-  return state.accounts.some(({ id, profile }) => id !== accountId && profile?.handle === handle);
+  const holder = state.accounts.find(({ profile }) => profile?.handle === handle);
+  return holder ? holder.id !== accountId : isReservedHandle(String(handle));
 }
 
 export const SIGN_IN_ROUTES: PublicRoutes = {
@@ -25,7 +28,15 @@ export const SIGN_IN_ROUTES: PublicRoutes = {
       token: randomUUID(),
       code: String(randomInt(100_000, 1_000_000)),
     });
-    return createResponse({}, 202);
+    return createResponse({ isDelayed: false }, 202);
+  },
+
+  "POST /auth/link-account": ({ state, body }) => {
+    const { token } = signInLinkSchema.parse(body);
+    const email = state.mails.find((mail) => mail.token === token)?.to;
+    if (!email) return createErrorResponse("invalid_link");
+    const handle = state.accounts.find((account) => account.email === email)?.profile?.handle ?? null;
+    return createResponse({ email, handle });
   },
 
   "POST /auth/verify": ({ state, body }) => {
@@ -34,7 +45,7 @@ export const SIGN_IN_ROUTES: PublicRoutes = {
       "token" in request ? token === request.token : to === request.email && code === request.code,
     );
     if (!mail) return createErrorResponse("token" in request ? "invalid_link" : "invalid_code");
-    state.mails = state.mails.filter((other) => other !== mail);
+    state.mails = state.mails.filter(({ to }) => to !== mail.to);
 
     const account = state.accounts.find(({ email }) => email === mail.to) ?? {
       id: randomUUID(),

@@ -87,6 +87,50 @@ describe("email sign-in", () => {
     ]);
   });
 
+  test.each([
+    [5, "code_attempts_exceeded"],
+    [10, "codes_locked"],
+  ])("names the lock for any code after %i wrong ones", async (wrongCount, expectedCode) => {
+    const mail = await requestMail();
+    await sendWrongCodes(mail, wrongCount);
+
+    const responses = await Promise.all(
+      [mail.code, "999999"].map((code) =>
+        server.sendRequest(null, "POST /auth/verify", { email: mail.to, code }),
+      ),
+    );
+
+    expect(responses.map(({ body }) => body.error.code)).toEqual([expectedCode, expectedCode]);
+  });
+
+  test("refuses an older link after a newer code was used", async () => {
+    const olderMail = await requestMail();
+    const { to, code } = await requestMail(olderMail.to);
+
+    await getVerifyStatus({ email: to, code });
+
+    expect(await getVerifyStatus({ token: olderMail.token })).toBe(401);
+  });
+
+  test("accepts one of two links to one address that are used concurrently", async () => {
+    const firstMail = await requestMail();
+    const secondMail = await requestMail(firstMail.to);
+
+    const statuses = await Promise.all(
+      [firstMail, secondMail].map(({ token }) => getVerifyStatus({ token })),
+    );
+
+    expect(statuses.sort()).toEqual([200, 401]);
+  });
+
+  test("keeps the link of another address after a sign-in", async () => {
+    const otherMail = await requestMail();
+
+    await getVerifyStatus({ token: (await requestMail()).token });
+
+    expect(await getVerifyStatus({ token: otherMail.token })).toBe(200);
+  });
+
   test("serves a page that opens the app with the token", async () => {
     expect((await server.sendRequest(null, "GET /link/sign-in?token=abc")).body).toContain(
       'href="kickwatt://link/sign-in?token=abc"',
@@ -116,6 +160,72 @@ describe("email sign-in", () => {
         rider.sessionToken,
       ]),
     ).toEqual([{ account_id: rider.id }]);
+  });
+});
+
+describe("an internationalized domain", () => {
+  const ASCII_DOMAIN = "xn--mller-kva.example";
+
+  async function signInByCode(email) {
+    const { code } = await requestMail(email);
+    return (await server.sendRequest(null, "POST /auth/verify", { email, code })).body;
+  }
+
+  async function createAsciiRider(localPart) {
+    const rider = await server.createRider();
+    await server.queryRows("UPDATE accounts SET email = $2 WHERE id = $1", [
+      rider.id,
+      `${localPart}@${ASCII_DOMAIN}`,
+    ]);
+    return rider;
+  }
+
+  test.each([
+    ["mara@müller.example", `mara@${ASCII_DOMAIN}`],
+    ["mara@пример.рф", "mara@xn--e1afmkfd.xn--p1ai"],
+  ])("mails %s at %s", async (email, expectedRecipient) => {
+    expect((await requestMail(email)).to).toBe(expectedRecipient);
+  });
+
+  test.each(["müller.example", "MÜLLER.example", "mu\u0308ller.example", ASCII_DOMAIN])(
+    "spelled %s opens the same account",
+    async (domain) => {
+      const localPart = createUniqueName("mara");
+      const rider = await createAsciiRider(localPart);
+
+      const { profile } = await signInByCode(`${localPart}@${domain}`);
+
+      expect(profile).toMatchObject({ id: rider.id, email: `${localPart}@müller.example` });
+    },
+  );
+
+  test("signs in with a password", async () => {
+    const rider = await createAsciiRider("password");
+    const credentials = { email: "password@müller.example", password: "correct horse" };
+    await server.sendRequest(rider, "PUT /account/password", credentials);
+
+    expect((await server.sendRequest(null, "POST /auth/password", credentials)).body.profile.id).toBe(
+      rider.id,
+    );
+  });
+
+  test("shares one mail limit between its spellings", async () => {
+    await Promise.all(Array.from({ length: 10 }, () => requestMail(`limited@${ASCII_DOMAIN}`)));
+
+    const response = await server.sendRequest(null, "POST /auth/email-link", {
+      email: "limited@müller.example",
+    });
+
+    expect(response.status).toBe(429);
+  });
+
+  test("is refused when it has no ASCII form", async () => {
+    const response = await server.sendRequest(null, "POST /auth/email-link", { email: "mara@xn--ü.example" });
+
+    expect(response.body.error).toMatchObject({
+      code: "validation_failed",
+      message: expect.stringMatching(/^email/),
+    });
   });
 });
 
@@ -179,6 +289,26 @@ describe("passwords", () => {
       expect(response.body.error.code).toBe(expectedCode);
     },
   );
+
+  test("accepts a repeated change, as after a lost response", async () => {
+    const rider = await createRiderWithPassword();
+    const request = { password: "new password", currentPassword: password };
+    await server.sendRequest(rider, "PUT /account/password", request);
+
+    expect((await server.sendRequest(rider, "PUT /account/password", request)).status).toBe(204);
+  });
+
+  test("ends the mailed links when the password changes", async () => {
+    const rider = await createRiderWithPassword();
+    const { token } = await requestMail(rider.email);
+
+    await server.sendRequest(rider, "PUT /account/password", {
+      password: "new password",
+      currentPassword: password,
+    });
+
+    expect(await getVerifyStatus({ token })).toBe(401);
+  });
 
   test("ends only the other sessions when the password changes", async () => {
     const rider = await createRiderWithPassword();

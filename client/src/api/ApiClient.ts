@@ -26,7 +26,7 @@ export function isNonRetryableError(error: unknown): error is ResponseError {
 
 interface ApiSession {
   sessionToken: string;
-  onUnauthenticated: () => void;
+  onUnauthenticated?: () => void;
 }
 
 export class ApiClient {
@@ -52,7 +52,7 @@ export class ApiClient {
 
     const error = new ResponseError(status, errorResponseSchema.safeParse(body).data?.error.code ?? null);
     // A 401 for a token that has since been replaced does not end the session.
-    if (hasErrorCode(error, "unauthenticated") && session === this.session) session?.onUnauthenticated();
+    if (hasErrorCode(error, "unauthenticated") && session === this.session) session?.onUnauthenticated?.();
     throw error;
   }
 

@@ -9,7 +9,16 @@ export const MAX_PASSWORD_LENGTH = 200;
 export const LANGUAGES = ["en", "de"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** zod's email pattern in lower case, with letters of any script in the domain. */
+const EMAIL_PATTERN =
+  /^(?:[a-z\d_'+-]+\.)*[a-z\d_'+-]*[a-z\d_+-]@(?:[\p{L}\d][\p{L}\p{M}\d-]*\.)+(?:xn--[a-z\d-]+|[\p{L}\p{M}]{2,})$/u;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: EMAIL_PATTERN }));
 
 const signInCodeSchema = z
   .string()
@@ -29,6 +38,14 @@ export const emailLinkRequestSchema = z.object({
   language: z.enum(LANGUAGES).default("en"),
 });
 export type EmailLinkRequest = z.infer<typeof emailLinkRequestSchema>;
+
+/** isDelayed is true when the mail server had not accepted the mail by the time of the response. */
+export const emailLinkResponseSchema = z.object({ isDelayed: z.boolean().default(false) });
+export type EmailLinkResponse = z.infer<typeof emailLinkResponseSchema>;
+
+/** The account that a sign-in link opens. handle is null for an address without a profile. */
+export const linkAccountSchema = z.object({ email: z.string(), handle: z.string().nullable() });
+export type LinkAccount = z.infer<typeof linkAccountSchema>;
 
 export const verifyRequestSchema = z.union(
   [signInLinkSchema, z.object({ email: emailSchema, code: signInCodeSchema })],

@@ -7,6 +7,8 @@ export const ERROR_STATUSES = {
   unauthenticated: 401,
   invalid_credentials: 401,
   invalid_code: 401,
+  code_attempts_exceeded: 401,
+  codes_locked: 401,
   invalid_link: 401,
   pro_required: 403,
   own_ride: 403,

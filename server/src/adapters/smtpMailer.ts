@@ -1,8 +1,8 @@
 import { createTransport } from "nodemailer";
 import type { Mailer } from "../ports/Mailer";
 
-/** Under the app's 10 s request timeout, so that a mail outage reaches the rider as one. */
-const SMTP_TIMEOUT_MS = 7000;
+/** Applies to each step of the SMTP dialogue, not to the whole delivery. */
+const SMTP_TIMEOUT_MS = 20_000;
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport(

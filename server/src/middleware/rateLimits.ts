@@ -3,6 +3,7 @@ import type { Request, RequestHandler } from "express";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import type { Dependencies } from "../composition/dependencies";
 import { ApiError } from "../http/ApiError";
+import { encodeEmail } from "../mail/emailAddress";
 import { hashToken } from "../security/tokens";
 import { getViewer } from "./authentication";
 
@@ -58,7 +59,10 @@ export function createEmailRateLimit(
   dependencies: Dependencies,
   name: "mailByEmail" | "passwordByEmail",
 ): RequestHandler {
-  return createRateLimit(dependencies, name, (request) => emailSchema.safeParse(request.body?.email).data);
+  return createRateLimit(dependencies, name, (request) => {
+    const email = emailSchema.safeParse(request.body?.email).data;
+    return email && encodeEmail(email);
+  });
 }
 
 export function createRiderRateLimit(

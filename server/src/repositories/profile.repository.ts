@@ -1,9 +1,10 @@
 import type { CreateProfileRequest, Profile, UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
 import type { PoolClient } from "pg";
 import { queryExists, queryOptionalRow, type Queryable } from "../db/database";
+import { decodeEmail } from "../mail/emailAddress";
 
-export function findProfile(db: Queryable, profileId: string): Promise<Profile | null> {
-  return queryOptionalRow(
+export async function findProfile(db: Queryable, profileId: string): Promise<Profile | null> {
+  const profile = await queryOptionalRow<Profile>(
     db,
     `SELECT profiles.id, accounts.email, accounts.password_hash IS NOT NULL AS "hasPassword", handle, units, visibility,
        city_id AS "cityId", cities.name AS city, country_code AS "countryCode", time_zone AS "timeZone",
@@ -15,6 +16,7 @@ export function findProfile(db: Queryable, profileId: string): Promise<Profile |
      WHERE profiles.id = $1`,
     [profileId],
   );
+  return profile && { ...profile, email: decodeEmail(profile.email) };
 }
 
 export async function insertProfile(

@@ -1,4 +1,4 @@
-import { SIGN_IN_LIFETIME_MINUTES } from "@kickwatt/core/schemas/auth";
+import { SIGN_IN_LIFETIME_MINUTES, type LinkAccount } from "@kickwatt/core/schemas/auth";
 import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
 
 interface SignInChallenge {
@@ -18,28 +18,39 @@ export async function insertChallenge(
   );
 }
 
-/** Deletes an unexpired challenge and returns its email. Of concurrent calls, one succeeds. */
-export async function consumeChallenge(db: Queryable, tokenHash: Buffer): Promise<string | null> {
-  const challenge = await queryOptionalRow<{ email: string }>(
+export function findLinkAccount(db: Queryable, tokenHash: Buffer): Promise<LinkAccount | null> {
+  return queryOptionalRow(
     db,
-    "DELETE FROM sign_in_challenges WHERE token_hash = $1 AND expires_at > now() RETURNING email",
+    `SELECT email, handle FROM sign_in_challenges
+     LEFT JOIN accounts USING (email) LEFT JOIN profiles USING (id)
+     WHERE token_hash = $1 AND expires_at > now()`,
     [tokenHash],
   );
-  return challenge?.email ?? null;
 }
 
-/** The row locks serialize concurrent guesses for one email. */
-export function lockOpenChallenges(
+/** The row locks serialize concurrent sign-ins and guesses for one email. */
+export function lockUnexpiredChallenges(
   db: Queryable,
   email: string,
-  maxAttemptCount: number,
-): Promise<SignInChallenge[]> {
+): Promise<(SignInChallenge & { failedAttemptCount: number })[]> {
   return queryRows(
     db,
-    `SELECT token_hash AS "tokenHash", code_hash AS "codeHash", email FROM sign_in_challenges
-     WHERE email = $1 AND expires_at > now() AND failed_attempt_count < $2
-     ORDER BY created_at FOR UPDATE`,
-    [email, maxAttemptCount],
+    `SELECT token_hash AS "tokenHash", code_hash AS "codeHash", email, failed_attempt_count AS "failedAttemptCount"
+     FROM sign_in_challenges WHERE email = $1 AND expires_at > now()
+     ORDER BY token_hash FOR UPDATE`,
+    [email],
+  );
+}
+
+/** Ends every link and code of the account. It locks the rows in the order of lockUnexpiredChallenges. */
+export async function deleteChallenges(db: Queryable, accountId: string): Promise<void> {
+  await db.query(
+    `DELETE FROM sign_in_challenges WHERE token_hash IN (
+       SELECT token_hash FROM sign_in_challenges
+       WHERE email = (SELECT email FROM accounts WHERE id = $1) AND expires_at > now()
+       ORDER BY token_hash FOR UPDATE
+     )`,
+    [accountId],
   );
 }
 

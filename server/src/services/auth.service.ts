@@ -1,6 +1,6 @@
 import { timingSafeEqual } from "node:crypto";
 import type {
-  EmailLinkRequest,
+  LinkAccount,
   PasswordSignInRequest,
   SignInResponse,
   VerifyRequest,
@@ -9,73 +9,85 @@ import type { PoolClient } from "pg";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
 import { ApiError } from "../http/ApiError";
-import { createSignInMail } from "../mail/signInMail";
+import { decodeEmail, encodeEmail } from "../mail/emailAddress";
 import { findCredentialsByEmail, upsertAccount } from "../repositories/account.repository";
 import {
-  consumeChallenge,
   countDailyCodeFailures,
-  insertChallenge,
-  lockOpenChallenges,
+  deleteChallenges,
+  findLinkAccount,
+  lockUnexpiredChallenges,
   recordCodeFailure,
 } from "../repositories/signInChallenge.repository";
 import { verifyPassword } from "../security/passwords";
-import { generateSignInCode, generateToken, hashToken } from "../security/tokens";
+import { hashToken } from "../security/tokens";
 import { createSession } from "./session.service";
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const MAX_DAILY_CODE_FAILURE_COUNT = 10;
 
-export async function sendSignInMail(
-  { pool, mailer, logger, environment }: Dependencies,
-  { email, language }: EmailLinkRequest,
-): Promise<void> {
-  const token = generateToken();
-  const code = generateSignInCode();
-  await insertChallenge(pool, { email, tokenHash: hashToken(token), codeHash: hashToken(code) });
+function createInvalidLinkError(): ApiError {
+  return new ApiError("invalid_link", "token is unknown, used, superseded or expired");
+}
 
-  const linkUrl = `${environment.PUBLIC_URL}/link/sign-in?token=${token}`;
-  try {
-    await mailer.sendMail(createSignInMail({ email, language, linkUrl, code }));
-  } catch (error) {
-    // Only the code is logged, because an SMTP reply can quote the recipient.
-    logger.error(
-      { code: error instanceof Error && "code" in error ? error.code : null },
-      "Sign-in mail failed",
-    );
-    throw new ApiError("mail_unavailable", "the SMTP server did not accept the mail");
+/** Names the account of a link without using the link up. */
+export async function getLinkAccount({ pool }: Dependencies, token: string): Promise<LinkAccount> {
+  const account = await findLinkAccount(pool, hashToken(token));
+  if (!account) throw createInvalidLinkError();
+  return { ...account, email: decodeEmail(account.email) };
+}
+
+/** Returns the email that token proves, with its challenges locked. */
+async function verifyLink(client: PoolClient, token: string): Promise<string | ApiError> {
+  const tokenHash = hashToken(token);
+  const account = await findLinkAccount(client, tokenHash);
+  if (!account) return createInvalidLinkError();
+  // A concurrent sign-in can delete the challenge before the lock is granted.
+  const challenges = await lockUnexpiredChallenges(client, account.email);
+  const isUnused = challenges.some((challenge) => challenge.tokenHash.equals(tokenHash));
+  return isUnused ? account.email : createInvalidLinkError();
+}
+
+/** Returns email, with its challenges locked, when code proves it. No refusal depends on whether a locked code is right. */
+async function verifyCode(client: PoolClient, email: string, code: string): Promise<string | ApiError> {
+  const challenges = await lockUnexpiredChallenges(client, email);
+  if ((await countDailyCodeFailures(client, email)) >= MAX_DAILY_CODE_FAILURE_COUNT) {
+    return new ApiError("codes_locked", `email had ${MAX_DAILY_CODE_FAILURE_COUNT} wrong codes in 24 hours`);
   }
-}
 
-/** Returns email when code belongs to one of its open challenges. Otherwise records the failure and returns null. */
-async function consumeCode(client: PoolClient, email: string, code: string): Promise<string | null> {
-  const challenges = await lockOpenChallenges(client, email, MAX_CODE_ATTEMPT_COUNT);
-  if ((await countDailyCodeFailures(client, email)) >= MAX_DAILY_CODE_FAILURE_COUNT) return null;
+  const openChallenges = challenges.filter(
+    ({ failedAttemptCount }) => failedAttemptCount < MAX_CODE_ATTEMPT_COUNT,
+  );
+  if (openChallenges.some(({ codeHash }) => timingSafeEqual(codeHash, hashToken(code)))) return email;
 
-  const challenge = challenges.find(({ codeHash }) => timingSafeEqual(codeHash, hashToken(code)));
-  if (challenge) return consumeChallenge(client, challenge.tokenHash);
   await recordCodeFailure(client, email);
-  return null;
+  return challenges.length > 0 && openChallenges.length === 0
+    ? new ApiError("code_attempts_exceeded", `code is locked after ${MAX_CODE_ATTEMPT_COUNT} wrong attempts`)
+    : new ApiError("invalid_code", "code is wrong, used, superseded or expired");
 }
 
+/** A sign-in ends every link and code that was mailed to the address. */
 export async function signInByEmail({ pool }: Dependencies, request: VerifyRequest): Promise<SignInResponse> {
-  // A failure is returned, not thrown, so that the transaction commits the failed attempt.
-  const response = await runTransaction(pool, async (client) => {
-    const email =
+  // A refusal is returned, not thrown, so that the transaction commits the failed attempt.
+  const result = await runTransaction(pool, async (client) => {
+    const emailOrError =
       "token" in request
-        ? await consumeChallenge(client, hashToken(request.token))
-        : await consumeCode(client, request.email, request.code);
-    return email === null ? null : createSession(client, await upsertAccount(client, email), "email");
+        ? await verifyLink(client, request.token)
+        : await verifyCode(client, encodeEmail(request.email), request.code);
+    if (emailOrError instanceof ApiError) return emailOrError;
+
+    const accountId = await upsertAccount(client, emailOrError);
+    await deleteChallenges(client, accountId);
+    return createSession(client, accountId, "email");
   });
-  if (response) return response;
-  if ("token" in request) throw new ApiError("invalid_link", "token is unknown, used or expired");
-  throw new ApiError("invalid_code", "code is wrong, used, expired or out of attempts");
+  if (result instanceof ApiError) throw result;
+  return result;
 }
 
 export async function signInByPassword(
   { pool }: Dependencies,
   { email, password }: PasswordSignInRequest,
 ): Promise<SignInResponse> {
-  const account = await findCredentialsByEmail(pool, email);
+  const account = await findCredentialsByEmail(pool, encodeEmail(email));
   const isValid = await verifyPassword(account?.passwordHash ?? null, password);
   if (!account || !isValid) throw new ApiError("invalid_credentials", "email and password do not match");
   return createSession(pool, account.id, "password");

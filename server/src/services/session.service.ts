@@ -17,7 +17,7 @@ import {
   type SignInMethod,
   type Viewer,
 } from "../repositories/session.repository";
-import { deleteExpiredChallenges } from "../repositories/signInChallenge.repository";
+import { deleteChallenges, deleteExpiredChallenges } from "../repositories/signInChallenge.repository";
 import { hashPassword, verifyPassword } from "../security/passwords";
 import { generateToken, hashToken } from "../security/tokens";
 
@@ -44,11 +44,13 @@ export function endSession({ pool }: Dependencies, viewer: Viewer): Promise<void
 async function requireReauthentication(
   db: Queryable,
   viewer: Viewer,
-  currentPassword: string | undefined,
+  { password, currentPassword }: SetPasswordRequest,
 ): Promise<void> {
   if (currentPassword) {
-    const account = await findCredentialsById(db, viewer.id);
-    const isValid = await verifyPassword(account?.passwordHash ?? null, currentPassword);
+    const passwordHash = (await findCredentialsById(db, viewer.id))?.passwordHash ?? null;
+    // After a lost response the request is repeated, and its new password is the current one by then.
+    const isValid =
+      (await verifyPassword(passwordHash, currentPassword)) || (await verifyPassword(passwordHash, password));
     if (!isValid) throw new ApiError("wrong_password", "currentPassword does not match");
   } else if (!viewer.hasRecentEmailSignIn) {
     const message = `requires currentPassword or an email sign-in within ${SIGN_IN_LIFETIME_MINUTES} minutes`;
@@ -56,15 +58,17 @@ async function requireReauthentication(
   }
 }
 
-/** Sets the password and ends the account's other sessions. */
+/** Sets the password, and ends the account's other sessions and its mailed links and codes. */
 export async function setPassword(
   { pool }: Dependencies,
   viewer: Viewer,
   request: SetPasswordRequest,
 ): Promise<void> {
-  await requireReauthentication(pool, viewer, request.currentPassword);
+  await requireReauthentication(pool, viewer, request);
   const passwordHash = await hashPassword(request.password);
   await runTransaction(pool, async (client) => {
+    // Challenges are locked before the account, as in an email sign-in.
+    await deleteChallenges(client, viewer.id);
     await updatePasswordHash(client, viewer.id, passwordHash);
     await deleteOtherSessions(client, viewer);
   });

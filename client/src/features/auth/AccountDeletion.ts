@@ -3,23 +3,21 @@ import { profileSchema } from "@kickwatt/core/schemas/profile";
 import { MINUTE_MS } from "@kickwatt/core/units/conversions";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
-import type { ApiClient } from "../../api/ApiClient";
+import { ResponseError, type ApiClient } from "../../api/ApiClient";
 
 const RECORD_KEY = "accountDeletion";
 /** The server can still be working on a request that timed out on the phone. */
 const MAX_DELETION_DURATION_MS = 5 * MINUTE_MS;
+/** A proxy answers with these when it has lost the API's own response. */
+const GATEWAY_STATUSES = [502, 504];
 
 const recordSchema = z.object({ profileId: z.string(), requestedAtMs: z.number(), isConfirmed: z.boolean() });
 type DeletionRecord = z.infer<typeof recordSchema>;
 
-/** Rejects when the server is unreachable or refuses the session. */
-export async function verifySession(api: ApiClient): Promise<void> {
-  await api.sendGet(profileSchema, "/profile");
-}
-
 /**
- * Keeps a record from before DELETE /account is sent until the local data is deleted. With the record, a later 401
- * confirms a deletion whose response was lost, and a cleanup that process death interrupted continues at the next launch.
+ * Keeps a record from before DELETE /account is sent until the request has failed or the local data is deleted.
+ * "requested" means that the outcome is unknown. Only the server's response or the rider confirms a deletion, because
+ * a later 401 can have other causes. A cleanup that process death interrupted continues at the next launch.
  */
 export class AccountDeletion {
   private record: DeletionRecord | null = null;
@@ -31,16 +29,24 @@ export class AccountDeletion {
     this.record = recordJson ? recordSchema.parse(JSON.parse(recordJson)) : null;
   }
 
-  getStatus(profileId: string | undefined): "none" | "requested" | "confirmed" {
+  /** Without profileId, returns the status of any profile's deletion. */
+  getStatus(profileId = this.record?.profileId): "none" | "requested" | "confirmed" {
     if (!this.record || this.record.profileId !== profileId) return "none";
     return this.record.isConfirmed ? "confirmed" : "requested";
   }
 
   async requestDeletion(api: ApiClient, profileId: string): Promise<void> {
-    // Without this check, a session that had already ended would be taken for a deleted account.
-    await verifySession(api);
+    // Offline or with an ended session, this fails before there is an unknown outcome to record.
+    await api.sendGet(profileSchema, "/profile");
+    const earlierRecord = this.record;
     await this.writeRecord({ profileId, requestedAtMs: Date.now(), isConfirmed: false });
-    await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: "/account" });
+    try {
+      await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: "/account" });
+    } catch (error) {
+      const hasFailed = error instanceof ResponseError && !GATEWAY_STATUSES.includes(error.status);
+      if (hasFailed) await this.writeRecord(earlierRecord);
+      throw error;
+    }
   }
 
   async confirmDeletion(): Promise<void> {
@@ -51,22 +57,25 @@ export class AccountDeletion {
   async finishCleanup(): Promise<void> {
     if (!this.record?.isConfirmed) return;
     await this.deleteLocalData(this.record.profileId);
-    await this.removeRecord();
+    await this.writeRecord(null);
+  }
+
+  /** Forgets a request whose outcome is unknown. The local data stays. */
+  async discardRequest(): Promise<void> {
+    if (this.getStatus() === "requested") await this.writeRecord(null);
   }
 
   /** Call it when the account is known to exist. An old unanswered request has then failed. */
   async discardFailedRequest(): Promise<void> {
-    if (!this.record || this.record.isConfirmed) return;
-    if (Date.now() - this.record.requestedAtMs > MAX_DELETION_DURATION_MS) await this.removeRecord();
+    if (this.record && Date.now() - this.record.requestedAtMs > MAX_DELETION_DURATION_MS) {
+      await this.discardRequest();
+    }
   }
 
-  private writeRecord(record: DeletionRecord): Promise<void> {
+  private writeRecord(record: DeletionRecord | null): Promise<void> {
     this.record = record;
-    return AsyncStorage.setItem(RECORD_KEY, JSON.stringify(record));
-  }
-
-  private removeRecord(): Promise<void> {
-    this.record = null;
-    return AsyncStorage.removeItem(RECORD_KEY);
+    return record
+      ? AsyncStorage.setItem(RECORD_KEY, JSON.stringify(record))
+      : AsyncStorage.removeItem(RECORD_KEY);
   }
 }

@@ -1,5 +1,4 @@
 import type { SignInResponse } from "@kickwatt/core/schemas/auth";
-import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import type { Profile } from "@kickwatt/core/schemas/profile";
 import { createStore } from "zustand";
 import { ApiClient } from "../../api/ApiClient";
@@ -8,7 +7,7 @@ import type { RiderServices } from "../../services/useRider";
 import type { RideRecorder } from "../recording/RideRecorder";
 import type { UploadQueue } from "../upload/UploadQueue";
 import type { VoltQueue } from "../volts/VoltQueue";
-import { AccountDeletion, verifySession } from "./AccountDeletion";
+import { AccountDeletion } from "./AccountDeletion";
 import { SignInProgress } from "./SignInProgress";
 import {
   deleteStoredSession,
@@ -16,6 +15,7 @@ import {
   writeStoredProfile,
   writeStoredSession,
 } from "./storedSession";
+import { TokenRevocationQueue } from "./TokenRevocationQueue";
 
 /** Everything that lives from sign-in to sign-out. */
 export interface RiderSession extends RiderServices {
@@ -27,7 +27,7 @@ export interface RiderSession extends RiderServices {
 }
 
 /** Null when the rider signed out, or has not signed in yet. */
-type SignOutReason = "expired" | "accountDeleted" | null;
+type SignOutReason = "expired" | "accountDeleted" | "deletionUnconfirmed" | "localDataDeleted" | null;
 
 export type SessionState =
   | { status: "restoring" }
@@ -48,31 +48,43 @@ interface SessionDependencies extends Pick<
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: "restoring" }));
   readonly progress = new SignInProgress();
+  /** Counts the calls of renewSession. */
+  readonly renewalCountStore = createStore(() => 0);
   private readonly deletion: AccountDeletion;
+  private readonly revocations: TokenRevocationQueue;
 
   constructor(private readonly dependencies: SessionDependencies) {
     this.deletion = new AccountDeletion(dependencies.deleteLocalData);
+    this.revocations = new TokenRevocationQueue(dependencies);
   }
 
   async restoreSession(): Promise<void> {
     const { sessionTokenStore, crashReporter } = this.dependencies;
     try {
-      await Promise.all([this.deletion.loadRecord(), this.progress.loadProgress()]);
+      await Promise.all([
+        this.deletion.loadRecord(),
+        this.progress.loadProgress(),
+        this.revocations.resumeQueue(),
+      ]);
       const session = await readStoredSession(sessionTokenStore);
-      if (this.deletion.getStatus(session?.profile?.id) === "confirmed") {
+      if (session?.profile && this.deletion.getStatus(session.profile.id) === "confirmed") {
         return await this.closeSession("accountDeleted");
       }
       await this.deletion.finishCleanup().catch(crashReporter.reportError);
       if (session) return await this.openSession(session);
+      await this.discardStoredSession();
     } catch (error) {
       crashReporter.reportError(error);
     }
-    this.store.setState({ status: "signedOut", reason: null }, true);
+    const reason = this.deletion.getStatus() === "requested" ? "deletionUnconfirmed" : null;
+    this.store.setState({ status: "signedOut", reason }, true);
   }
 
   async signIn(session: SignInResponse): Promise<void> {
     await writeStoredSession(this.dependencies.sessionTokenStore, session);
+    await this.deletion.discardRequest();
     await this.openSession(session);
+    this.progress.clearMailRequest();
   }
 
   /** Continues the open session with the token of a new sign-in by the same rider. */
@@ -80,8 +92,13 @@ export class SessionManager {
     if (!profile || profile.id !== this.getRider()?.profileId) {
       throw new Error("renewSession requires a session of the signed-in profile");
     }
-    await this.dependencies.sessionTokenStore.writeToken(sessionToken);
+    const { sessionTokenStore } = this.dependencies;
+    const previousToken = await sessionTokenStore.readToken();
+    await sessionTokenStore.writeToken(sessionToken);
     this.getApi()?.replaceToken(sessionToken);
+    if (previousToken) await this.revocations.enqueueToken(previousToken);
+    this.progress.clearMailRequest();
+    this.renewalCountStore.setState((renewalCount) => renewalCount + 1);
   }
 
   async completeOnboarding(profile: Profile): Promise<void> {
@@ -97,16 +114,7 @@ export class SessionManager {
   }
 
   async signOut(): Promise<void> {
-    const api = this.getApi();
-    // The token is the only way to learn whether an unanswered deletion succeeded. A 401 closes the session.
-    if (api && this.isDeletionRequested()) await Promise.allSettled([verifySession(api)]);
-    if (!api || api !== this.getApi()) return;
-
-    await this.closeSession(null);
-    // Signing out must work offline. The token is gone from the phone either way.
-    void Promise.allSettled([
-      api.sendRequest(emptyResponseSchema, { method: "POST", path: "/auth/sign-out" }),
-    ]);
+    if (this.getApi()) await this.closeSession(this.isDeletionRequested() ? "deletionUnconfirmed" : null);
   }
 
   /** Deletes the account on the server, then its data on this phone. */
@@ -117,6 +125,21 @@ export class SessionManager {
     // A start link can begin a ride while the request is in flight, and location tracking must not outlive the account.
     if (this.isRideRunning()) await this.dependencies.recorder.discardRide();
     if (rider === this.getRider()) await this.closeSession("accountDeleted");
+  }
+
+  /** Applies the rider's answer after the session ended with the reason deletionUnconfirmed. */
+  async resolveUnconfirmedDeletion({
+    shouldDeleteLocalData,
+  }: {
+    shouldDeleteLocalData: boolean;
+  }): Promise<void> {
+    await (shouldDeleteLocalData ? this.deletion.confirmDeletion() : this.deletion.discardRequest());
+    await this.deletion.finishCleanup();
+    if (this.getApi()) return;
+    this.store.setState(
+      { status: "signedOut", reason: shouldDeleteLocalData ? "localDataDeleted" : null },
+      true,
+    );
   }
 
   private getApi(): ApiClient | null {
@@ -166,16 +189,24 @@ export class SessionManager {
   /** A running ride keeps its screen. The first request after Finish is refused again and ends the session. */
   private expireSession(api: ApiClient): void {
     if (this.getApi() !== api || this.isRideRunning()) return;
-    const reason = this.isDeletionRequested() ? "accountDeleted" : "expired";
+    const reason = this.isDeletionRequested() ? "deletionUnconfirmed" : "expired";
     this.closeSession(reason).catch(this.dependencies.crashReporter.reportError);
+  }
+
+  private async discardStoredSession(): Promise<void> {
+    const { sessionTokenStore } = this.dependencies;
+    const sessionToken = await sessionTokenStore.readToken();
+    if (sessionToken) await this.revocations.enqueueToken(sessionToken);
+    await deleteStoredSession(sessionTokenStore);
   }
 
   private async closeSession(reason: SignOutReason): Promise<void> {
     const rider = this.getRider();
+    this.progress.clearMailRequest();
     this.store.setState({ status: "signedOut", reason }, true);
     rider?.stopServices();
     if (reason === "accountDeleted") await this.deletion.confirmDeletion();
-    await deleteStoredSession(this.dependencies.sessionTokenStore);
+    await this.discardStoredSession();
     await rider?.deleteQueryCache();
     await this.dependencies.push.cancelAllReminders();
     await this.deletion.finishCleanup();

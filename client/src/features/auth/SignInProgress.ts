@@ -11,7 +11,7 @@ interface SignInProgressState {
   /** The last link that was opened before the rider had a profile. */
   deferredLink: { path: string; expiresAtMs: number } | null;
   /** The last sign-in mail that this phone requested. */
-  mailRequest: { email: string; expiresAtMs: number } | null;
+  mailRequest: { email: string; isDelayed: boolean; expiresAtMs: number } | null;
 }
 
 const INITIAL_STATE: SignInProgressState = { deferredLink: null, mailRequest: null };
@@ -44,8 +44,8 @@ export class SignInProgress {
     this.store.setState({ deferredLink: null });
   }
 
-  recordMailRequest(email: string): void {
-    this.store.setState({ mailRequest: { email, expiresAtMs: Date.now() + MAIL_LIFETIME_MS } });
+  recordMailRequest(request: { email: string; isDelayed: boolean }): void {
+    this.store.setState({ mailRequest: { ...request, expiresAtMs: Date.now() + MAIL_LIFETIME_MS } });
   }
 
   /** Returns null once the mail's link and code have expired. */

@@ -14,11 +14,8 @@ export async function readStoredSession(tokenStore: SessionTokenStore): Promise<
     tokenStore.readToken(),
     AsyncStorage.getItem(SESSION_KEY),
   ]);
-  if (sessionToken && recordJson) {
-    return { sessionToken, profile: sessionRecordSchema.parse(JSON.parse(recordJson)).profile };
-  }
-  await deleteStoredSession(tokenStore);
-  return null;
+  if (!sessionToken || !recordJson) return null;
+  return { sessionToken, profile: sessionRecordSchema.parse(JSON.parse(recordJson)).profile };
 }
 
 export function writeStoredProfile(profile: Profile | null): Promise<void> {

@@ -9,6 +9,7 @@ import type { ApiClient } from "../../../api/ApiClient";
 import { Button } from "../../../components/Button";
 import { ErrorNotice } from "../../../components/ErrorNotice";
 import { Notice } from "../../../components/Notice";
+import { getRefusedHandle } from "../../profiles/api/profileFields";
 import { CityField } from "../../profiles/components/CityField";
 import { HandleField } from "../../profiles/components/HandleField";
 import { UnitsField } from "../../profiles/components/UnitsField";
@@ -24,6 +25,7 @@ export function OnboardingForm({ api }: { api: ApiClient }) {
     defaultValues: { handle: "", units: usesMiles ? "mi" : "km" },
   });
   const onboarding = useCompleteOnboarding(api);
+  const refusedHandle = getRefusedHandle(onboarding);
 
   return (
     <>
@@ -33,6 +35,7 @@ export function OnboardingForm({ api }: { api: ApiClient }) {
         render={({ field, fieldState }) => (
           <HandleField
             api={api}
+            refusedHandle={refusedHandle}
             value={field.value}
             onChange={field.onChange}
             isInvalid={fieldState.invalid}
@@ -54,7 +57,7 @@ export function OnboardingForm({ api }: { api: ApiClient }) {
       <View className="mt-auto gap-3">
         {/* Above the fields it would push the city results under the keyboard of a small phone. */}
         <Notice icon={ShieldCheck} tone="primary" message={t("onboarding.privacy")} />
-        <ErrorNotice error={onboarding.error} />
+        {!refusedHandle && <ErrorNotice error={onboarding.error} />}
         <Button
           label={t("common:continue")}
           onPress={handleSubmit((request) => onboarding.mutate(request))}

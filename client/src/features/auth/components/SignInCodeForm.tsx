@@ -1,12 +1,16 @@
 import { SIGN_IN_CODE_LENGTH } from "@kickwatt/core/schemas/auth";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 import { getErrorMessage } from "../../../api/errorMessages";
 import { Button } from "../../../components/Button";
+import { Notice } from "../../../components/Notice";
 import { showErrorToast, showToast } from "../../../components/showToast";
 import { TextField } from "../../../components/TextField";
 import { FONT_FAMILIES } from "../../../theme/tokens";
 import { useSendSignInMail } from "../api/signIn";
+import { useSessionManager } from "../hooks/useSession";
 
 interface SignInCodeFormProps {
   email: string;
@@ -22,6 +26,7 @@ export function SignInCodeForm({ email, hint, submitLabel, onSubmit, mutation }:
   const { t } = useTranslation("auth");
   const [code, setCode] = useState("");
   const sendMail = useSendSignInMail();
+  const isMailDelayed = useStore(useSessionManager().progress.store, (state) => state.mailRequest?.isDelayed);
 
   function changeCode(text: string) {
     const digits = text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH);
@@ -39,6 +44,7 @@ export function SignInCodeForm({ email, hint, submitLabel, onSubmit, mutation }:
 
   return (
     <>
+      {isMailDelayed && <Notice icon={Hourglass} tone="warning" message={t("checkMail.delayed")} />}
       <TextField
         label={t("checkMail.code")}
         hint={hint}

@@ -1,40 +1,98 @@
 import { router, useLocalSearchParams } from "expo-router";
+import Info from "lucide-react-native/icons/info";
 import LogIn from "lucide-react-native/icons/log-in";
 import Unlink from "lucide-react-native/icons/unlink";
-import { useEffect } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorMessage } from "../../../api/errorMessages";
+import { hasErrorCode } from "../../../api/ApiClient";
 import { EmptyState } from "../../../components/EmptyState";
+import { ErrorState } from "../../../components/ErrorState";
 import { Screen } from "../../../components/Screen";
+import { showToast } from "../../../components/showToast";
+import { useLinkAccount, useSignIn } from "../api/signIn";
+import { LinkAccountQuestion } from "../components/LinkAccountQuestion";
 import { useEntryPath } from "../hooks/useEntryPath";
-import { useSignIn } from "../api/signIn";
-import { useSession } from "../hooks/useSession";
+import { useSessionManager } from "../hooks/useSession";
 
-/** Opened by the link in the sign-in mail. A link never replaces a session that is already open. */
-export function SignInLinkScreen() {
+/** A link never replaces an open session. */
+function OpenSessionToast({ onLeave }: { onLeave: () => void }) {
   const { t } = useTranslation("auth");
-  const { token } = useLocalSearchParams<{ token: string }>();
-  const isSignedOut = useSession().status === "signedOut";
-  const entryPath = useEntryPath();
-  const { mutate: signIn, error } = useSignIn();
+  const [message] = useState(t("link.alreadySignedIn"));
+  useEffect(() => {
+    showToast(message, { icon: Info, tone: "onSurfaceVariant" });
+    onLeave();
+  }, [message, onLeave]);
+  return null;
+}
+
+interface LinkExchangeProps {
+  token: string;
+  requestedEmail: string | null;
+  hadSession: boolean;
+  onLeave: () => void;
+}
+
+function LinkExchange({ token, requestedEmail, hadSession, onLeave }: LinkExchangeProps) {
+  const { t } = useTranslation(["auth", "errors"]);
+  const account = useLinkAccount(token);
+  const { mutate, error: signInError, isIdle, isSuccess } = useSignIn();
+  const signIn = useCallback(() => mutate({ token }), [mutate, token]);
+  const isRequested = account.data?.email === requestedEmail;
+  const error = account.error ?? signInError;
 
   useEffect(() => {
-    if (isSignedOut) signIn({ token });
+    if (isRequested) signIn();
+  }, [isRequested, signIn]);
+
+  useEffect(() => {
+    if (isSuccess) onLeave();
+  }, [isSuccess, onLeave]);
+
+  if (hasErrorCode(error, "invalid_link") || hasErrorCode(error, "validation_failed")) {
+    return (
+      <EmptyState
+        icon={Unlink}
+        tone="warning"
+        title={t("link.failed")}
+        message={t("errors:invalid_link")}
+        action={{ label: t(hadSession ? "link.back" : "link.backToSignIn"), onPress: onLeave }}
+      />
+    );
+  }
+  if (error) return <ErrorState error={error} onRetry={account.isError ? account.refetch : signIn} />;
+  if (!account.data || isRequested || !isIdle) return <EmptyState icon={LogIn} title={t("link.signingIn")} />;
+  if (hadSession) return <OpenSessionToast onLeave={onLeave} />;
+  return <LinkAccountQuestion account={account.data} onConfirm={signIn} onCancel={onLeave} />;
+}
+
+/**
+ * Opened by the link in the sign-in mail. A link for the address that this phone requested is used at once, to sign in
+ * or to confirm a password change. Any other link asks first.
+ */
+export function SignInLinkScreen() {
+  const { token = "" } = useLocalSearchParams<{ token?: string }>();
+  const session = useSessionManager();
+  const [hadSession] = useState(() => session.store.getState().status !== "signedOut");
+  const [requestedEmail] = useState(() => session.progress.getRequestedEmail());
+  const entryPath = useEntryPath();
+
+  const leaveScreen = useCallback(() => {
+    if (hadSession && router.canGoBack()) router.back();
     else router.dismissTo(entryPath);
-  }, [isSignedOut, entryPath, signIn, token]);
+  }, [hadSession, entryPath]);
 
   return (
     <Screen>
-      {error ? (
-        <EmptyState
-          icon={Unlink}
-          tone="warning"
-          title={t("link.failed")}
-          message={getErrorMessage(error)}
-          action={{ label: t("link.backToSignIn"), onPress: () => router.dismissTo(entryPath) }}
-        />
+      {hadSession && requestedEmail === null ? (
+        <OpenSessionToast onLeave={leaveScreen} />
       ) : (
-        <EmptyState icon={LogIn} title={t("link.signingIn")} />
+        <LinkExchange
+          key={token}
+          token={token}
+          requestedEmail={requestedEmail}
+          hadSession={hadSession}
+          onLeave={leaveScreen}
+        />
       )}
     </Screen>
   );

@@ -11,26 +11,30 @@ import { TextLink } from "../../../components/TextLink";
 import { DeferredLinkNotice } from "../components/DeferredLinkNotice";
 import { SignInForm } from "../components/SignInForm";
 import { SignInHero } from "../components/SignInHero";
+import { UnconfirmedDeletionCard } from "../components/UnconfirmedDeletionCard";
 import { useSession } from "../hooks/useSession";
 
 export function SignInScreen() {
   const { t } = useTranslation("auth");
   const session = useSession();
-  const signOutReason = session.status === "signedOut" ? session.reason : null;
+  const reason = session.status === "signedOut" ? session.reason : null;
+  const isDeletionUnconfirmed = reason === "deletionUnconfirmed";
   return (
     <Screen>
       <ScrollContent>
         <SignInHero />
-        {signOutReason === "expired" && <Notice icon={LogIn} tone="warning" message={t("sessionExpired")} />}
-        {signOutReason === "accountDeleted" && (
-          <Notice icon={CircleCheck} tone="primary" message={t("accountDeleted")} />
+        {reason === "expired" && <Notice icon={LogIn} tone="warning" message={t("sessionExpired")} />}
+        {(reason === "accountDeleted" || reason === "localDataDeleted") && (
+          <Notice icon={CircleCheck} tone="primary" message={t(reason)} />
         )}
         <DeferredLinkNotice missingStep="signIn" />
-        <SignInForm />
+        {isDeletionUnconfirmed ? <UnconfirmedDeletionCard /> : <SignInForm />}
         <View>
-          <AppText variant="caption" className="text-center">
-            {t("newRiderHint")}
-          </AppText>
+          {!isDeletionUnconfirmed && (
+            <AppText variant="caption" className="text-center">
+              {t("newRiderHint")}
+            </AppText>
+          )}
           <View className="flex-row flex-wrap justify-center">
             <TextLink label={t("terms")} onPress={() => router.push("/terms")} />
             <TextLink label={t("privacy")} onPress={() => router.push("/privacy")} />

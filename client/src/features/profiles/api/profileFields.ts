@@ -1,7 +1,7 @@
 import { cityPageSchema } from "@kickwatt/core/schemas/city";
 import { handleAvailabilitySchema, handleSchema } from "@kickwatt/core/schemas/profile";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import type { ApiClient } from "../../../api/ApiClient";
+import { hasErrorCode, type ApiClient } from "../../../api/ApiClient";
 import { MEMORY_ONLY } from "../../../api/queryClient";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { ownProfileKeys } from "./ownProfile";
@@ -18,6 +18,14 @@ export function useIsHandleAvailable(api: ApiClient, text: string): boolean | un
     enabled: handle !== undefined && isSettled,
     ...MEMORY_ONLY,
   }).data?.isAvailable;
+}
+
+/** The handle that the last request of a profile mutation was refused for, if any. */
+export function getRefusedHandle(mutation: {
+  error: Error | null;
+  variables?: { handle?: string };
+}): string | undefined {
+  return hasErrorCode(mutation.error, "handle_taken") ? mutation.variables?.handle : undefined;
 }
 
 export function useCitySearch(api: ApiClient, text: string) {

@@ -17,12 +17,22 @@ interface HandleFieldProps {
   isInvalid: boolean;
   /** The rider's own handle, whose availability is not checked. */
   currentHandle?: string;
+  /** The handle that the server refused on submit. That overrides an earlier availability check. */
+  refusedHandle: string | undefined;
 }
 
-export function HandleField({ api, value, onChange, isInvalid, currentHandle }: HandleFieldProps) {
+export function HandleField({
+  api,
+  value,
+  onChange,
+  isInvalid,
+  currentHandle,
+  refusedHandle,
+}: HandleFieldProps) {
   const { t } = useTranslation("auth");
   const handle = normalizeHandle(value);
-  const isAvailable = useIsHandleAvailable(api, handle === currentHandle ? "" : value);
+  const wasAvailable = useIsHandleAvailable(api, handle === currentHandle ? "" : value);
+  const isAvailable = handle === refusedHandle ? false : wasAvailable;
   const rule = t("handle.rule", { min: MIN_HANDLE_LENGTH, max: MAX_HANDLE_LENGTH });
 
   function getErrorMessage(): string | undefined {

@@ -1,9 +1,7 @@
-import { signInResponseSchema, type SetPasswordRequest } from "@kickwatt/core/schemas/auth";
+import type { SetPasswordRequest } from "@kickwatt/core/schemas/auth";
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { useMutation } from "@tanstack/react-query";
-import { useProfile, useRider } from "../../../services/useRider";
-import { useServices } from "../../../services/useServices";
-import { useSessionManager } from "../../auth/hooks/useSession";
+import { useRider } from "../../../services/useRider";
 
 export function useSetPassword() {
   const { api, profileStore } = useRider();
@@ -13,22 +11,5 @@ export function useSetPassword() {
     onSuccess: () => profileStore.setState({ hasPassword: true }),
     // The variables hold credentials.
     gcTime: 0,
-  });
-}
-
-/** Signs in again with a mailed code. The server then accepts a new password without the current one. */
-export function useReauthenticate() {
-  const { publicApi } = useServices();
-  const session = useSessionManager();
-  const { email } = useProfile();
-  return useMutation({
-    mutationFn: async (code: string) => {
-      const response = await publicApi.sendRequest(signInResponseSchema, {
-        method: "POST",
-        path: "/auth/verify",
-        body: { email, code },
-      });
-      await session.renewSession(response);
-    },
   });
 }

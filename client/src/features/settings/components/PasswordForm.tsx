@@ -4,7 +4,7 @@ import {
   MIN_PASSWORD_LENGTH,
   setPasswordRequestSchema,
 } from "@kickwatt/core/schemas/auth";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,6 +17,7 @@ import { FormTextField } from "../../../components/FormTextField";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
 import { useProfile } from "../../../services/useRider";
+import { useSessionManager } from "../../auth/hooks/useSession";
 import { useSetPassword } from "../api/password";
 import { ReauthenticationSheet } from "./ReauthenticationSheet";
 
@@ -31,6 +32,8 @@ export function PasswordForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation("settings");
   const { hasPassword } = useProfile();
   const [usesCurrentPassword, setUsesCurrentPassword] = useState(hasPassword);
+  const { renewalCountStore } = useSessionManager();
+  const [submittedPassword, setSubmittedPassword] = useState<string | null>(null);
   const [isTextVisible, setIsTextVisible] = useState(false);
   const form = useForm({
     resolver: zodResolver(usesCurrentPassword ? changePasswordSchema : setPasswordRequestSchema),
@@ -43,11 +46,18 @@ export function PasswordForm({ onSaved }: { onSaved: () => void }) {
   const rule = t("password.rule", { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH });
 
   const submitForm = form.handleSubmit(({ password, currentPassword }) => {
-    // The keyboard's return key can repeat the request, whose currentPassword would then be wrong.
+    // A loading button is disabled, but the keyboard's return key still submits.
     if (setPassword.isPending) return;
     const request = usesCurrentPassword ? { password, currentPassword } : { password };
+    setSubmittedPassword(password);
     setPassword.mutate(request, { onSuccess: onSaved });
   });
+
+  // The server accepts a renewed session in place of the current password.
+  const repeatSubmission = useEffectEvent(() => {
+    if (form.getValues("password") === submittedPassword) void submitForm();
+  });
+  useEffect(() => renewalCountStore.subscribe(() => repeatSubmission()), [renewalCountStore]);
 
   return (
     <>
@@ -85,9 +95,7 @@ export function PasswordForm({ onSaved }: { onSaved: () => void }) {
           <Button variant="text" label={t("password.forgot")} onPress={() => setUsesCurrentPassword(false)} />
         )}
       </View>
-      {needsReauthentication && (
-        <ReauthenticationSheet onConfirmed={() => submitForm()} onClose={setPassword.reset} />
-      )}
+      {needsReauthentication && <ReauthenticationSheet onClose={setPassword.reset} />}
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} isSaved={false} />
     </>
   );

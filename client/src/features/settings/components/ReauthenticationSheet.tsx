@@ -5,21 +5,15 @@ import { ErrorState } from "../../../components/ErrorState";
 import { Sheet } from "../../../components/Sheet";
 import { Skeleton } from "../../../components/Skeleton";
 import { useProfile } from "../../../services/useRider";
-import { useSendSignInMail } from "../../auth/api/signIn";
+import { useSendSignInMail, useSignIn } from "../../auth/api/signIn";
 import { SignInCodeForm } from "../../auth/components/SignInCodeForm";
-import { useReauthenticate } from "../api/password";
 
-interface ReauthenticationSheetProps {
-  onConfirmed: () => void;
-  onClose: () => void;
-}
-
-/** Mails a sign-in code to the rider and renews the session with it. */
-export function ReauthenticationSheet({ onConfirmed, onClose }: ReauthenticationSheetProps) {
+/** Sends the rider a sign-in mail. Its code renews the session here, and its link does so in SignInLinkScreen. */
+export function ReauthenticationSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation("settings");
   const { email } = useProfile();
   const { mutate: sendMail, isSuccess: isMailSent, error: mailError } = useSendSignInMail();
-  const reauthenticate = useReauthenticate();
+  const signIn = useSignIn();
 
   useEffect(() => sendMail(email), [sendMail, email]);
 
@@ -34,8 +28,8 @@ export function ReauthenticationSheet({ onConfirmed, onClose }: Reauthentication
             email={email}
             hint={t("reauthentication.hint")}
             submitLabel={t("reauthentication.confirm")}
-            onSubmit={(code) => reauthenticate.mutate(code, { onSuccess: onConfirmed })}
-            mutation={reauthenticate}
+            onSubmit={(code) => signIn.mutate({ email, code })}
+            mutation={signIn}
           />
         </>
       )}

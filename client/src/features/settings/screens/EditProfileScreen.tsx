@@ -13,6 +13,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../../components/UnsavedChangesGuard";
 import { useProfile, useRider } from "../../../services/useRider";
 import { useUpdateProfile } from "../../profiles/api/ownProfile";
+import { getRefusedHandle } from "../../profiles/api/profileFields";
 import { CityField } from "../../profiles/components/CityField";
 import { HandleField } from "../../profiles/components/HandleField";
 
@@ -30,6 +31,7 @@ export function EditProfileScreen() {
   const handle = useController({ control, name: "handle" });
   const cityId = useController({ control, name: "cityId" });
   const updateProfile = useUpdateProfile();
+  const refusedHandle = getRefusedHandle(updateProfile);
 
   return (
     <Screen>
@@ -38,6 +40,7 @@ export function EditProfileScreen() {
         <HandleField
           api={api}
           currentHandle={profile.handle}
+          refusedHandle={refusedHandle}
           value={handle.field.value}
           onChange={handle.field.onChange}
           isInvalid={handle.fieldState.invalid}
@@ -49,13 +52,9 @@ export function EditProfileScreen() {
           isInvalid={cityId.fieldState.invalid}
         />
         {cityId.fieldState.isDirty && (
-          <Notice
-            icon={Trophy}
-            tone="onSurfaceVariant"
-            message={t("profile.cityChange", { city: profile.city })}
-          />
+          <Notice icon={Trophy} tone="onSurfaceVariant" message={t("profile.cityChange")} />
         )}
-        <ErrorNotice error={updateProfile.error} />
+        {!refusedHandle && <ErrorNotice error={updateProfile.error} />}
         <Button
           label={t("common:save")}
           onPress={handleSubmit((values) => updateProfile.mutate(pickDirtyFields(values, dirtyFields)))}
