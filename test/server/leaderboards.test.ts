@@ -117,6 +117,31 @@ describe("scopes", () => {
     expect(await listHandles(viewer, { scope: "model" })).toEqual(["niu_rider", "viewer"]);
   });
 
+  test("modelId selects another model of the rider's garage", async () => {
+    await createRankedRider(900, { handle: "niu_rider", modelName: NIU });
+    const viewer = await server.createRider({ handle: "viewer", isPro: true, modelName: NIU });
+    const otherModelId = await getModelId(server.dependencies, "Segway-Ninebot Max G2");
+    const { body: scooter } = await server.sendRequest(viewer, "POST /scooters", {
+      modelId: otherModelId,
+      nickname: "Second",
+      odometerStartKm: 0,
+    });
+    await server.uploadRide({ ...viewer, scooterId: scooter.id }, createSteadyRecording({ distanceM: 300 }));
+
+    const modelId = await getModelId(server.dependencies, NIU);
+
+    expect(await listHandles(viewer, { scope: "model", modelId })).toEqual(["niu_rider"]);
+  });
+
+  test("a modelId that is not in the rider's garage gives an empty board", async () => {
+    await createRankedRider(900, { modelName: NIU });
+    const viewer = await createRankedRider(300, { isPro: true });
+
+    const modelId = await getModelId(server.dependencies, NIU);
+
+    expect(await listHandles(viewer, { scope: "model", modelId })).toEqual([]);
+  });
+
   test("a change of city leaves earlier rides on the former city's board", async () => {
     const rider = await createRankedRider(300, { handle: "moved" });
 
@@ -127,6 +152,73 @@ describe("scopes", () => {
 
   test.each(["model", "country"])("returns 403 to a free rider for the %s board", async (scope) => {
     expect((await getBoard(await server.createRider(), { scope })).error.code).toBe("pro_required");
+  });
+});
+
+describe("nextRank", () => {
+  test("is the closest higher value, with the rank that its tied riders share", async () => {
+    for (const distanceM of [2500, 900, 900, 300]) await createRankedRider(distanceM);
+    const viewer = await createRankedRider(300);
+
+    expect(await getBoard(viewer)).toMatchObject({
+      ownEntry: { rank: 4 },
+      nextRank: { rank: 2, value: 900 },
+    });
+  });
+
+  test("is null for the leader", async () => {
+    await createRankedRider(300);
+
+    expect((await getBoard(await createRankedRider(900))).nextRank).toBeNull();
+  });
+
+  test("is null for an unranked rider", async () => {
+    await createRankedRider(300);
+
+    expect((await getBoard(await server.createRider())).nextRank).toBeNull();
+  });
+
+  test("is null on the top speed board", async () => {
+    await server.uploadRide(await server.createRider(), createSteadyRecording({ speedKmh: 27 }));
+    const viewer = await createRankedRider(300);
+
+    expect(await getBoard(viewer, { metric: "topSpeed" })).toMatchObject({
+      ownEntry: { rank: 2 },
+      nextRank: null,
+    });
+  });
+});
+
+describe("periodEndsAt", () => {
+  const newYorkFormat = new Intl.DateTimeFormat("en-GB", {
+    timeZone: "America/New_York",
+    dateStyle: "full",
+    timeStyle: "medium",
+  });
+
+  test.each([
+    { period: "day", maxDayCount: 1, expectedPattern: /00:00:00$/ },
+    { period: "week", maxDayCount: 7, expectedPattern: /^Monday.*00:00:00$/ },
+    { period: "month", maxDayCount: 31, expectedPattern: /day,? 1 .*00:00:00$/ },
+  ])(
+    "is the next start of a $period in the rider's city",
+    async ({ period, maxDayCount, expectedPattern }) => {
+      const viewer = await server.createRider({ cityId: CITY_IDS.newYork });
+      const requestedAtMs = Date.now();
+
+      const endsAtMs = Date.parse((await getBoard(viewer, { period })).periodEndsAt);
+
+      expect(newYorkFormat.format(endsAtMs)).toMatch(expectedPattern);
+      expect(endsAtMs).toBeGreaterThan(requestedAtMs);
+      expect(endsAtMs).toBeLessThanOrEqual(Date.now() + maxDayCount * DAY_MS + HOUR_MS);
+    },
+  );
+
+  test("is the season's end", async () => {
+    const viewer = await server.createRider();
+    const { season } = (await server.sendRequest(viewer, "GET /seasons/current")).body;
+
+    expect((await getBoard(viewer)).periodEndsAt).toBe(season.endsAt);
   });
 });
 

@@ -10,6 +10,8 @@ export const leaderboardFilterSchema = z.object({
   period: z.enum(LEADERBOARD_PERIODS).default("week"),
   scope: z.enum(LEADERBOARD_SCOPES).default("city"),
   metric: z.enum(LEADERBOARD_METRICS).default("distance"),
+  /** For the model scope, a model in the rider's garage. Defaults to that of the most recently used scooter. */
+  modelId: idSchema.optional(),
 });
 export type LeaderboardFilter = z.infer<typeof leaderboardFilterSchema>;
 export type LeaderboardPeriod = LeaderboardFilter["period"];
@@ -35,7 +37,11 @@ export type LeaderboardEntry = z.infer<typeof leaderboardEntrySchema>;
 export const leaderboardPageSchema = createPageSchema(leaderboardEntrySchema).extend({
   /** Null for the season period between two seasons. */
   periodKey: z.string().nullable(),
+  /** A day, week or month ends at midnight in the rider's city. Null when periodKey is. */
+  periodEndsAt: timestampSchema.nullable().default(null),
   ownEntry: leaderboardEntrySchema.nullable(),
+  /** The closest rank above ownEntry. Always null for topSpeed, because nothing may urge a rider to go faster. */
+  nextRank: leaderboardEntrySchema.pick({ rank: true, value: true }).nullable().default(null),
   /** Boards change with every verdict, so this is the time of the read. */
   updatedAt: timestampSchema,
 });

@@ -1,7 +1,8 @@
 import type {
   LeaderboardEntry,
+  LeaderboardFilter,
   LeaderboardMetric,
-  LeaderboardPeriod,
+  LeaderboardPage,
   LeaderboardScope,
 } from "@kickwatt/core/schemas/leaderboard";
 import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
@@ -14,20 +15,22 @@ const METRIC_COLUMNS: Record<LeaderboardMetric, string> = {
   explorers: "new_cell_count",
 };
 
-/** A rider's scope_key, as an expression over profiles and cities. */
-const SCOPE_KEYS: Record<LeaderboardScope, string> = {
-  world: "''",
-  city: "cities.id::text",
-  country: "cities.country_code",
-  model: `(
-    SELECT model_id::text FROM scooters WHERE owner_id = profiles.id AND removed_at IS NULL
+/** A rider's scope_key for scope $3 and the optional model $4, as an expression over profiles and cities. */
+const SCOPE_KEY = `CASE $3
+  WHEN 'world' THEN ''
+  WHEN 'city' THEN cities.id::text
+  WHEN 'country' THEN cities.country_code
+  WHEN 'model' THEN (
+    SELECT model_id::text FROM scooters
+    WHERE owner_id = profiles.id AND removed_at IS NULL AND ($4::uuid IS NULL OR model_id = $4)
     ORDER BY ${BY_LAST_USE} LIMIT 1
-  )`,
-};
+  )
+END`;
 
 interface CurrentLeaderboard {
   /** Null between two seasons. */
   periodKey: string | null;
+  periodEndsAt: string | null;
   /** Null until a ride counts on the board. The queries below treat null as an empty board. */
   leaderboardId: number | null;
 }
@@ -36,21 +39,27 @@ interface CurrentLeaderboard {
 export async function findCurrentLeaderboard(
   db: Queryable,
   profileId: string,
-  { period, scope }: { period: LeaderboardPeriod; scope: LeaderboardScope },
+  { period, scope, modelId }: Omit<LeaderboardFilter, "metric">,
 ): Promise<CurrentLeaderboard> {
   const leaderboard = await queryOptionalRow<CurrentLeaderboard>(
     db,
     `SELECT periods.period_key AS "periodKey", (
        SELECT id FROM leaderboards
-       WHERE period = $2 AND period_key = periods.period_key AND scope = $3 AND scope_key = ${SCOPE_KEYS[scope]}
-     ) AS "leaderboardId"
+       WHERE period = $2 AND period_key = periods.period_key AND scope = $3 AND scope_key = ${SCOPE_KEY}
+     ) AS "leaderboardId",
+     CASE periods.period
+       WHEN 'season' THEN (SELECT ends_at FROM seasons WHERE id::text = periods.period_key)
+       ELSE (
+         date_trunc(periods.period, now() AT TIME ZONE cities.time_zone) + ('1 ' || periods.period)::interval
+       ) AT TIME ZONE cities.time_zone
+     END AS "periodEndsAt"
      FROM profiles
      JOIN cities ON cities.id = profiles.city_id
      CROSS JOIN LATERAL list_period_keys((now() AT TIME ZONE cities.time_zone)::date, now()) AS periods
      WHERE profiles.id = $1 AND periods.period = $2`,
-    [profileId, period, scope],
+    [profileId, period, scope, modelId],
   );
-  return leaderboard ?? { periodKey: null, leaderboardId: null };
+  return leaderboard ?? { periodKey: null, periodEndsAt: null, leaderboardId: null };
 }
 
 interface Board {
@@ -119,6 +128,23 @@ export function findRiderEntry(
      SELECT 1 + ${createHigherCountSql(metric, "own.value")} AS rank, profile_id AS "profileId", handle, value
      FROM board AS own JOIN profiles ON profiles.id = profile_id
      WHERE profile_id = $1 AND value > 0`,
+    [profileId, leaderboardId],
+  );
+}
+
+/** The lowest value above the rider's, with its rank. Null for a rider who leads or is not on the board. */
+export function findNextRank(
+  db: Queryable,
+  { leaderboardId, metric }: Board,
+  profileId: string,
+): Promise<LeaderboardPage["nextRank"]> {
+  return queryOptionalRow(
+    db,
+    `WITH ${createBoardCte(metric)}, next_entry AS (
+       SELECT value FROM board WHERE value > (SELECT value FROM board WHERE profile_id = $1 AND value > 0)
+       ORDER BY value LIMIT 1
+     )
+     SELECT 1 + ${createHigherCountSql(metric, "next_entry.value")} AS rank, value FROM next_entry`,
     [profileId, leaderboardId],
   );
 }

@@ -8,7 +8,12 @@ import {
 import { z } from "zod";
 import type { Dependencies } from "../composition/dependencies";
 import { createPage, decodeCursor } from "../http/pagination";
-import { findCurrentLeaderboard, findEntries, findRiderEntry } from "../repositories/leaderboard.repository";
+import {
+  findCurrentLeaderboard,
+  findEntries,
+  findNextRank,
+  findRiderEntry,
+} from "../repositories/leaderboard.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { requirePro } from "./proAccess";
 
@@ -20,21 +25,28 @@ function createKeysetSchema(metric: LeaderboardMetric) {
 export async function getLeaderboardPage(
   { pool }: Dependencies,
   viewer: Viewer,
-  { period, scope, metric, cursor, limit }: LeaderboardQuery,
+  { period, scope, metric, modelId, cursor, limit }: LeaderboardQuery,
 ): Promise<LeaderboardPage> {
   if (isProScope(scope)) requirePro(viewer, "extendedLeaderboards");
   const after = decodeCursor(createKeysetSchema(metric), cursor);
 
-  const { periodKey, leaderboardId } = await findCurrentLeaderboard(pool, viewer.id, { period, scope });
+  const { periodKey, periodEndsAt, leaderboardId } = await findCurrentLeaderboard(pool, viewer.id, {
+    period,
+    scope,
+    modelId,
+  });
   const board = { leaderboardId, metric };
-  const [entries, ownEntry] = await Promise.all([
+  const [entries, ownEntry, nextRank] = await Promise.all([
     findEntries(pool, board, { viewerId: viewer.id, after, limit: limit + 1 }),
     findRiderEntry(pool, board, viewer.id),
+    metric === "topSpeed" ? null : findNextRank(pool, board, viewer.id),
   ]);
   return {
     ...createPage(entries, limit, ({ value, profileId }) => ({ value, profileId })),
     periodKey,
+    periodEndsAt,
     ownEntry,
+    nextRank,
     updatedAt: new Date().toISOString(),
   };
 }
