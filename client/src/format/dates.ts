@@ -37,6 +37,10 @@ export function createDateFormatters(language: string, t: TFunction) {
     formatTime,
     formatDay,
     formatTimeAgo,
+    /** "7 Jan 2027, 08:12". */
+    formatDateAndTime: (date: DateInput) => `${formatDate(date)}, ${formatTime(date)}`,
+    /** "Thursday". */
+    formatWeekday: (date: DateInput) => parseDate(date).format("dddd"),
     /** "Today, 08:12". */
     formatDayAndTime: (date: DateInput) => `${formatDay(date)}, ${formatTime(date)}`,
   };

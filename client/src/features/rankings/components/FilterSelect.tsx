@@ -10,28 +10,28 @@ import { Sheet } from "../../../components/Sheet";
 import { useTheme } from "../../../theme/useTheme";
 import { ProChip } from "../../../services/pro/ProChip";
 
-interface FilterOption<Value> {
-  value: Value;
+interface FilterOption {
+  value: string;
   label: string;
   description: string;
   icon: LucideIcon;
   isLocked?: boolean;
 }
 
-interface FilterSelectProps<Value> {
+interface FilterSelectProps<Option> {
   title: string;
-  options: FilterOption<Value>[];
-  value: Value;
-  onSelect: (option: FilterOption<Value>) => void;
+  options: Option[];
+  value: string;
+  onSelect: (option: Option) => void;
 }
 
 /** A pill that shows the selected option and opens a sheet with all of them. */
-export function FilterSelect<Value extends string>({
+export function FilterSelect<Option extends FilterOption>({
   title,
   options,
   value,
   onSelect,
-}: FilterSelectProps<Value>) {
+}: FilterSelectProps<Option>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -43,13 +43,13 @@ export function FilterSelect<Value extends string>({
         role="button"
         aria-label={`${title}: ${selectedLabel}`}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 flex-1 flex-row items-center gap-1 rounded-full border border-outline pl-4 pr-3 active:opacity-60"
+        className="min-h-11 shrink grow flex-row items-center justify-between gap-1 rounded-full border border-outline bg-surface pl-4 pr-3 active:opacity-60"
       >
         <AppText
           variant="strong"
           numberOfLines={1}
-          adjustsFontSizeToFit
-          className="flex-1"
+          maxFontSizeMultiplier={1.2}
+          className="shrink"
           style={{ fontSize: 14 }}
         >
           {selectedLabel}

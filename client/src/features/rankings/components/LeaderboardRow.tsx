@@ -6,22 +6,31 @@ import { Avatar } from "../../../components/Avatar";
 import { Figure } from "../../../components/Figure";
 import { useEntryTexts } from "../hooks/useEntryTexts";
 
-export function LeaderboardRow({ entry, metric }: { entry: LeaderboardEntry; metric: LeaderboardMetric }) {
+interface LeaderboardRowProps {
+  entry: LeaderboardEntry;
+  metric: LeaderboardMetric;
+  caption?: string;
+}
+
+export function LeaderboardRow({ entry, metric, caption }: LeaderboardRowProps) {
   const { isOwn, name, rankText, quantity, accessibilityLabel } = useEntryTexts(entry, metric);
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={caption ? `${accessibilityLabel}, ${caption}` : accessibilityLabel}
       onPress={() => router.push(`/riders/${entry.profileId}`)}
-      className="min-h-[50px] flex-row items-center gap-3 px-3 active:opacity-60"
+      className={`min-h-[52px] flex-row items-center gap-2.5 rounded-control border bg-surface px-3 py-1.5 active:opacity-60 ${isOwn ? "border-primary" : "border-outline"}`}
     >
-      <View className="min-w-6">
+      <View className="min-w-6 items-center">
         <Figure value={rankText} size="small" color={isOwn ? "primary" : "onSurfaceVariant"} />
       </View>
-      <Avatar handle={entry.handle} size={36} />
-      <AppText variant="strong" numberOfLines={1} className="flex-1">
-        {name}
-      </AppText>
+      <Avatar handle={entry.handle} size={34} />
+      <View className="flex-1">
+        <AppText variant="strong" numberOfLines={1}>
+          {name}
+        </AppText>
+        {caption ? <AppText variant="caption">{caption}</AppText> : null}
+      </View>
       <Figure {...quantity} size="small" />
     </Pressable>
   );

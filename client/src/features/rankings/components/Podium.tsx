@@ -1,83 +1,90 @@
+import type { BadgeTier } from "@kickwatt/core/schemas/badge";
 import type { LeaderboardEntry, LeaderboardMetric } from "@kickwatt/core/schemas/leaderboard";
 import { router } from "expo-router";
 import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { Figure } from "../../../components/Figure";
-import { getTintedColors, mixColors } from "../../../theme/colors";
-import { FONT_FAMILIES, type ColorToken } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
+import { getLockedMedalColors, getMetalColors } from "../../achievements/components/artwork/medalColors";
 import { useEntryTexts } from "../hooks/useEntryTexts";
+import { MedalFrame, Pedestal } from "./PodiumArtwork";
 
 interface StepStyle {
-  tone: ColorToken;
-  minHeight: number;
+  tier?: BadgeTier;
+  pedestalHeight: number;
+  medalHeight: number;
 }
 
 /** By rank, so that tied riders stand equally high. */
 const MEDAL_STEPS: Record<number, StepStyle> = {
-  1: { tone: "volt", minHeight: 104 },
-  2: { tone: "silver", minHeight: 84 },
-  3: { tone: "bronze", minHeight: 68 },
+  1: { tier: "gold", pedestalHeight: 88, medalHeight: 80 },
+  2: { tier: "silver", pedestalHeight: 70, medalHeight: 70 },
+  3: { tier: "bronze", pedestalHeight: 56, medalHeight: 70 },
 };
 /** A lower rank reaches the podium when a rider above is blocked. */
-const PLAIN_STEP: StepStyle = { tone: "onSurfaceVariant", minHeight: 64 };
+const PLAIN_STEP: StepStyle = { pedestalHeight: 54, medalHeight: 70 };
 
-const RANK_FONT = { fontFamily: FONT_FAMILIES.figure, fontSize: 28, lineHeight: 32 };
+/** The avatar's diameter, as a part of medalHeight. */
+const AVATAR_FRACTION = 0.58;
 
 /** The entries' indexes from left to right. */
 const COLUMN_ORDER = [1, 0, 2];
 
 function PodiumStep({ entry, metric }: { entry: LeaderboardEntry; metric: LeaderboardMetric }) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const { isOwn, name, rankText, quantity, accessibilityLabel } = useEntryTexts(entry, metric);
-  const { tone, minHeight } = MEDAL_STEPS[entry.rank] ?? PLAIN_STEP;
+  const { tier, pedestalHeight, medalHeight } = MEDAL_STEPS[entry.rank] ?? PLAIN_STEP;
+  const colors = tier ? getMetalColors(tier) : getLockedMedalColors(theme.colors);
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => router.push(`/riders/${entry.profileId}`)}
-      className="gap-1 active:opacity-60"
+      className="items-center active:opacity-60"
     >
-      <View className="self-center rounded-full border-2 p-0.5" style={{ borderColor: colors[tone] }}>
-        <Avatar handle={entry.handle} size={44} />
+      <View aria-hidden>
+        <MedalFrame tier={tier} colors={colors} height={medalHeight} />
+        <View className="absolute inset-0 items-center justify-center">
+          <Avatar handle={entry.handle} size={medalHeight * AVATAR_FRACTION} />
+        </View>
       </View>
-      <AppText
-        variant="strong"
-        color={isOwn ? "primary" : "onSurface"}
-        numberOfLines={1}
-        className="text-center"
-      >
+      <AppText variant="strong" color={isOwn ? "primary" : "onSurface"} numberOfLines={1}>
         {name}
       </AppText>
-      <View
-        className="items-center justify-center rounded-b-md rounded-t-control px-1 py-1"
-        style={{ minHeight, backgroundColor: mixColors(colors.background, colors[tone], 0.15) }}
-      >
-        <AppText
-          maxFontSizeMultiplier={1.3}
-          style={{ ...RANK_FONT, color: getTintedColors(colors, colors[tone]).foreground }}
-        >
-          {rankText}
-        </AppText>
-        <Figure {...quantity} size="small" />
+      <Figure {...quantity} size="small" />
+      <View className="mt-1 self-stretch">
+        <Pedestal colors={colors} height={pedestalHeight} />
+        <View className="absolute inset-x-0 bottom-1 top-4 items-center justify-center">
+          <Figure
+            value={rankText}
+            size={tier === "gold" ? "large" : "medium"}
+            color={tier ? "onVolt" : "onSurface"}
+          />
+        </View>
       </View>
     </Pressable>
   );
 }
 
+function VacantStep() {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden className="opacity-40">
+      <Pedestal colors={getLockedMedalColors(colors)} height={PLAIN_STEP.pedestalHeight} />
+    </View>
+  );
+}
+
+/** The first three entries, in the metals of the badges. */
 export function Podium({ entries, metric }: { entries: LeaderboardEntry[]; metric: LeaderboardMetric }) {
   return (
-    <View className="mb-2 flex-row items-end gap-2">
+    <View className="mb-2 flex-row items-end gap-1.5">
       {COLUMN_ORDER.map((index) => {
         const entry = entries[index];
         return (
           <View key={index} className="flex-1">
-            {entry ? (
-              <PodiumStep entry={entry} metric={metric} />
-            ) : (
-              <View className="h-16 rounded-b-md rounded-t-control border border-outline" />
-            )}
+            {entry ? <PodiumStep entry={entry} metric={metric} /> : <VacantStep />}
           </View>
         );
       })}

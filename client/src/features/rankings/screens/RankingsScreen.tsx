@@ -1,16 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { flattenPages } from "../../../api/paging";
 import { PagedList } from "../../../components/PagedList";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { Skeleton } from "../../../components/Skeleton";
 import { BetweenSeasonsState } from "../seasons/components/BetweenSeasonsState";
-import { SeasonChip } from "../seasons/components/SeasonChip";
+import { SeasonBanner } from "../seasons/components/SeasonBanner";
 import { useLeaderboard } from "../api/leaderboards";
 import { EmptyLeaderboard } from "../components/EmptyLeaderboard";
 import { LeaderboardFilters } from "../components/LeaderboardFilters";
 import { LeaderboardFooter } from "../components/LeaderboardFooter";
 import { LeaderboardRow } from "../components/LeaderboardRow";
+import { PeriodCountdown } from "../components/PeriodCountdown";
 import { Podium } from "../components/Podium";
 import { createLeaderboardItems } from "../core/leaderboardItems";
 import { useLeaderboardFilter } from "../hooks/useLeaderboardFilter";
@@ -24,7 +26,9 @@ export function RankingsScreen() {
   return (
     <Screen>
       <ScreenHeader navigation="none" title={t("tabs.rankings")}>
-        <SeasonChip onPress={() => updateFilter({ period: "season" })} />
+        {firstPage?.periodEndsAt ? (
+          <PeriodCountdown period={filter.period} endsAt={firstPage.periodEndsAt} />
+        ) : null}
       </ScreenHeader>
       <PagedList
         query={query}
@@ -38,9 +42,14 @@ export function RankingsScreen() {
             <LeaderboardRow entry={item.entry} metric={filter.metric} />
           )
         }
-        gap={0}
-        header={<LeaderboardFilters filter={filter} onChange={updateFilter} />}
-        skeleton={<Skeleton heights={[180, 40, 40, 40, 40]} />}
+        gap={6}
+        header={
+          <View className="mb-3 gap-2.5">
+            <LeaderboardFilters filter={filter} onChange={updateFilter} />
+            {filter.period === "season" && <SeasonBanner />}
+          </View>
+        }
+        skeleton={<Skeleton heights={[210, 48, 48, 48]} />}
         emptyState={
           firstPage?.periodKey === null ? (
             <BetweenSeasonsState />
@@ -49,7 +58,7 @@ export function RankingsScreen() {
           )
         }
       />
-      {firstPage && <LeaderboardFooter page={firstPage} metric={filter.metric} />}
+      {firstPage && <LeaderboardFooter page={firstPage} filter={filter} />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { useSeasonNameFormatter } from "../hooks/useSeasonNameFormatter";
 /** Replaces the season board while no season runs. */
 export function BetweenSeasonsState() {
   const { t } = useTranslation("seasons");
-  const { formatDate } = useFormatters();
+  const { formatDateAndTime } = useFormatters();
   const formatSeasonName = useSeasonNameFormatter();
   const { nextSeason, previousSeason } = useCurrentSeason().data ?? {};
   return (
@@ -20,7 +20,7 @@ export function BetweenSeasonsState() {
         nextSeason
           ? t("betweenSeasons.scheduled", {
               name: formatSeasonName(nextSeason),
-              date: formatDate(nextSeason.startsAt),
+              date: formatDateAndTime(nextSeason.startsAt),
             })
           : t("betweenSeasons.unscheduled")
       }

@@ -1,4 +1,4 @@
-import type { SeasonResult } from "@kickwatt/core/schemas/season";
+import type { Season, SeasonResult } from "@kickwatt/core/schemas/season";
 import { router } from "expo-router";
 import Scooter from "lucide-react-native/icons/scooter";
 import { useTranslation } from "react-i18next";
@@ -10,20 +10,29 @@ import { HexagonIcon } from "../../../../components/HexagonIcon";
 import { ListRow } from "../../../../components/ListRow";
 import { Stat } from "../../../../components/Stat";
 import { useFormatters } from "../../../../services/useFormatters";
+import { useProfile } from "../../../../services/useRider";
+import { hasJoinedAfter } from "../core/hasJoinedAfter";
 
 /** The percentile chip is shown only for the upper half of the board. */
 const MAX_SHOWN_PERCENTILE = 50;
 
-export function OwnResultCard({ result, riderCount }: { result: SeasonResult | null; riderCount: number }) {
+interface OwnResultCardProps {
+  season: Season;
+  result: SeasonResult | null;
+  riderCount: number;
+}
+
+export function OwnResultCard({ season, result, riderCount }: OwnResultCardProps) {
   const { t } = useTranslation(["seasons", "common"]);
   const { formatNumber, formatDistance } = useFormatters();
+  const profile = useProfile();
 
   if (!result) {
     return (
       <Card className="gap-3">
         <ListRow
           leading={<HexagonIcon icon={Scooter} size={48} />}
-          title={t("recap.absent.title")}
+          title={t(hasJoinedAfter(profile, season) ? "recap.absent.joinedLater" : "recap.absent.title")}
           subtitle={t("recap.absent.message")}
         />
         <Button
@@ -52,10 +61,14 @@ export function OwnResultCard({ result, riderCount }: { result: SeasonResult | n
       </View>
       <View className="flex-row gap-3 border-t border-outline pt-3">
         <Stat {...formatDistance(result.distanceM)} label={t("common:metrics.distance")} className="flex-1" />
-        <Stat value={formatNumber(result.rideCount)} label={t("recap.rides")} className="flex-1" />
+        <Stat
+          value={formatNumber(result.rideCount)}
+          label={t("recap.rides", { count: result.rideCount })}
+          className="flex-1"
+        />
         <Stat
           value={formatNumber(result.cellCount)}
-          label={t("common:metrics.hexagons")}
+          label={t("recap.cells", { count: result.cellCount })}
           className="flex-1"
         />
       </View>

@@ -10,9 +10,21 @@ export function SeasonTotalsCard({ totals }: { totals: SeasonTotals }) {
   return (
     <Card className="flex-row flex-wrap gap-y-3">
       <Stat {...formatDistance(totals.distanceM)} label={t("common:metrics.distance")} className="w-1/2" />
-      <Stat value={formatNumber(totals.riderCount)} label={t("recap.riders")} className="w-1/2" />
-      <Stat value={formatNumber(totals.rideCount)} label={t("recap.rides")} className="w-1/2" />
-      <Stat value={formatNumber(totals.cellCount)} label={t("common:metrics.hexagons")} className="w-1/2" />
+      <Stat
+        value={formatNumber(totals.riderCount)}
+        label={t("recap.riders", { count: totals.riderCount })}
+        className="w-1/2"
+      />
+      <Stat
+        value={formatNumber(totals.rideCount)}
+        label={t("recap.rides", { count: totals.rideCount })}
+        className="w-1/2"
+      />
+      <Stat
+        value={formatNumber(totals.cellCount)}
+        label={t("recap.cells", { count: totals.cellCount })}
+        className="w-1/2"
+      />
     </Card>
   );
 }

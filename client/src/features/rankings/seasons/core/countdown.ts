@@ -23,7 +23,7 @@ export interface SeasonStatus {
   previousSeason: Season | null;
 }
 
-function computeRemainingTime(deadline: string, nowMs: number): RemainingTime {
+export function computeRemainingTime(deadline: string, nowMs: number): RemainingTime {
   const duration = moment.duration(Math.ceil((Date.parse(deadline) - nowMs) / SECOND_MS), "seconds");
   return {
     // days() wraps at the length of a month.

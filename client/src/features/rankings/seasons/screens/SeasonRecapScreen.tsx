@@ -23,7 +23,7 @@ function RecapContent({ season, totals, topEntries, ownResult, badges }: SeasonR
     <>
       <RecapHero season={season} />
       <SectionHeader title={t("recap.ownSeason")} />
-      <OwnResultCard result={ownResult} riderCount={totals.riderCount} />
+      <OwnResultCard season={season} result={ownResult} riderCount={totals.riderCount} />
       {badges.length > 0 && (
         <>
           <SectionHeader title={t("recap.badges")} />
