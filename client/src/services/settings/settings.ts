@@ -20,6 +20,7 @@ export interface Settings {
   /** The scooter for the next ride. Null selects the most recently used one. */
   selectedScooterId: string | null;
   rideTiles: RideTileKind[];
+  isShortcutHintDismissed: boolean;
   rideView: RideView;
   /** Gives the Ride screen the light theme, whatever theme is. */
   isRideScreenLight: boolean;
@@ -36,6 +37,7 @@ export const DEFAULT_SETTINGS: Settings = {
   mutedNotifications: [],
   selectedScooterId: null,
   rideTiles: DEFAULT_RIDE_TILES,
+  isShortcutHintDismissed: false,
   rideView: "gauge",
   isRideScreenLight: false,
   touchLockedRideId: null,
