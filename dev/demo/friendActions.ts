@@ -1,3 +1,4 @@
+import { createRecording } from "@kickwatt/core/testing/syntheticTrack";
 import type { Dependencies } from "@kickwatt/server/composition/dependencies";
 import { queryOptionalRow } from "@kickwatt/server/db/database";
 import type { Viewer } from "@kickwatt/server/repositories/session.repository";
@@ -5,9 +6,12 @@ import { listRides } from "@kickwatt/server/services/ride.service";
 import { authenticateSession } from "@kickwatt/server/services/session.service";
 import { giveVolt } from "@kickwatt/server/services/volt.service";
 import { SeededRandom } from "../simulator/SeededRandom";
-import { simulateRecording } from "../simulator/simulateRecording";
 import { CITY_IDS, createDemoSession } from "./demoAccounts";
 import { DEMO_RIDERS } from "./demoRiders";
+import { getCyclicItem } from "./getCyclicItem";
+import { createDemoRecording } from "./routes/createDemoRecording";
+import { createStreetPath } from "./routes/createStreetPath";
+import { BERLIN } from "./routes/demoCities";
 import { uploadDemoRide } from "./uploadDemoRide";
 
 const DEMO_HANDLES = DEMO_RIDERS.map((rider) => rider.handle);
@@ -23,14 +27,24 @@ async function signInDemoRider(dependencies: Dependencies, handle: string): Prom
   return authenticateSession(dependencies, sessionToken);
 }
 
+/** The first 2 to 3 km of a Berlin commute. */
+function createShortRecording(endedAtMs: number) {
+  const path = createStreetPath(getCyclicItem(BERLIN.commutes, endedAtMs).slice(0, 3));
+  const recording = createDemoRecording(new SeededRandom(endedAtMs), {
+    legs: [{ path, cruiseSpeedKmh: 25 }],
+    startedAtMs: 0,
+    fixIntervalSeconds: 1,
+  });
+  const offsetMs = endedAtMs - recording.endedAtMs;
+  return createRecording(recording.points.map((point) => ({ ...point, t: point.t + offsetMs })));
+}
+
 /** A demo rider in the viewer's feed finishes a short Berlin ride now. Returns null when it would overlap a ride of each. */
 export async function finishFriendRide(
   dependencies: Dependencies,
   viewer: Viewer,
 ): Promise<FriendAction | null> {
-  const endedAtMs = Date.now();
-  const distanceM = new SeededRandom(endedAtMs).drawBetween(1500, 3000);
-  const recording = simulateRecording({ seed: endedAtMs, distanceM, endedAtMs });
+  const recording = createShortRecording(Date.now());
   const friend = await queryOptionalRow<{ handle: string; scooterId: string }>(
     dependencies.pool,
     `SELECT handle, scooters.id AS "scooterId"

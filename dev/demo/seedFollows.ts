@@ -4,8 +4,8 @@ import { getSeededRider, type SeededRider } from "./seedRiders";
 
 /** Each follower with the riders whom it follows. Both test logins keep public riders to find and followers to follow back. */
 const ACCEPTED_FOLLOWS = {
-  sam: ["alex", "mara", "jonas", "ines", "kai", "noor", "yasmin_on_two_wheels"],
-  alex: ["sam", "mara", "jonas", "kai", "theo", "greta", "yasmin_on_two_wheels"],
+  sam: ["alex", "mara", "jonas", "ines", "kai", "noor", "yasmin_on_two_wheels", "camille"],
+  alex: ["sam", "mara", "jonas", "kai", "theo", "greta", "yasmin_on_two_wheels", "camille"],
   mara: ["sam", "alex", "jonas", "ines", "kai", "luca", "camille"],
   jonas: ["sam", "alex", "mara", "ines", "kai", "theo"],
   ines: ["sam", "alex", "mara", "jonas", "luca", "yasmin_on_two_wheels"],

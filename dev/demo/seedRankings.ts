@@ -1,12 +1,16 @@
+import { densifyPath, type Coordinate } from "@kickwatt/core/geo/coordinates";
 import type { Season } from "@kickwatt/core/schemas/season";
 import { DAY_MS, HOUR_MS } from "@kickwatt/core/units/conversions";
 import type { Dependencies } from "@kickwatt/server/composition/dependencies";
 import { queryRow } from "@kickwatt/server/db/database";
 import { findPreviousSeason } from "@kickwatt/server/repositories/season.repository";
 import { SeededRandom } from "../simulator/SeededRandom";
-import { createCommuteRecording } from "./createCommuteRecording";
 import { createDemoRider } from "./demoAccounts";
 import { COMMUNITY_RIDERS, type DemoRiderOptions } from "./demoRiders";
+import { getCyclicItem } from "./getCyclicItem";
+import { drawErrandPath } from "./planRecentRides";
+import { createDemoRecording } from "./routes/createDemoRecording";
+import { createStreetPath } from "./routes/createStreetPath";
 import type { SeededRider } from "./seedRiders";
 import { TEST_LOGIN_HANDLES } from "./testLogins";
 import { uploadDemoRide } from "./uploadDemoRide";
@@ -20,8 +24,6 @@ const SEASON_RIDE_COUNTS: Record<string, number> = {
   ines: 4,
   jonas: 3,
 };
-/** Few enough that each route has more than the 5 riders that the heat map needs. */
-const SHARED_ROUTE_COUNT = 6;
 
 interface SeedContext {
   dependencies: Dependencies;
@@ -34,7 +36,10 @@ function drawSeasonStartMs({ previousSeason, random }: SeedContext, rideIndex: n
   return Date.parse(previousSeason.startsAt) + 3 * rideIndex * DAY_MS + random.drawBetween(7, 17) * HOUR_MS;
 }
 
-/** A start inside the rider's current day and season. Just after midnight, such a ride ends in the future. */
+/**
+ * A start in the morning of the rider's current day and season, or earlier while that lies ahead. Just after midnight,
+ * such a ride ends in the future.
+ */
 async function drawTodayStartMs({ dependencies, random }: SeedContext, profileId: string): Promise<number> {
   const { earliestStart } = await queryRow<{ earliestStart: string }>(
     dependencies.pool,
@@ -45,17 +50,23 @@ async function drawTodayStartMs({ dependencies, random }: SeedContext, profileId
     [profileId],
   );
   const earliestStartMs = Date.parse(earliestStart);
-  return random.drawBetween(earliestStartMs, Math.max(earliestStartMs, Date.now() - HOUR_MS));
+  const morningMs = earliestStartMs + random.drawBetween(7, 9) * HOUR_MS;
+  return Math.max(earliestStartMs, Math.min(morningMs, Date.now() - HOUR_MS));
+}
+
+function recordPath({ random }: SeedContext, path: Coordinate[], startedAtMs: number) {
+  const legs = [{ path, cruiseSpeedKmh: random.drawBetween(20, 30) }];
+  return createDemoRecording(random, { legs, startedAtMs, fixIntervalSeconds: 2 });
 }
 
 async function seedSeasonRides(context: SeedContext, rider: SeededRider): Promise<void> {
   const { dependencies, random } = context;
   for (let rideIndex = 0; rideIndex < (SEASON_RIDE_COUNTS[rider.handle] ?? 0); rideIndex++) {
-    const recording = createCommuteRecording(random, {
-      routeSeed: Math.round(random.drawBetween(0, 1e6)),
-      origin: rider.home,
-      startedAtMs: drawSeasonStartMs(context, rideIndex),
-    });
+    const recording = recordPath(
+      context,
+      drawErrandPath(random, rider.options),
+      drawSeasonStartMs(context, rideIndex),
+    );
     await uploadDemoRide(dependencies, rider, recording);
   }
 }
@@ -69,9 +80,12 @@ async function seedCommunityRider(
   const rider = await createDemoRider(dependencies, options);
   const startTimesMs = [drawSeasonStartMs(context, 0), await drawTodayStartMs(context, rider.id)];
   for (const [rideIndex, startedAtMs] of startTimesMs.entries()) {
-    const routeSeed = (riderIndex + rideIndex) % SHARED_ROUTE_COUNT;
-    const recording = createCommuteRecording(random, { routeSeed, origin: options.cityCentre, startedAtMs });
-    await uploadDemoRide(dependencies, rider, recording);
+    const path = densifyPath(
+      createStreetPath(getCyclicItem(options.city.commutes, riderIndex + rideIndex)),
+      100,
+    );
+    const partialPath = path.slice(0, Math.round(path.length * random.drawBetween(0.5, 1)));
+    await uploadDemoRide(dependencies, rider, recordPath(context, partialPath, startedAtMs));
   }
 }
 
@@ -87,4 +101,5 @@ export async function seedRankings(dependencies: Dependencies, riders: SeededRid
       seedCommunityRider(createContext(riders.length + index), options, index),
     ),
   ]);
+  await dependencies.pool.query("UPDATE profiles SET created_at = $1", [previousSeason.startsAt]);
 }

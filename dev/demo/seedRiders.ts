@@ -1,55 +1,61 @@
-import { offsetCoordinate, type Coordinate } from "@kickwatt/core/geo/coordinates";
-import type { Ride } from "@kickwatt/core/schemas/ride";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
+import { createFinishPreview } from "@kickwatt/core/ride/finishPreview";
 import type { Dependencies } from "@kickwatt/server/composition/dependencies";
+import { queryRows } from "@kickwatt/server/db/database";
+import { editRide } from "@kickwatt/server/services/rideEdit.service";
 import { setPassword } from "@kickwatt/server/services/session.service";
 import { SeededRandom } from "../simulator/SeededRandom";
-import { simulateRecording } from "../simulator/simulateRecording";
 import { createDemoRider, type DemoRider } from "./demoAccounts";
 import { DEMO_RIDERS, type DemoRiderOptions } from "./demoRiders";
+import { planRecentRides, type LocalDay } from "./planRecentRides";
+import { createDemoRecording } from "./routes/createDemoRecording";
 import { TEST_LOGIN_HANDLES, TEST_LOGIN_PASSWORD } from "./testLogins";
 import { uploadDemoRide } from "./uploadDemoRide";
 
-const RIDE_AGES_DAYS = [9, 4, 1, 0];
-/** Includes a ride outside the free history window. */
-const TEST_LOGIN_RIDE_AGES_DAYS = [20, 12, 8, 6, 3, 2, 1, 0];
-const MAX_HOME_OFFSET_M = 900;
+/** That of the fastest demo scooter. */
+const MAX_SPEED_KMH = 35;
 
 export interface SeededRider extends DemoRider {
-  home: Coordinate;
-  /** Oldest first. */
-  rides: Ride[];
+  options: DemoRiderOptions;
 }
 
-async function seedRider(
+function listRideDays(
+  { pool }: Dependencies,
+  { cityId, rideAgesDays }: DemoRiderOptions,
+): Promise<LocalDay[]> {
+  return queryRows(
+    pool,
+    `SELECT extract(epoch FROM midnight AT TIME ZONE time_zone)::float8 * 1000 AS "startMs",
+       extract(isodow FROM midnight) > 5 AS "isWeekend"
+     FROM cities, unnest($2::integer[]) AS age_days,
+       LATERAL (SELECT ((now() AT TIME ZONE time_zone)::date - age_days)::timestamp AS midnight) AS days
+     WHERE cities.id = $1 ORDER BY midnight`,
+    [cityId, rideAgesDays],
+  );
+}
+
+export async function seedRider(
   dependencies: Dependencies,
   options: DemoRiderOptions,
-  riderIndex: number,
+  seed: number,
 ): Promise<SeededRider> {
   const rider = await createDemoRider(dependencies, options);
   const isTestLogin = Object.values(TEST_LOGIN_HANDLES).includes(rider.handle);
   if (isTestLogin) await setPassword(dependencies, rider, { password: TEST_LOGIN_PASSWORD });
 
-  const random = new SeededRandom(riderIndex);
-  const drawOffsetM = () => random.drawBetween(-MAX_HOME_OFFSET_M, MAX_HOME_OFFSET_M);
-  const home = offsetCoordinate(options.cityCentre, { x: drawOffsetM(), y: drawOffsetM() });
-
-  const rides: Ride[] = [];
-  for (const ageDays of isTestLogin ? TEST_LOGIN_RIDE_AGES_DAYS : RIDE_AGES_DAYS) {
-    const recording = simulateRecording({
-      seed: riderIndex * 100 + ageDays,
-      origin: home,
-      distanceM: random.drawBetween(2500, 9500),
-      cruiseSpeedKmh: random.drawBetween(22, 32),
-      endedAtMs: Math.round(
-        Date.now() -
-          ageDays * DAY_MS -
-          random.drawBetween(5 * MINUTE_MS, ageDays === 0 ? HOUR_MS : 9 * HOUR_MS),
-      ),
+  const random = new SeededRandom(seed);
+  const days = await listRideDays(dependencies, options);
+  for (const { title, legs, startedAtMs } of planRecentRides(random, options, days, Date.now())) {
+    const recording = createDemoRecording(random, {
+      legs,
+      startedAtMs,
+      fixIntervalSeconds: isTestLogin ? 1 : 2,
     });
-    rides.push(await uploadDemoRide(dependencies, rider, recording));
+    const savedRecording =
+      legs.length > 1 ? createFinishPreview(recording, { maxSpeedKmh: MAX_SPEED_KMH }).recording : recording;
+    const ride = await uploadDemoRide(dependencies, rider, savedRecording);
+    await editRide(dependencies, rider, ride.id, { title });
   }
-  return { ...rider, home, rides };
+  return { ...rider, options };
 }
 
 /** Creates the demo riders with their rides of the last three weeks. */

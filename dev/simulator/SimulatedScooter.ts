@@ -1,4 +1,4 @@
-import { offsetCoordinate, type Coordinate } from "@kickwatt/core/geo/coordinates";
+import { offsetCoordinate, type Coordinate, type LocalOffset } from "@kickwatt/core/geo/coordinates";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { KMH_PER_MPS } from "@kickwatt/core/units/conversions";
 import type { SeededRandom } from "./SeededRandom";
@@ -13,18 +13,23 @@ const ERROR_STEP_M = 0.5;
 
 export const BERLIN_CENTRE: Coordinate = { lat: 52.52, lon: 13.405 };
 
+export interface Route {
+  /** Relative to the route's origin. */
+  readonly position: LocalOffset;
+  advanceBy(distanceM: number): void;
+  getAltitudeM(): number;
+}
+
 /** A scooter on a street route, observed by a noisy GPS receiver and an accelerometer. */
 export class SimulatedScooter {
-  private readonly route: StreetRoute;
   private readonly error = { x: 0, y: 0 };
   private speedMs = 0;
 
   constructor(
     private readonly origin: Coordinate,
     private readonly random: SeededRandom,
-  ) {
-    this.route = new StreetRoute(random);
-  }
+    private readonly route: Route = new StreetRoute(random),
+  ) {}
 
   /** Rides for one second towards targetSpeedKmh and returns the fix, stamped t. */
   advanceSecond(t: number, targetSpeedKmh: number): RidePoint {
