@@ -9,8 +9,8 @@ import { MIXED_TRIP, type TitledRoute } from "./routes/demoCities";
 
 /** The earliest and latest local start hour, and an upper bound of the duration in hours. */
 const SCHEDULE = {
-  toWork: { minHour: 7.2, maxHour: 8.8, maxDurationHours: 0.5 },
-  toHome: { minHour: 16.5, maxHour: 18.5, maxDurationHours: 1.2 },
+  toWork: { minHour: 7.2, maxHour: 8.8, maxDurationHours: 0.6 },
+  toHome: { minHour: 16.5, maxHour: 18.5, maxDurationHours: 0.8 },
   weekend: { minHour: 10, maxHour: 14.5, maxDurationHours: 2 },
 };
 const ERRAND_PROBABILITY = 0.4;

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { test, type Page } from "@playwright/test";
 import {
   clickButton,
@@ -21,8 +22,9 @@ const EMPTY_BOARD = { items: [], nextCursor: null, ownEntry: null };
 
 test("rankings and recap of a Pro rider", async ({ page }) => {
   await signInAs(page, "alex");
-  await page.getByRole("timer").waitFor();
-  await captureScreen(page, "home-season");
+  await openRoute(page, "/rankings");
+  await getVisibleText(page, /^Updated/).waitFor();
+  await captureScreen(page, "rankings-week");
 
   await openRoute(page, "/rankings?period=season");
   await getVisibleText(page, /^Updated/).waitFor();
@@ -35,6 +37,10 @@ test("rankings and recap of a Pro rider", async ({ page }) => {
   await setOnline(page, false);
   await captureScreen(page, "rankings-explorers-offline");
   await setOnline(page, true);
+
+  await clickButton(page, /^Compare with/);
+  await captureScreen(page, "rankings-models");
+  await clickButton(page, "Close");
 
   await openRoute(page, "/season-recap");
   await getVisibleText(page, "Your season").waitFor();
@@ -63,9 +69,32 @@ test("rankings and recap of a new rider", async ({ page }) => {
   await captureScreen(page, "season-recap-absent");
 });
 
+test("rankings with a tie, a vacant step and large figures", async ({ page }) => {
+  await signInAs(page, "alex");
+  const profileId = await page.evaluate(() => kickwattDev.services.session.store.getState().rider.profileId);
+  await overrideResponseFields(page, /\/leaderboards\?/, {
+    items: ["yasmin_on_two_wheels", "kai"].map((handle) => ({
+      rank: 1,
+      profileId: randomUUID(),
+      handle,
+      value: 1284,
+    })),
+    nextCursor: null,
+    ownEntry: { rank: 12_480, profileId, handle: "alex", value: 112 },
+    nextRank: { rank: 12_311, value: 113 },
+  });
+  await openRoute(page, "/rankings?period=month&scope=world&metric=explorers");
+  await getVisibleText(page, /^Updated/).waitFor();
+  await captureScreen(page, "rankings-large-figures");
+});
+
 test("between seasons", async ({ page }) => {
   await overrideResponseFields(page, /\/seasons\/current/, { season: null, cityRank: null });
-  await overrideResponseFields(page, /\/leaderboards\?/, { ...EMPTY_BOARD, periodKey: null });
+  await overrideResponseFields(page, /\/leaderboards\?/, {
+    ...EMPTY_BOARD,
+    periodKey: null,
+    periodEndsAt: null,
+  });
   await signInAs(page, "sam");
   await captureScreen(page, "home-between-seasons");
 
