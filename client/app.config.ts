@@ -140,6 +140,7 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     "expo-sqlite",
     "expo-localization",
+    "expo-background-task",
     "@react-native-community/datetimepicker",
     "react-native-map-link",
     [

@@ -16,18 +16,23 @@ export interface SharedImage {
 /** Oldest first. */
 interface SharedContent {
   images: SharedImage[];
+  texts: string[];
   files: TextFile[];
   directions: MapDirections[];
 }
 
 /** Records what the app hands to other apps. */
 export class FakeSharingService implements SharingService {
-  readonly store = createStore<SharedContent>(() => ({ images: [], files: [], directions: [] }));
+  readonly store = createStore<SharedContent>(() => ({ images: [], texts: [], files: [], directions: [] }));
 
   async shareViewImage({ viewRef: { current: view }, ...size }: ViewImage): Promise<void> {
     if (!view) throw new Error("viewRef is not attached to a view");
     const markup = "innerHTML" in view ? String(view.innerHTML) : "";
     this.store.setState(({ images }) => ({ images: [...images, { ...size, markup }] }));
+  }
+
+  async shareText(text: string): Promise<void> {
+    this.store.setState(({ texts }) => ({ texts: [...texts, text] }));
   }
 
   async shareTextFile(file: TextFile): Promise<void> {

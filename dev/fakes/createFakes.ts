@@ -1,5 +1,6 @@
 import { TilelessMapView } from "@kickwatt/client/src/components/map/TilelessMapView";
 import { asyncStorageTokenStore } from "./asyncStorageTokenStore";
+import { FakeBackgroundTask } from "./FakeBackgroundTask";
 import { FakeCrashReporter } from "./FakeCrashReporter";
 import { FakeDatePicker } from "./FakeDatePicker";
 import { FakeHaptics } from "./FakeHaptics";
@@ -27,6 +28,7 @@ export function createFakes() {
     tones: new FakeTonePlayer(),
     lockScreen: new FakeLockScreen(),
     push: new FakePushService(),
+    backgroundTask: new FakeBackgroundTask(),
     crashReporter: new FakeCrashReporter(),
     billing: new FakeBilling(),
     sharing: new FakeSharingService(),

@@ -1,67 +1,11 @@
-import type { ActivityEvent, VoltsItem } from "@kickwatt/core/schemas/activity";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { screen as routerScreen } from "expo-router/testing-library";
-import Toast from "react-native-toast-message";
-import { createTestPage, createTestRide } from "../inMemoryServer/fixtures";
-import { createResponse } from "../inMemoryServer/state";
+import { launchRideOwnerApp, RIDE_TITLE, waitForPoll } from "./support/activityFixtures";
 import { advanceTime, pressButton } from "./support/interactions";
 import { finishRide, startRide } from "./support/rideControls";
-import { TestPhone } from "./support/TestPhone";
 
-const POLL_INTERVAL_MS = 10_000;
-const VOLT_MESSAGE = "mara gave your 8.4\u00a0km ride a volt";
-
-/** Launches the app for the owner of one ride, whose volts the test controls. */
-async function launchRideOwnerApp({ hasEarlierVolt = false } = {}) {
-  const phone = new TestPhone();
-  const { profile } = await phone.createSignedInRider();
-  const ride = createTestRide({ ownerId: profile.id, distanceM: 8400 });
-  const volts: Extract<ActivityEvent, { kind: "volt" }>[] = [];
-  let readUntil = new Date(0).toISOString();
-
-  function addVolt(handle: string) {
-    const occurredAt = new Date().toISOString();
-    volts.unshift({ kind: "volt", handle, rideId: ride.id, distanceM: ride.distanceM, occurredAt });
-  }
-
-  function listItems(): VoltsItem[] {
-    if (volts.length === 0) return [];
-    const giverHandles = volts.map(({ handle }) => handle);
-    return [
-      { ...ride, kind: "volts", occurredAt: volts[0].occurredAt, voltCount: volts.length, giverHandles },
-    ];
-  }
-
-  phone.server.stubResponse("GET /rides/:id", ride);
-  phone.server.overrideRoute("GET /activity", () => createResponse(createTestPage(listItems())));
-  phone.server.overrideRoute("GET /activity/unread", () =>
-    createResponse({ readUntil, events: volts.filter(({ occurredAt }) => occurredAt > readUntil) }),
-  );
-  phone.server.overrideRoute("PUT /activity/read", ({ body }) => {
-    readUntil = body.readUntil;
-    return createResponse(null);
-  });
-
-  const showToast = jest.spyOn(Toast, "show").mockClear();
-  if (hasEarlierVolt) addVolt("mara");
-  await phone.launchApp();
-  await waitForPoll();
-
-  async function receiveVolt(handle = "mara") {
-    addVolt(handle);
-    await waitForPoll();
-  }
-
-  const listToastMessages = () => showToast.mock.calls.map(([{ text1 }]) => text1);
-  return { phone, ride, volts, receiveVolt, listToastMessages };
-}
-
-async function waitForPoll() {
-  await advanceTime(POLL_INTERVAL_MS);
-  // The response reaches the components in a later task.
-  await advanceTime(100);
-}
+const VOLT_MESSAGE = "mara gave you a volt";
 
 describe("a new volt", () => {
   test("shows on the bell", async () => {
@@ -80,6 +24,32 @@ describe("a new volt", () => {
     await advanceTime(0);
 
     expect(routerScreen).toHavePathname(`/rides/${ride.id}`);
+  });
+
+  test("names the ride, with its title as text", async () => {
+    const { receiveVolt } = await launchRideOwnerApp();
+
+    await receiveVolt();
+
+    expect(screen.getByText(`${RIDE_TITLE} · 8.4 km`)).toBeOnTheScreen();
+  });
+
+  test("is returned from the toast to the ride that it names", async () => {
+    const { phone, latestRide, receiveVolt } = await launchRideOwnerApp();
+    await receiveVolt();
+
+    await pressButton("Volt back to mara: Around the lake");
+
+    expect(phone.server.state.rides.get(latestRide.id)?.voltCount).toBe(1);
+  });
+
+  test("loses its toast when a ride starts", async () => {
+    const { receiveVolt } = await launchRideOwnerApp();
+    await receiveVolt();
+
+    await startRide();
+
+    expect(screen.queryByText(VOLT_MESSAGE)).toBeNull();
   });
 
   test("is announced once across a take-back, a restart and a second giving", async () => {
@@ -144,6 +114,23 @@ test("the app does not poll in the background", async () => {
 });
 
 describe("the Activity screen", () => {
+  test("shows a title with markup as text", async () => {
+    await launchRideOwnerApp({ hasEarlierVolt: true });
+
+    await pressButton("Activity, 1 new");
+
+    expect(await screen.findByText(`${RIDE_TITLE} · `, { exact: false })).toBeOnTheScreen();
+  });
+
+  test("gives a volt back from a row", async () => {
+    const { phone, latestRide } = await launchRideOwnerApp({ hasEarlierVolt: true });
+    await pressButton("Activity, 1 new");
+
+    await pressButton("Volt back to mara: Around the lake");
+
+    expect(phone.server.state.rides.get(latestRide.id)?.voltCount).toBe(1);
+  });
+
   test("keeps an item under New after marking it read", async () => {
     const { phone } = await launchRideOwnerApp({ hasEarlierVolt: true });
 

@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { createTestRide } from "../inMemoryServer/fixtures";
+import { createTestPage, createTestRide } from "../inMemoryServer/fixtures";
 import { createResponse } from "../inMemoryServer/state";
 import { launchFeed, refetchFeed, restartOnFeed } from "./support/feedControls";
 import { pressButton } from "./support/interactions";
@@ -14,24 +15,62 @@ test("the empty feed leads to Find riders", async () => {
   expect(await screen.findByRole("heading", { name: "Find riders" })).toBeOnTheScreen();
 });
 
-test("a card shows the rider, the metrics and the new hexagons", async () => {
-  await launchFeed(createTestRide({ newCellCount: 11 }));
+test("the empty feed lists suggested riders", async () => {
+  const phone = await launchFeed();
+  const rider = { id: randomUUID(), handle: "luca", followState: "none", followerState: "none" };
+  phone.server.stubResponse(
+    "GET /suggested-riders",
+    createTestPage([{ ...rider, city: "Berlin", recentDistanceM: 0 }]),
+  );
 
-  expect(screen.getByText("1 h ago · Segway-Ninebot Max G30")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Ride by mara: 5.0 km in 15:00, top speed 25.0 km/h")).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: /^mara, .*, 11 new hexagons$/ })).toHaveTextContent(/\+11/);
+  await restartOnFeed(phone);
+
+  expect(await screen.findByRole("button", { name: "Follow luca" })).toBeOnTheScreen();
+});
+
+test("a card shows the rider, the city and the metrics", async () => {
+  await launchFeed(createTestRide());
+
+  expect(screen.getByText("1 h ago · Berlin · Segway-Ninebot Max G30")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Ride by mara: 5.0 km in 15 min, top speed 25.0 km/h")).toBeOnTheScreen();
+});
+
+test("a card shows a title with markup as text", async () => {
+  const title = "<b>Home</b> $t(feed:title) {{handle}}";
+  await launchFeed(createTestRide({ title }));
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ badges: [{ code: "distance", tier: "gold" }], isLongestRide: true }, 0, "New badge: Distance · Gold"],
+  [{ isFirstRide: true }, 0, "First ride"],
+  [{ isLongestRide: true, streakDayCount: 7 }, 11, "Longest ride yet · 11 new hexagons"],
+  [{ streakDayCount: 7 }, 0, "7 days in a row"],
+  [{ streakDayCount: 2 }, 1, "1 new hexagon"],
+])("a card with %j and %i new cells reads %s", async (overrides, newCellCount, expectedLine) => {
+  const highlights = {
+    badges: [],
+    isFirstRide: false,
+    isLongestRide: false,
+    streakDayCount: 1,
+    ...overrides,
+  };
+  await launchFeed(createTestRide({ highlights, newCellCount }));
+
+  expect(screen.getByText(expectedLine)).toBeOnTheScreen();
 });
 
 test("a card names an unlisted scooter by its speed class", async () => {
   await launchFeed(createTestRide({ scooterModelName: "Other Up to 25 km/h" }));
 
-  expect(screen.getByText("1 h ago · Scooter up to 25 km/h")).toBeOnTheScreen();
+  expect(screen.getByText("1 h ago · Berlin · Scooter up to 25 km/h")).toBeOnTheScreen();
 });
 
-test("a card says that a hidden route is shared with friends only", async () => {
+test("a card says how to get a hidden route", async () => {
   await launchFeed(createTestRide({ isRouteHidden: true }));
 
-  expect(screen.getByText("This route is shared with friends only")).toBeOnTheScreen();
+  expect(screen.getByText("Route: once mara follows you")).toBeOnTheScreen();
 });
 
 test("loads the next page at the end of the list", async () => {

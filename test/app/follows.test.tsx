@@ -88,6 +88,15 @@ describe("a received request", () => {
     expect(await screen.findByText("No requests waiting")).toBeOnTheScreen();
   });
 
+  test("is reported as accepted when it is declined after another phone accepted it", async () => {
+    const { server } = await launchWithRider("/follow-requests", { followerState: "pending" });
+    server.stubResponse("DELETE /follow-requests/:id", { followState: "accepted" });
+
+    await pressButton("Decline mara");
+
+    expect(await screen.findByText(/^You already accepted mara/)).toBeOnTheScreen();
+  });
+
   test("is reported as cancelled when accepting returns 404", async () => {
     const { server } = await launchWithRider("/follow-requests", { followerState: "pending" });
     server.overrideRoute("PUT /followers/:id", () => createErrorResponse("not_found"));
@@ -109,6 +118,16 @@ describe("the follower list", () => {
     expect(
       await screen.findByRole("button", { name: "Follow back mara", disabled: false }),
     ).toBeOnTheScreen();
+  });
+
+  test("approves a follower after a confirmation", async () => {
+    const { server } = await launchWithRider("/follows", { followerState: "accepted" }, "public");
+    await pressButton("More options for mara");
+    await pressButton("Approve follower");
+
+    await pressButton("Approve follower");
+
+    expect(server.listRequests("PUT /followers/:id")).toHaveLength(1);
   });
 
   test("removes a follower after a confirmation", async () => {

@@ -66,6 +66,7 @@ jest.mock("expo-widgets", () => ({
   createLiveActivity: () => ({ getInstances: () => [], start: jest.fn() }),
 }));
 jest.mock("expo-audio", () => ({}));
+jest.mock("expo-background-task", () => ({ registerTaskAsync: jest.fn(), unregisterTaskAsync: jest.fn() }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: async () => true }));
 jest.mock("expo-secure-store", () => {
@@ -115,7 +116,9 @@ test("the production entry records fixes before it renders, and then opens into 
   const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 
   jest.requireActual("@kickwatt/client/index");
-  const [, runLocationTask] = defineTask.mock.lastCall;
+  const [, runLocationTask] = defineTask.mock.calls.findLast(
+    ([taskName]) => taskName === "kickwatt-ride-location",
+  );
   await runLocationTask({ data: { locations: createLocations(startedAtMs) } });
   const [, getRootComponent] = registerComponent.mock.lastCall;
   const RootComponent = getRootComponent();

@@ -1,4 +1,5 @@
 import { ownProfileKeys } from "@kickwatt/client/src/features/profiles/api/ownProfile";
+import type { Visibility } from "@kickwatt/core/schemas/profile";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
@@ -11,7 +12,7 @@ describe("a rider's profile", () => {
     await launchWithRider("/riders/:id");
 
     expect(await screen.findByText("mara")).toBeOnTheScreen();
-    expect(screen.getByText("World #12 this season")).toBeOnTheScreen();
+    expect(screen.getByText("World #12 by distance this season")).toBeOnTheScreen();
     expect(screen.queryByText(/Distance|Followers|Recent rides/)).toBeNull();
   });
 
@@ -22,6 +23,13 @@ describe("a rider's profile", () => {
     expect(screen.getByText("NIU KQi3 Pro")).toBeOnTheScreen();
     expect(screen.getByLabelText("Distance: 28.2 km")).toBeOnTheScreen();
     expect(screen.getByLabelText("Volts received: 17")).toBeOnTheScreen();
+  });
+
+  test("labels a total of 1 in the singular", async () => {
+    const totals = { ...PROFILE_DETAILS.totals, rideCount: 1 };
+    await launchWithRider("/riders/:id", { profileDetails: { ...PROFILE_DETAILS, totals } });
+
+    expect(await screen.findByLabelText("Ride: 1")).toBeOnTheScreen();
   });
 
   test("has no follow button and no menu for the own id", async () => {
@@ -99,8 +107,20 @@ describe("a report", () => {
 });
 
 describe("the visibility control", () => {
+  async function openVisibilitySheet(visibility: Visibility) {
+    const app = await launchWithRider("/profile", {}, visibility);
+    await pressButton(/^Who sees your rides/);
+    return app;
+  }
+
+  test("tells a public rider that followers can become requests", async () => {
+    await openVisibilitySheet("public");
+
+    expect(screen.getByText(/^When you leave Public, followers/)).toBeOnTheScreen();
+  });
+
   test("saves Followers in one tap", async () => {
-    const { phone } = await launchWithRider("/profile", {}, "private");
+    const { phone } = await openVisibilitySheet("private");
 
     await pressControl("radio", /^Followers/);
 
@@ -109,7 +129,7 @@ describe("the visibility control", () => {
 
   test("keeps the saved value when an earlier profile request answers late", async () => {
     const latencyMs = 8000;
-    const { phone, server } = await launchWithRider("/profile", {}, "private");
+    const { phone, server } = await openVisibilitySheet("private");
     const staleResponse = createResponse(phone.rider.profileStore.getState());
     server.overrideRoute("GET /profile", () => {
       server.restoreRoute("GET /profile");
@@ -122,7 +142,7 @@ describe("the visibility control", () => {
   });
 
   test("saves Public only after a confirmation", async () => {
-    const { server } = await launchWithRider("/profile", {}, "private");
+    const { server } = await openVisibilitySheet("private");
     await pressControl("radio", /^Public/);
     expect(server.listRequests("PATCH /profile")).toEqual([]);
 
@@ -132,7 +152,7 @@ describe("the visibility control", () => {
   });
 
   test("returns to the saved value and shows the cause when saving fails", async () => {
-    const { server } = await launchWithRider("/profile", {}, "public");
+    const { server } = await openVisibilitySheet("public");
     server.overrideRoute("PATCH /profile", simulateTimeout);
 
     await pressControl("radio", /^Private/);

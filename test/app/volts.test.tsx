@@ -4,6 +4,7 @@ import type { VoltGiver } from "@kickwatt/core/schemas/volt";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { createTestRide } from "../inMemoryServer/fixtures";
+import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
 import { createResponse } from "../inMemoryServer/state";
 import { VOLT_ROUTES } from "../inMemoryServer/voltRoutes";
 import { launchFeed, refetchFeed, restartOnFeed } from "./support/feedControls";
@@ -34,7 +35,11 @@ async function openOwnRide(giver: VoltGiver) {
   phone.server.state.rides.set(ride.id, ride);
   phone.server.overrideRoute("GET /rides/:id/volts", ({ state }) => {
     const latestRide = giver.latestRide && state.rides.get(giver.latestRide.id);
-    return createResponse({ ride, items: [{ ...giver, latestRide }], nextCursor: null });
+    return createResponse({
+      ride: state.rides.get(ride.id),
+      items: [{ ...giver, latestRide }],
+      nextCursor: null,
+    });
   });
   act(() => router.push(`/rides/${ride.id}`));
   return phone;
@@ -95,6 +100,19 @@ test("a volt given offline survives a restart and is sent on reconnect", async (
   act(() => phone.fakes.network.store.setState({ isOnline: true }));
   await advanceTime(0);
   expect(phone.server.state.rides.get(ride.id)?.voltCount).toBe(1);
+});
+
+test("a volt looks queued during server errors, until a retry succeeds", async () => {
+  const { server } = await launchFeed(createTestRide());
+  server.overrideRoute("POST /rides/:id/volt", () => createResponse(null, 503));
+
+  await pressButton(/^Give mara a volt/);
+  expect(getButton("Volt queued for mara, 1 volt")).toBeOnTheScreen();
+  expect(screen.getByText("Not sent yet. We keep trying.")).toBeOnTheScreen();
+
+  server.restoreRoute("POST /rides/:id/volt");
+  await advanceTime(2000);
+  expect(getButton("Volt given to mara, 1 volt")).toBeOnTheScreen();
 });
 
 test("a refusal rolls the volt back and says why", async () => {
@@ -168,13 +186,40 @@ test("an own ride shows its count and no volt button", async () => {
 });
 
 test("Volt back gives a volt to the giver's latest ride in one tap", async () => {
-  const latestRide = createTestRide({ ownerHandle: "jonas" });
+  const latestRide = createTestRide({ ownerHandle: "jonas", title: "To work" });
   const phone = await openOwnRide(createGiver("jonas", latestRide));
   phone.server.state.rides.set(latestRide.id, latestRide);
   await pressButton("jonas gave a volt");
 
-  await pressButton("Volt back to jonas");
+  await pressButton("Volt back to jonas: To work");
 
-  expect(getButton("Volt given to jonas")).toBeOnTheScreen();
+  expect(getButton("Volt given to jonas: To work")).toBeOnTheScreen();
   expect(phone.server.state.rides.get(latestRide.id)?.voltCount).toBe(1);
+});
+
+test.each([
+  ["a take-back", 0, "0 volts"],
+  ["a new volt", 2, "2 volts"],
+])("an open report follows %s", async (_name, voltCount, expectedLabel) => {
+  const { server } = await openOwnRide(createGiver("jonas"));
+  await screen.findByLabelText("1 volt");
+  const [ride] = server.state.rides.values();
+  // The poll for the ride's weather would deliver the count too.
+  server.overrideRoute("GET /rides/:id", simulateTimeout);
+
+  server.state.rides.set(ride.id, { ...ride, voltCount });
+  await advanceTime(10_000);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test("a private rider's report offers to share with followers", async () => {
+  const phone = await openOwnRide(createGiver("jonas"));
+  await screen.findByText(/^Your profile is private, so nobody sees this ride/);
+  await pressButton("Share with followers");
+
+  await pressButton("Share my rides");
+  await advanceTime(100);
+
+  expect(phone.rider.profileStore.getState().visibility).toBe("followers");
 });

@@ -93,6 +93,7 @@ export function createTestRide(overrides: Partial<Ride> = {}): Ride {
     isSeasonRanked: true,
     isSeasonClosed: false,
     newCellCount: 0,
+    highlights: null,
     weather: null,
     trimmedPolyline: null,
     isRouteHidden: false,

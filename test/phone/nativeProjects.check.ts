@@ -56,7 +56,13 @@ describe("a build without keys", () => {
       .readFile(INFO_PLIST)
       .match(/UIBackgroundModes<\/key>\s*<array>([^]*?)<\/array>/);
 
-    expect(modes.match(/(?<=<string>)[\w-]+/g).sort()).toEqual(["audio", "location"]);
+    expect(modes.match(/(?<=<string>)[\w-]+/g).sort()).toEqual(["audio", "location", "processing"]);
+  });
+
+  test("permits the identifier of the iOS background task", () => {
+    expect(plainBuild.readFile(INFO_PLIST)).toMatch(
+      /BGTaskSchedulerPermittedIdentifiers<\/key>\s*<array>\s*<string>com\.expo\.modules\.backgroundtask\.processing</,
+    );
   });
 
   test("requests no microphone access", () => {

@@ -64,6 +64,17 @@ describe("volts", () => {
     ]);
   });
 
+  test("an item offers the latest ride of its giver that is not hidden", async () => {
+    const { owner, giver } = await createVoltedRide();
+    await sendRequest(giver, "PATCH /profile", { visibility: "public" });
+    const sharedRide = await uploadRide(giver, createSteadyRecording({ startedAtMs: Date.now() - HOUR_MS }));
+    const hiddenRide = await uploadRide(giver, createSteadyRecording());
+
+    await sendRequest(giver, `PATCH /rides/${hiddenRide.id}`, { isHiddenFromOthers: true });
+
+    expect(await listItems(owner)).toMatchObject([{ latestRide: { id: sharedRide.id } }]);
+  });
+
   test("a new volt moves its ride to the top", async () => {
     const { owner, ride } = await createVoltedRide();
     const otherRide = await uploadRide(owner, createSteadyRecording({ startedAtMs: Date.now() - HOUR_MS }));
@@ -135,6 +146,33 @@ describe("follows", () => {
 
     expect(await listItems(followee)).toMatchObject([{ kind: "newFollower" }]);
     expect(await listUnreadEvents(followee)).toEqual([]);
+  });
+
+  test("an accepted request is an unread followAccepted of its sender", async () => {
+    const { followee, follower } = await createFollow("followers");
+
+    await sendRequest(followee, `PUT /followers/${follower.id}`);
+
+    expect(await listItems(follower)).toMatchObject([{ kind: "followAccepted", id: followee.id }]);
+    expect(await listUnreadEvents(follower)).toMatchObject([
+      { kind: "followAccepted", handle: followee.handle },
+    ]);
+  });
+
+  test("a repeated acceptance is no new event", async () => {
+    const { followee, follower } = await createFollow("followers");
+    await sendRequest(followee, `PUT /followers/${follower.id}`);
+    await markAllRead(follower);
+
+    await sendRequest(followee, `PUT /followers/${follower.id}`);
+
+    expect(await listUnreadEvents(follower)).toEqual([]);
+  });
+
+  test("following a public rider is no activity of the follower", async () => {
+    const { follower } = await createFollow("public");
+
+    expect(await listItems(follower)).toEqual([]);
   });
 
   test("an item has the state of the follow in the other direction", async () => {

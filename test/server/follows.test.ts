@@ -14,6 +14,14 @@ async function createRequest(visibility: Visibility) {
   return { rider, owner, response };
 }
 
+/** Both riders are public, so a follow in either direction is accepted automatically. */
+async function createPublicFollow() {
+  const rider = await createRider({ visibility: "public" });
+  const owner = await createRider({ visibility: "public" });
+  await sendRequest(rider, `PUT /follows/${owner.id}`);
+  return { rider, owner };
+}
+
 async function getFollowState(rider: DemoRider, owner: DemoRider) {
   return (await sendRequest(rider, `GET /profiles/${owner.id}`)).body.followState;
 }
@@ -137,13 +145,38 @@ describe("a change of visibility", () => {
   test.each([
     ["private", "followers", "pending"],
     ["private", "public", "accepted"],
-    ["public", "private", "accepted"],
+    ["public", "private", "pending"],
+    ["public", "followers", "pending"],
   ] as const)("from %s to %s leaves a follow %s", async (from, to, expectedState) => {
     const { rider, owner } = await createRequest(from);
 
     await sendRequest(owner, "PATCH /profile", { visibility: to });
 
     expect(await getFollowState(rider, owner)).toBe(expectedState);
+  });
+
+  test.each(["PUT /followers/:id", "PUT /follows/:id"])(
+    "from public keeps a follower after the owner's %s",
+    async (route) => {
+      const { rider, owner } = await createPublicFollow();
+      await sendRequest(owner, route.replace(":id", rider.id));
+
+      await sendRequest(owner, "PATCH /profile", { visibility: "followers" });
+
+      expect(await getFollowState(rider, owner)).toBe("accepted");
+    },
+  );
+
+  test("from public leaves no concurrent follow accepted", async () => {
+    const owner = await createRider({ visibility: "public" });
+    const riders = await Promise.all(Array.from({ length: 6 }, () => createRider()));
+
+    await Promise.all([
+      ...riders.map((rider) => sendRequest(rider, `PUT /follows/${owner.id}`)),
+      sendRequest(owner, "PATCH /profile", { visibility: "followers" }),
+    ]);
+
+    expect((await sendRequest(owner, "GET /followers")).body.totalCount).toBe(0);
   });
 
   test("to public leaves no concurrent request pending", async () => {
@@ -158,6 +191,48 @@ describe("a change of visibility", () => {
     ]);
 
     expect((await sendRequest(owner, "GET /followers")).body.totalCount).toBe(8);
+  });
+});
+
+test("a follower who was only followed back becomes a request when the owner unfollows", async () => {
+  const { rider, owner } = await createPublicFollow();
+  await sendRequest(owner, `PUT /follows/${rider.id}`);
+  await sendRequest(owner, "PATCH /profile", { visibility: "followers" });
+
+  await sendRequest(owner, `DELETE /follows/${rider.id}`);
+
+  expect(await getFollowState(rider, owner)).toBe("pending");
+});
+
+test("a follow is dated from its acceptance", async () => {
+  const { rider, owner } = await createRequest("followers");
+  await server.queryRows("UPDATE follows SET created_at = '2020-01-01Z' WHERE follower_id = $1", [rider.id]);
+  const earliestMs = Date.now();
+
+  await sendRequest(owner, `PUT /followers/${rider.id}`);
+
+  const [follower] = (await sendRequest(owner, "GET /followers")).body.items;
+  expect(Date.parse(follower.createdAt)).toBeGreaterThanOrEqual(earliestMs);
+});
+
+describe("DELETE /follow-requests/:id", () => {
+  test("declines a pending request", async () => {
+    const { rider, owner } = await createRequest("followers");
+
+    const { body } = await sendRequest(owner, `DELETE /follow-requests/${rider.id}`);
+
+    expect(body).toEqual({ followState: "none" });
+    expect(await getFollowState(rider, owner)).toBe("none");
+  });
+
+  test("keeps a follower whose request was already accepted", async () => {
+    const { rider, owner } = await createRequest("followers");
+    await sendRequest(owner, `PUT /followers/${rider.id}`);
+
+    const { body } = await sendRequest(owner, `DELETE /follow-requests/${rider.id}`);
+
+    expect(body).toEqual({ followState: "accepted" });
+    expect(await getFollowState(rider, owner)).toBe("accepted");
   });
 });
 

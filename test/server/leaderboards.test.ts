@@ -79,11 +79,11 @@ describe("entries", () => {
     expect(entries.map((entry) => entry.profileId).sort()).toEqual(riders.map((rider) => rider.id).sort());
   });
 
-  test("hides a rider who blocked the viewer and keeps the other ranks", async () => {
-    const [blocker, viewer] = await Promise.all([createRankedRider(900), createRankedRider(300)]);
+  test("hides a rider whom the viewer blocked and keeps the other ranks", async () => {
+    const [blocked, viewer] = await Promise.all([createRankedRider(900), createRankedRider(300)]);
     await server.queryRows("INSERT INTO blocks (blocker_id, blocked_id) VALUES ($1, $2)", [
-      blocker.id,
       viewer.id,
+      blocked.id,
     ]);
 
     expect((await getBoard(viewer)).items).toMatchObject([{ rank: 2, profileId: viewer.id }]);

@@ -54,10 +54,10 @@ describe("after a block", async () => {
       expect(status).toBe(200);
       expect(JSON.stringify(body)).not.toContain(otherRider.handle);
     });
+  });
 
-    test("cannot follow the other", async () => {
-      expect((await sendRequest(rider, `PUT /follows/${otherRider.id}`)).status).toBe(404);
-    });
+  test("the blocker cannot follow the blocked rider", async () => {
+    expect((await sendRequest(blocker, `PUT /follows/${blocked.id}`)).status).toBe(404);
   });
 
   test("only the blocker is told of it", async () => {
@@ -78,9 +78,66 @@ describe("after a block", async () => {
   });
 });
 
-test("unblocking shows the profile again and restores no follow or volt", async () => {
+describe("a blocked rider who asks to follow the blocker", async () => {
+  const [blocker, thirdRider, blocked, stranger] = await Promise.all([
+    createRiderWithRide(),
+    createRiderWithRide(),
+    createRider(),
+    createRider(),
+  ]);
+  await sendRequest(blocker, `POST /rides/${thirdRider.ride.id}/volt`);
+  await sendRequest(blocker, "PATCH /profile", { visibility: "private" });
+  await sendRequest(blocker, `PUT /blocks/${blocked.id}`);
+  for (const rider of [blocked, stranger]) await sendRequest(rider, `PUT /follows/${blocker.id}`);
+
+  test.each([
+    ["a follow", `PUT /follows/${blocker.id}`],
+    ["the profile", `GET /profiles/${blocker.id}`],
+    ["the rides", `GET /profiles/${blocker.id}/rides`],
+    ["a search", `GET /profiles?handle=${blocker.handle}`],
+    ["the sent requests", "GET /follows?state=pending"],
+    ["a third rider's volts", `GET /rides/${thirdRider.ride.id}/volts`],
+    ["a leaderboard", "GET /leaderboards?period=season&scope=world"],
+  ])("gets the response of a private rider's requester for %s", async (_name, route) => {
+    const omitTimestamps = (key: string, value: unknown) => (key.endsWith("At") ? undefined : value);
+
+    const blockedResponse = await sendRequest(blocked, route);
+    const strangerResponse = await sendRequest(stranger, route);
+
+    expect(JSON.stringify(blockedResponse.body, omitTimestamps)).toBe(
+      JSON.stringify(strangerResponse.body, omitTimestamps),
+    );
+  });
+
+  test.each(["/followers?state=pending", "/activity", "/activity/unread"])(
+    "is absent from the blocker's GET %s",
+    async (path) => {
+      const text = JSON.stringify((await sendRequest(blocker, `GET ${path}`)).body);
+
+      expect(text).toContain(stranger.handle);
+      expect(text).not.toContain(blocked.handle);
+    },
+  );
+
+  test("cannot be accepted", async () => {
+    expect((await sendRequest(blocker, `PUT /followers/${blocked.id}`)).status).toBe(404);
+  });
+});
+
+test("a request that was sent during a block is not accepted when the blocker turns public", async () => {
+  const [blocker, blocked] = await Promise.all([createRider(), createRider()]);
+  await sendRequest(blocker, `PUT /blocks/${blocked.id}`);
+  await sendRequest(blocked, `PUT /follows/${blocker.id}`);
+
+  await sendRequest(blocker, "PATCH /profile", { visibility: "public" });
+
+  expect((await sendRequest(blocked, `GET /profiles/${blocker.id}`)).body.followState).toBe("pending");
+});
+
+test("unblocking shows the profile again and restores no follow, request or volt", async () => {
   const { blocker, blocked } = await createFriends();
   await sendRequest(blocker, `PUT /blocks/${blocked.id}`);
+  await sendRequest(blocked, `PUT /follows/${blocker.id}`);
 
   await sendRequest(blocker, `DELETE /blocks/${blocked.id}`);
 

@@ -78,6 +78,8 @@ test("gives the owner each giver's latest verified ride", async () => {
 
   expect(items[0].latestRide).toEqual({
     id: latestRideId,
+    title: null,
+    startedAt: expect.any(String),
     ownerId: giver.id,
     ownerHandle: giver.handle,
     voltCount: 0,

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { PixelRatio, Platform } from "react-native";
+import { PixelRatio, Platform, Share } from "react-native";
 import { showLocation, type MapId } from "react-native-map-link";
 import { captureRef } from "react-native-view-shot";
 import type { SharingService } from "../ports/SharingService";
@@ -23,6 +23,10 @@ export const expoSharingService: SharingService = {
     });
     const uri = path.startsWith("file://") ? path : `file://${path}`;
     await shareAsync(uri, { mimeType: "image/png", UTI: "public.png" });
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 
   async shareTextFile({ fileName, content, mimeType, uniformTypeIdentifier }) {

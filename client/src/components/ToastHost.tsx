@@ -1,4 +1,5 @@
-import { Pressable } from "react-native";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { useTheme } from "../theme/useTheme";
@@ -25,7 +26,15 @@ function ToastCard({ text1, onPress, props }: ToastConfigParams<Partial<ToastApp
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastCard {...params} /> };
+const TOAST_CONFIG: ToastConfig = {
+  message: (params) => <ToastCard {...params} />,
+  // A hidden toast stays mounted outside the screen.
+  custom: ({ isVisible, props }: ToastConfigParams<{ renderContent: () => ReactNode }>) => (
+    <View aria-hidden={!isVisible} className="w-11/12 max-w-md">
+      {props.renderContent()}
+    </View>
+  ),
+};
 
 /** A native modal covers the root host, so each modal mounts its own. The host that was mounted last shows a toast. */
 export function ToastHost() {

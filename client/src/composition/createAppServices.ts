@@ -12,6 +12,7 @@ import type { DeviceServices } from "../ports/DeviceServices";
 import type { SharedServices } from "../services/useServices";
 import { LocalDatabase } from "../storage/LocalDatabase";
 import { createRiderSession } from "./createRiderSession";
+import { startBackgroundTask } from "./startBackgroundTask";
 
 /** The services that live as long as the process. They work with no component mounted. */
 export interface AppServices extends SharedServices {
@@ -58,9 +59,13 @@ export function createAppServices(device: DeviceServices): AppServices {
     device.lockScreen.removeRide().catch(crashReporter.reportError);
   });
 
-  void recorder
+  const restoration = recorder
     .restoreRide()
     .catch(crashReporter.reportError)
     .then(() => session.restoreSession());
+  startBackgroundTask(
+    { backgroundTask: device.backgroundTask, push, crashReporter, recorder, session },
+    restoration,
+  );
   return { ...services, recorder, session };
 }

@@ -8,6 +8,7 @@ import { createIosLockScreen } from "../../widgets/iosLockScreen";
 import { createIosWidgetService } from "../../widgets/iosWidget";
 import { createAxiosHttpClient } from "../adapters/axiosHttpClient";
 import { createCrashlyticsReporter } from "../adapters/crashlyticsReporter";
+import { expoBackgroundTask } from "../adapters/expoBackgroundTask";
 import { expoHaptics } from "../adapters/expoHaptics";
 import { expoLocationService } from "../adapters/expoLocationService";
 import { expoMotionService } from "../adapters/expoMotionService";
@@ -55,6 +56,7 @@ export function createDeviceServices({ serverUrl, hasMapsKey }: DeviceConfig): D
     tones: createExpoTonePlayer(),
     lockScreen: Platform.OS === "android" ? createAndroidLockScreen() : createIosLockScreen(),
     push: createExpoPushService(),
+    backgroundTask: expoBackgroundTask,
     billing: unavailableBilling,
     sharing: expoSharingService,
     photos: expoPhotoService,

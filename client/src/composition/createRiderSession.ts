@@ -12,6 +12,7 @@ import { RideAlerts } from "../features/recording/alerts/RideAlerts";
 import { startLockScreenUpdates } from "../features/recording/alerts/startLockScreenUpdates";
 import { startRecordingWatchdog } from "../features/recording/alerts/startRecordingWatchdog";
 import type { RideRecorder } from "../features/recording/RideRecorder";
+import { RiderCacheEvictor } from "../features/profiles/eviction/RiderCacheEvictor";
 import { createUploadListener } from "../features/rides/createUploadListener";
 import { startRideReconciliation } from "../features/rides/startRideReconciliation";
 import { DEFAULT_SETTINGS } from "../services/settings/settings";
@@ -47,10 +48,18 @@ export async function createRiderSession(
   });
   const alertDependencies = { recorder, getNowMs, crashReporter, profileId, profileStore, settingsStore };
   const rideAlerts = new RideAlerts({ ...alertDependencies, haptics, tones, push });
+  const evictor = new RiderCacheEvictor({
+    profileId,
+    api,
+    queryClient,
+    voltSnapshots: voltQueue.snapshots,
+    crashReporter,
+  });
 
   const stopFunctions = [
     () => uploadQueue.stopQueue(),
     () => voltQueue.stopQueue(),
+    () => evictor.stopEvicting(),
     () => rideAlerts.stopAlerts(),
     startRecordingWatchdog({ ...alertDependencies, push }),
     startLockScreenUpdates({ ...alertDependencies, lockScreen }),

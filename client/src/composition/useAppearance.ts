@@ -4,7 +4,7 @@ import { useColorScheme } from "react-native";
 import { createStore, useStore } from "zustand";
 import type { SessionState } from "../features/auth/SessionManager";
 import { DEFAULT_SETTINGS } from "../services/settings/settings";
-import { getDeviceLanguage } from "../i18n/initializeI18n";
+import { resolveLanguage } from "../i18n/initializeI18n";
 import type { ThemeName } from "../theme/tokens";
 
 const SIGNED_OUT_STORES = {
@@ -23,6 +23,6 @@ export function useAppearance(session: SessionState): { themeName: ThemeName; la
   const selectedTheme = theme === "system" ? systemTheme : theme;
   return {
     themeName: selectedTheme === "highContrast" && !isPro ? "dark" : selectedTheme,
-    language: language === "system" ? getDeviceLanguage() : language,
+    language: resolveLanguage(language),
   };
 }

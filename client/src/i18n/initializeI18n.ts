@@ -20,6 +20,10 @@ export function getDeviceLanguage(): Language {
   return supportedLanguages[0] ?? "en";
 }
 
+export function resolveLanguage(setting: Language | "system"): Language {
+  return setting === "system" ? getDeviceLanguage() : setting;
+}
+
 export function initializeI18n(): void {
   void i18next.use(initReactI18next).init({
     resources: { en, de },

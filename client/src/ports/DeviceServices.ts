@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { BackgroundTask } from "./BackgroundTask";
 import type { CrashReporter } from "./CrashReporter";
 import type { DatePickerProps } from "./DatePicker";
 import type { Haptics } from "./Haptics";
@@ -37,6 +38,7 @@ export interface DeviceServices {
   tones: TonePlayer;
   lockScreen: LockScreen;
   push: PushService;
+  backgroundTask: BackgroundTask;
   crashReporter: CrashReporter;
   billing: Billing;
   sharing: SharingService;

@@ -28,6 +28,7 @@ export interface MapDirections {
 export interface SharingService {
   /** Captures a view as a PNG and opens the share sheet. */
   shareViewImage(image: ViewImage): Promise<void>;
+  shareText(text: string): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
   /** Deletes the phone's copies of the shared text files. */
   deleteSharedFiles(): Promise<void>;

@@ -2,14 +2,16 @@ import { z } from "zod";
 import { BADGE_CODES, BADGE_TIERS } from "./badge";
 import { createPageSchema, idSchema, timestampSchema } from "./common";
 import { followStateSchema } from "./follow";
+import { rideNameSchema, voltBackRideSchema } from "./volt";
 
 export const MAX_UNREAD_EVENT_COUNT = 100;
 export const MAX_NAMED_GIVER_COUNT = 2;
 
-const followKindSchema = z.enum(["followRequest", "newFollower"]);
+/** followAccepted is the answer to a request that the viewer sent. */
+const followKindSchema = z.enum(["followRequest", "newFollower", "followAccepted"]);
 
 /** All volts of one ride. id is the ride's, and occurredAt is that of the latest volt. */
-const voltsItemSchema = z.object({
+const voltsItemSchema = rideNameSchema.extend({
   kind: z.literal("volts"),
   id: idSchema,
   occurredAt: timestampSchema,
@@ -18,10 +20,12 @@ const voltsItemSchema = z.object({
   voltCount: z.number(),
   /** The latest givers, newest first, at most MAX_NAMED_GIVER_COUNT. */
   giverHandles: z.array(z.string()),
+  /** Belongs to the latest giver. */
+  latestRide: voltBackRideSchema.nullable(),
 });
 export type VoltsItem = z.infer<typeof voltsItemSchema>;
 
-/** id is the follower's profile id. */
+/** id is the other rider's profile id. */
 const followItemSchema = z.object({
   kind: followKindSchema,
   id: idSchema,
@@ -47,7 +51,7 @@ export type ActivityItem = z.infer<typeof activityItemSchema>;
 export const activityPageSchema = createPageSchema(activityItemSchema);
 
 const activityEventSchema = z.discriminatedUnion("kind", [
-  z.object({
+  rideNameSchema.extend({
     kind: z.literal("volt"),
     occurredAt: timestampSchema,
     handle: z.string(),

@@ -42,8 +42,12 @@ export interface FollowFilter {
   state: FollowListQuery["state"];
 }
 
-/** createdAt is the time of the follow or the request. */
-const followListItemSchema = riderSummarySchema.extend({ createdAt: timestampSchema });
+const followListItemSchema = riderSummarySchema.extend({
+  /** The time of a pending request, or the time from which a follow is accepted. */
+  createdAt: timestampSchema,
+  /** False for a follow that a public profile accepted automatically, until the followee approves it. */
+  isApproved: z.boolean().default(false),
+});
 export type FollowListItem = z.infer<typeof followListItemSchema>;
 
 export const followPageSchema = createPageSchema(followListItemSchema).extend({ totalCount: z.int() });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { createPageSchema, idSchema, timestampSchema, unitsSchema } from "./common";
+import { rideHighlightsSchema } from "./highlight";
 import { weatherSchema } from "./weather";
 
 /** The latest instant that a Date can hold. */
@@ -92,6 +93,8 @@ export const rideSchema = rideMetricsSchema.extend({
   isSeasonClosed: z.boolean().default(false),
   /** The cells that this ride was its owner's first to cross. */
   newCellCount: z.int(),
+  /** Null unless the ride is verified. */
+  highlights: rideHighlightsSchema.nullable().default(null),
   weather: weatherSchema.nullable(),
   trimmedPolyline: z.string().nullable(),
   /** True when the viewer may see the metrics but not the route. */

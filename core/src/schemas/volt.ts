@@ -18,13 +18,20 @@ export const rideVoltsSchema = rideSchema.pick({
 });
 export type RideVolts = z.infer<typeof rideVoltsSchema>;
 
+/** The fields of a Ride from which the app derives its title. */
+export const rideNameSchema = rideSchema.pick({ title: true, startedAt: true });
+
+/** The ride that "Volt back" goes to: a giver's latest ride that the viewer may see. */
+export const voltBackRideSchema = rideVoltsSchema.extend(rideNameSchema.shape);
+export type VoltBackRide = z.infer<typeof voltBackRideSchema>;
+
 const voltGiverSchema = z.object({
   id: idSchema,
   handle: z.string(),
   givenAt: timestampSchema,
   followState: followStateSchema,
-  /** The giver's latest ride that the viewer may see. Null unless the viewer owns the ride that got the volt. */
-  latestRide: rideVoltsSchema.nullable(),
+  /** Null unless the viewer owns the ride that got the volt. */
+  latestRide: voltBackRideSchema.nullable(),
 });
 export type VoltGiver = z.infer<typeof voltGiverSchema>;
 

@@ -4,7 +4,7 @@ import type { DevTools } from "../../entry/DevTools";
 import { simulateReturnToForeground } from "../../fakes/simulateForeground";
 import { PanelButton, PanelChoice, PanelRow, PanelSection, PanelText } from "../controls";
 
-export function NotificationSection({ fakes: { push } }: DevTools) {
+export function NotificationSection({ fakes: { push, backgroundTask } }: DevTools) {
   const { permission, tokens, reminders } = useStore(push.store);
 
   function changePermission(value: NotificationPermission) {
@@ -21,6 +21,9 @@ export function NotificationSection({ fakes: { push } }: DevTools) {
         onChange={changePermission}
       />
       <PanelText>{`Token: ${tokens.at(-1) ?? "not registered"}`}</PanelText>
+      <PanelRow>
+        <PanelButton label="Run the background task" onPress={() => backgroundTask.runTask()} />
+      </PanelRow>
       {reminders.map(({ id, title, fireAtMs, path }) => (
         <PanelRow key={id}>
           <PanelButton label="Tap" onPress={() => push.messages.emitEvent({ path, isOpened: true })} />

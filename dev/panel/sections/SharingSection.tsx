@@ -21,18 +21,20 @@ function ImagePreview({ widthPx, heightPx, markup }: SharedImage) {
   );
 }
 
-/** The last image, file and directions that the app handed to another app. */
+/** The last image, text, file and directions that the app handed to another app. */
 export function SharingSection({ fakes: { sharing } }: DevTools) {
   const content = useStore(sharing.store);
   const image = content.images.at(-1);
+  const text = content.texts.at(-1);
   const file = content.files.at(-1);
   const directions = content.directions.at(-1);
 
   return (
     <PanelSection title="Sharing">
-      {!image && !file && !directions && <PanelText>Nothing has been shared.</PanelText>}
+      {!image && !text && !file && !directions && <PanelText>Nothing has been shared.</PanelText>}
       {image && <PanelText>{`Image: ${image.widthPx} × ${image.heightPx}`}</PanelText>}
       {image?.markup ? <ImagePreview {...image} /> : null}
+      {text && <PanelText>{`Text: ${text}`}</PanelText>}
       {file && <PanelText>{`File: ${file.fileName}, ${file.content.length} characters`}</PanelText>}
       {file && <PanelText>{file.content.slice(0, FILE_EXCERPT_LENGTH)}</PanelText>}
       {directions && (

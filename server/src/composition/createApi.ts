@@ -21,6 +21,8 @@ import { addRiderRoutes } from "../routes/rider.routes";
 import { addFollowRoutes } from "../routes/follow.routes";
 import { addModerationRoutes } from "../routes/moderation.routes";
 import { addFeedRoutes } from "../routes/feed.routes";
+import { addHighlightRoutes } from "../routes/highlight.routes";
+import { addProfileLinkRoutes } from "../routes/profileLink.routes";
 import { addVoltRoutes } from "../routes/volt.routes";
 import { addActivityRoutes } from "../routes/activity.routes";
 import { addBadgeRoutes } from "../routes/badge.routes";
@@ -32,7 +34,13 @@ import { addServiceEntryRoutes } from "../routes/serviceEntry.routes";
 import { addAccountRoutes } from "../routes/account.routes";
 import type { Dependencies } from "./dependencies";
 
-const PUBLIC_ROUTES = [addHealthRoutes, addAuthRoutes, addSignInLinkRoutes, addAppLinkRoutes];
+const PUBLIC_ROUTES = [
+  addHealthRoutes,
+  addAuthRoutes,
+  addSignInLinkRoutes,
+  addAppLinkRoutes,
+  addProfileLinkRoutes,
+];
 /** Need a session, and work before onboarding. */
 const ACCOUNT_ROUTES = [
   addSessionRoutes,
@@ -50,6 +58,7 @@ const RIDER_ROUTES = [
   addFollowRoutes,
   addModerationRoutes,
   addFeedRoutes,
+  addHighlightRoutes,
   addVoltRoutes,
   addActivityRoutes,
   addBadgeRoutes,

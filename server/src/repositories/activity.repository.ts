@@ -2,20 +2,31 @@ import {
   MAX_NAMED_GIVER_COUNT,
   MAX_UNREAD_EVENT_COUNT,
   type ActivityEvent,
-  type ActivityItem,
+  type BadgeItem,
+  type FollowItem,
+  type VoltsItem,
 } from "@kickwatt/core/schemas/activity";
 import { queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { buildFollowState } from "./visibility.sql";
+import { buildFollowState, buildLatestRideId } from "./visibility.sql";
 
 // Activity is read from the volts, follows and badges that exist now, so whatever removes one removes its activity.
 
+/** The format of every other timestamp of the API. PostgreSQL's JSON uses the session's time zone. */
+function buildTimestampText(column: string): string {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+const OCCURRED_AT_TEXT = buildTimestampText("occurred_at");
+
+const RIDE_FIELDS = `'title', title, 'startedAt', ${buildTimestampText("started_at")}, 'distanceM', distance_m`;
+
 /** A ride's volts are represented by its latest notification. */
 const SELECT_VOLTS_ITEMS = `
-  SELECT latest.created_at AS occurred_at, latest.ride_id AS id, (
+  SELECT latest.created_at AS occurred_at, latest.ride_id AS id, latest.giver_id, (
     SELECT jsonb_build_object(
       'kind', 'volts',
-      'distanceM', distance_m,
+      ${RIDE_FIELDS},
       'trimmedPolyline', trimmed_polyline,
       'voltCount', (SELECT count(*) FROM volts WHERE ride_id = rides.id),
       'giverHandles', ARRAY(
@@ -27,53 +38,75 @@ const SELECT_VOLTS_ITEMS = `
   ) AS fields
   FROM rides AS own_rides
   CROSS JOIN LATERAL (
-    SELECT created_at, ride_id FROM active_volt_notifications
+    SELECT created_at, ride_id, giver_id FROM active_volt_notifications
     WHERE ride_id = own_rides.id ORDER BY created_at DESC LIMIT 1
   ) AS latest
   WHERE own_rides.owner_id = $1`;
 
-const FOLLOW_KIND = "CASE follows.state WHEN 'pending' THEN 'followRequest' ELSE 'newFollower' END";
+/** One query for each kind, because an index of follows is ordered by time only within a direction and a state. */
+const FOLLOW_SOURCES: { kind: FollowItem["kind"]; riderColumn: string; condition: string }[] = [
+  { kind: "followRequest", riderColumn: "follower_id", condition: "followee_id = $1 AND state = 'pending'" },
+  { kind: "newFollower", riderColumn: "follower_id", condition: "followee_id = $1 AND state = 'accepted'" },
+  {
+    kind: "followAccepted",
+    riderColumn: "followee_id",
+    condition: "follower_id = $1 AND state = 'accepted' AND was_requested",
+  },
+];
 
-/** One query for each state, because the index of follows is ordered by time only within a state. */
-const SELECT_FOLLOW_ITEMS_BY_STATE = ["pending", "accepted"].map(
-  (state) => `
-  SELECT created_at AS occurred_at, follower_id AS id, (
-    SELECT jsonb_build_object('kind', ${FOLLOW_KIND}, 'handle', handle, 'followState', ${buildFollowState("follower.id")})
-    FROM profiles AS follower WHERE follower.id = follows.follower_id
+const SELECT_FOLLOW_ITEMS_BY_KIND = FOLLOW_SOURCES.map(
+  ({ kind, riderColumn, condition }) => `
+  SELECT created_at AS occurred_at, ${riderColumn} AS id, NULL::uuid AS giver_id, (
+    SELECT jsonb_build_object('kind', '${kind}', 'handle', handle, 'followState', ${buildFollowState("rider.id")})
+    FROM profiles AS rider WHERE rider.id = follows.${riderColumn}
   ) AS fields
-  FROM follows WHERE followee_id = $1 AND state = '${state}'`,
+  FROM follows WHERE ${condition}`,
 );
 
+/** A follower whom the viewer accepted or approved is no event. */
+const SELECT_FOLLOW_EVENTS = FOLLOW_SOURCES.map(
+  ({ kind, riderColumn, condition }) => `(
+    SELECT created_at,
+      jsonb_build_object('kind', '${kind}', 'handle', (SELECT handle FROM profiles WHERE id = ${riderColumn}))
+    FROM follows
+    WHERE ${condition} AND created_at > $2 AND NOT (followee_id = $1 AND (was_requested OR is_approved))
+    ORDER BY created_at DESC LIMIT $3
+  )`,
+).join(" UNION ALL ");
+
 const SELECT_BADGE_ITEMS = `
-  SELECT earned_at AS occurred_at, badges.id, jsonb_build_object('kind', 'badge', 'code', code, 'tier', tier) AS fields
+  SELECT earned_at AS occurred_at, badges.id, NULL::uuid AS giver_id,
+    jsonb_build_object('kind', 'badge', 'code', code, 'tier', tier) AS fields
   FROM profile_badges JOIN badges ON badges.id = badge_id WHERE profile_id = $1`;
 
-/** The format of every other timestamp of the API. PostgreSQL's JSON uses the session's time zone. */
-const OCCURRED_AT_TEXT = `to_char(occurred_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+interface ActivityRow {
+  item: Omit<VoltsItem, "latestRide"> | FollowItem | BadgeItem;
+  latestRideId: string | null;
+}
 
 /** Newest first. */
-export async function findActivityItems(
+export function findActivityItems(
   db: Queryable,
   { profileId, after, limit }: { profileId: string; after: TimeKeyset | null; limit: number },
-): Promise<ActivityItem[]> {
-  const sourcePages = [SELECT_VOLTS_ITEMS, ...SELECT_FOLLOW_ITEMS_BY_STATE, SELECT_BADGE_ITEMS].map(
+): Promise<ActivityRow[]> {
+  const sourcePages = [SELECT_VOLTS_ITEMS, ...SELECT_FOLLOW_ITEMS_BY_KIND, SELECT_BADGE_ITEMS].map(
     (selectItems) => `(
       SELECT * FROM (${selectItems}) AS source_items
       WHERE $2::timestamptz IS NULL OR (occurred_at, id) < ($2, $3::uuid)
       ORDER BY occurred_at DESC, id DESC LIMIT $4
     )`,
   );
-  const rows = await queryRows<{ item: ActivityItem }>(
+  return queryRows(
     db,
-    `SELECT fields || jsonb_build_object('id', id, 'occurredAt', ${OCCURRED_AT_TEXT}) AS item
+    `SELECT fields || jsonb_build_object('id', id, 'occurredAt', ${OCCURRED_AT_TEXT}) AS item,
+       ${buildLatestRideId("items.giver_id")} AS "latestRideId"
      FROM (${sourcePages.join(" UNION ALL ")}) AS items
      ORDER BY occurred_at DESC, id DESC LIMIT $4`,
     [profileId, after?.time, after?.id, limit],
   );
-  return rows.map(({ item }) => item);
 }
 
-/** Newest first. Approved follows are excluded, because their requests were already listed. */
+/** Newest first. */
 export async function findEventsAfter(
   db: Queryable,
   profileId: string,
@@ -84,20 +117,14 @@ export async function findEventsAfter(
     `SELECT fields || jsonb_build_object('occurredAt', ${OCCURRED_AT_TEXT}) AS event
      FROM (
        (
-         SELECT created_at AS occurred_at, jsonb_build_object(
-           'kind', 'volt',
-           'handle', (SELECT handle FROM profiles WHERE id = giver_id),
-           'rideId', ride_id,
-           'distanceM', (SELECT distance_m FROM rides WHERE id = ride_id)
+         SELECT created_at AS occurred_at, (
+           SELECT jsonb_build_object(
+             'kind', 'volt', 'handle', (SELECT handle FROM profiles WHERE id = giver_id), 'rideId', ride_id, ${RIDE_FIELDS}
+           ) FROM rides WHERE rides.id = ride_id
          ) AS fields
          FROM active_volt_notifications WHERE owner_id = $1 AND created_at > $2
          ORDER BY created_at DESC LIMIT $3
-       ) UNION ALL (
-         SELECT created_at,
-           jsonb_build_object('kind', ${FOLLOW_KIND}, 'handle', (SELECT handle FROM profiles WHERE id = follower_id))
-         FROM follows WHERE followee_id = $1 AND created_at > $2 AND NOT is_approved
-         ORDER BY created_at DESC LIMIT $3
-       ) UNION ALL (
+       ) UNION ALL ${SELECT_FOLLOW_EVENTS} UNION ALL (
          SELECT earned_at, jsonb_build_object('kind', 'badge')
          FROM profile_badges WHERE profile_id = $1 AND earned_at > $2
        )

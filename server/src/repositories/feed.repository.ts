@@ -1,6 +1,6 @@
 import { queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { CAN_VIEW_PROFILE, HISTORY_START } from "./visibility.sql";
+import { buildIsSharedRide, CAN_VIEW_PROFILE, HISTORY_START } from "./visibility.sql";
 
 interface FeedQuery {
   viewerId: string;
@@ -10,12 +10,12 @@ interface FeedQuery {
 
 const SELECT_FOLLOWEE_RIDES = `
   SELECT started_at, id FROM rides
-  WHERE owner_id = followee_id AND status = 'verified'
+  WHERE owner_id = followee_id AND ${buildIsSharedRide("rides")}
     AND ($2::timestamptz IS NULL OR (started_at, id) < ($2, $3::uuid))
   ORDER BY started_at DESC, id DESC`;
 
 /**
- * The start time and id of followed riders' verified rides, newest first. A page holds rides of at most limit riders,
+ * The start time and id of followed riders' shared rides, newest first. A page holds rides of at most limit riders,
  * so the query reads one index entry for every followee, and checks visibility and reads more for those riders alone.
  */
 export function findFeedKeysets(db: Queryable, { viewerId, after, limit }: FeedQuery): Promise<TimeKeyset[]> {

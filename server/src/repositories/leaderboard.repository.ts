@@ -7,7 +7,7 @@ import type {
 } from "@kickwatt/core/schemas/leaderboard";
 import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
 import { BY_LAST_USE } from "./scooter.repository";
-import { buildIsBlocked } from "./visibility.sql";
+import { buildIsBlockedByViewer } from "./visibility.sql";
 
 const METRIC_COLUMNS: Record<LeaderboardMetric, string> = {
   distance: "distance_m",
@@ -101,7 +101,7 @@ export function findEntries(
     db,
     `WITH ${createBoardCte(metric)}, page AS (
        SELECT profile_id, value FROM board
-       WHERE value > 0 AND ($3::uuid IS NULL OR (value, profile_id) < ($4, $3)) AND NOT ${buildIsBlocked("board.profile_id")}
+       WHERE value > 0 AND ($3::uuid IS NULL OR (value, profile_id) < ($4, $3)) AND NOT ${buildIsBlockedByViewer("board.profile_id")}
        ORDER BY value DESC, profile_id DESC LIMIT $5
      ), value_counts AS MATERIALIZED (
        SELECT value, count(*) AS entry_count FROM board

@@ -1,7 +1,8 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import { queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { buildIsBlocked, CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START } from "./visibility.sql";
+import { RIDE_HIGHLIGHTS } from "./highlight.repository";
+import { buildIsBlockedByViewer, CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START } from "./visibility.sql";
 
 /** Selects the rides that viewer $1 may see, as Ride objects. Append further conditions with AND. */
 const SELECT_VISIBLE_RIDES = `
@@ -18,6 +19,7 @@ const SELECT_VISIBLE_RIDES = `
     CASE WHEN owner.id = $1 THEN excluded_ranges ELSE '[]' END AS "excludedRanges",
     unranked_reason AS "unrankedReason", missed_season_id IS NULL AS "isSeasonRanked",
     find_closed_season_id(started_at, now()) IS NOT NULL AS "isSeasonClosed",
+    ${RIDE_HIGHLIGHTS} AS highlights,
     CASE WHEN route.is_visible THEN trimmed_polyline END AS "trimmedPolyline",
     NOT route.is_visible AS "isRouteHidden",
     (SELECT count(*) FROM volts WHERE ride_id = rides.id) AS "voltCount",
@@ -25,7 +27,7 @@ const SELECT_VISIBLE_RIDES = `
     ARRAY(
       SELECT json_build_object('id', giver.id, 'handle', giver.handle)
       FROM volts JOIN profiles AS giver ON giver.id = volts.profile_id
-      WHERE ride_id = rides.id AND giver.id <> $1 AND NOT ${buildIsBlocked("giver.id")}
+      WHERE ride_id = rides.id AND giver.id <> $1 AND NOT ${buildIsBlockedByViewer("giver.id")}
       ORDER BY volts.created_at DESC, volts.profile_id DESC LIMIT 3
     ) AS "recentVoltGivers"
   FROM rides

@@ -7,7 +7,7 @@ import {
 } from "@kickwatt/core/schemas/rider";
 import type { PoolClient } from "pg";
 import { queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
-import { CAN_VIEW_PROFILE, IS_BLOCKED, RIDER_SUMMARY_COLUMNS } from "./visibility.sql";
+import { CAN_VIEW_PROFILE, IS_BLOCKED, IS_BLOCKED_BY_VIEWER, RIDER_SUMMARY_COLUMNS } from "./visibility.sql";
 
 /**
  * Serializes the follows, volts and blocks between two riders. The id order prevents deadlocks.
@@ -39,8 +39,7 @@ export function findRider(
 ): Promise<Omit<RiderProfile, "seasonRank" | "profileDetails"> | null> {
   return queryOptionalRow(
     db,
-    `SELECT ${RIDER_SUMMARY_COLUMNS},
-       EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = owner.id) AS "isBlocked"
+    `SELECT ${RIDER_SUMMARY_COLUMNS}, ${IS_BLOCKED_BY_VIEWER} AS "isBlocked"
      FROM profiles AS owner WHERE owner.id = $2`,
     [viewerId, profileId],
   );
@@ -90,7 +89,7 @@ export function findRidersByHandlePrefix(
   return queryRows(
     db,
     `SELECT ${RIDER_SUMMARY_COLUMNS} FROM profiles AS owner
-     WHERE handle >= $2 AND handle < $2 || '~' AND handle > $3 AND NOT ${IS_BLOCKED}
+     WHERE handle >= $2 AND handle < $2 || '~' AND handle > $3 AND NOT ${IS_BLOCKED_BY_VIEWER}
      ORDER BY handle LIMIT $4`,
     [viewerId, prefix, afterHandle, limit],
   );

@@ -1,7 +1,8 @@
-import type { VoltGiver } from "@kickwatt/core/schemas/volt";
+import { voltBackRideSchema, type VoltBackRide, type VoltGiver } from "@kickwatt/core/schemas/volt";
 import { queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { buildFollowState, buildIsBlocked, CAN_VIEW_RIDE, HISTORY_START } from "./visibility.sql";
+import { findVisibleRidesByIds } from "./ride.repository";
+import { buildFollowState, buildIsBlockedByViewer, buildLatestRideId } from "./visibility.sql";
 
 /** Returns false when the volt exists already. */
 export async function insertVolt(db: Queryable, rideId: string, giverId: string): Promise<boolean> {
@@ -33,7 +34,7 @@ interface VoltGiverRow extends Omit<VoltGiver, "latestRide"> {
   latestRideId: string | null;
 }
 
-/** Newest first. Leaves out the riders whom a block hides from the viewer. */
+/** Newest first. Leaves out the riders whom the viewer has blocked. */
 export function findVoltGivers(
   db: Queryable,
   { viewerId, rideId, after, limit }: VoltGiverQuery,
@@ -41,16 +42,23 @@ export function findVoltGivers(
   return queryRows(
     db,
     `SELECT giver.id, giver.handle, volts.created_at AS "givenAt", ${buildFollowState("giver.id")} AS "followState",
-       (
-         SELECT rides.id FROM rides JOIN profiles AS owner ON owner.id = rides.owner_id
-         WHERE owner.id = giver.id AND started_at >= ${HISTORY_START} AND ${CAN_VIEW_RIDE}
-         ORDER BY started_at DESC, rides.id DESC LIMIT 1
-       ) AS "latestRideId"
+       ${buildLatestRideId("giver.id")} AS "latestRideId"
      FROM volts
      JOIN profiles AS giver ON giver.id = volts.profile_id
-     WHERE volts.ride_id = $2 AND NOT ${buildIsBlocked("giver.id")}
+     WHERE volts.ride_id = $2 AND NOT ${buildIsBlockedByViewer("giver.id")}
        AND ($3::timestamptz IS NULL OR (volts.created_at, volts.profile_id) < ($3, $4::uuid))
      ORDER BY volts.created_at DESC, volts.profile_id DESC LIMIT $5`,
     [viewerId, rideId, after?.time, after?.id, limit],
   );
+}
+
+/** The rides for the results of buildLatestRideId, by id. */
+export async function findVoltBackRides(
+  db: Queryable,
+  viewerId: string,
+  latestRideIds: (string | null)[],
+): Promise<Map<string | null, VoltBackRide>> {
+  const rideIds = latestRideIds.filter((rideId) => rideId !== null);
+  const rides = rideIds.length > 0 ? await findVisibleRidesByIds(db, viewerId, rideIds) : [];
+  return new Map(rides.map((ride) => [ride.id, voltBackRideSchema.parse(ride)]));
 }

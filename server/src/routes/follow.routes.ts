@@ -5,6 +5,7 @@ import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import {
   acceptFollower,
+  declineRequest,
   followRider,
   listFollows,
   removeFollower,
@@ -34,6 +35,10 @@ export function addFollowRoutes(router: Router, dependencies: Dependencies): voi
   router.put("/followers/:id", async (request, response) => {
     const options = parseInput(acceptFollowerRequestSchema, request.body);
     response.json(await acceptFollower(dependencies, getViewer(request), parseIdParam(request), options));
+  });
+
+  router.delete("/follow-requests/:id", async (request, response) => {
+    response.json(await declineRequest(dependencies, getViewer(request), parseIdParam(request)));
   });
 
   router.delete("/followers/:id", async (request, response) => {

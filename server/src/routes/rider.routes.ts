@@ -1,3 +1,4 @@
+import { accessCheckRequestSchema } from "@kickwatt/core/schemas/accessCheck";
 import { pageQuerySchema } from "@kickwatt/core/schemas/common";
 import { riderSearchQuerySchema } from "@kickwatt/core/schemas/rider";
 import type { Router } from "express";
@@ -5,6 +6,7 @@ import type { Dependencies } from "../composition/dependencies";
 import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
 import {
+  checkAccess,
   getRiderProfile,
   listProfileRides,
   listSuggestedRiders,
@@ -24,6 +26,11 @@ export function addRiderRoutes(router: Router, dependencies: Dependencies): void
   router.get("/profiles/:id/rides", async (request, response) => {
     const query = parseInput(pageQuerySchema, request.query);
     response.json(await listProfileRides(dependencies, getViewer(request), parseIdParam(request), query));
+  });
+
+  router.post("/access-checks", async (request, response) => {
+    const ids = parseInput(accessCheckRequestSchema, request.body);
+    response.json(await checkAccess(dependencies, getViewer(request), ids));
   });
 
   router.get("/suggested-riders", async (request, response) => {

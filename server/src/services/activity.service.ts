@@ -13,6 +13,7 @@ import {
 } from "../repositories/activity.repository";
 import { insertReachedBadges } from "../repositories/badge.repository";
 import type { Viewer } from "../repositories/session.repository";
+import { findVoltBackRides } from "../repositories/volt.repository";
 
 /**
  * Notifies the owner, once for each ride and giver, and awards volt badges. Call it in the transaction that inserted
@@ -30,7 +31,12 @@ export async function listActivity(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ActivityItem>> {
   const after = decodeCursor(timeKeysetSchema, cursor);
-  const items = await findActivityItems(pool, { profileId: viewer.id, after, limit: limit + 1 });
+  const rows = await findActivityItems(pool, { profileId: viewer.id, after, limit: limit + 1 });
+  const latestRideIds = rows.map((row) => row.latestRideId);
+  const latestRidesById = await findVoltBackRides(pool, viewer.id, latestRideIds);
+  const items = rows.map(({ item, latestRideId }) =>
+    item.kind === "volts" ? { ...item, latestRide: latestRidesById.get(latestRideId) ?? null } : item,
+  );
   return createPage(items, limit, (item) => ({ time: item.occurredAt, id: item.id }));
 }
 

@@ -1,8 +1,9 @@
 import type { Page, PageQuery } from "@kickwatt/core/schemas/common";
 import type { BlockedRider, ReportRequest } from "@kickwatt/core/schemas/moderation";
 import type { Dependencies } from "../composition/dependencies";
+import { runTransaction } from "../db/database";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
-import { deleteFollow } from "../repositories/follow.repository";
+import { deleteFollow, deleteRequest } from "../repositories/follow.repository";
 import {
   deleteBlock,
   deleteGivenVolts,
@@ -10,6 +11,7 @@ import {
   insertBlock,
   insertReport,
 } from "../repositories/moderation.repository";
+import { lockProfilePair } from "../repositories/rider.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { runPairTransaction } from "./riderPair";
 
@@ -24,9 +26,13 @@ export function blockRider({ pool }: Dependencies, viewer: Viewer, profileId: st
   });
 }
 
-/** Restores neither follows nor volts. */
+/** Restores neither follows nor volts, and declines a request that was sent during the block. */
 export function unblockRider({ pool }: Dependencies, viewer: Viewer, profileId: string): Promise<void> {
-  return deleteBlock(pool, viewer.id, profileId);
+  return runTransaction(pool, async (client) => {
+    await lockProfilePair(client, viewer.id, profileId);
+    await deleteBlock(client, viewer.id, profileId);
+    await deleteRequest(client, { followerId: profileId, followeeId: viewer.id }, "ignored");
+  });
 }
 
 export async function listBlockedRiders(

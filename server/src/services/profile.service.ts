@@ -6,7 +6,7 @@ import type {
   UpdateProfileRequest,
 } from "@kickwatt/core/schemas/profile";
 import type { Dependencies } from "../composition/dependencies";
-import { isConstraintViolation } from "../db/database";
+import { isConstraintViolation, runTransaction } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
 import {
   findProfile,
@@ -15,6 +15,7 @@ import {
   updateProfileFields,
 } from "../repositories/profile.repository";
 import type { Viewer } from "../repositories/session.repository";
+import { applyVisibilityToFollowers } from "./follow.service";
 
 function rethrowAsApiError(error: unknown, { handle, cityId }: UpdateProfileRequest): never {
   if (isConstraintViolation(error, "profiles_pkey")) {
@@ -66,9 +67,10 @@ export async function updateProfile(
   changes: UpdateProfileRequest,
 ): Promise<Profile> {
   if (changes.handle) await refuseReservedHandle(dependencies, viewer, changes.handle);
-  await updateProfileFields(dependencies.pool, viewer.id, changes).catch((error) =>
-    rethrowAsApiError(error, changes),
-  );
+  await runTransaction(dependencies.pool, async (client) => {
+    await updateProfileFields(client, viewer.id, changes);
+    if (changes.visibility) await applyVisibilityToFollowers(client, viewer.id, changes.visibility);
+  }).catch((error) => rethrowAsApiError(error, changes));
   return getOwnProfile(dependencies, viewer);
 }
 

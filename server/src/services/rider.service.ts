@@ -1,3 +1,4 @@
+import type { AccessCheck, AccessCheckRequest } from "@kickwatt/core/schemas/accessCheck";
 import type { Page, PageQuery } from "@kickwatt/core/schemas/common";
 import type { RiderSummary } from "@kickwatt/core/schemas/follow";
 import { handleSchema } from "@kickwatt/core/schemas/profile";
@@ -13,6 +14,7 @@ import type { Dependencies } from "../composition/dependencies";
 import type { Queryable } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
 import { createPage, decodeCursor } from "../http/pagination";
+import { findRefusedIds } from "../repositories/accessCheck.repository";
 import { findSeasonRank } from "../repositories/leaderboard.repository";
 import {
   canViewProfile,
@@ -85,4 +87,12 @@ export async function listProfileRides(
     throw new ApiError("not_found", `profile ${profileId} not found`);
   }
   return listRides(dependencies, viewer, profileId, query);
+}
+
+export function checkAccess(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  request: AccessCheckRequest,
+): Promise<AccessCheck> {
+  return findRefusedIds(pool, viewer.id, request);
 }

@@ -4,14 +4,16 @@ import type { Dependencies } from "../composition/dependencies";
 import { runTransaction, type Queryable } from "../db/database";
 import { ApiError, requireFound } from "../http/ApiError";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
-import {
-  findVisibleRide,
-  findVisibleRideOwnerId,
-  findVisibleRidesByIds,
-} from "../repositories/ride.repository";
+import { findVisibleRide, findVisibleRideOwnerId } from "../repositories/ride.repository";
 import { lockProfilePair } from "../repositories/rider.repository";
 import type { Viewer } from "../repositories/session.repository";
-import { countVolts, deleteVolt, findVoltGivers, insertVolt } from "../repositories/volt.repository";
+import {
+  countVolts,
+  deleteVolt,
+  findVoltBackRides,
+  findVoltGivers,
+  insertVolt,
+} from "../repositories/volt.repository";
 import { recordNewVolt } from "./activity.service";
 
 /** Returns the id of the ride's owner. Throws not_found for an invisible ride and own_ride for the viewer's. */
@@ -57,12 +59,11 @@ export async function listVoltGivers(
   const rows = await findVoltGivers(pool, { viewerId: viewer.id, rideId, after, limit: limit + 1 });
   const page = createPage(rows, limit, (giver) => ({ time: giver.givenAt, id: giver.id }));
 
-  const latestRideIds = page.items.flatMap((giver) => giver.latestRideId ?? []);
-  const latestRides =
-    ride.ownerId === viewer.id ? await findVisibleRidesByIds(pool, viewer.id, latestRideIds) : [];
-  const items = page.items.map(({ latestRideId, ...giver }) => {
-    const latestRide = latestRides.find(({ id }) => id === latestRideId);
-    return { ...giver, latestRide: latestRide ? rideVoltsSchema.parse(latestRide) : null };
-  });
+  const latestRideIds = ride.ownerId === viewer.id ? page.items.map((giver) => giver.latestRideId) : [];
+  const latestRidesById = await findVoltBackRides(pool, viewer.id, latestRideIds);
+  const items = page.items.map(({ latestRideId, ...giver }) => ({
+    ...giver,
+    latestRide: latestRidesById.get(latestRideId) ?? null,
+  }));
   return { items, nextCursor: page.nextCursor, ride: rideVoltsSchema.parse(ride) };
 }

@@ -64,6 +64,7 @@ function stubRiderRoutes(server: InMemoryServer, overrides: Partial<RiderProfile
   stubChange("PUT /follows/:id", { followState: "pending" }, { followState: "pending" });
   stubChange("DELETE /follows/:id", { followState: "none" });
   stubChange("PUT /followers/:id", { followerState: "accepted" }, { followState: "accepted" });
+  stubChange("DELETE /follow-requests/:id", { followerState: "none" }, { followState: "none" });
   stubChange("DELETE /followers/:id", { followerState: "none" });
   stubChange("PUT /blocks/:id", { isBlocked: true, profileDetails: null });
   stubChange("DELETE /blocks/:id", { isBlocked: false });

@@ -29,6 +29,7 @@ interface RouteSample {
 export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "GET /health": { isPublic: true },
   "GET /link/sign-in": { isPublic: true, query: { token: "abc" } },
+  "GET /link/rider": { isPublic: true, query: { handle: "robin" } },
   "GET /link/start": { isPublic: true, query: { scooter: UNKNOWN_ID } },
   "GET /.well-known/apple-app-site-association": { isPublic: true },
   "GET /.well-known/assetlinks.json": { isPublic: true },
@@ -67,6 +68,7 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "POST /rides/:id/volt": { resource: "ride" },
   "DELETE /rides/:id/volt": { resource: "ride" },
   "GET /rides/:id/volts": { resource: "ride", query: PAGE },
+  "GET /rides/:id/rank": { resource: "ride" },
   "GET /feed": { query: PAGE },
 
   "GET /profiles": { query: { ...PAGE, handle: "rob" } },
@@ -81,6 +83,8 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "GET /followers": { query: { ...PAGE, state: "accepted" } },
   "PUT /followers/:id": { body: { shouldShareRides: true } },
   "DELETE /followers/:id": {},
+  "DELETE /follow-requests/:id": {},
+  "POST /access-checks": { body: { profileIds: [UNKNOWN_ID], rideIds: [UNKNOWN_ID] } },
   "GET /blocks": { query: PAGE },
   "PUT /blocks/:id": {},
   "DELETE /blocks/:id": {},

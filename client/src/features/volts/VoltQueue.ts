@@ -54,10 +54,7 @@ export class VoltQueue {
 
   /** Replaces the ride's intent. The store changes at once, and the request follows the write to storage. */
   enqueueIntent(rideId: string, intent: VoltIntent): void {
-    const intentsByRideId = { ...this.store.getState().intentsByRideId, [rideId]: intent };
-    void persistState(this.store, { intentsByRideId }, this.dependencies.crashReporter).then(() =>
-      this.processRide(rideId),
-    );
+    void this.storeIntent(rideId, intent).then(() => this.processRide(rideId));
   }
 
   stopQueue(): void {
@@ -65,6 +62,11 @@ export class VoltQueue {
     clearTimeout(this.retryTimer);
     this.unsubscribe();
     this.snapshots.stopRecording();
+  }
+
+  private storeIntent(rideId: string, intent: VoltIntent): Promise<void> {
+    const intentsByRideId = { ...this.store.getState().intentsByRideId, [rideId]: intent };
+    return persistState(this.store, { intentsByRideId }, this.dependencies.crashReporter);
   }
 
   private retryNow(): void {
@@ -94,6 +96,8 @@ export class VoltQueue {
       }
     } catch (error) {
       reportUnexpectedError(this.dependencies.crashReporter, error);
+      const intent = this.getIntent(rideId);
+      if (intent && !intent.hasFailed) void this.storeIntent(rideId, { ...intent, hasFailed: true });
       this.scheduleRetry();
     } finally {
       this.inFlightRideIds.delete(rideId);

@@ -55,6 +55,13 @@ export class VoltSnapshotCache {
     return response;
   }
 
+  deleteSnapshots(rideIds: string[]): void {
+    if (this.isStopped || rideIds.length === 0) return;
+    const entries = Object.entries(this.store.getState().snapshotsByRideId);
+    const snapshotsByRideId = Object.fromEntries(entries.filter(([rideId]) => !rideIds.includes(rideId)));
+    void persistState(this.store, { snapshotsByRideId }, this.crashReporter);
+  }
+
   /** After sign-out, a late response must not overwrite the snapshots that the next sign-in has stored. */
   stopRecording(): void {
     this.isStopped = true;

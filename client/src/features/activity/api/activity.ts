@@ -1,6 +1,7 @@
 import { activityPageSchema, unreadActivitySchema } from "@kickwatt/core/schemas/activity";
 import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import type { ApiClient } from "../../../api/ApiClient";
 import { CURSOR_PAGING } from "../../../api/paging";
 import { useRider } from "../../../services/useRider";
 
@@ -20,12 +21,16 @@ export function useActivityList() {
   });
 }
 
+export function fetchUnreadActivity(api: ApiClient) {
+  return api.sendGet(unreadActivitySchema, "/activity/unread");
+}
+
 /** Polling pauses while the app is in the background. */
 export function useUnreadActivity({ pollIntervalMs }: { pollIntervalMs?: number } = {}) {
   const { api } = useRider();
   return useQuery({
     queryKey: activityKeys.unread,
-    queryFn: () => api.sendGet(unreadActivitySchema, "/activity/unread"),
+    queryFn: () => fetchUnreadActivity(api),
     refetchInterval: pollIntervalMs,
     refetchOnWindowFocus: "always",
   });

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { Trans } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { useFormatters } from "../../../services/useFormatters";
 import { stripMarkup } from "../core/activityMessages";
+import { Sentence } from "./Sentence";
 
 export const LEADING_SIZE = 44;
 /** Below this width, trailing wraps to its own line. */
@@ -12,6 +12,8 @@ const MIN_CONTENT_WIDTH = 170;
 interface ActivityEntryProps {
   /** A translated sentence with <b> tags. */
   markup: string;
+  /** Plain text before the time. A ride's title belongs here, never in markup. */
+  detail?: string;
   occurredAt: string;
   leading: ReactNode;
   /** Outside the pressable area, so it may hold a control. */
@@ -19,13 +21,21 @@ interface ActivityEntryProps {
   onPress: () => void;
 }
 
-export function ActivityEntry({ markup, occurredAt, leading, trailing, onPress }: ActivityEntryProps) {
+export function ActivityEntry({
+  markup,
+  detail,
+  occurredAt,
+  leading,
+  trailing,
+  onPress,
+}: ActivityEntryProps) {
   const timeLabel = useFormatters().formatTimeAgo(occurredAt);
+  const caption = detail ? `${detail} · ${timeLabel}` : timeLabel;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       <Pressable
         role="button"
-        aria-label={`${stripMarkup(markup)}, ${timeLabel}`}
+        aria-label={`${stripMarkup(markup)}, ${caption}`}
         onPress={onPress}
         className="flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
         style={{ minWidth: MIN_CONTENT_WIDTH }}
@@ -34,10 +44,8 @@ export function ActivityEntry({ markup, occurredAt, leading, trailing, onPress }
           {leading}
         </View>
         <View className="flex-1">
-          <AppText>
-            <Trans defaults={markup} components={{ b: <AppText variant="strong" /> }} />
-          </AppText>
-          <AppText variant="caption">{timeLabel}</AppText>
+          <Sentence markup={markup} />
+          <AppText variant="caption">{caption}</AppText>
         </View>
       </Pressable>
       {trailing}

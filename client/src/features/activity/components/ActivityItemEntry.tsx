@@ -1,61 +1,82 @@
-import type { ActivityItem, BadgeItem, FollowItem, VoltsItem } from "@kickwatt/core/schemas/activity";
+import type { BadgeItem, FollowItem, VoltsItem } from "@kickwatt/core/schemas/activity";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { Avatar } from "../../../components/Avatar";
-import { HexagonIcon } from "../../../components/HexagonIcon";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
 import { useFormatters } from "../../../services/useFormatters";
+import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
 import { BadgeArtwork } from "../../achievements/components/artwork/BadgeArtwork";
 import { useBadgeLabels } from "../../achievements/hooks/useBadgeLabels";
 import { FollowButton } from "../../follows/components/FollowButton";
 import { FollowRequestActions } from "../../follows/components/FollowRequestActions";
+import { GiverAvatars } from "../../volts/components/GiverAvatars";
+import { VoltBackPanel } from "../../volts/components/VoltBackPanel";
 import { formatVoltsMarkup } from "../core/activityMessages";
+import type { ActivityRow } from "../core/activityRows";
 import { ActivityEntry, LEADING_SIZE } from "./ActivityEntry";
 
-interface EntryProps<Item> {
-  item: Item;
+interface VoltsEntryProps {
+  item: VoltsItem;
+  hasVoltBack: boolean;
   onShowVolts: (rideId: string) => void;
 }
 
-function VoltsEntry({ item, onShowVolts }: EntryProps<VoltsItem>) {
+function VoltsEntry({ item, hasVoltBack, onShowVolts }: VoltsEntryProps) {
   const { t } = useTranslation("activity");
   const { formatDistanceLabel } = useFormatters();
+  const formatRideTitle = useRideTitleFormatter();
+  const { giverHandles, latestRide } = item;
+  const [latestHandle, secondHandle] = giverHandles;
   return (
-    <ActivityEntry
-      markup={formatVoltsMarkup(item, { t, formatDistanceLabel })}
-      occurredAt={item.occurredAt}
-      leading={<HexagonIcon tone="volt" size={LEADING_SIZE} />}
-      onPress={() => onShowVolts(item.id)}
-      trailing={
-        <Pressable
-          role="link"
-          aria-label={t("openRide", { distance: formatDistanceLabel(item.distanceM) })}
-          onPress={() => router.push(`/rides/${item.id}`)}
-          className="w-12 active:opacity-60"
-        >
-          <RouteThumbnail trimmedPolyline={item.trimmedPolyline} width={84} height={84} />
-        </Pressable>
-      }
-    />
+    <>
+      <ActivityEntry
+        markup={formatVoltsMarkup(item, t)}
+        detail={formatRideTitle(item.title, item.startedAt)}
+        occurredAt={item.occurredAt}
+        leading={
+          latestHandle && !secondHandle ? (
+            <Avatar handle={latestHandle} />
+          ) : (
+            <GiverAvatars handles={giverHandles} />
+          )
+        }
+        onPress={() => onShowVolts(item.id)}
+        trailing={
+          <Pressable
+            role="link"
+            aria-label={t("openRide", { distance: formatDistanceLabel(item.distanceM) })}
+            onPress={() => router.push(`/rides/${item.id}`)}
+            className="w-14 active:opacity-60"
+          >
+            <RouteThumbnail trimmedPolyline={item.trimmedPolyline} width={98} height={84} />
+          </Pressable>
+        }
+      />
+      {hasVoltBack && latestRide && (
+        <View className="pb-2">
+          <VoltBackPanel ride={latestRide} onOpenRide={() => router.push(`/rides/${latestRide.id}`)} />
+        </View>
+      )}
+    </>
   );
 }
 
 function FollowEntry({ item: { kind, id, handle, followState, occurredAt } }: { item: FollowItem }) {
   const { t } = useTranslation("activity");
+  const controls = {
+    followRequest: <FollowRequestActions profileId={id} handle={handle} />,
+    newFollower: <FollowButton profileId={id} handle={handle} followState={followState} isFollower />,
+    followAccepted: null,
+  };
   return (
     <ActivityEntry
-      markup={t(kind, { handle })}
+      markup={`<b>${handle}</b>`}
+      detail={t(`${kind}.detail`)}
       occurredAt={occurredAt}
       leading={<Avatar handle={handle} />}
       onPress={() => router.push(`/riders/${id}`)}
-      trailing={
-        kind === "followRequest" ? (
-          <FollowRequestActions profileId={id} handle={handle} />
-        ) : (
-          <FollowButton profileId={id} handle={handle} followState={followState} isFollower />
-        )
-      }
+      trailing={controls[kind]}
     />
   );
 }
@@ -73,7 +94,12 @@ function BadgeEntry({ item }: { item: BadgeItem }) {
   );
 }
 
-export function ActivityItemEntry({ item, onShowVolts }: EntryProps<ActivityItem>) {
-  if (item.kind === "volts") return <VoltsEntry item={item} onShowVolts={onShowVolts} />;
+export function ActivityItemEntry({
+  row: { item, hasVoltBack },
+  onShowVolts,
+}: { row: ActivityRow } & Pick<VoltsEntryProps, "onShowVolts">) {
+  if (item.kind === "volts") {
+    return <VoltsEntry item={item} hasVoltBack={hasVoltBack} onShowVolts={onShowVolts} />;
+  }
   return item.kind === "badge" ? <BadgeEntry item={item} /> : <FollowEntry item={item} />;
 }

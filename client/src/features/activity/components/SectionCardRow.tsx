@@ -4,11 +4,12 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import type { ActivityRow } from "../core/activityRows";
 
-/** One row's part of its section's card. A virtualized list cannot wrap several rows in one Card. */
+/** A new row's own card, or an earlier row's part of one card. A virtualized list cannot wrap several rows in a Card. */
 export function SectionCardRow({ row, children }: PropsWithChildren<{ row: ActivityRow }>) {
   const { t } = useTranslation("activity");
-  const topClasses = row.isFirstInSection ? "rounded-t-card border-t pt-2" : "";
-  const bottomClasses = row.isLastInSection ? "mb-4 rounded-b-card border-b pb-2" : "";
+  const isNew = row.section === "new";
+  const topClasses = isNew || row.isFirstInSection ? "rounded-t-card border-t pt-2" : "";
+  const bottomClasses = isNew || row.isLastInSection ? "mb-3 rounded-b-card border-b pb-2" : "";
   return (
     <>
       {row.isFirstInSection && (

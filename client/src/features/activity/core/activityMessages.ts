@@ -1,75 +1,82 @@
-import { MAX_NAMED_GIVER_COUNT, type ActivityEvent, type VoltsItem } from "@kickwatt/core/schemas/activity";
+import type { ActivityEvent, VoltsItem } from "@kickwatt/core/schemas/activity";
 import type { TFunction } from "i18next";
 import type { NotificationKind } from "../../../services/settings/settings";
 
+// Markup is a translated sentence with <b> tags. Of users' text it holds only handles, which cannot form a tag.
+
 const BOLD_TAG_PATTERN = /<\/?b>/;
-const NO_BREAK_SPACE = "\u00a0";
 
 interface MessageFormatters {
   t: TFunction<"activity">;
   formatDistanceLabel: (distanceM: number) => string;
+  formatRideTitle: (title: string | null, startedAt: string) => string;
+}
+
+/** The parts at odd indexes are bold. */
+export function splitMarkup(markup: string): string[] {
+  return markup.split(BOLD_TAG_PATTERN);
 }
 
 export function stripMarkup(markup: string): string {
-  return markup.split(BOLD_TAG_PATTERN).join("");
+  return splitMarkup(markup).join("");
 }
 
-/** "<b>mara</b>, <b>jonas</b> and 2 others gave your 8.4 km ride a volt". */
+/** "<b>mara</b> and 2 others gave you volts". */
 export function formatVoltsMarkup(
-  { giverHandles, voltCount, distanceM }: Pick<VoltsItem, "giverHandles" | "voltCount" | "distanceM">,
-  { t, formatDistanceLabel }: MessageFormatters,
+  { giverHandles: [first, second], voltCount }: Pick<VoltsItem, "giverHandles" | "voltCount">,
+  t: TFunction<"activity">,
 ): string {
-  const [first, second] = giverHandles;
-  const values = { first, second, distance: formatDistanceLabel(distanceM).replace(" ", NO_BREAK_SPACE) };
-  if (second === undefined) return t("voltFromOne", values);
-  const otherCount = voltCount - MAX_NAMED_GIVER_COUNT;
-  return otherCount > 0 ? t("voltFromMany", { ...values, count: otherCount }) : t("voltFromTwo", values);
+  if (second === undefined) return t("voltFromOne", { first });
+  return voltCount > 2
+    ? t("voltFromMany", { first, otherCount: voltCount - 1 })
+    : t("voltFromTwo", { first, second });
 }
 
 export interface Announcement {
-  kind: "volts" | "follows";
-  message: string;
-  /** The route that a tap on the toast opens. */
+  /** The rider of the leading event. */
+  handle: string;
+  /** The ride of the leading event, if that is a volt. */
+  voltedRideId: string | null;
+  markup: string;
+  /** Plain text, which may hold a ride's title. */
+  detail: string;
+  /** The route that a tap opens. */
   path: string;
 }
 
 /**
- * Summarizes events, newest first, in one toast that leads with the volts.
+ * Summarizes events, newest first, in one announcement that leads with the volts.
  * Returns null when every event is muted or a badge, which has its own celebration.
  */
 export function createAnnouncement(
   events: ActivityEvent[],
   mutedKinds: NotificationKind[],
-  formatters: MessageFormatters,
+  { t, formatDistanceLabel, formatRideTitle }: MessageFormatters,
 ): Announcement | null {
-  const { t } = formatters;
   const volts = mutedKinds.includes("volts") ? [] : events.filter((event) => event.kind === "volt");
   const follows = mutedKinds.includes("follows")
     ? []
     : events.filter((event) => event.kind !== "volt" && event.kind !== "badge");
-
-  function formatMessage(markup: string, omittedCount: number): string {
-    const message = stripMarkup(markup);
-    return omittedCount > 0 ? t("toast.withMore", { message, count: omittedCount }) : message;
-  }
+  const eventCount = volts.length + follows.length;
 
   const [latestVolt] = volts;
   if (latestVolt) {
-    const { rideId, distanceM } = latestVolt;
-    const voltCount = volts.length;
-    const isSingleRide = volts.every((volt) => volt.rideId === rideId);
-    const markup = isSingleRide
-      ? formatVoltsMarkup(
-          { giverHandles: volts.map(({ handle }) => handle), voltCount, distanceM },
-          formatters,
-        )
-      : t("toast.voltsOnRides", { voltCount });
-    const path = isSingleRide && follows.length === 0 ? `/rides/${rideId}` : "/activity";
-    return { kind: "volts", message: formatMessage(markup, follows.length), path };
+    const { handle, rideId, title, startedAt, distanceM } = latestVolt;
+    const giverHandles = volts.filter((volt) => volt.rideId === rideId).map((volt) => volt.handle);
+    const otherCount = eventCount - giverHandles.length;
+    const suffix = otherCount > 0 ? t("moreUpdates", { count: otherCount }) : formatDistanceLabel(distanceM);
+    return {
+      handle,
+      voltedRideId: rideId,
+      markup: formatVoltsMarkup({ giverHandles, voltCount: giverHandles.length }, t),
+      detail: `${formatRideTitle(title, startedAt)} · ${suffix}`,
+      path: otherCount > 0 ? "/activity" : `/rides/${rideId}`,
+    };
   }
 
   const [latestFollow] = follows;
   if (!latestFollow) return null;
-  const markup = t(latestFollow.kind, { handle: latestFollow.handle });
-  return { kind: "follows", message: formatMessage(markup, follows.length - 1), path: "/activity" };
+  const { kind, handle } = latestFollow;
+  const detail = eventCount > 1 ? t("moreUpdates", { count: eventCount - 1 }) : "";
+  return { handle, voltedRideId: null, markup: t(`${kind}.sentence`, { handle }), detail, path: "/activity" };
 }

@@ -1,33 +1,24 @@
 import type { ActivityEvent } from "@kickwatt/core/schemas/activity";
 import { SECOND_MS } from "@kickwatt/core/units/conversions";
-import type { QueryClient } from "@tanstack/react-query";
-import { router, usePathname } from "expo-router";
-import UserPlus from "lucide-react-native/icons/user-plus";
-import Zap from "lucide-react-native/icons/zap";
+import { focusManager, type QueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
-import { showToast, type ToastAppearance } from "../../../components/showToast";
 import { useRider } from "../../../services/useRider";
-import { useFormatters } from "../../../services/useFormatters";
-import { useHaptics } from "../../../services/useHaptics";
-import { useStoredTimeMs } from "../../../services/useStoredTimeMs";
-import { useIsRideRunning } from "../../recording/hooks/useLiveRide";
-import { useSetting } from "../../../services/settings/useSetting";
+import { useServices } from "../../../services/useServices";
 import { achievementKeys } from "../../achievements/api/achievements";
 import { riderKeys } from "../../follows/api/riders";
+import { useIsRideRunning } from "../../recording/hooks/useLiveRide";
 import { rideKeys } from "../../rides/api/rideKeys";
 import { voltKeys } from "../../volts/api/voltGivers";
 import { activityKeys, useUnreadActivity } from "../api/activity";
-import { createAnnouncement, type Announcement } from "../core/activityMessages";
+import { claimNewEvents } from "../claimNewEvents";
+import { useAnnouncementToast } from "./useAnnouncementToast";
 
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
-const TOAST_APPEARANCES: Record<Announcement["kind"], ToastAppearance> = {
-  volts: { icon: Zap, tone: "volt" },
-  follows: { icon: UserPlus, tone: "primary" },
-};
-
 function invalidateAffectedQueries(queryClient: QueryClient, events: ActivityEvent[]): void {
+  // An accepted request changes what most responses hold.
+  if (events.some((event) => event.kind === "followAccepted")) return void queryClient.invalidateQueries();
+
   const rideIds = new Set(events.flatMap((event) => (event.kind === "volt" ? event.rideId : [])));
   const keysOfRides = [...rideIds].flatMap((rideId) => [rideKeys.detail(rideId), voltKeys.givers(rideId)]);
   for (const queryKey of [
@@ -43,33 +34,24 @@ function invalidateAffectedQueries(queryClient: QueryClient, events: ActivityEve
 
 /** Polls for activity, and announces each new event once. During a ride it does neither. */
 export function useActivityAnnouncements(): void {
-  const { t } = useTranslation("activity");
-  const { formatDistanceLabel } = useFormatters();
-  const { queryClient } = useRider();
-  const playHaptic = useHaptics();
-  const [mutedKinds] = useSetting("mutedNotifications");
-  const isActivityOpen = usePathname() === "/activity";
+  const { crashReporter } = useServices();
+  const { profileId, queryClient } = useRider();
+  const showAnnouncement = useAnnouncementToast();
   const isRideRunning = useIsRideRunning();
-  const events = useUnreadActivity({ pollIntervalMs: isRideRunning ? undefined : POLL_INTERVAL_MS }).data
-    ?.events;
-  const [announcedUntilMs, storeAnnouncedUntilMs] = useStoredTimeMs("activityAnnouncedUntil");
-
-  const announceEvents = useEffectEvent((newEvents: ActivityEvent[]) => {
-    storeAnnouncedUntilMs(Math.max(0, ...newEvents.map((event) => Date.parse(event.occurredAt))));
-    // After the first sign-in on a phone, the bell alone shows the backlog.
-    if (announcedUntilMs === null) return;
-    invalidateAffectedQueries(queryClient, newEvents);
-
-    const announcement = createAnnouncement(newEvents, mutedKinds, { t, formatDistanceLabel });
-    if (!announcement || isActivityOpen) return;
-    const { kind, message, path } = announcement;
-    showToast(message, { ...TOAST_APPEARANCES[kind], onPress: () => router.navigate(path) });
-    if (kind === "volts") playHaptic("volt");
+  const { data, dataUpdatedAt } = useUnreadActivity({
+    pollIntervalMs: isRideRunning ? undefined : POLL_INTERVAL_MS,
   });
 
+  const announceNewEvents = useEffectEvent(async (unreadEvents: ActivityEvent[]) => {
+    const newEvents = await claimNewEvents(profileId, unreadEvents);
+    if (newEvents.length === 0) return;
+    invalidateAffectedQueries(queryClient, newEvents);
+    await showAnnouncement(newEvents);
+  });
+
+  // A response that arrives in the background is left to the background task, or to the next poll.
   useEffect(() => {
-    if (events === undefined || announcedUntilMs === undefined || isRideRunning) return;
-    const newEvents = events.filter((event) => Date.parse(event.occurredAt) > (announcedUntilMs ?? 0));
-    if (newEvents.length > 0 || announcedUntilMs === null) announceEvents(newEvents);
-  }, [events, announcedUntilMs, isRideRunning]);
+    if (!data || isRideRunning || !focusManager.isFocused()) return;
+    announceNewEvents(data.events).catch(crashReporter.reportError);
+  }, [data, dataUpdatedAt, isRideRunning, crashReporter]);
 }

@@ -10,15 +10,19 @@ import { activityKeys } from "../api/activity";
 const APP_PATH_PATTERN = /^\/(?!\/)/;
 const RIDE_PATH_PATTERN = /^\/rides\/([^/?]+)/;
 
-/** Registers the phone once notifications are allowed, refreshes what a message is about, and opens a tapped one. */
+/**
+ * While notifications are allowed, registers the phone and schedules the background check for activity.
+ * Refreshes what a message is about, and opens a tapped one.
+ */
 export function usePushMessages(): void {
-  const { push, crashReporter } = useServices();
+  const { push, backgroundTask, crashReporter } = useServices();
   const { queryClient } = useRider();
   const { permission } = useNotificationPermission();
 
   useEffect(() => {
     if (permission === "granted") push.register().catch(crashReporter.reportError);
-  }, [permission, push, crashReporter]);
+    if (permission) backgroundTask.setIsScheduled(permission === "granted").catch(crashReporter.reportError);
+  }, [permission, push, backgroundTask, crashReporter]);
 
   useEffect(
     () =>

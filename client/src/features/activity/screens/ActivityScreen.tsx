@@ -30,13 +30,13 @@ export function ActivityScreen() {
       <PagedList
         query={query}
         items={createActivityRows(items, readUntil)}
-        keyExtractor={({ item }) => item.id}
+        keyExtractor={({ item }) => `${item.kind}:${item.id}`}
         getItemType={({ item }) => item.kind}
         gap={0}
         header={items.length > 0 && <NotificationPrompt />}
         renderItem={(row) => (
           <SectionCardRow row={row}>
-            <ActivityItemEntry item={row.item} onShowVolts={setVoltsRideId} />
+            <ActivityItemEntry row={row} onShowVolts={setVoltsRideId} />
           </SectionCardRow>
         )}
         skeleton={<Skeleton heights={[160, 300]} />}

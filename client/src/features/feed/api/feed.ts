@@ -8,6 +8,8 @@ const RECENT_RIDE_COUNT = 3;
 
 export const feedKeys = {
   feed: ["feed"],
+  /** The prefix of recentRides and riderRides, which continue with the profile id. */
+  profileRides: ["riderRides"],
   recentRides: (profileId: string) => ["riderRides", profileId, "recent"] as const,
   riderRides: (profileId: string) => ["riderRides", profileId, "all"] as const,
 } as const;

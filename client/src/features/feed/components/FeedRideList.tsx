@@ -11,11 +11,12 @@ import { FeedRideCard } from "./FeedRideCard";
 
 interface FeedRideListProps {
   query: UseInfiniteQueryResult<InfiniteData<Page<Ride>>>;
+  areOwnersFollowed?: boolean;
   emptyState: ReactElement;
   footer?: ReactNode;
 }
 
-export function FeedRideList({ query, emptyState, footer }: FeedRideListProps) {
+export function FeedRideList({ query, areOwnersFollowed, emptyState, footer }: FeedRideListProps) {
   const { voltsSheet, openVoltsSheet } = useVoltsSheet();
 
   return (
@@ -24,7 +25,9 @@ export function FeedRideList({ query, emptyState, footer }: FeedRideListProps) {
         query={query}
         items={flattenPages(query.data)}
         keyExtractor={(ride) => ride.id}
-        renderItem={(ride) => <FeedRideCard ride={ride} onShowGivers={openVoltsSheet} />}
+        renderItem={(ride) => (
+          <FeedRideCard ride={ride} isOwnerFollowed={areOwnersFollowed} onShowGivers={openVoltsSheet} />
+        )}
         skeleton={
           <View className="gap-3">
             <FeedCardSkeleton />

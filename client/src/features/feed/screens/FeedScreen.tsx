@@ -10,6 +10,7 @@ import { ScreenHeader } from "../../../components/ScreenHeader";
 import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { ActivityBell } from "../../activity/components/ActivityBell";
 import { FollowRequestsNotice } from "../../follows/components/FollowRequestsNotice";
+import { SuggestedRiders } from "../../follows/components/SuggestedRiders";
 import { feedKeys, useFeed } from "../api/feed";
 import { FeedRideList } from "../components/FeedRideList";
 
@@ -29,6 +30,7 @@ export function FeedScreen() {
       </ScreenHeader>
       <FeedRideList
         query={query}
+        areOwnersFollowed
         emptyState={
           <>
             <FollowRequestsNotice direction="outgoing" />
@@ -38,6 +40,7 @@ export function FeedScreen() {
               message={t("empty.message")}
               action={{ label: t("findRiders"), icon: UserPlus, onPress: openRiderSearch }}
             />
+            <SuggestedRiders />
           </>
         }
         footer={

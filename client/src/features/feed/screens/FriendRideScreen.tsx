@@ -15,10 +15,11 @@ import { RideStatsCard } from "../../rides/components/RideStatsCard";
 import { WeatherAttribution } from "../../rides/components/WeatherAttribution";
 import { WeatherStat } from "../../rides/components/WeatherStat";
 import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
+import { HighlightLine } from "../../rides/highlights/components/HighlightLine";
 import { useOpenInMapApp } from "../../rides/share/hooks/useOpenInMapApp";
 import { VoltBar } from "../../volts/components/VoltBar";
+import { MissingRouteNote } from "../components/MissingRouteNote";
 import { RideOwnerRow } from "../components/RideOwnerRow";
-import { SharedRouteImage } from "../components/SharedRouteImage";
 import { SharedRouteMap } from "../components/SharedRouteMap";
 
 /** The whole screen of another rider's ride. */
@@ -33,7 +34,10 @@ export function FriendRideScreen({ ride }: { ride: Ride }) {
 
   return (
     <Screen>
-      <ScreenHeader title={formatRideTitle(null, ride.startedAt)} subtitle={formatDayAndTime(ride.startedAt)}>
+      <ScreenHeader
+        title={formatRideTitle(ride.title, ride.startedAt)}
+        subtitle={formatDayAndTime(ride.startedAt)}
+      >
         {hasRoute && (
           <IconButton
             color="onSurface"
@@ -47,8 +51,8 @@ export function FriendRideScreen({ ride }: { ride: Ride }) {
         <StaleDataNotice query={query} />
         <Card className="gap-2.5">
           <RideOwnerRow ride={ride} />
-          {!hasRoute && <SharedRouteImage ride={ride} />}
-          <VoltBar key={ride.id} ride={ride} />
+          <HighlightLine ride={ride} />
+          <VoltBar key={ride.id} ride={ride} note={<MissingRouteNote ride={ride} />} />
         </Card>
         {hasRoute && <SharedRouteMap route={route} />}
         <RideStatsCard metrics={ride}>

@@ -6,6 +6,7 @@ import {
   type FollowFilter,
   type FollowState,
 } from "@kickwatt/core/schemas/follow";
+import { profileSchema } from "@kickwatt/core/schemas/profile";
 import { infiniteQueryOptions, useInfiniteQuery, useMutation } from "@tanstack/react-query";
 import type { ApiClient } from "../../../api/ApiClient";
 import { CURSOR_PAGING } from "../../../api/paging";
@@ -64,7 +65,20 @@ export function useAcceptFollower(profileId: string) {
   );
 }
 
-/** Declines a request or removes a follower. */
+/** The refetch of the own profile then updates its store. */
+export function useShareWithFollowers() {
+  return useRelationshipMutation((api) =>
+    api.sendRequest(profileSchema, { method: "PATCH", path: "/profile", body: { visibility: "followers" } }),
+  );
+}
+
+/** The response's state is "accepted" when another phone accepted the request first. */
+export function useDeclineRequest(profileId: string) {
+  return useRelationshipMutation((api) =>
+    api.sendRequest(followResponseSchema, { method: "DELETE", path: `/follow-requests/${profileId}` }),
+  );
+}
+
 export function useRemoveFollower(profileId: string) {
   return useRelationshipMutation((api) =>
     api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/followers/${profileId}` }),

@@ -1,4 +1,4 @@
-import type { AcceptFollowerRequest } from "@kickwatt/core/schemas/follow";
+import type { AcceptFollowerRequest, FollowResponse } from "@kickwatt/core/schemas/follow";
 import Check from "lucide-react-native/icons/check";
 import Info from "lucide-react-native/icons/info";
 import X from "lucide-react-native/icons/x";
@@ -11,7 +11,7 @@ import { IconButton } from "../../../components/IconButton";
 import { showErrorToast, showToast } from "../../../components/showToast";
 import { useProfile, useRider } from "../../../services/useRider";
 import { useHaptics } from "../../../services/useHaptics";
-import { useAcceptFollower, useRemoveFollower } from "../api/follows";
+import { useAcceptFollower, useDeclineRequest } from "../api/follows";
 import { AcceptWhilePrivateSheet } from "./AcceptWhilePrivateSheet";
 
 interface FollowRequestActionsProps {
@@ -25,7 +25,7 @@ function RequestButtons({ profileId, handle }: FollowRequestActionsProps) {
   const isPrivate = useProfile().visibility === "private";
   const playHaptic = useHaptics();
   const acceptMutation = useAcceptFollower(profileId);
-  const declineMutation = useRemoveFollower(profileId);
+  const declineMutation = useDeclineRequest(profileId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isSaving = acceptMutation.isPending || declineMutation.isPending;
 
@@ -45,12 +45,18 @@ function RequestButtons({ profileId, handle }: FollowRequestActionsProps) {
     acceptMutation.mutateAsync(request).then(handleAcceptSuccess, handleAcceptError);
   }
 
-  function declineRequest() {
-    if (!isSaving) declineMutation.mutateAsync().catch(showErrorToast);
+  function handleDeclineSuccess({ followState }: FollowResponse) {
+    if (followState !== "accepted") return;
+    showToast(t("request.alreadyAccepted", { handle }), { icon: Info, tone: "onSurfaceVariant" });
   }
 
-  if (acceptMutation.isSuccess) return <Chip icon={Check} label={t("request.accepted")} />;
-  if (declineMutation.isSuccess) return <Chip tone="onSurfaceVariant" label={t("request.declined")} />;
+  function declineRequest() {
+    if (!isSaving) declineMutation.mutateAsync().then(handleDeclineSuccess, showErrorToast);
+  }
+
+  const followState = (acceptMutation.data ?? declineMutation.data)?.followState;
+  if (followState === "accepted") return <Chip icon={Check} label={t("request.accepted")} />;
+  if (followState === "none") return <Chip tone="onSurfaceVariant" label={t("request.declined")} />;
 
   return (
     <View className="-mr-2 flex-row items-center">

@@ -1,4 +1,4 @@
-import type { FollowDirection, FollowFilter, RiderSummary } from "@kickwatt/core/schemas/follow";
+import type { FollowDirection, FollowFilter, FollowListItem } from "@kickwatt/core/schemas/follow";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -33,7 +33,7 @@ function FollowListNotices({ direction }: { direction: FollowDirection }) {
 export function FollowList({ direction, state }: FollowFilter) {
   const { t } = useTranslation("profiles");
   const query = useFollowList({ direction, state });
-  const [selectedRider, setSelectedRider] = useState<RiderSummary | null>(null);
+  const [selectedRider, setSelectedRider] = useState<FollowListItem | null>(null);
   return (
     <>
       <PagedList

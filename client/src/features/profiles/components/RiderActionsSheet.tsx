@@ -1,6 +1,7 @@
 import type { RiderSummary } from "@kickwatt/core/schemas/follow";
 import Ban from "lucide-react-native/icons/ban";
 import Flag from "lucide-react-native/icons/flag";
+import UserCheck from "lucide-react-native/icons/user-check";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,23 +10,25 @@ import { AppText } from "../../../components/AppText";
 import { Avatar } from "../../../components/Avatar";
 import { Button } from "../../../components/Button";
 import { Confirmation } from "../../../components/ConfirmSheet";
+import { ErrorNotice } from "../../../components/ErrorNotice";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
-import { useRemoveFollower } from "../../follows/api/follows";
+import { useAcceptFollower, useRemoveFollower } from "../../follows/api/follows";
 import { useSetBlock } from "../api/moderation";
 import { ReportForm, useReportForm } from "./ReportForm";
 
-type Step = "menu" | "remove" | "block" | "report" | "discardReport" | "reportSent";
+type Step = "menu" | "approve" | "remove" | "block" | "report" | "discardReport" | "reportSent";
 
 interface RiderActionsSheetProps {
-  rider: RiderSummary & { isBlocked?: boolean };
+  rider: RiderSummary & { isBlocked?: boolean; isApproved?: boolean };
   onClose: () => void;
 }
 
-/** Removes a follower, and reports or blocks a rider. */
+/** Approves or removes a follower, and reports or blocks a rider. */
 export function RiderActionsSheet({ rider, onClose }: RiderActionsSheetProps) {
   const { t } = useTranslation(["profiles", "common"]);
   const [step, setStep] = useState<Step>("menu");
+  const approval = useAcceptFollower(rider.id);
   const removal = useRemoveFollower(rider.id);
   const block = useSetBlock(rider.id);
   const reportForm = useReportForm();
@@ -45,6 +48,9 @@ export function RiderActionsSheet({ rider, onClose }: RiderActionsSheetProps) {
     >
       {step === "menu" && (
         <View>
+          {rider.isApproved === false && (
+            <ListRow icon={UserCheck} title={t("approve.action")} onPress={() => setStep("approve")} />
+          )}
           {rider.followerState === "accepted" && (
             <ListRow icon={UserMinus} title={t("remove.action")} onPress={() => setStep("remove")} />
           )}
@@ -53,6 +59,19 @@ export function RiderActionsSheet({ rider, onClose }: RiderActionsSheetProps) {
             <ListRow icon={Ban} isDestructive title={t("block.action")} onPress={() => setStep("block")} />
           )}
         </View>
+      )}
+      {step === "approve" && (
+        <>
+          <AppText color="onSurfaceVariant">{t("approve.message", { handle })}</AppText>
+          <ErrorNotice error={approval.error} />
+          <Button
+            icon={UserCheck}
+            label={t("approve.action")}
+            isLoading={approval.isPending}
+            onPress={() => approval.mutate({ shouldShareRides: false }, { onSuccess: onClose })}
+          />
+          <Button variant="secondary" label={t("common:cancel")} onPress={onClose} />
+        </>
       )}
       {step === "remove" && (
         <Confirmation

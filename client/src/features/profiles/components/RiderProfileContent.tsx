@@ -1,17 +1,19 @@
 import type { RiderProfile } from "@kickwatt/core/schemas/rider";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
+import { Chip } from "../../../components/Chip";
 import { useRider } from "../../../services/useRider";
 import { ProfileBadges } from "../../achievements/components/ProfileBadges";
-import { LastRideSection } from "../../rides/components/LastRideSection";
 import { FollowCounts } from "./FollowCounts";
 import { FollowRequestActions } from "../../follows/components/FollowRequestActions";
 import { HiddenProfileState } from "./HiddenProfileState";
+import { OwnRecentRides } from "./OwnRecentRides";
 import { ProfileCard } from "./ProfileCard";
-import { ProfileChips } from "./ProfileChips";
 import { ProfileFollowButton } from "./ProfileFollowButton";
 import { RecentRides } from "./RecentRides";
+import { SeasonRank } from "./SeasonRank";
 import { TotalsCard } from "./TotalsCard";
 
 export function RiderProfileContent({ rider }: { rider: RiderProfile }) {
@@ -33,14 +35,23 @@ export function RiderProfileContent({ rider }: { rider: RiderProfile }) {
         city={profileDetails?.city}
         scooterModelName={profileDetails?.scooterModelName}
       >
-        <ProfileChips rider={rider} />
+        <SeasonRank rank={rider.seasonRank} />
+        {rider.followerState === "accepted" && (
+          <View className="-mt-1 self-center">
+            <Chip tone="onSurfaceVariant" label={t("followsYou")} />
+          </View>
+        )}
         {profileDetails && <FollowCounts details={profileDetails} isOwnProfile={isOwnProfile} />}
         {!isOwnProfile && !rider.isBlocked && <ProfileFollowButton rider={rider} />}
       </ProfileCard>
       {profileDetails ? (
         <>
           <TotalsCard totals={profileDetails.totals} />
-          {isOwnProfile ? <LastRideSection /> : <RecentRides profileId={id} />}
+          {isOwnProfile ? (
+            <OwnRecentRides />
+          ) : (
+            <RecentRides profileId={id} isFollowed={rider.followState === "accepted"} />
+          )}
           <ProfileBadges profileId={id} />
         </>
       ) : (

@@ -18,10 +18,14 @@ export function TotalsCard({ totals }: { totals: RideTotals }) {
     <Card className="gap-3">
       <View className="flex-row gap-2">
         <Stat className="flex-1" label={t("common:metrics.distance")} {...formatDistance(totals.distanceM)} />
-        <Stat className="flex-1" label={t("totals.rides")} value={formatNumber(totals.rideCount)} />
         <Stat
           className="flex-1"
-          label={t("totals.volts")}
+          label={t("totals.rides", { count: totals.rideCount })}
+          value={formatNumber(totals.rideCount)}
+        />
+        <Stat
+          className="flex-1"
+          label={t("totals.volts", { count: totals.receivedVoltCount })}
           value={formatNumber(totals.receivedVoltCount)}
           color="volt"
         />
@@ -30,7 +34,7 @@ export function TotalsCard({ totals }: { totals: RideTotals }) {
         <Stat className="flex-1" label={t("totals.ridingTime")} {...ridingTime} />
         <Stat
           className="flex-1"
-          label={t("common:metrics.hexagons")}
+          label={t("totals.hexagons", { count: totals.cellCount })}
           value={formatNumber(totals.cellCount)}
         />
         <Stat className="flex-1" label={t("totals.longestRide")} {...formatDistance(totals.longestRideM)} />

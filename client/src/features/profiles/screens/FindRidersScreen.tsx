@@ -15,17 +15,19 @@ import { useRiderSearch } from "../../follows/api/riders";
 import { FollowableRiderRow } from "../../follows/components/FollowableRiderRow";
 import { RiderListSkeleton } from "../../follows/components/RiderRow";
 import { RiderSuggestions } from "../components/RiderSuggestions";
+import { useInviteAction } from "../hooks/useInviteAction";
 
-function SearchResults({ handle, onClear }: { handle: string; onClear: () => void }) {
+function SearchResults({ handle }: { handle: string }) {
   const { t } = useTranslation("profiles");
   const query = useRiderSearch(handle);
+  const inviteAction = useInviteAction();
   const noResults = (
     <EmptyState
       icon={SearchX}
       tone="onSurfaceVariant"
       title={t("find.noResultsTitle")}
       message={t("find.noResultsMessage", { handle })}
-      action={{ variant: "secondary", label: t("find.clear"), onPress: onClear }}
+      action={inviteAction}
     />
   );
   return (
@@ -58,7 +60,7 @@ export function FindRidersScreen() {
           clearButtonMode="while-editing"
         />
       </View>
-      {handle === "" ? <RiderSuggestions /> : <SearchResults handle={handle} onClear={() => setText("")} />}
+      {handle === "" ? <RiderSuggestions /> : <SearchResults handle={handle} />}
     </Screen>
   );
 }

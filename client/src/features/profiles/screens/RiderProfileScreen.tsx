@@ -1,10 +1,8 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isNonRetryableError } from "../../../api/ApiClient";
-import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { QueryContent } from "../../../components/QueryContent";
 import { Screen } from "../../../components/Screen";
@@ -13,6 +11,7 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { Skeleton } from "../../../components/Skeleton";
 import { useRider } from "../../../services/useRider";
 import { useRiderProfile } from "../../follows/api/riders";
+import { MissingRiderState } from "../components/MissingRiderState";
 import { RiderActionsSheet } from "../components/RiderActionsSheet";
 import { RiderProfileContent } from "../components/RiderProfileContent";
 
@@ -39,13 +38,7 @@ export function RiderProfileScreen() {
       </ScreenHeader>
       <ScrollContent onRefresh={() => queryClient.invalidateQueries()}>
         {isMissing ? (
-          <EmptyState
-            icon={UserX}
-            tone="onSurfaceVariant"
-            title={t("profile.notFoundTitle")}
-            message={t("profile.notFoundMessage")}
-            action={{ label: t("find.title"), onPress: () => router.replace("/find-riders") }}
-          />
+          <MissingRiderState message={t("profile.notFoundMessage")} />
         ) : (
           <QueryContent query={query} skeleton={<Skeleton heights={[310, 146, 120]} />}>
             {(profile) => <RiderProfileContent key={profile.id} rider={profile} />}

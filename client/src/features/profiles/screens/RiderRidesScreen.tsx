@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
 import Route from "lucide-react-native/icons/route";
 import { useTranslation } from "react-i18next";
+import { hasErrorCode } from "../../../api/ApiClient";
 import { EmptyState } from "../../../components/EmptyState";
 import { Screen } from "../../../components/Screen";
 import { ScreenHeader } from "../../../components/ScreenHeader";
@@ -17,12 +19,25 @@ export function RiderRidesScreen() {
   return (
     <Screen>
       <ScreenHeader title={t("links.rides")} subtitle={handle} />
-      <FeedRideList
-        query={query}
-        emptyState={
-          <EmptyState icon={Route} title={t("profile.noRidesTitle")} message={t("profile.noRidesMessage")} />
-        }
-      />
+      {hasErrorCode(query.error, "not_found") ? (
+        <EmptyState
+          icon={Lock}
+          tone="onSurfaceVariant"
+          title={t("profile.refusedRidesTitle")}
+          message={t("profile.refusedRidesMessage")}
+        />
+      ) : (
+        <FeedRideList
+          query={query}
+          emptyState={
+            <EmptyState
+              icon={Route}
+              title={t("profile.noRidesTitle")}
+              message={t("profile.noRidesMessage")}
+            />
+          }
+        />
+      )}
     </Screen>
   );
 }

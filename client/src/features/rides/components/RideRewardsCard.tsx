@@ -1,35 +1,25 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
-import { router } from "expo-router";
-import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { AppText } from "../../../components/AppText";
 import { Card } from "../../../components/Card";
-import { HexagonIcon } from "../../../components/HexagonIcon";
-import { ListRow } from "../../../components/ListRow";
+import { useProfile } from "../../../services/useRider";
+import { PrivateProfileNote } from "../../volts/components/PrivateProfileNote";
 import { VoltBar } from "../../volts/components/VoltBar";
+import { HighlightList } from "../highlights/components/HighlightList";
 
-/** The volts that a verified ride received and the hexagons that it unlocked. */
+/** A verified ride's highlights, the rank that it reached and its volts, or why it gets none. */
 export function RideRewardsCard({ ride }: { ride: Ride }) {
-  const { t } = useTranslation("rides");
-  const hasNewCells = ride.newCellCount > 0;
+  const { t } = useTranslation("volts");
+  const isPrivate = useProfile().visibility === "private";
   return (
-    <Card>
-      <View className="-my-1.5 gap-2">
+    <Card className="py-2">
+      <HighlightList ride={ride} />
+      <View className="gap-2 py-2">
         <VoltBar ride={ride} />
-        {ride.distanceM > 0 && (
-          <>
-            <View className="h-px bg-outline" />
-            <ListRow
-              leading={
-                <HexagonIcon icon={Flag} tone={hasNewCells ? "primary" : "onSurfaceVariant"} size={40} />
-              }
-              title={hasNewCells ? t("hexagons.unlocked", { count: ride.newCellCount }) : t("hexagons.none")}
-              subtitle={t(hasNewCells ? "hexagons.unlockedMessage" : "hexagons.noneMessage")}
-              onPress={() => router.dismissTo("/territory")}
-            />
-          </>
-        )}
+        {ride.isHiddenFromOthers && <AppText variant="caption">{t("unseen.hidden")}</AppText>}
       </View>
+      {isPrivate && !ride.isHiddenFromOthers && <PrivateProfileNote />}
     </Card>
   );
 }

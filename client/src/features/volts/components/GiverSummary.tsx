@@ -1,27 +1,20 @@
-import type { RideVolts } from "@kickwatt/core/schemas/volt";
+import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { Avatar } from "../../../components/Avatar";
 import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useTheme } from "../../../theme/useTheme";
 import { formatGiverSummary } from "../core/giverSummary";
+import type { DisplayedVolts } from "../hooks/useRideVolts";
+import { GiverAvatars } from "./GiverAvatars";
 
-const MAX_AVATAR_COUNT = 2;
-
-interface GiverSummaryProps {
-  volts: RideVolts;
-  /** True while the rider's own volt has not reached the server. */
-  isQueued: boolean;
-  onPress: () => void;
-}
-
-/** The latest givers' avatars and "You, jonas and 3 others". */
-export function GiverSummary({ volts, isQueued, onPress }: GiverSummaryProps) {
+/** The latest givers' avatars and "You, jonas and 3 others", or why the rider's volt is still queued. */
+export function GiverSummary({ volts, onPress }: { volts: DisplayedVolts; onPress: () => void }) {
   const { t } = useTranslation("volts");
-  const isOnline = useIsOnline();
-  const isWaitingForNetwork = isQueued && !isOnline;
-  const summary = isWaitingForNetwork ? t("queued") : formatGiverSummary(volts, t);
-  const givers = isWaitingForNetwork ? [] : volts.recentVoltGivers.slice(0, MAX_AVATAR_COUNT);
+  const { colors } = useTheme();
+  const isQueued = volts.ownVoltStatus === "queued";
+  const queuedMessage = t(useIsOnline() ? "retrying" : "queued");
+  const summary = isQueued ? queuedMessage : formatGiverSummary(volts, t);
 
   return (
     <Pressable
@@ -31,14 +24,10 @@ export function GiverSummary({ volts, isQueued, onPress }: GiverSummaryProps) {
       onPress={onPress}
       className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60"
     >
-      {givers.length > 0 && (
-        <View className="flex-row pl-1">
-          {givers.map(({ id, handle }) => (
-            <View key={id} className="-ml-1.5 rounded-full bg-surface p-0.5">
-              <Avatar handle={handle} size={24} />
-            </View>
-          ))}
-        </View>
+      {isQueued ? (
+        <Clock size={16} color={colors.onSurfaceVariant} />
+      ) : (
+        <GiverAvatars handles={volts.recentVoltGivers.map(({ handle }) => handle)} />
       )}
       <AppText variant="caption" className="flex-1">
         {summary}

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from "react-native-reanimated";
+import { useTheme } from "../../../theme/useTheme";
 
 const DURATION_MS = 650;
 const SPARK_COUNT = 12;
@@ -42,7 +43,8 @@ function Spark({ progress, angleDegrees, distance, color }: SparkProps) {
 }
 
 /** A widening hexagon and sparks around the centre of its parent. It plays once, on mount. */
-export function SparkBurst({ boltSize, color }: { boltSize: number; color: string }) {
+export function SparkBurst({ boltSize }: { boltSize: number }) {
+  const color = useTheme().colors.volt;
   const progress = useSharedValue(0);
   const ringStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.1, 0.5, 1], [0, 1, 0.8, 0]),

@@ -1,38 +1,42 @@
-import type { RideVolts } from "@kickwatt/core/schemas/volt";
+import type { VoltBackRide } from "@kickwatt/core/schemas/volt";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { getTintedColors } from "../../../theme/colors";
+import { TouchTarget } from "../../../components/TouchTarget";
+import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
 import { useTheme } from "../../../theme/useTheme";
-import { deriveRideVolts } from "../core/voltState";
-import { useStoredVolts } from "../hooks/useStoredVolts";
+import { useRideVolts } from "../hooks/useRideVolts";
 import { useVoltTap } from "../hooks/useVoltTap";
 import { VoltBolt } from "./VoltBolt";
 
 /** Gives a volt to a giver's latest ride. */
-export function VoltBackButton({ ride }: { ride: RideVolts }) {
+export function VoltBackButton({ ride }: { ride: VoltBackRide }) {
   const { t } = useTranslation("volts");
   const { colors } = useTheme();
-  const volts = deriveRideVolts(ride, useStoredVolts(ride.id));
+  const formatRideTitle = useRideTitleFormatter();
+  const volts = useRideVolts(ride);
   const { handleTap, boltProps } = useVoltTap(volts);
-  const tint = getTintedColors(colors, volts.hasVolted ? colors.onSurfaceVariant : colors.volt);
+  const { ownVoltStatus } = volts;
+  const isGiven = ownVoltStatus === "given";
+  const contentColor = isGiven ? "onVolt" : "voltText";
+  const description = t(ownVoltStatus === "none" ? "voltBackTo" : `button.${ownVoltStatus}`, {
+    handle: ride.ownerHandle,
+  });
 
   return (
-    <Pressable
-      role="button"
-      aria-label={t(volts.hasVolted ? "givenTo" : "voltBackTo", { handle: ride.ownerHandle })}
+    <TouchTarget
+      accessibilityLabel={`${description}: ${formatRideTitle(ride.title, ride.startedAt)}`}
       onPress={handleTap}
-      className="min-h-11 justify-center active:opacity-60"
     >
       <View
         className="flex-row items-center gap-1.5 rounded-full px-3 py-1"
-        style={{ backgroundColor: tint.background }}
+        style={{ backgroundColor: isGiven ? colors.volt : colors.voltTint }}
       >
-        <VoltBolt {...boltProps} size={14} color={colors.volt} />
-        <AppText variant="label" style={{ color: tint.foreground }}>
-          {t(volts.hasVolted ? "given" : "voltBack")}
+        <VoltBolt {...boltProps} size={14} color={colors[contentColor]} />
+        <AppText variant="label" color={contentColor}>
+          {t(`voltBack.${ownVoltStatus}`)}
         </AppText>
       </View>
-    </Pressable>
+    </TouchTarget>
   );
 }

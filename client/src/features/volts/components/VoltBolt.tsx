@@ -36,7 +36,7 @@ export function VoltBolt({ size, color, isFilled, pulseCount, burstCount }: Volt
 
   return (
     <View aria-hidden className="items-center justify-center" style={{ pointerEvents: "none" }}>
-      {burstCount > 0 && <SparkBurst key={burstCount} boltSize={size} color={color} />}
+      {burstCount > 0 && <SparkBurst key={burstCount} boltSize={size} />}
       <Animated.View style={pulseStyle}>
         <Zap size={size} color={color} fill={isFilled ? color : "none"} strokeWidth={2.2} />
       </Animated.View>

@@ -1,33 +1,34 @@
-import type { RideVolts } from "@kickwatt/core/schemas/volt";
 import { useTranslation } from "react-i18next";
 import { Pressable } from "react-native";
-import { getTintedColors } from "../../../theme/colors";
 import { useTheme } from "../../../theme/useTheme";
+import type { DisplayedVolts } from "../hooks/useRideVolts";
 import { useVoltTap } from "../hooks/useVoltTap";
 import { VoltBolt } from "./VoltBolt";
 import { VoltCount } from "./VoltCount";
 
-export function VoltButton({ volts }: { volts: RideVolts }) {
+const APPEARANCES = {
+  none: { fill: "surface", border: "outline", content: "onSurface", borderStyle: "solid" },
+  queued: { fill: "surface", border: "voltText", content: "voltText", borderStyle: "dashed" },
+  given: { fill: "volt", border: "volt", content: "onVolt", borderStyle: "solid" },
+} as const;
+
+export function VoltButton({ volts }: { volts: DisplayedVolts }) {
   const { t } = useTranslation("volts");
   const { colors } = useTheme();
   const { handleTap, boltProps } = useVoltTap(volts);
-  const { hasVolted, voltCount, ownerHandle } = volts;
-  const tint = getTintedColors(colors, colors.volt);
-  const contentColor = hasVolted ? tint.foreground : colors.onSurface;
+  const { ownVoltStatus, voltCount, ownerHandle } = volts;
+  const { fill, border, content, borderStyle } = APPEARANCES[ownVoltStatus];
 
   return (
     <Pressable
       role="button"
-      aria-label={`${t(hasVolted ? "givenTo" : "giveTo", { handle: ownerHandle })}, ${t("count", { count: voltCount })}`}
+      aria-label={`${t(`button.${ownVoltStatus}`, { handle: ownerHandle })}, ${t("count", { count: voltCount })}`}
       onPress={handleTap}
       className="min-h-11 flex-row items-center gap-1.5 rounded-full border px-4 active:opacity-70"
-      style={{
-        backgroundColor: hasVolted ? tint.background : colors.surface,
-        borderColor: hasVolted ? tint.background : colors.outline,
-      }}
+      style={{ backgroundColor: colors[fill], borderColor: colors[border], borderStyle }}
     >
-      <VoltBolt {...boltProps} size={20} color={contentColor} />
-      <VoltCount voltCount={voltCount} color={contentColor} zeroLabel={t("volt")} />
+      <VoltBolt {...boltProps} size={20} color={colors[content]} />
+      <VoltCount voltCount={voltCount} color={colors[content]} zeroLabel={t("volt")} />
     </Pressable>
   );
 }

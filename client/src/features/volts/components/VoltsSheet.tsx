@@ -60,7 +60,7 @@ export function VoltsSheet({ rideId, cachedRide, onClose }: VoltsSheetProps) {
   return (
     <Sheet
       title={volts ? t("count", { count: volts.voltCount }) : t("title")}
-      titleIcon={<Zap size={24} color={colors.volt} fill={colors.volt} />}
+      titleIcon={<Zap size={24} color={colors.voltText} fill={colors.volt} />}
       onClose={onClose}
       hasOwnScroll
     >

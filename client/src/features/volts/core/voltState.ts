@@ -5,6 +5,8 @@ export interface VoltIntent {
   hasVolted: boolean;
   /** Names the ride in a refusal, which can arrive long after the tap. */
   ownerHandle: string;
+  /** Set once a request has failed, while the intent waits for a retry. */
+  hasFailed?: boolean;
 }
 
 export interface VoltSnapshot {

@@ -9,6 +9,7 @@ export { default as entryPoints } from "./entryPoints.json";
 export { default as errors } from "./errors.json";
 export { default as feed } from "./feed.json";
 export { default as garage } from "./garage.json";
+export { default as highlights } from "./highlights.json";
 export { default as home } from "./home.json";
 export { default as leaderboards } from "./leaderboards.json";
 export { default as legal } from "./legal.json";

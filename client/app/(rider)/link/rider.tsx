@@ -1,0 +1,1 @@
+export { ProfileLinkScreen as default } from "../../../src/features/profiles/screens/ProfileLinkScreen";
