@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from "@kickwatt/core/units/conversions";
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
 import { advanceTime, pressButton } from "./support/interactions";
 import { launchWithRider, PROFILE_DETAILS } from "./support/riderFixtures";
@@ -8,6 +8,7 @@ import {
   openRoute,
   setOnline,
   storeLocalRide,
+  updateServerRide,
   uploadRemoteRide,
 } from "./support/storedRides";
 import { launchSignedInApp, TestPhone } from "./support/TestPhone";
@@ -22,7 +23,7 @@ function queryRideRows() {
 async function launchWithVerifiedRide() {
   const phone = await launchSignedInApp();
   const rideId = await storeLocalRide(phone);
-  await screen.findByText("Verified");
+  await screen.findByRole("button", { name: /Verified$/ });
   return { phone, rideId };
 }
 
@@ -62,7 +63,21 @@ describe("Rides list", () => {
     const headerTexts = screen
       .getAllByText(/^(This|Last) week$|^\d rides? ·/)
       .map((text) => text.props.children);
-    expect(headerTexts).toEqual(["This week", "2 rides · 6:40", "Last week", "1 ride · 3:20"]);
+    expect(headerTexts).toEqual(["This week", "2 rides · 7 min", "Last week", "1 ride · 3 min"]);
+  });
+
+  test("shows a verified ride's title, hexagons and volts, and no status", async () => {
+    const { phone, rideId } = await launchWithVerifiedRide();
+    updateServerRide(phone, rideId, { title: "To work", newCellCount: 7, voltCount: 4 });
+
+    await openRidesList();
+
+    const row = within(queryRideRows()[0]);
+    expect(["To work", "+7", "4", "Verified"].filter((text) => row.queryByText(text))).toEqual([
+      "To work",
+      "+7",
+      "4",
+    ]);
   });
 
   test("shows a Pro rider a ride of 100 days ago and the 180-day limit", async () => {
@@ -94,7 +109,7 @@ describe("Rides list", () => {
 
     await pressButton("Retry now");
 
-    expect(await screen.findByText("Verified")).toBeOnTheScreen();
+    expect(await screen.findByRole("button", { name: /Verified$/ })).toBeOnTheScreen();
   });
 
   test("drops a ride that was deleted on another phone, with its points", async () => {
@@ -132,6 +147,7 @@ test("Home does not say No rides yet when the rides cannot be loaded", async () 
 
 test.each([
   { path: "/", expectedText: "No rides in the last 14 days" },
+  { path: "/rides", expectedText: "No rides in the last 14 days" },
   { path: "/rides", expectedText: "Older rides are kept. Pro shows 180 days." },
 ])(
   "$path tells a rider whose rides have left the history window: $expectedText",

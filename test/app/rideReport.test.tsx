@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { createRecording, createStraightTrack, type TrackLeg } from "@kickwatt/core/testing/syntheticTrack";
 import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import { screen } from "expo-router/testing-library";
+import { createBusTripRecording } from "../support/createBusTripRecording";
 import { advanceTime, pressButton, pressControl } from "./support/interactions";
 import {
   openRoute,
@@ -40,7 +41,7 @@ async function listLabels(pattern: RegExp) {
 
 describe("overview", () => {
   test.each([
-    ["km", ["Kilometre 1: 18.0 km/h, 3:20", "Kilometre 2: 18.0 km/h, 3:20", "Last 0.50 km: 18.0 km/h, 1:40"]],
+    ["km", ["Kilometre 1: 18.0 km/h, 3:20", "Kilometre 2: 18.0 km/h, 3:20", "Last 500 m: 18.0 km/h, 1:40"]],
     ["mi", ["Mile 1: 11.2 mph, 5:22", "Last 0.55 mi: 11.2 mph, 2:58"]],
   ])("lists the %s splits with the partial one, offline", async (units, expectedLabels) => {
     await openOfflineReport({ units });
@@ -54,14 +55,14 @@ describe("overview", () => {
       { seconds: 120, speedKmh: 24 },
     ]);
 
-    expect(await screen.findByText("Fastest: last 0.80 km")).toBeOnTheScreen();
+    expect(await screen.findByText("Fastest: last 800 m")).toBeOnTheScreen();
   });
 
-  test("shows the climb as unknown for a ride without altitude", async () => {
+  test("shows no climb for a ride without altitude", async () => {
     await openOfflineReport({}, [{ seconds: 200, speedKmh: 18, overrides: { alt: null } }]);
 
     expect(await screen.findByText("Your phone recorded no altitude on this ride.")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Climb: –")).toBeOnTheScreen();
+    expect(screen.queryByText(/^Climb/)).not.toBeOnTheScreen();
   });
 
   test("says that a ride without points has no route", async () => {
@@ -86,7 +87,7 @@ describe("overview", () => {
 
     await phone.restartApp(`/rides/${rideId}`);
 
-    expect(await screen.findByLabelText("Elevation profile, 40 m")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Elevation relative to the start, 0 m")).toBeOnTheScreen();
   });
 
   test("shows no metrics until another phone has finished uploading", async () => {
@@ -108,6 +109,41 @@ describe("overview", () => {
     await openRemoteReport({ voltCount: 1, recentVoltGivers: [{ id: randomUUID(), handle: "mara" }] });
 
     expect(await screen.findByLabelText("1 volt")).toBeOnTheScreen();
+  });
+
+  test("labels a last split of 995 m as less than a kilometre", async () => {
+    await openOfflineReport({}, [{ seconds: 399, speedKmh: 18 }]);
+
+    expect(await screen.findByText("+990 m")).toBeOnTheScreen();
+  });
+
+  test("names the bus ride that was left out", async () => {
+    const phone = await launchSignedInApp();
+
+    await openRoute(`/rides/${await storeLocalRide(phone, createBusTripRecording(Date.now() - HOUR_MS))}`);
+
+    expect(await screen.findByText("5.0 km left out")).toBeOnTheScreen();
+  });
+
+  test.each([
+    [120, "600 m estimated"],
+    [1000, "5.0 km not measured"],
+  ])("names a gap of %i s as %s", async (seconds, expectedText) => {
+    const leg = { seconds: 100, speedKmh: 18 };
+
+    await openOfflineReport({}, [leg, { seconds, speedKmh: 18, isGap: true }, leg]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ unrankedReason: "average_speed_too_high" }, "This ride isn't in any ranking"],
+    [{ isSeasonRanked: false }, "This ride isn't in its season's rankings"],
+    [{ status: "rejected", rejectReason: "distance_too_short" }, "It covers less than 50 m."],
+  ])("explains %j", async (rideOverrides, expectedText) => {
+    await openRemoteReport(rideOverrides);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test("explains a top speed that is not ranked", async () => {
@@ -135,7 +171,7 @@ describe("weather", () => {
     updateServerRide(phone, rideId, { weather: WEATHER });
     await advanceTime(30_000);
 
-    expect(await screen.findByLabelText("Cloudy, 12 km/h: 4 °C")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Cloudy, 4 °C, wind 12 km/h")).toBeOnTheScreen();
   });
 
   test("is credited to Open-Meteo", async () => {
@@ -157,6 +193,14 @@ describe("sharing", () => {
     await pressButton("Share");
 
     expect(phone.fakes.sharing.store.getState().images).toMatchObject([{ widthPx: 1080, heightPx }]);
+  });
+
+  test("offers no image of a rejected ride", async () => {
+    await openRemoteReport({ status: "rejected", rejectReason: "speed_too_high" });
+
+    await screen.findByText("Rejected");
+
+    expect(screen.queryByRole("button", { name: "Share image" })).not.toBeOnTheScreen();
   });
 
   test("opens the owner's untrimmed start and end in a map app", async () => {

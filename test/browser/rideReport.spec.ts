@@ -12,7 +12,7 @@ test("the report of another phone's ride shows the weather that the worker fetch
 
   await openLastRide(page);
 
-  await expect(page.getByLabel(/, \d+ km\/h: \d+ °C$/)).toBeVisible();
+  await expect(page.getByLabel(/, \d+ °C, wind \d+ km\/h$/)).toBeVisible();
 });
 
 test("the app exports the same GPX file as the server", async ({ page }) => {

@@ -1,51 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { simulateRecording, type SimulatedRide } from "@kickwatt/dev/simulator/simulateRecording";
 import { test, type Page } from "@playwright/test";
-import {
-  clickButton,
-  createUniqueHandle,
-  getVisibleText,
-  openRoute,
-  setOnline,
-  signInAs,
-} from "../browser/support/preview";
+import { clickButton, getVisibleText, openRoute, setOnline, signInAs } from "../browser/support/preview";
+import { openReport, signInAsNewRider, storeRide } from "../browser/support/storeRide";
 import { captureScreen } from "./captureScreen";
 
 function createRecording(options: Partial<SimulatedRide>) {
   return simulateRecording({ seed: 7, distanceM: 3000, endedAtMs: Date.now() - HOUR_MS, ...options });
-}
-
-/** Stores recording as a finished ride of this phone, starts its upload and returns its id. */
-function storeRide(page: Page, recording: RideRecording) {
-  return page.evaluate(
-    async (json) => {
-      const { ride, result } = JSON.parse(json);
-      const { runningRides, session } = kickwattDev.services;
-      const { profileId, queryClient, uploadQueue } = session.store.getState().rider;
-      const [scooter] = queryClient.getQueryData(["scooters"]);
-      await runningRides.insertRunningRide({ ...ride, profileId, scooterId: scooter.id });
-      await runningRides.insertPoints(ride.id, ride.points);
-      await runningRides.finishRide(ride, ride.endedAtMs, result);
-      await queryClient.invalidateQueries({ queryKey: ["localRides"] });
-      uploadQueue.retryNow();
-      return ride.id;
-    },
-    JSON.stringify({ ride: { ...recording, id: randomUUID() }, result: verifyRide(recording) }),
-  );
-}
-
-async function signInAsNewRider(page: Page) {
-  // A first ride earns badges, whose celebration would cover the report.
-  await page.route("**/achievements", (route) => route.abort());
-  await signInAs(page, createUniqueHandle());
-  await page.getByRole("button", { name: "Start ride" }).waitFor();
-}
-
-async function openReport(page: Page, recording: RideRecording, status = "Verified") {
-  await openRoute(page, `/rides/${await storeRide(page, recording)}`);
-  await getVisibleText(page, status).waitFor();
 }
 
 async function openNewestRide(page: Page) {
@@ -62,6 +24,8 @@ function scrollToText(page: Page, text: string | RegExp) {
 
 test("list, report and analytics of a Pro rider", async ({ page }) => {
   await signInAs(page, "alex");
+  await scrollToText(page, "Last ride");
+  await captureScreen(page, "home-last-ride");
   await clickButton(page, "All rides");
   await getVisibleText(page, "Last week").waitFor();
   await captureScreen(page, "rides");
@@ -79,7 +43,7 @@ test("list, report and analytics of a Pro rider", async ({ page }) => {
 
 test("share images and the offline report", async ({ page }) => {
   await signInAs(page, "alex");
-  await getVisibleText(page, "Verified").waitFor();
+  await page.getByRole("button", { name: /Verified$/ }).waitFor();
   await setOnline(page, false);
   await openNewestRide(page);
   await captureScreen(page, "report-offline-second-phone");
@@ -98,7 +62,7 @@ test("a free rider's first rides", async ({ page }) => {
   await captureScreen(page, "rides-empty");
 
   await storeRide(page, createRecording({ endedAtMs: Date.now() - 7 * DAY_MS }));
-  await getVisibleText(page, "Verified").waitFor();
+  await page.getByRole("button", { name: /Verified$/ }).waitFor();
   await setOnline(page, false);
   await storeRide(page, createRecording({ seed: 3, distanceM: 10_000 }));
   await getVisibleText(page, "Pending").waitFor();
@@ -147,11 +111,11 @@ test("a ride without altitude", async ({ page }) => {
   await captureScreen(page, "report-no-altitude");
 });
 
-test("a top speed that is not ranked", async ({ page }) => {
+test("a ride that is not ranked", async ({ page }) => {
   await signInAsNewRider(page);
   await openReport(page, createRecording({ distanceM: 6000, cruiseSpeedKmh: 90 }));
-  await getVisibleText(page, "This top speed isn't ranked").waitFor();
-  await captureScreen(page, "report-unranked-top-speed");
+  await getVisibleText(page, "This ride isn't in any ranking").waitFor();
+  await captureScreen(page, "report-unranked");
 });
 
 test("a rejected ride", async ({ page }) => {

@@ -52,3 +52,12 @@ test.each([
 test("a three-digit speed has no decimal", () => {
   expect(createQuantityFormatters("km", "en").formatSpeed(117.7).value).toBe("118");
 });
+
+test.each([
+  ["km", 604, "600 m"],
+  ["km", 998, "1.0 km"],
+  ["mi", 92, "300 ft"],
+  ["mi", 885, "0.55 mi"],
+] as const)("formats a short distance in %s of %d m as %s", (units, distanceM, expectedLabel) => {
+  expect(createQuantityFormatters(units, "en").formatShortDistanceLabel(distanceM)).toBe(expectedLabel);
+});

@@ -82,6 +82,15 @@ export function createQuantityFormatters(units: Units, language: string) {
     return { value: formatNumber(elevationM / METRES_PER_FOOT), unit: "ft" };
   }
 
+  /** "600 m", "9.4 km", "300 ft", "0.55 mi" or "5.8 mi". */
+  function formatShortDistanceLabel(distanceM: number): string {
+    const distance = Number(convertDistance(distanceM, units).toFixed(2));
+    if (distance >= 1) return joinQuantity(formatDistance(distanceM));
+    if (units === "km") return `${Math.round(distanceM / 10) * 10} m`;
+    if (distance >= 0.1) return joinQuantity(formatDistance(distanceM, 2));
+    return `${Math.round(distanceM / METRES_PER_FOOT / 10) * 10} ft`;
+  }
+
   function formatTemperature(tempC: number): Quantity {
     if (units === "km") return { value: formatNumber(tempC), unit: "°C" };
     return { value: formatNumber(tempC * 1.8 + 32), unit: "°F" };
@@ -93,6 +102,7 @@ export function createQuantityFormatters(units: Units, language: string) {
     formatSpeed,
     formatElevation,
     formatTemperature,
+    formatShortDistanceLabel,
     formatDistanceLabel: (distanceM: number, decimalCount?: number) =>
       joinQuantity(formatDistance(distanceM, decimalCount)),
     formatSpeedLabel: (speedKmh: number, decimalCount?: number) =>

@@ -11,6 +11,8 @@ const DOTTED_FRACTION = 0.09;
 interface TrimmedRouteLineProps extends Size {
   route: Coordinate[];
   color: string;
+  /** Replaces color along the solid part. */
+  getColorAt?: (coordinate: Coordinate) => string;
   strokeWidth: number;
 }
 
@@ -18,6 +20,7 @@ interface TrimmedRouteLineProps extends Size {
 export const TrimmedRouteLine = memo(function TrimmedRouteLine({
   route,
   color,
+  getColorAt,
   strokeWidth,
   ...size
 }: TrimmedRouteLineProps) {
@@ -26,10 +29,19 @@ export const TrimmedRouteLine = memo(function TrimmedRouteLine({
 
   const camera = fitCamera(region, size);
   const stepM = Math.max(1, computePathLengthM(route) / MIN_VERTEX_COUNT);
-  const pixels = densifyPath(route, stepM).map((coordinate) => projectToPixel(coordinate, camera, size));
+  const coordinates = densifyPath(route, stepM);
+  const pixels = coordinates.map((coordinate) => projectToPixel(coordinate, camera, size));
   const dottedCount = Math.ceil(pixels.length * DOTTED_FRACTION);
   const createPath = (startIndex: number, endIndex?: number) =>
     line()(pixels.slice(startIndex, endIndex)) ?? "";
+  const lastSolidIndex = pixels.length - dottedCount - 1;
+  const colorRuns = coordinates
+    .slice(dottedCount, lastSolidIndex)
+    .map((coordinate, index) => ({
+      startIndex: dottedCount + index,
+      stroke: getColorAt?.(coordinate) ?? color,
+    }))
+    .filter(({ stroke }, index, vertices) => stroke !== vertices[index - 1]?.stroke);
 
   return (
     <G fill="none" stroke={color} strokeWidth={strokeWidth} strokeLinecap="round" strokeLinejoin="round">
@@ -37,7 +49,13 @@ export const TrimmedRouteLine = memo(function TrimmedRouteLine({
         d={createPath(0, dottedCount + 1) + createPath(-dottedCount - 1)}
         strokeDasharray={[strokeWidth / 4, strokeWidth * 2]}
       />
-      <Path d={createPath(dottedCount, -dottedCount)} />
+      {colorRuns.map(({ startIndex, stroke }, index) => (
+        <Path
+          key={startIndex}
+          stroke={stroke}
+          d={createPath(startIndex, (colorRuns[index + 1]?.startIndex ?? lastSolidIndex) + 1)}
+        />
+      ))}
     </G>
   );
 });

@@ -1,5 +1,5 @@
 import { parseExcludedRanges } from "@kickwatt/core/ride/rideTransfer";
-import type { ManualPause } from "@kickwatt/core/ride/types";
+import type { ExcludedRange, ManualPause } from "@kickwatt/core/ride/types";
 import { rideMetricsSchema, type Ride, type RideMetrics } from "@kickwatt/core/schemas/ride";
 import { hashKey } from "@tanstack/react-query";
 
@@ -40,7 +40,7 @@ export type UploadStatus = (typeof UPLOAD_STATUSES)[number];
 /** The fields of a finished ride that its owner can edit. */
 export interface EditableRideFields {
   scooterId: string;
-  excludedRanges: readonly { startedAtMs: number; endedAtMs: number; reason: "transit" | "manual" }[];
+  excludedRanges: readonly ExcludedRange[];
   /** Null until the rider names the ride. */
   title: string | null;
   isHiddenFromOthers: boolean;

@@ -1,4 +1,4 @@
-import { ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
+import { excludedRangeSchema, ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
 import { z } from "zod";
 import { createJsonColumnSchema, type LocalDatabase } from "../../storage/LocalDatabase";
 
@@ -8,7 +8,7 @@ export const manualPausesColumnSchema = createJsonColumnSchema(
 
 export const excludedRangesColumnSchema = createJsonColumnSchema(
   z.array(
-    z.object({ startedAtMs: z.number(), endedAtMs: z.number(), reason: z.enum(["transit", "manual"]) }),
+    z.object({ startedAtMs: z.number(), endedAtMs: z.number(), reason: excludedRangeSchema.shape.reason }),
   ),
 );
 

@@ -1,8 +1,12 @@
+import type { RideSummary } from "../../../services/localRides/localRide";
+
 export const rideKeys = {
   list: ["rides"],
   details: ["ride"],
   detail: (rideId: string) => ["ride", rideId] as const,
-  track: (rideId: string) => ["rideTrack", rideId] as const,
+  analysis: (rideId: string) => ["rideAnalysis", rideId] as const,
+  track: ({ id, excludedRanges, metrics }: RideSummary) =>
+    ["rideTrack", id, excludedRanges, metrics] as const,
 } as const;
 
 export const localRideKeys = {

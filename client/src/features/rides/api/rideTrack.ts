@@ -1,10 +1,12 @@
-import type { RideResult } from "@kickwatt/core/ride/types";
+import { measureRide } from "@kickwatt/core/ride/measureRide";
 import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
-import { verifyRide, type RideRecording } from "@kickwatt/core/ride/verifyRide";
-import { ridePointsSchema, type RidePoints } from "@kickwatt/core/schemas/ride";
-import { useQuery } from "@tanstack/react-query";
+import type { RecordingAnalysis, RideResult } from "@kickwatt/core/ride/types";
+import { analyzeRecording, type RideRecording } from "@kickwatt/core/ride/verifyRide";
+import { ridePointsSchema, type RideMetrics, type RidePoints } from "@kickwatt/core/schemas/ride";
+import { keepPreviousData, queryOptions, useQuery } from "@tanstack/react-query";
 import { MEMORY_ONLY } from "../../../api/queryClient";
 import type { RideSummary } from "../../../services/localRides/localRide";
+import type { LocalRideRepository } from "../../../services/localRides/LocalRideRepository";
 import { useRider, type RiderServices } from "../../../services/useRider";
 import { useServices } from "../../../services/useServices";
 import type { ResponseCache } from "../../../storage/ResponseCache";
@@ -13,6 +15,11 @@ import { rideKeys } from "./rideKeys";
 /** An own ride's raw points with everything that the engine derives from them. */
 export interface RideTrack extends RideResult {
   recording: RideRecording;
+  analysis: RecordingAnalysis;
+  /** The ride's stored metrics, which an earlier version of the engine can have measured. */
+  metrics: RideMetrics;
+  /** The distance at which sections and splits end. */
+  measuredDistanceM: number;
 }
 
 function getCacheKey(rideId: string): string {
@@ -33,12 +40,14 @@ export function deleteDownloadedPoints(responseCache: ResponseCache, rideId: str
 }
 
 /** Reads the points from this phone, or from the server for a ride that another phone recorded. */
-export function useRideTrack({ id, startedAtMs, endedAtMs, isUploadingFromOtherDevice }: RideSummary) {
-  const { localRides } = useServices();
-  const rider = useRider();
-  return useQuery({
-    queryKey: rideKeys.track(id),
-    queryFn: async (): Promise<RideTrack> => {
+function createAnalysisOptions(
+  localRides: LocalRideRepository,
+  rider: RiderServices,
+  { id, startedAtMs, endedAtMs }: RideSummary,
+) {
+  return queryOptions({
+    queryKey: rideKeys.analysis(id),
+    queryFn: async () => {
       const timeRange = {
         startedAt: new Date(startedAtMs).toISOString(),
         endedAt: new Date(endedAtMs).toISOString(),
@@ -46,9 +55,30 @@ export function useRideTrack({ id, startedAtMs, endedAtMs, isUploadingFromOtherD
       const recording =
         (await localRides.findRecording(rider.profileId, id)) ??
         parseRideRecording(timeRange, await downloadPoints(rider, id));
-      return { recording, ...verifyRide(recording) };
+      return { recording, analysis: analyzeRecording(recording) };
     },
-    enabled: !isUploadingFromOtherDevice,
+    staleTime: "static",
+    ...MEMORY_ONLY,
+  });
+}
+
+/** Measures a ride with its current excluded ranges. */
+export function useRideTrack(ride: RideSummary) {
+  const { localRides } = useServices();
+  const rider = useRider();
+  const { excludedRanges, metrics } = ride;
+  return useQuery({
+    queryKey: rideKeys.track(ride),
+    queryFn: async (): Promise<RideTrack> => {
+      const { recording, analysis } = await rider.queryClient.fetchQuery(
+        createAnalysisOptions(localRides, rider, ride),
+      );
+      const result = measureRide(analysis, excludedRanges);
+      const measuredDistanceM = result.metrics.distanceM;
+      return { ...result, recording: { ...recording, excludedRanges }, analysis, metrics, measuredDistanceM };
+    },
+    enabled: !ride.isUploadingFromOtherDevice,
+    placeholderData: keepPreviousData,
     // A failed download stays stale, so that a reconnect repeats it.
     staleTime: (query) => (query.state.data ? "static" : 0),
     ...MEMORY_ONLY,

@@ -6,29 +6,23 @@ import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
 import { SectionHeader } from "../../../components/SectionHeader";
 import { Skeleton } from "../../../components/Skeleton";
-import { useHasEverRidden } from "../hooks/useHasEverRidden";
-import { useHistoryDays } from "../hooks/useHistoryDays";
+import { useEmptyHistory } from "../hooks/useEmptyHistory";
 import { useOwnRides } from "../hooks/useOwnRides";
 import { RideRow } from "./RideRow";
 
 function NoRideCard() {
   const { t } = useTranslation("rides");
-  const historyDays = useHistoryDays();
-  const hasEverRidden = useHasEverRidden();
+  const { title } = useEmptyHistory();
   return (
     <Card>
-      <ListRow
-        leading={<HexagonIcon icon={Route} size={48} />}
-        title={hasEverRidden ? t("empty.noRecentRides", { days: historyDays }) : t("empty.title")}
-        subtitle={t("empty.message")}
-      />
+      <ListRow leading={<HexagonIcon icon={Route} size={48} />} title={title} subtitle={t("empty.message")} />
     </Card>
   );
 }
 
 export function LastRideSection() {
   const { t } = useTranslation("rides");
-  const { rides, query } = useOwnRides();
+  const { rides, serverRidesById, query } = useOwnRides();
   const [lastRide] = rides;
   // "No rides yet" would be untrue for a rider whose rides could not be loaded.
   if (!lastRide && query.isLoadingError) return null;
@@ -39,7 +33,9 @@ export function LastRideSection() {
         title={t("lastRide")}
         action={{ label: t("allRides"), onPress: () => router.push("/rides") }}
       />
-      {lastRide && <RideRow ride={lastRide} />}
+      {lastRide && (
+        <RideRow ride={lastRide} serverRide={serverRidesById.get(lastRide.id) ?? null} isCompact />
+      )}
       {!lastRide && query.isPending && <Skeleton heights={[100]} />}
       {!lastRide && !query.isPending && <NoRideCard />}
     </>

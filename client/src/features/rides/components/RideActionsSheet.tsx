@@ -1,5 +1,8 @@
+import EyeOff from "lucide-react-native/icons/eye-off";
 import FileDown from "lucide-react-native/icons/file-down";
 import MapPinned from "lucide-react-native/icons/map-pinned";
+import Pencil from "lucide-react-native/icons/pencil";
+import Scissors from "lucide-react-native/icons/scissors";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,12 +12,18 @@ import { Confirmation } from "../../../components/ConfirmSheet";
 import { ListRow } from "../../../components/ListRow";
 import { Sheet } from "../../../components/Sheet";
 import { showErrorToast } from "../../../components/showToast";
+import { SwitchRow } from "../../../components/SwitchRow";
 import { ProChip } from "../../../services/pro/ProChip";
 import { useIsPro } from "../../../services/pro/useIsPro";
 import { openPaywall } from "../../../services/pro/openPaywall";
 import { useExportGpx } from "../share/hooks/useExportGpx";
 import { useOpenInMapApp } from "../share/hooks/useOpenInMapApp";
 import { useRideTrack } from "../api/rideTrack";
+import { hasRoute } from "../core/routeShapes";
+import { TitleForm } from "../edit/components/TitleForm";
+import { useEditRide } from "../edit/hooks/useEditRide";
+import { useTitleForm } from "../edit/hooks/useTitleForm";
+import { openEditRide } from "../edit/openEditRide";
 import { useDeleteRide } from "../hooks/useDeleteRide";
 import type { OwnRide } from "../hooks/useRideLookup";
 import { useRideScooterNames } from "../hooks/useRideScooterNames";
@@ -53,7 +62,9 @@ function RouteActions({ onClose, ...ownRide }: RideActionsProps) {
 
   return (
     <>
-      <ListRow icon={MapPinned} title={t("mapApp.open")} accessory={spinner} onPress={handleMapApp} />
+      {ownRide.ride.metrics.distanceM > 0 && (
+        <ListRow icon={MapPinned} title={t("mapApp.open")} accessory={spinner} onPress={handleMapApp} />
+      )}
       <ListRow
         icon={FileDown}
         title={t("gpx.export")}
@@ -64,33 +75,68 @@ function RouteActions({ onClose, ...ownRide }: RideActionsProps) {
   );
 }
 
+function EditActions({ ride, onClose, onRename }: RideActionsProps & { onRename: () => void }) {
+  const { t } = useTranslation("rides");
+  const editRide = useEditRide(ride.id);
+
+  function handleEdit() {
+    onClose();
+    openEditRide(ride.id);
+  }
+
+  return (
+    <>
+      <ListRow icon={Scissors} title={t("edit.title")} onPress={handleEdit} />
+      <ListRow icon={Pencil} title={t("titleForm.open")} accessory={null} onPress={onRename} />
+      <SwitchRow
+        icon={EyeOff}
+        title={t("hiding.title")}
+        subtitle={t("hiding.explanation")}
+        value={ride.isHiddenFromOthers}
+        onChange={(isHiddenFromOthers) => editRide.mutate({ changes: { isHiddenFromOthers } })}
+      />
+    </>
+  );
+}
+
+const STEP_TITLES = {
+  actions: "actions.title",
+  title: "titleForm.title",
+  deletion: "deletion.title",
+} as const;
+
 export function RideActionsSheet(props: RideActionsProps) {
   const { ride, onClose } = props;
   const { t } = useTranslation("rides");
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [step, setStep] = useState<keyof typeof STEP_TITLES>("actions");
+  const editRide = useEditRide(ride.id);
   const deleteRide = useDeleteRide();
+  const titleForm = useTitleForm(ride, (title) => editRide.mutate({ changes: { title } }), onClose);
 
   return (
-    <Sheet title={t(isConfirmingDeletion ? "deletion.title" : "actions.title")} onClose={onClose}>
-      {isConfirmingDeletion ? (
-        <Confirmation
-          message={t(ride.status === "verified" ? "deletion.verifiedMessage" : "deletion.message")}
-          confirmLabel={t("deletion.action")}
-          onConfirm={() => deleteRide.mutate(ride.id)}
-          onCancel={onClose}
-          mutation={deleteRide}
-        />
-      ) : (
+    <Sheet title={t(STEP_TITLES[step])} onClose={step === "title" ? titleForm.submitTitle : onClose}>
+      {step === "actions" && (
         <View className="gap-1">
-          {ride.metrics.distanceM > 0 && <RouteActions {...props} />}
+          {!ride.isUploadingFromOtherDevice && <EditActions {...props} onRename={() => setStep("title")} />}
+          {hasRoute(ride) && <RouteActions {...props} />}
           <ListRow
             icon={Trash2}
             title={t("deletion.action")}
             isDestructive
             accessory={null}
-            onPress={() => setIsConfirmingDeletion(true)}
+            onPress={() => setStep("deletion")}
           />
         </View>
+      )}
+      {step === "title" && <TitleForm form={titleForm} />}
+      {step === "deletion" && (
+        <Confirmation
+          message={t(ride.status === "rejected" ? "deletion.message" : "deletion.verifiedMessage")}
+          confirmLabel={t("deletion.action")}
+          onConfirm={() => deleteRide.mutate(ride.id)}
+          onCancel={onClose}
+          mutation={deleteRide}
+        />
       )}
     </Sheet>
   );

@@ -1,49 +1,46 @@
-import Gauge from "lucide-react-native/icons/gauge";
-import { useTranslation } from "react-i18next";
-import { Notice } from "../../../components/Notice";
-import { useFormatters } from "../../../services/useFormatters";
 import { useRideTrack } from "../api/rideTrack";
+import { EditRefusalNotice } from "../edit/components/EditRefusalNotice";
 import type { OwnRide } from "../hooks/useRideLookup";
+import { ClimbCaption } from "./ClimbCaption";
 import { ElevationCard } from "./ElevationCard";
+import { ExcludedPartsNotice, GapNotices } from "./MeasurementNotices";
 import { RideDetailsCard } from "./RideDetailsCard";
 import { RideRewardsCard } from "./RideRewardsCard";
 import { RideStatsCard } from "./RideStatsCard";
 import { RouteCard } from "./RouteCard";
 import { SplitsCard } from "./SplitsCard";
+import { StopsCaption } from "./StopsCaption";
+import { UnrankedNotices } from "./UnrankedNotices";
 import { UploadStatusNotice } from "./UploadStatusNotice";
 import { WeatherAttribution } from "./WeatherAttribution";
 import { WeatherStat } from "./WeatherStat";
 
-export function RideOverview({ ride, serverRide }: OwnRide) {
-  const { t } = useTranslation("rides");
-  const { formatSpeedLabel } = useFormatters();
-  const track = useRideTrack(ride).data;
-  const verifiedRide = serverRide?.status === "verified" ? serverRide : null;
+export function RideOverview(ownRide: OwnRide) {
+  const { ride, serverRide } = ownRide;
+  const { data: track, isError } = useRideTrack(ride);
+  const hasCountedRoute = track !== undefined && track.measuredDistanceM > 0;
 
   return (
     <>
-      <UploadStatusNotice ride={ride} />
+      <EditRefusalNotice rideId={ride.id} />
+      <UploadStatusNotice {...ownRide} />
       <RouteCard ride={ride} />
-      <RideStatsCard
-        metrics={ride.metrics}
-        hasAltitude={track?.recording.points.some((point) => point.alt !== null)}
-      >
+      <RideStatsCard metrics={ride.metrics} status={ride.status}>
         <WeatherStat
           ride={serverRide ?? { weather: null, endedAt: new Date(ride.endedAtMs).toISOString() }}
         />
+        {hasCountedRoute && <StopsCaption track={track} />}
+        {isError && <ClimbCaption elevGainM={ride.metrics.elevGainM} />}
       </RideStatsCard>
-      {verifiedRide && !verifiedRide.isTopSpeedRanked && (
-        <Notice
-          icon={Gauge}
-          tone="warning"
-          title={t("topSpeedUnranked.title")}
-          message={t("topSpeedUnranked.message", { topSpeed: formatSpeedLabel(verifiedRide.topSpeedKmh) })}
-        />
+      {track && <ExcludedPartsNotice {...ownRide} parts={track.excludedParts} />}
+      {track && <GapNotices gaps={track.gaps} />}
+      <UnrankedNotices {...ownRide} />
+      {serverRide?.status === "verified" && (
+        <RideRewardsCard ride={{ ...serverRide, isHiddenFromOthers: ride.isHiddenFromOthers }} />
       )}
-      {verifiedRide && <RideRewardsCard ride={verifiedRide} />}
-      {track && track.metrics.distanceM > 0 && <ElevationCard track={track} />}
-      {track && <SplitsCard splits={track.splits} />}
-      <RideDetailsCard ride={ride} serverRide={serverRide} />
+      {hasCountedRoute && <ElevationCard track={track} />}
+      {track && <SplitsCard track={track} />}
+      <RideDetailsCard {...ownRide} />
       {serverRide?.weather && <WeatherAttribution />}
     </>
   );

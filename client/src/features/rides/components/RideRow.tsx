@@ -1,42 +1,92 @@
 import { router } from "expo-router";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Hexagon from "lucide-react-native/icons/hexagon";
+import Zap from "lucide-react-native/icons/zap";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { PressableCard } from "../../../components/Card";
+import { Chip } from "../../../components/Chip";
 import { Figure } from "../../../components/Figure";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
-import { formatDuration, joinQuantity } from "../../../format/quantities";
-import type { RideSummary } from "../../../services/localRides/localRide";
+import { formatDurationLabel, joinQuantity } from "../../../format/quantities";
 import { useFormatters } from "../../../services/useFormatters";
+import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
+import { useTheme } from "../../../theme/useTheme";
+import { deriveRideVolts } from "../../volts/core/voltState";
+import { useStoredVolts } from "../../volts/hooks/useStoredVolts";
+import type { OwnRide } from "../hooks/useRideLookup";
+import { useRideScooterNames } from "../hooks/useRideScooterNames";
+import { IconCaption } from "./IconCaption";
 import { UploadStatusChip } from "./UploadStatusChip";
 
-export function RideRow({ ride }: { ride: RideSummary }) {
+interface RideRowProps extends OwnRide {
+  /** Leaves out the title, the scooter and the hexagons. */
+  isCompact?: boolean;
+}
+
+export function RideRow({ ride, serverRide, isCompact = false }: RideRowProps) {
   const { t } = useTranslation("rides");
-  const { formatDistance, formatSpeedLabel, formatDayAndTime } = useFormatters();
-  const { distanceM, movingSeconds, avgSpeedKmh } = ride.metrics;
+  const { colors } = useTheme();
+  const { formatDistance, formatDayAndTime, formatNumber } = useFormatters();
+  const title = useRideTitleFormatter()(ride.title, ride.startedAtMs);
+  const scooterName = useRideScooterNames({ ride, serverRide }).displayName;
+  const storedVolts = useStoredVolts(ride.id);
+  const voltCount = serverRide ? deriveRideVolts(serverRide, storedVolts).voltCount : 0;
+  const newCellCount = serverRide?.newCellCount ?? 0;
+  const distance = ride.isUploadingFromOtherDevice ? { value: "–" } : formatDistance(ride.metrics.distanceM);
   const startLabel = formatDayAndTime(ride.startedAtMs);
-  const distance = ride.isUploadingFromOtherDevice ? { value: "–" } : formatDistance(distanceM);
+  const durationLabel = ride.isUploadingFromOtherDevice
+    ? t("uploadingElsewhere.title")
+    : formatDurationLabel(ride.metrics.movingSeconds);
+  const spokenLabels = [
+    joinQuantity(distance),
+    title,
+    startLabel,
+    durationLabel,
+    scooterName,
+    newCellCount > 0 && t("list.newHexagons", { count: newCellCount }),
+    voltCount > 0 && t("list.voltCount", { count: voltCount }),
+    ride.isHiddenFromOthers && t("hiding.state"),
+    t(`status.${ride.status}`),
+  ];
 
   return (
     <PressableCard
-      accessibilityLabel={`${joinQuantity(distance)}, ${startLabel}, ${t(`status.${ride.status}`)}`}
+      accessibilityLabel={spokenLabels.filter(Boolean).join(", ")}
       onPress={() => router.push(`/rides/${ride.id}`)}
-      className="flex-row items-center gap-3"
+      className="flex-row items-center gap-3 py-3 pl-3"
     >
-      <View className="-my-1 -ml-1 w-24">
-        <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={108} height={84} />
+      <View className={isCompact ? "w-24" : "w-[88px]"}>
+        <RouteThumbnail trimmedPolyline={ride.trimmedPolyline} width={108} height={isCompact ? 80 : 108} />
       </View>
       <View className="flex-1">
-        <View className="mb-0.5 flex-row flex-wrap items-start justify-between gap-x-2">
+        {!isCompact && (
+          <View className="flex-row items-center gap-1.5">
+            <AppText variant="strong" numberOfLines={2} className="shrink">
+              {title}
+            </AppText>
+            {ride.isHiddenFromOthers && <EyeOff size={15} color={colors.onSurfaceVariant} />}
+          </View>
+        )}
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Figure {...distance} />
-          <UploadStatusChip status={ride.status} hasIcon={false} />
+          {ride.status !== "verified" && <UploadStatusChip status={ride.status} hasIcon={false} />}
+          {ride.status === "verified" && voltCount > 0 && (
+            <Chip tone="volt" icon={Zap} label={formatNumber(voltCount)} />
+          )}
         </View>
-        <AppText variant="caption">{startLabel}</AppText>
-        <AppText variant="caption">
-          {ride.isUploadingFromOtherDevice
-            ? t("uploadingElsewhere.title")
-            : `${formatDuration(movingSeconds)} · ${formatSpeedLabel(avgSpeedKmh)}`}
-        </AppText>
+        <AppText variant="caption">{`${startLabel} · ${durationLabel}`}</AppText>
+        {!isCompact && (
+          <View className="flex-row flex-wrap items-center gap-x-2.5">
+            {scooterName !== null && (
+              <AppText variant="caption" className="shrink">
+                {scooterName}
+              </AppText>
+            )}
+            {newCellCount > 0 && <IconCaption icon={Hexagon} text={`+${formatNumber(newCellCount)}`} />}
+          </View>
+        )}
       </View>
     </PressableCard>
   );

@@ -1,45 +1,45 @@
 import type { RideMetrics } from "@kickwatt/core/schemas/ride";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Card } from "../../../components/Card";
+import { Figure } from "../../../components/Figure";
 import { Stat } from "../../../components/Stat";
-import { formatDuration } from "../../../format/quantities";
+import { formatDuration, joinQuantity } from "../../../format/quantities";
+import type { UploadStatus } from "../../../services/localRides/localRide";
 import { useFormatters } from "../../../services/useFormatters";
-
-/** On a narrower screen, or with larger text, the card has two columns. */
-const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
+import { UploadStatusChip } from "./UploadStatusChip";
 
 interface RideStatsCardProps {
   metrics: RideMetrics;
-  /** Without altitude the climb is unknown, not 0. */
-  hasAltitude?: boolean;
+  /** Only the owner sees it. */
+  status?: UploadStatus;
 }
 
-/** children fill the sixth cell. */
-export function RideStatsCard({
-  metrics,
-  hasAltitude = true,
-  children,
-}: PropsWithChildren<RideStatsCardProps>) {
+/** children are the captions of the last line. */
+export function RideStatsCard({ metrics, status, children }: PropsWithChildren<RideStatsCardProps>) {
   const { t } = useTranslation(["common", "rides"]);
-  const { formatDistance, formatSpeed, formatElevation } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const cellClasses = width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS ? "w-1/3" : "w-1/2";
-  const climb = hasAltitude ? formatElevation(metrics.elevGainM) : { value: "–" };
+  const { formatDistance, formatSpeed } = useFormatters();
+  const distance = formatDistance(metrics.distanceM);
 
   return (
-    <Card className="flex-row flex-wrap gap-y-2 pr-2">
-      <Stat className={cellClasses} label={t("metrics.distance")} {...formatDistance(metrics.distanceM)} />
-      <Stat
-        className={cellClasses}
-        label={t("metrics.movingTime")}
-        value={formatDuration(metrics.movingSeconds)}
-      />
-      <Stat className={cellClasses} label={t("metrics.climb")} {...climb} />
-      <Stat className={cellClasses} label={t("rides:averageSpeed")} {...formatSpeed(metrics.avgSpeedKmh)} />
-      <Stat className={cellClasses} label={t("metrics.topSpeed")} {...formatSpeed(metrics.topSpeedKmh)} />
-      <View className={cellClasses}>{children}</View>
+    <Card className="gap-2.5">
+      <View className="-my-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View accessible aria-label={`${t("metrics.distance")}: ${joinQuantity(distance)}`}>
+          <Figure size="hero" {...distance} />
+        </View>
+        {status && <UploadStatusChip status={status} />}
+      </View>
+      <View className="-mr-2 flex-row">
+        <Stat
+          className="flex-1"
+          label={t("metrics.movingTime")}
+          value={formatDuration(metrics.movingSeconds)}
+        />
+        <Stat className="flex-1" label={t("rides:averageSpeed")} {...formatSpeed(metrics.avgSpeedKmh)} />
+        <Stat className="flex-1" label={t("metrics.topSpeed")} {...formatSpeed(metrics.topSpeedKmh)} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-1">{children}</View>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from "../../../components/AppText";
 import { useContentPadding } from "../../../components/useContentPadding";
 import { useTheme } from "../../../theme/useTheme";
 import type { RideTrack } from "../api/rideTrack";
-import { MARKER_FILLS } from "./RouteMap";
+import { MARKER_FILLS } from "../hooks/useEndMarkers";
 import { SpeedLegend } from "./SpeedLegend";
 
 function MarkerLegend({ markerId }: { markerId: keyof typeof MARKER_FILLS }) {
@@ -27,6 +27,7 @@ function MarkerLegend({ markerId }: { markerId: keyof typeof MARKER_FILLS }) {
 export function RouteLegendBar({ track }: { track: RideTrack }) {
   const { t } = useTranslation("rides");
   const padding = useContentPadding();
+  const hasDashedLines = track.excludedParts.length > 0 || track.gaps.length > 0;
   return (
     <View className="gap-2 border-t border-outline bg-surface" style={padding}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -36,7 +37,8 @@ export function RouteLegendBar({ track }: { track: RideTrack }) {
         </View>
         <SpeedLegend topSpeedKmh={track.metrics.topSpeedKmh} />
       </View>
-      {track.sections.length > 1 && <AppText variant="caption">{t("map.breaks")}</AppText>}
+      {hasDashedLines && <AppText variant="caption">{t("map.dashed")}</AppText>}
+      {!hasDashedLines && track.sections.length > 1 && <AppText variant="caption">{t("map.breaks")}</AppText>}
     </View>
   );
 }

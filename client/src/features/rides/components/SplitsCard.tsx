@@ -3,8 +3,9 @@ import { METRES_PER_UNIT } from "@kickwatt/core/units/conversions";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
-import { formatDuration, joinQuantity } from "../../../format/quantities";
+import { formatDuration, SPEED_UNITS } from "../../../format/quantities";
 import { useFormatters } from "../../../services/useFormatters";
+import type { RideTrack } from "../api/rideTrack";
 import { BarTable, type BarTableRow } from "./charts/BarTable";
 import { ReportCard } from "./ReportCard";
 
@@ -13,15 +14,18 @@ const MAX_ROW_COUNT = 15;
 const COLLAPSED_ROW_COUNT = 10;
 /** A partial split shorter than this fraction of a unit is never marked as the fastest. */
 const MIN_RANKED_FRACTION = 0.5;
+/** Keeps the label of a partial split from rounding up to a whole unit. */
+const MAX_PARTIAL_FRACTION = 0.99;
+const MIN_EXPLAINED_DIFFERENCE_M = 100;
 
 function isCompleteSplit({ distanceM, unit }: Split): boolean {
   return distanceM >= METRES_PER_UNIT[unit];
 }
 
-/** Shows those of splits that are in the rider's units. */
-export function SplitsCard({ splits }: { splits: Split[] }) {
-  const { t } = useTranslation("rides");
-  const { units, formatDistance, formatSpeed } = useFormatters();
+/** Shows the splits that are in the rider's units. */
+export function SplitsCard({ track: { splits, metrics, measuredDistanceM } }: { track: RideTrack }) {
+  const { t } = useTranslation(["rides", "common"]);
+  const { units, formatDistanceLabel, formatShortDistanceLabel, formatSpeed } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
   const unitSplits = splits.filter((split) => split.unit === units);
   if (unitSplits.length === 0) return null;
@@ -31,20 +35,24 @@ export function SplitsCard({ splits }: { splits: Split[] }) {
     .sort((a, b) => b.avgSpeedKmh - a.avgSpeedKmh);
   const fastestSplit = rankedSplits.length > 1 ? rankedSplits[0] : undefined;
 
+  function formatPartialDistance({ distanceM }: Split): string {
+    return formatShortDistanceLabel(Math.min(distanceM, METRES_PER_UNIT[units] * MAX_PARTIAL_FRACTION));
+  }
+
   function formatFastestLabel(split: Split): string {
     return isCompleteSplit(split)
       ? t("splits.fastest", { unit: units, number: split.index + 1 })
-      : t("splits.fastestPartial", { distance: joinQuantity(formatDistance(split.distanceM, 2)) });
+      : t("splits.fastestPartial", { distance: formatPartialDistance(split) });
   }
 
   function createRow(split: Split): BarTableRow {
     const number = split.index + 1;
-    const distance = formatDistance(split.distanceM, 2);
+    const distance = formatPartialDistance(split);
     const labels = isCompleteSplit(split)
       ? { label: String(number), accessibilityLabel: t(`splits.name.${units}`, { number }) }
       : {
-          label: distance.value,
-          accessibilityLabel: t("splits.partial", { distance: joinQuantity(distance) }),
+          label: `+${distance}`,
+          accessibilityLabel: t("splits.partial", { distance }),
         };
     return {
       ...labels,
@@ -54,11 +62,24 @@ export function SplitsCard({ splits }: { splits: Split[] }) {
     };
   }
 
+  const totalLabel = formatDistanceLabel(measuredDistanceM);
+  const differsFromRide = Math.abs(measuredDistanceM - metrics.distanceM) >= MIN_EXPLAINED_DIFFERENCE_M;
   const isCollapsible = unitSplits.length > MAX_ROW_COUNT;
   const visibleSplits = isCollapsible && !isExpanded ? unitSplits.slice(0, COLLAPSED_ROW_COUNT) : unitSplits;
   return (
-    <ReportCard title={t("splits.title")} detail={fastestSplit && formatFastestLabel(fastestSplit)}>
-      <BarTable rows={visibleSplits.map(createRow)} />
+    <ReportCard
+      title={t("splits.title")}
+      detail={fastestSplit && formatFastestLabel(fastestSplit)}
+      caption={differsFromRide ? t("splits.earlierVersion", { distance: totalLabel }) : undefined}
+    >
+      <BarTable
+        heads={{
+          label: units,
+          bar: t("splits.speed"),
+          quantities: [SPEED_UNITS[units], t("common:metrics.time")],
+        }}
+        rows={visibleSplits.map(createRow)}
+      />
       {isCollapsible && (
         <Button
           variant="text"

@@ -3,21 +3,22 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Figure } from "../../../components/Figure";
-import { formatDuration } from "../../../format/quantities";
+import { formatDurationLabel } from "../../../format/quantities";
 import { useFormatters } from "../../../services/useFormatters";
 import type { RideWeek } from "../core/rideHistory";
 
-export function WeekHeader({ week: { startMs, totals } }: { week: RideWeek }) {
+export function WeekHeader({ week: { startMs, listedFromMs, totals } }: { week: RideWeek }) {
   const { t, i18n } = useTranslation("rides");
   const { formatDistance } = useFormatters();
 
   function formatTitle(): string {
-    const monday = moment(startMs).locale(i18n.language);
-    if (monday.isSame(moment(), "isoWeek")) return t("list.thisWeek");
-    if (monday.isSame(moment().subtract(1, "week"), "isoWeek")) return t("list.lastWeek");
-    return [monday, monday.clone().endOf("isoWeek")]
-      .map((day) => day.format(t("list.weekDayPattern")))
-      .join(" – ");
+    const firstDay = moment(listedFromMs).locale(i18n.language);
+    if (firstDay.isSame(moment(), "isoWeek")) return t("list.thisWeek");
+    if (firstDay.isSame(moment().subtract(1, "week"), "isoWeek")) return t("list.lastWeek");
+    const dayLabels = [firstDay, firstDay.clone().endOf("isoWeek")].map((day) =>
+      day.format(t("list.weekDayPattern")),
+    );
+    return [...new Set(dayLabels)].join(" – ");
   }
 
   const hasTotals = totals !== null && totals.rideCount > 0;
@@ -27,8 +28,9 @@ export function WeekHeader({ week: { startMs, totals } }: { week: RideWeek }) {
         <AppText role="heading" variant="heading">
           {formatTitle()}
         </AppText>
+        {listedFromMs > startMs && <AppText variant="caption">{t("list.partialWeek")}</AppText>}
         {hasTotals && (
-          <AppText variant="caption">{`${t("list.rideCount", { count: totals.rideCount })} · ${formatDuration(totals.movingSeconds)}`}</AppText>
+          <AppText variant="caption">{`${t("list.rideCount", { count: totals.rideCount })} · ${formatDurationLabel(totals.movingSeconds)}`}</AppText>
         )}
       </View>
       {hasTotals && <Figure color="primary" {...formatDistance(totals.distanceM)} />}

@@ -22,7 +22,7 @@ test("a week runs from Monday to Sunday, also across New Year", () => {
     createSummary(time),
   );
 
-  const weeks = groupRidesByWeek(rides, -Infinity);
+  const weeks = groupRidesByWeek(rides, -Infinity, 0);
 
   expect(weeks.map((week) => week.rides.map((ride) => ride.id))).toEqual([
     ["2027-01-04T00:00"],
@@ -37,7 +37,7 @@ test("a week's totals count pending rides and leave rejected ones out", () => {
     createSummary("2026-06-15T08:00"),
   ];
 
-  expect(groupRidesByWeek(rides, -Infinity)[0]?.totals).toEqual({
+  expect(groupRidesByWeek(rides, -Infinity, 0)[0]?.totals).toEqual({
     rideCount: 2,
     distanceM: 10_000,
     movingSeconds: 1800,
@@ -47,7 +47,21 @@ test("a week's totals count pending rides and leave rejected ones out", () => {
 test("a week that continues on the next page has no totals", () => {
   const ride = createSummary("2026-06-17T08:00");
 
-  expect(groupRidesByWeek([ride], ride.startedAtMs)[0]?.totals).toBeNull();
+  expect(groupRidesByWeek([ride], ride.startedAtMs, 0)[0]?.totals).toBeNull();
+});
+
+test("the week in which the history window begins is listed from that time", () => {
+  const historyStartMs = Date.parse("2026-06-17T12:00");
+
+  const [week] = groupRidesByWeek([createSummary("2026-06-19T08:00")], -Infinity, historyStartMs);
+
+  expect(week).toMatchObject({ listedFromMs: historyStartMs, totals: { rideCount: 1 } });
+});
+
+test("the week of a pending ride before the history window has no totals", () => {
+  const ride = createSummary("2026-06-02T08:00", { status: "pending" });
+
+  expect(groupRidesByWeek([ride], -Infinity, Date.parse("2026-06-17T12:00"))[0]?.totals).toBeNull();
 });
 
 test("only a ride with a server verdict can be missing on the server", () => {

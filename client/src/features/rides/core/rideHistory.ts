@@ -7,8 +7,10 @@ import type { RideSummary } from "../../../services/localRides/localRide";
 export interface RideWeek {
   /** Monday 00:00 in the phone's time zone. */
   startMs: number;
+  /** Later than startMs in the week in which the history window begins. */
+  listedFromMs: number;
   rides: RideSummary[];
-  /** Without rejected rides. Null while some of the week's rides may be on a page that has not loaded. */
+  /** Of the rides from listedFromMs on, without rejected ones. Null when some of them may be missing. */
   totals: { rideCount: number; distanceM: number; movingSeconds: number } | null;
 }
 
@@ -51,15 +53,21 @@ function computeTotals(rides: RideSummary[]): RideWeek["totals"] {
 }
 
 /** Groups rides by the ISO week of their start, keeping their order. */
-export function groupRidesByWeek(rides: RideSummary[], loadedUntilMs: number): RideWeek[] {
+export function groupRidesByWeek(
+  rides: RideSummary[],
+  loadedUntilMs: number,
+  historyStartMs: number,
+): RideWeek[] {
   const ridesByWeekStart = new Map<number, RideSummary[]>();
   for (const ride of rides) {
     const startMs = moment(ride.startedAtMs).startOf("isoWeek").valueOf();
     ridesByWeekStart.set(startMs, [...(ridesByWeekStart.get(startMs) ?? []), ride]);
   }
-  return [...ridesByWeekStart].map(([startMs, weekRides]) => ({
-    startMs,
-    rides: weekRides,
-    totals: startMs > loadedUntilMs ? computeTotals(weekRides) : null,
-  }));
+  return [...ridesByWeekStart].map(([startMs, weekRides]) => {
+    // A pending ride is listed at any age, without the other rides of its week.
+    const isInWindow = weekRides.every((ride) => ride.startedAtMs >= historyStartMs);
+    const listedFromMs = isInWindow ? Math.max(startMs, historyStartMs) : startMs;
+    const totals = isInWindow && listedFromMs > loadedUntilMs ? computeTotals(weekRides) : null;
+    return { startMs, listedFromMs, rides: weekRides, totals };
+  });
 }

@@ -1,3 +1,4 @@
+import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import { simplifyPath } from "@kickwatt/core/geo/paths";
 import type { TrackPoint, TrackSection } from "@kickwatt/core/ride/types";
 import type { RideMetrics } from "@kickwatt/core/schemas/ride";
@@ -21,11 +22,15 @@ export const SPEED_COLOR_STOPS = SPEED_COLORS.map((color, index) => ({
   offset: (index / (SPEED_COLORS.length - 1)) ** (1 / COLOR_SCALE_EXPONENT),
 }));
 
-function getSpeedColor(speedKmh: number, topSpeedKmh: number): string {
-  const fraction = topSpeedKmh > 0 ? Math.min(1, speedKmh / topSpeedKmh) ** COLOR_SCALE_EXPONENT : 0;
-  const position = (Math.round(fraction * COLOR_STEP_COUNT) / COLOR_STEP_COUNT) * (SPEED_COLORS.length - 1);
+const STEP_COLORS = Array.from({ length: COLOR_STEP_COUNT + 1 }, (_, stepIndex) => {
+  const position = (stepIndex / COLOR_STEP_COUNT) * (SPEED_COLORS.length - 1);
   const slowerColor = SPEED_COLORS[Math.floor(position)] ?? SPEED_COLORS[0];
   return mixColors(slowerColor, SPEED_COLORS[Math.ceil(position)] ?? slowerColor, position % 1);
+});
+
+export function getSpeedColor(speedKmh: number, topSpeedKmh: number): string {
+  const fraction = topSpeedKmh > 0 ? Math.min(1, speedKmh / topSpeedKmh) ** COLOR_SCALE_EXPONENT : 0;
+  return STEP_COLORS[Math.round(fraction * COLOR_STEP_COUNT)] ?? SPEED_COLORS[0];
 }
 
 /** Cuts section about every lengthM. A segment starts with the last point of the one before it. */
@@ -42,33 +47,41 @@ function splitIntoSegments(section: TrackSection, lengthM: number): TrackPoint[]
   return segments;
 }
 
+/** Simplifies path as much as a route may be that is cut into segments of segmentLengthM. */
+export function simplifyForMap<Point extends Coordinate>(
+  path: readonly Point[],
+  segmentLengthM: number,
+): Point[] {
+  return simplifyPath(path, Math.max(MIN_TOLERANCE_M, segmentLengthM * TOLERANCE_FRACTION));
+}
+
 /**
- * Returns one line for each section. The route is cut into about segmentCount segments that each have the colour of
- * their mean speed and are simplified separately, so that a straight road keeps its changes of speed.
+ * Cuts section into segments and simplifies each separately, so that a straight road keeps its changes of speed.
+ * Each returned point has the mean speed of its segment.
  */
+export function simplifySection(section: TrackSection, segmentLengthM: number): TrackPoint[] {
+  return splitIntoSegments(section, segmentLengthM).flatMap((segment, segmentIndex) => {
+    const speedKmh = segment.reduce((sum, point) => sum + point.speedKmh, 0) / segment.length;
+    return simplifyForMap(segment, segmentLengthM)
+      .slice(segmentIndex === 0 ? 0 : 1)
+      .map((point) => ({ ...point, speedKmh }));
+  });
+}
+
+export function createSpeedPolyline(id: string, points: TrackPoint[], topSpeedKmh: number): MapPolyline {
+  const colors = points.map((point) => getSpeedColor(point.speedKmh, topSpeedKmh));
+  return { id, coordinates: points, colors, strokeWidth: STROKE_WIDTH };
+}
+
+/** Returns one line for each section. The whole route has about segmentCount segments of one colour each. */
 export function createSpeedPolylines(
   sections: readonly TrackSection[],
   { distanceM, topSpeedKmh }: RideMetrics,
   segmentCount: number,
 ): MapPolyline[] {
-  const segmentLengthM = distanceM / segmentCount;
-  const toleranceM = Math.max(MIN_TOLERANCE_M, segmentLengthM * TOLERANCE_FRACTION);
-
   return sections
     .filter((section) => section.length > 1)
-    .map((section, sectionIndex) => {
-      const vertices = splitIntoSegments(section, segmentLengthM).flatMap((segment, segmentIndex) => {
-        const meanSpeedKmh = segment.reduce((sum, point) => sum + point.speedKmh, 0) / segment.length;
-        const color = getSpeedColor(meanSpeedKmh, topSpeedKmh);
-        return simplifyPath(segment, toleranceM)
-          .slice(segmentIndex === 0 ? 0 : 1)
-          .map(({ lat, lon }) => ({ coordinate: { lat, lon }, color }));
-      });
-      return {
-        id: String(sectionIndex),
-        coordinates: vertices.map((vertex) => vertex.coordinate),
-        colors: vertices.map((vertex) => vertex.color),
-        strokeWidth: STROKE_WIDTH,
-      };
-    });
+    .map((section, index) =>
+      createSpeedPolyline(String(index), simplifySection(section, distanceM / segmentCount), topSpeedKmh),
+    );
 }

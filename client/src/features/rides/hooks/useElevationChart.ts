@@ -10,21 +10,27 @@ const MIN_SPAN_M = 20;
 /** The room below the lowest point, as a fraction of the span. */
 const BASE_FRACTION = 0.25;
 
-/** The altitude range and the ProfileChart props of a ride's elevation. Null for a ride without altitude. */
-export function useElevationChart({ sections, metrics }: RideTrack) {
+/**
+ * The range and the ProfileChart props of a ride's elevation, or null for a ride without altitude. Heights are
+ * relative to the start, because a phone's altitude is ellipsoidal and up to 100 m off the height above sea level.
+ */
+export function useElevationChart({ sections, metrics, measuredDistanceM }: RideTrack) {
   const { t } = useTranslation("rides");
   const { formatElevation } = useFormatters();
   const points = useMemo(() => createElevationProfile(sections), [sections]);
   if (points.length === 0) return null;
 
+  function formatHeight(heightM: number): string {
+    const height = formatElevation(Math.abs(heightM));
+    const sign = heightM < 0 ? "−" : "+";
+    return (height.value === "0" ? "" : sign) + joinQuantity(height);
+  }
+
   const lowestM = Math.min(...points.map((point) => point.value));
   const highestM = Math.max(...points.map((point) => point.value));
   const spanM = Math.max(MIN_SPAN_M, highestM - lowestM);
-  const [lowest, highest] = [formatElevation(lowestM), formatElevation(highestM)];
-  // A dash beside a minus sign is unreadable without spaces.
-  const separator = lowestM < 0 ? " – " : "–";
-  const rangeLabel =
-    lowest.value === highest.value ? joinQuantity(highest) : lowest.value + separator + joinQuantity(highest);
+  const [lowest, highest] = [formatHeight(lowestM), formatHeight(highestM)];
+  const rangeLabel = lowest === highest ? highest : t("elevation.range", { lowest, highest });
 
   return {
     rangeLabel,
@@ -32,8 +38,10 @@ export function useElevationChart({ sections, metrics }: RideTrack) {
       accessibilityLabel: t("elevation.chart", { range: rangeLabel }),
       points,
       distanceM: metrics.distanceM,
+      measuredDistanceM,
       minValue: lowestM - spanM * BASE_FRACTION,
       maxValue: lowestM + spanM,
+      formatValue: formatHeight,
     },
   };
 }

@@ -5,11 +5,15 @@ import type { OwnRide } from "./useRideLookup";
 /** The names of a ride's scooter, where known. A scooter that has left the garage has no nickname. */
 export function useRideScooterNames({ ride, serverRide }: OwnRide): {
   nickname: string | null;
-  modelName: string | null;
+  /** The nickname, or else the model. */
+  displayName: string | null;
 } {
-  const { formatModelName } = useScooterNames();
+  const { formatModelName, getScooterNames } = useScooterNames();
   const scooter = useScooters().data?.find(({ id }) => id === ride.scooterId);
-  const garageModelName = scooter ? `${scooter.model.brand} ${scooter.model.model}` : null;
-  const modelName = serverRide?.scooterModelName ?? garageModelName;
-  return { nickname: scooter?.nickname || null, modelName: modelName && formatModelName(modelName) };
+  if (scooter) return { nickname: scooter.nickname || null, displayName: getScooterNames(scooter).title };
+  const isKnownToServer = serverRide?.scooterId === ride.scooterId;
+  return {
+    nickname: null,
+    displayName: isKnownToServer ? formatModelName(serverRide.scooterModelName) : null,
+  };
 }

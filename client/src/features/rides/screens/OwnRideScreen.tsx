@@ -4,7 +4,6 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
@@ -13,27 +12,27 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { useRider } from "../../../services/useRider";
 import { useFormatters } from "../../../services/useFormatters";
+import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
 import { RideAnalytics } from "../analytics/components/RideAnalytics";
 import { rideKeys } from "../api/rideKeys";
 import { RideActionsSheet } from "../components/RideActionsSheet";
 import { RideOverview } from "../components/RideOverview";
-import { UploadStatusChip } from "../components/UploadStatusChip";
-import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
+import { ChartCursorContext, createChartCursorStore } from "../hooks/useChartCursor";
 import type { OwnRide } from "../hooks/useRideLookup";
+import { useRideScooterNames } from "../hooks/useRideScooterNames";
+import { isShareable } from "../share/core/isShareable";
 
 const TABS = ["overview", "analytics"] as const;
-/** On a narrower screen the status chip would cut the title short, so it moves beside the tabs. */
-const MIN_WIDTH_FOR_HEADER_CHIP = 390;
 
 export function OwnRideScreen({ ride, serverRide }: OwnRide) {
   const { t } = useTranslation(["rides", "share"]);
   const { queryClient } = useRider();
   const { formatDayAndTime } = useFormatters();
   const formatRideTitle = useRideTitleFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const scooterName = useRideScooterNames({ ride, serverRide }).displayName;
   const [tab, setTab] = useState<(typeof TABS)[number]>("overview");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isChipInHeader = width / fontScale >= MIN_WIDTH_FOR_HEADER_CHIP;
+  const [cursorStore] = useState(createChartCursorStore);
 
   function renderTab() {
     if (ride.isUploadingFromOtherDevice) {
@@ -57,10 +56,9 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
     <Screen>
       <ScreenHeader
         title={formatRideTitle(ride.title, ride.startedAtMs)}
-        subtitle={formatDayAndTime(ride.startedAtMs)}
+        subtitle={[formatDayAndTime(ride.startedAtMs), scooterName].filter(Boolean).join(" · ")}
       >
-        {isChipInHeader && <UploadStatusChip status={ride.status} />}
-        {ride.metrics.distanceM > 0 && (
+        {isShareable(ride) && (
           <IconButton
             color="onSurface"
             icon={Share2}
@@ -76,18 +74,13 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
         />
       </ScreenHeader>
       <ScrollContent onRefresh={() => queryClient.invalidateQueries({ queryKey: rideKeys.detail(ride.id) })}>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
-            <SegmentedControl
-              accessibilityLabel={t("tabs.label")}
-              options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-              value={tab}
-              onChange={setTab}
-            />
-          </View>
-          {!isChipInHeader && <UploadStatusChip status={ride.status} />}
-        </View>
-        {renderTab()}
+        <SegmentedControl
+          accessibilityLabel={t("tabs.label")}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        <ChartCursorContext value={cursorStore}>{renderTab()}</ChartCursorContext>
       </ScrollContent>
       {isSheetOpen && (
         <RideActionsSheet ride={ride} serverRide={serverRide} onClose={() => setIsSheetOpen(false)} />

@@ -17,10 +17,10 @@ import { useOwnRides } from "../hooks/useOwnRides";
 export function RidesScreen() {
   const { t } = useTranslation("rides");
   const uploadQueue = useUploadQueue();
-  const { rides, loadedUntilMs, query } = useOwnRides();
+  const { rides, serverRidesById, loadedUntilMs, historyStartMs, query } = useOwnRides();
   const items = useMemo(
-    () => groupRidesByWeek(rides, loadedUntilMs).flatMap((week) => [week, ...week.rides]),
-    [rides, loadedUntilMs],
+    () => groupRidesByWeek(rides, loadedUntilMs, historyStartMs).flatMap((week) => [week, ...week.rides]),
+    [rides, loadedUntilMs, historyStartMs],
   );
   const pendingCount = rides.filter(
     (ride) => ride.status === "pending" && !ride.isUploadingFromOtherDevice,
@@ -34,8 +34,14 @@ export function RidesScreen() {
         items={items}
         keyExtractor={(item) => ("rides" in item ? String(item.startMs) : item.id)}
         getItemType={(item) => ("rides" in item ? "week" : "ride")}
-        renderItem={(item) => ("rides" in item ? <WeekHeader week={item} /> : <RideRow ride={item} />)}
-        skeleton={<Skeleton heights={[44, 100, 100, 100, 100]} />}
+        renderItem={(item) =>
+          "rides" in item ? (
+            <WeekHeader week={item} />
+          ) : (
+            <RideRow ride={item} serverRide={serverRidesById.get(item.id) ?? null} />
+          )
+        }
+        skeleton={<Skeleton heights={[44, 116, 116, 116, 116]} />}
         emptyState={<NoRidesState />}
         header={
           pendingCount > 0 && (

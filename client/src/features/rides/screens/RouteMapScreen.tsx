@@ -12,13 +12,14 @@ import { useFormatters } from "../../../services/useFormatters";
 import { useRideTrack } from "../api/rideTrack";
 import { RouteLegendBar } from "../components/RouteLegendBar";
 import { RouteMap } from "../components/RouteMap";
+import { hasRoute } from "../core/routeShapes";
 import { useRideLookup } from "../hooks/useRideLookup";
 import { RideFallbackScreen } from "./RideFallbackScreen";
 
 function RouteMapContent({ ride }: { ride: RideSummary }) {
   const { t } = useTranslation("rides");
   const { data: track, error, refetch } = useRideTrack(ride);
-  if (ride.metrics.distanceM === 0) {
+  if (!hasRoute(ride, track)) {
     return <EmptyState icon={RouteOff} tone="onSurfaceVariant" title={t("map.noRoute")} />;
   }
   if (!track) {

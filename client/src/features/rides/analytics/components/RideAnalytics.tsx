@@ -6,6 +6,7 @@ import { Skeleton } from "../../../../components/Skeleton";
 import type { RideSummary } from "../../../../services/localRides/localRide";
 import { useIsPro } from "../../../../services/pro/useIsPro";
 import { useRideTrack } from "../../api/rideTrack";
+import { RouteCard } from "../../components/RouteCard";
 import { AccelerationCard } from "./AccelerationCard";
 import { AnalyticsUpsell } from "./AnalyticsUpsell";
 import { SpeedProfileCard } from "./SpeedProfileCard";
@@ -23,7 +24,7 @@ export function RideAnalytics({ ride }: { ride: RideSummary }) {
   if (!track) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton heights={[240, 280]} />;
   }
-  if (track.metrics.distanceM === 0 || track.metrics.topSpeedKmh === 0) {
+  if (track.measuredDistanceM === 0 || track.metrics.topSpeedKmh === 0) {
     return (
       <EmptyState
         icon={ChartSpline}
@@ -35,6 +36,7 @@ export function RideAnalytics({ ride }: { ride: RideSummary }) {
   }
   return (
     <>
+      <RouteCard ride={ride} />
       <SpeedProfileCard track={track} />
       <AccelerationCard track={track} />
       <SpeedZonesCard track={track} />

@@ -10,7 +10,7 @@ import { listAxisTicks } from "../../core/axisTicks";
 
 const MAX_GRID_STEP_COUNT = 5;
 
-export function SpeedProfileCard({ track: { sections, metrics } }: { track: RideTrack }) {
+export function SpeedProfileCard({ track: { sections, metrics, measuredDistanceM } }: { track: RideTrack }) {
   const { t } = useTranslation("analytics");
   const { units, formatNumber, formatSpeedLabel } = useFormatters();
   const points = useMemo(() => createSpeedProfile(sections, metrics.topSpeedKmh), [sections, metrics]);
@@ -28,6 +28,8 @@ export function SpeedProfileCard({ track: { sections, metrics } }: { track: Ride
         height={150}
         points={points}
         distanceM={metrics.distanceM}
+        measuredDistanceM={measuredDistanceM}
+        formatValue={formatSpeedLabel}
         minValue={0}
         maxValue={maxSpeedKmh}
         gridLines={ticks.values.map((speed) => ({

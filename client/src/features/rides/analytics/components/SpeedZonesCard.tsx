@@ -14,6 +14,7 @@ export function SpeedZonesCard({ track: { sections, metrics } }: { track: RideTr
     () => computeSpeedZones(sections, metrics.topSpeedKmh, units),
     [sections, metrics, units],
   );
+  const totalSeconds = zones.reduce((sum, zone) => sum + zone.seconds, 0);
   const rows = zones.map(({ minSpeed, maxSpeed, seconds }) => {
     const label = maxSpeed === null ? `${minSpeed}+` : `${minSpeed}–${maxSpeed}`;
     return {
@@ -21,7 +22,7 @@ export function SpeedZonesCard({ track: { sections, metrics } }: { track: RideTr
       accessibilityLabel: `${label} ${SPEED_UNITS[units]}`,
       value: seconds,
       quantities: [
-        { value: formatNumber((seconds / metrics.movingSeconds) * 100), unit: "%" },
+        { value: formatNumber((seconds / totalSeconds) * 100), unit: "%" },
         { value: formatDuration(seconds) },
       ],
     };

@@ -20,10 +20,10 @@ export interface BarTableRow {
   note?: string;
 }
 
-function estimateFigureWidth(quantity: Quantity | undefined): number {
+function estimateFigureWidth(quantity: Quantity | undefined, isUnitShown: boolean): number {
   if (!quantity) return 0;
   const digitCount = quantity.value.replace(/\D/g, "").length;
-  const unitWidth = quantity.unit ? (quantity.unit.length + 1) * CHARACTER_WIDTHS.unit : 0;
+  const unitWidth = isUnitShown && quantity.unit ? (quantity.unit.length + 1) * CHARACTER_WIDTHS.unit : 0;
   return (
     digitCount * CHARACTER_WIDTHS.digit +
     (quantity.value.length - digitCount) * CHARACTER_WIDTHS.separator +
@@ -31,17 +31,48 @@ function estimateFigureWidth(quantity: Quantity | undefined): number {
   );
 }
 
+interface BarTableProps {
+  rows: BarTableRow[];
+  /** A quantity's head names its unit, which the cells then omit. */
+  heads?: { label: string; bar: string; quantities: string[] };
+}
+
 /** Rows of a label, a bar and right-aligned quantities. */
-export function BarTable({ rows }: { rows: BarTableRow[] }) {
+export function BarTable({ rows, heads }: BarTableProps) {
   const { fontScale } = useWindowDimensions();
   const maxValue = Math.max(...rows.map((row) => row.value));
-  const labelWidth = Math.max(...rows.map((row) => row.label.length)) * CHARACTER_WIDTHS.label * fontScale;
-  const figureWidths = rows[0]?.quantities.map(
-    (_, index) => Math.max(...rows.map((row) => estimateFigureWidth(row.quantities[index]))) * fontScale,
-  );
+  const labelLength = Math.max(heads?.label.length ?? 0, ...rows.map((row) => row.label.length));
+  const labelWidth = labelLength * CHARACTER_WIDTHS.label * fontScale;
+  const figureWidths = rows[0]?.quantities.map((_, index) => {
+    const headWidth = (heads?.quantities[index]?.length ?? 0) * CHARACTER_WIDTHS.label;
+    return (
+      Math.max(headWidth, ...rows.map((row) => estimateFigureWidth(row.quantities[index], !heads))) *
+      fontScale
+    );
+  });
 
   return (
     <View className="gap-0.5">
+      {heads && (
+        <View aria-hidden className="mb-1 flex-row gap-2.5 border-b border-outline pb-1.5">
+          <AppText variant="caption" style={{ minWidth: labelWidth }}>
+            {heads.label}
+          </AppText>
+          <AppText variant="caption" className="flex-1">
+            {heads.bar}
+          </AppText>
+          {heads.quantities.map((head, index) => (
+            <AppText
+              key={head}
+              variant="caption"
+              className="text-right"
+              style={{ minWidth: figureWidths?.[index] }}
+            >
+              {head}
+            </AppText>
+          ))}
+        </View>
+      )}
       {rows.map(({ label, accessibilityLabel = label, value, tone, quantities, note }) => (
         <View
           key={accessibilityLabel}
@@ -61,7 +92,7 @@ export function BarTable({ rows }: { rows: BarTableRow[] }) {
           </View>
           {quantities.map((quantity, index) => (
             <View key={index} className="items-end" style={{ minWidth: figureWidths?.[index] }}>
-              <Figure size="small" {...quantity} />
+              <Figure size="small" value={quantity.value} unit={heads ? undefined : quantity.unit} />
             </View>
           ))}
         </View>

@@ -7,10 +7,12 @@ interface ChartCanvasProps {
   accessibilityLabel: string;
   height: number;
   children: (width: number) => ReactNode;
+  /** Views on top of the Svg. */
+  renderOverlay?: (width: number) => ReactNode;
 }
 
 /** An Svg as wide as its parent. A screen reader treats it as one image. */
-export function ChartCanvas({ accessibilityLabel, height, children }: ChartCanvasProps) {
+export function ChartCanvas({ accessibilityLabel, height, children, renderOverlay }: ChartCanvasProps) {
   const { size, onLayout } = useLayoutSize();
   return (
     <View accessible role="img" aria-label={accessibilityLabel} onLayout={onLayout} style={{ height }}>
@@ -19,6 +21,7 @@ export function ChartCanvas({ accessibilityLabel, height, children }: ChartCanva
           {children(size.width)}
         </Svg>
       )}
+      {size && renderOverlay?.(size.width)}
     </View>
   );
 }

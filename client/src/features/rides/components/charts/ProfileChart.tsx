@@ -3,6 +3,7 @@ import { area, curveMonotoneX, line } from "d3-shape";
 import { G, Line, Path, Rect } from "react-native-svg";
 import { useTheme } from "../../../../theme/useTheme";
 import { ChartCanvas } from "./ChartCanvas";
+import { ChartCursor, type ChartScale } from "./ChartCursor";
 import { ChartLabel } from "./ChartLabel";
 import { DistanceAxis } from "./DistanceAxis";
 
@@ -20,8 +21,12 @@ interface ProfileChartProps {
   accessibilityLabel: string;
   height: number;
   points: ProfilePoint[];
-  /** The ride's distance, at which the horizontal axis ends. */
+  /** The ride's distance, with which the horizontal axis is labelled. */
   distanceM: number;
+  /** The distance of points at which the axis ends. Defaults to distanceM. */
+  measuredDistanceM?: number;
+  /** Enables dragging along the chart, and labels the value at the finger. */
+  formatValue?: (value: number) => string;
   minValue: number;
   maxValue: number;
   gridLines?: { value: number; label: string }[];
@@ -30,22 +35,32 @@ interface ProfileChartProps {
   highlight?: DistanceRange;
 }
 
+function createScale(
+  { height, distanceM, measuredDistanceM = distanceM, minValue, maxValue, gridLines = [] }: ProfileChartProps,
+  width: number,
+): ChartScale {
+  const left = gridLines.length > 0 ? VALUE_AXIS_WIDTH : 0;
+  const bottom = height - DISTANCE_AXIS_HEIGHT;
+  return {
+    left,
+    right: width,
+    bottom,
+    getX: (pointDistanceM) => left + (pointDistanceM / measuredDistanceM) * (width - left),
+    getY: (value) => bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - PLOT_TOP),
+  };
+}
+
 function ProfilePlot({
   width,
   height,
   points,
   distanceM,
-  minValue,
-  maxValue,
   gridLines = [],
   referenceValue,
   highlight,
-}: ProfileChartProps & { width: number }) {
+  scale: { left, bottom, getX, getY },
+}: ProfileChartProps & { width: number; scale: ChartScale }) {
   const { colors } = useTheme();
-  const left = gridLines.length > 0 ? VALUE_AXIS_WIDTH : 0;
-  const bottom = height - DISTANCE_AXIS_HEIGHT;
-  const getX = (pointDistanceM: number) => left + (pointDistanceM / distanceM) * (width - left);
-  const getY = (value: number) => bottom - ((value - minValue) / (maxValue - minValue)) * (bottom - PLOT_TOP);
   const pixels = points.map((point): [number, number] => [getX(point.distanceM), getY(point.value)]);
 
   return (
@@ -97,9 +112,18 @@ function ProfilePlot({
 
 /** An area chart of a value over a ride's distance. */
 export function ProfileChart(props: ProfileChartProps) {
+  const { accessibilityLabel, height, points, formatValue } = props;
   return (
-    <ChartCanvas accessibilityLabel={props.accessibilityLabel} height={props.height}>
-      {(width) => <ProfilePlot {...props} width={width} />}
+    <ChartCanvas
+      accessibilityLabel={accessibilityLabel}
+      height={height}
+      renderOverlay={(width) =>
+        formatValue && (
+          <ChartCursor points={points} scale={createScale(props, width)} formatValue={formatValue} />
+        )
+      }
+    >
+      {(width) => <ProfilePlot {...props} width={width} scale={createScale(props, width)} />}
     </ChartCanvas>
   );
 }

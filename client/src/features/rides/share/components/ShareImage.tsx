@@ -1,84 +1,64 @@
 import { decodePolyline } from "@kickwatt/core/geo/paths";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import Svg, { Defs, G, Line, Path, RadialGradient, Rect, Stop, Text, TSpan } from "react-native-svg";
-import { HexagonGrid } from "../../../../components/map/HexagonGrid";
+import { PixelRatio, Text as WrappingText } from "react-native";
+import Svg, { G, Line, Text } from "react-native-svg";
 import { TrimmedRouteLine } from "../../../../components/map/TrimmedRouteLine";
-import { useProfile } from "../../../../services/useRider";
-import { formatDuration, type Quantity } from "../../../../format/quantities";
-import type { RideSummary } from "../../../../services/localRides/localRide";
+import { formatDuration } from "../../../../format/quantities";
 import { useFormatters } from "../../../../services/useFormatters";
-import { FONT_FAMILIES, PALETTES } from "../../../../theme/tokens";
+import { useProfile } from "../../../../services/useRider";
 import { useRideTitleFormatter } from "../../../../services/useRideTitleFormatter";
+import { FONT_FAMILIES } from "../../../../theme/tokens";
+import { useRideTrack } from "../../api/rideTrack";
+import type { OwnRide } from "../../hooks/useRideLookup";
 import type { ImageLayout } from "../core/imageLayouts";
+import { createSpeedColorLookup } from "../core/speedColorLookup";
+import {
+  CAPTION_STYLE,
+  COLORS,
+  ImageBackground,
+  ImageFigure,
+  KickwattMark,
+  MARK_SIZE,
+  NewHexagonCount,
+} from "./imageParts";
 
-/** The image looks the same whatever the rider's theme. */
-const COLORS = PALETTES.dark;
-const CAPTION_STYLE = { fontFamily: FONT_FAMILIES.regular, fontSize: 34, fill: COLORS.onSurfaceVariant };
-const MARK_SIZE = 100;
+const HEXAGON_COLUMN_WIDTH = 250;
 
-function KickwattMark({ x, y, scale = 1 }: { x: number; y: number; scale?: number }) {
+/** SVG text cannot wrap, so the title is a view on top of the image, laid out in points. */
+function ImageTitle({ title, layout }: { title: string; layout: ImageLayout }) {
+  const { width, height, margin, distanceBaseline, distanceFontSize } = layout;
+  const convertToPoints = (pixels: number) => pixels / PixelRatio.get();
   return (
-    <G
-      transform={`translate(${x} ${y}) scale(${scale})`}
-      fill={COLORS.primary}
-      stroke={COLORS.primary}
-      strokeLinejoin="round"
+    <WrappingText
+      allowFontScaling={false}
+      numberOfLines={2}
+      style={{
+        position: "absolute",
+        left: convertToPoints(margin),
+        width: convertToPoints(width - 2 * margin - HEXAGON_COLUMN_WIDTH),
+        bottom: convertToPoints(height - distanceBaseline + distanceFontSize * 0.7 + 20),
+        color: COLORS.onSurface,
+        fontFamily: FONT_FAMILIES.semibold,
+        fontSize: convertToPoints(38),
+        lineHeight: convertToPoints(46),
+      }}
     >
-      <Path d="M50 4 90 27v46L50 96 10 73V27z" fillOpacity={0.15} strokeWidth={5} />
-      <Path d="M54 27 33 54h15l-2 19 21-27H52z" strokeWidth={3} />
-    </G>
+      {title}
+    </WrappingText>
   );
 }
 
-function ImageFigure({ x, y, fontSize, value, unit }: Quantity & { x: number; y: number; fontSize: number }) {
-  return (
-    <Text x={x} y={y} fontFamily={FONT_FAMILIES.figure} fontSize={fontSize} fill={COLORS.onSurface}>
-      <TSpan>{value}</TSpan>
-      {unit ? (
-        <TSpan
-          dx={fontSize * 0.1}
-          fontFamily={FONT_FAMILIES.semibold}
-          fontSize={fontSize * 0.38}
-          fill={COLORS.primary}
-        >
-          {unit}
-        </TSpan>
-      ) : null}
-    </Text>
-  );
-}
-
-/** A honeycomb that fades out around the route. */
-function ImageBackground({ width, height, routeTop, routeHeight }: ImageLayout) {
-  return (
-    <>
-      <Defs>
-        <RadialGradient
-          id="shareVignette"
-          gradientUnits="userSpaceOnUse"
-          cx={width / 2}
-          cy={routeTop + routeHeight / 2}
-          r={width * 0.72}
-        >
-          <Stop offset={0.2} stopColor={COLORS.background} stopOpacity={0} />
-          <Stop offset={1} stopColor={COLORS.background} />
-        </RadialGradient>
-      </Defs>
-      <Rect width={width} height={height} fill={COLORS.surface} />
-      <HexagonGrid width={width} height={height} color={COLORS.outline} radius={72} />
-      <Rect width={width} height={height} fill="url(#shareVignette)" />
-    </>
-  );
-}
-
-/** A ride's trimmed route and figures. It fills its parent, which has the ratio of layout. */
-export function ShareImage({ ride, layout }: { ride: RideSummary; layout: ImageLayout }) {
+/** A ride's trimmed route and figures. It fills its parent, which has the pixel size of layout. */
+export function ShareImage({ ride, serverRide, layout }: OwnRide & { layout: ImageLayout }) {
   const { t } = useTranslation(["common", "rides"]);
   const { handle } = useProfile();
   const { formatDate, formatDistance, formatSpeed } = useFormatters();
   const formatRideTitle = useRideTitleFormatter();
   const route = useMemo(() => decodePolyline(ride.trimmedPolyline ?? ""), [ride.trimmedPolyline]);
+  const track = useRideTrack(ride).data;
+  const getSpeedColor = useMemo(() => track && createSpeedColorLookup(track), [track]);
+  const newCellCount = serverRide?.newCellCount ?? 0;
   const {
     width,
     height,
@@ -99,59 +79,70 @@ export function ShareImage({ ride, layout }: { ride: RideSummary; layout: ImageL
   const dividerY = statsBaseline - 102;
 
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-      <ImageBackground {...layout} />
-      <KickwattMark x={margin - 10} y={headerTop} />
-      <Text
-        x={margin + MARK_SIZE + 4}
-        y={headerTop + 70}
-        fontFamily={FONT_FAMILIES.bold}
-        fontSize={56}
-        fill={COLORS.onSurface}
-      >
-        Kickwatt
-      </Text>
-      <Text {...CAPTION_STYLE} x={width - margin} y={headerTop + 64} textAnchor="end">{`@${handle}`}</Text>
+    <>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        <ImageBackground {...layout} />
+        <KickwattMark x={margin - 10} y={headerTop} />
+        <Text
+          x={margin + MARK_SIZE + 4}
+          y={headerTop + 46}
+          fontFamily={FONT_FAMILIES.bold}
+          fontSize={50}
+          fill={COLORS.onSurface}
+        >
+          Kickwatt
+        </Text>
+        <Text {...CAPTION_STYLE} x={margin + MARK_SIZE + 4} y={headerTop + 90}>{`@${handle}`}</Text>
+        <Text {...CAPTION_STYLE} x={width - margin} y={headerTop + 46} textAnchor="end">
+          {formatDate(ride.startedAtMs)}
+        </Text>
 
-      <G transform={`translate(0 ${routeTop})`}>
-        {route.length > 0 ? (
-          <TrimmedRouteLine
-            route={route}
-            width={width}
-            height={routeHeight}
-            color={COLORS.primary}
-            strokeWidth={14}
-          />
-        ) : (
-          <KickwattMark x={width / 2 - 2 * MARK_SIZE} y={routeHeight / 2 - 2 * MARK_SIZE} scale={4} />
-        )}
-      </G>
-
-      <Text {...CAPTION_STYLE} x={margin} y={distanceBaseline - distanceFontSize * 0.7 - 32}>
-        {`${formatRideTitle(ride.title, ride.startedAtMs)} · ${formatDate(ride.startedAtMs)}`}
-      </Text>
-      <ImageFigure
-        x={margin}
-        y={distanceBaseline}
-        fontSize={distanceFontSize}
-        {...formatDistance(ride.metrics.distanceM)}
-      />
-      <Line
-        x1={margin}
-        x2={width - margin}
-        y1={dividerY}
-        y2={dividerY}
-        stroke={COLORS.outline}
-        strokeWidth={2}
-      />
-      {stats.map(({ label, ...quantity }, index) => (
-        <G key={label} transform={`translate(${margin + index * columnWidth} ${statsBaseline})`}>
-          <ImageFigure x={0} y={0} fontSize={88} {...quantity} />
-          <Text {...CAPTION_STYLE} y={52}>
-            {label}
-          </Text>
+        <G transform={`translate(0 ${routeTop})`}>
+          {route.length > 0 ? (
+            <TrimmedRouteLine
+              route={route}
+              width={width}
+              height={routeHeight}
+              color={COLORS.primary}
+              getColorAt={getSpeedColor}
+              strokeWidth={14}
+            />
+          ) : (
+            <KickwattMark x={width / 2 - 2 * MARK_SIZE} y={routeHeight / 2 - 2 * MARK_SIZE} scale={4} />
+          )}
         </G>
-      ))}
-    </Svg>
+
+        {newCellCount > 0 && (
+          <NewHexagonCount
+            x={width - margin - HEXAGON_COLUMN_WIDTH / 2}
+            y={distanceBaseline}
+            count={newCellCount}
+          />
+        )}
+        <ImageFigure
+          x={margin}
+          y={distanceBaseline}
+          fontSize={distanceFontSize}
+          {...formatDistance(ride.metrics.distanceM)}
+        />
+        <Line
+          x1={margin}
+          x2={width - margin}
+          y1={dividerY}
+          y2={dividerY}
+          stroke={COLORS.outline}
+          strokeWidth={2}
+        />
+        {stats.map(({ label, ...quantity }, index) => (
+          <G key={label} transform={`translate(${margin + index * columnWidth} ${statsBaseline})`}>
+            <ImageFigure x={0} y={0} fontSize={88} {...quantity} />
+            <Text {...CAPTION_STYLE} y={52}>
+              {label}
+            </Text>
+          </G>
+        ))}
+      </Svg>
+      <ImageTitle title={formatRideTitle(ride.title, ride.startedAtMs)} layout={layout} />
+    </>
   );
 }

@@ -2,19 +2,18 @@ import type { Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { PixelRatio, View } from "react-native";
 import { useLayoutSize } from "../../../../components/useLayoutSize";
-import type { RideSummary } from "../../../../services/localRides/localRide";
+import type { OwnRide } from "../../hooks/useRideLookup";
 import type { ImageLayout } from "../core/imageLayouts";
 import { ShareImage } from "./ShareImage";
 
-interface ShareImagePreviewProps {
-  ride: RideSummary;
+interface ShareImagePreviewProps extends OwnRide {
   layout: ImageLayout;
   /** Receives the view to capture. */
   imageRef: Ref<View>;
 }
 
 /** Lays the image out at its true pixel size, so that the capture is sharp, and scales it down to fit. */
-export function ShareImagePreview({ ride, layout, imageRef }: ShareImagePreviewProps) {
+export function ShareImagePreview({ layout, imageRef, ...ownRide }: ShareImagePreviewProps) {
   const { t } = useTranslation("share");
   const { size, onLayout } = useLayoutSize();
   const width = layout.width / PixelRatio.get();
@@ -32,7 +31,7 @@ export function ShareImagePreview({ ride, layout, imageRef }: ShareImagePreviewP
       >
         <View style={{ width, height, transform: [{ scale }] }}>
           <View ref={imageRef} collapsable={false} style={{ width, height }}>
-            <ShareImage ride={ride} layout={layout} />
+            <ShareImage {...ownRide} layout={layout} />
           </View>
         </View>
       </View>

@@ -1,0 +1,1 @@
+export { EditRideScreen as default } from "../../../../src/features/rides/edit/screens/EditRideScreen";
