@@ -1,34 +1,51 @@
 import { removeTrailingItems } from "./sortedArrays";
 
-const HYSTERESIS_M = 5;
+const MIN_HYSTERESIS_M = 5;
+/** A receiver's altitude drifts by up to this many times its noise on level ground. */
+const HYSTERESIS_PER_NOISE = 12;
 
-/** Sums the rises of the altitude that exceed a hysteresis. */
+interface ClimbState {
+  t: number;
+  gainM: number;
+  isClimbing: boolean;
+  /** The altitude relative to the top of the current climb, or to the lowest point since the last one. */
+  offsetM: number;
+}
+
+const INITIAL_STATE: ClimbState = { t: -Infinity, gainM: 0, isClimbing: false, offsetM: 0 };
+
+/**
+ * Sums the climbs that exceed a hysteresis, each in full. With a hysteresis of 5 m, the altitudes 0, 4, 0, 8, 6 and
+ * 12 m are one climb of 12 m.
+ */
 export class ClimbTracker {
-  private readonly gains: { t: number; gainM: number }[] = [];
-  private isClimbing = false;
-  /** The highest altitude of the current climb, or the lowest since the last one ended. */
-  private extremeM: number | null = null;
+  /** The state after each altitude, so that the latest ones can be taken back. */
+  private readonly states: ClimbState[] = [];
+  private previousAltitudeM: number | null = null;
 
-  addAltitude(t: number, altitudeM: number): void {
-    this.extremeM ??= altitudeM;
-    const riseM = altitudeM - this.extremeM;
-    if (Math.abs(riseM) >= HYSTERESIS_M) this.isClimbing = riseM > 0;
-    if (this.isClimbing !== riseM > 0) return;
-    if (riseM > 0) this.gains.push({ t, gainM: this.getGainM() + riseM });
-    this.extremeM = altitudeM;
+  addAltitude(t: number, altitudeM: number, noiseM: number): void {
+    const previous = this.states.at(-1) ?? INITIAL_STATE;
+    const offsetM = previous.offsetM + (altitudeM - (this.previousAltitudeM ?? altitudeM));
+    this.previousAltitudeM = altitudeM;
+
+    const hysteresisM = Math.max(MIN_HYSTERESIS_M, noiseM * HYSTERESIS_PER_NOISE);
+    const isRise = offsetM > 0;
+    const isClimbing = Math.abs(offsetM) >= hysteresisM ? isRise : previous.isClimbing;
+    const gainM = previous.gainM + (isClimbing && isRise ? offsetM : 0);
+    const isNewExtreme = isClimbing === isRise;
+    this.states.push({ t, gainM, isClimbing, offsetM: isNewExtreme ? 0 : offsetM });
   }
 
   getGainM(): number {
-    return this.gains.at(-1)?.gainM ?? 0;
+    return this.states.at(-1)?.gainM ?? 0;
   }
 
   removeAfter(timeMs: number): void {
-    removeTrailingItems(this.gains, ({ t }) => t > timeMs);
+    removeTrailingItems(this.states, ({ t }) => t > timeMs);
   }
 
   /** Keeps the change up to the next altitude out of the gain. */
-  resetBaseline(): void {
-    this.isClimbing = false;
-    this.extremeM = null;
+  skipNextChange(): void {
+    this.previousAltitudeM = null;
   }
 }

@@ -1,5 +1,6 @@
 import type { RidePoint } from "../schemas/ride";
 import { AltitudeFilter } from "./AltitudeFilter";
+import { AltitudeNoiseEstimator } from "./AltitudeNoiseEstimator";
 import { AutoPauseDetector } from "./AutoPauseDetector";
 import { FalsePositionFilter } from "./FalsePositionFilter";
 import { FixSequencer } from "./FixSequencer";
@@ -19,9 +20,11 @@ export class RideEngine {
   readonly steps: RideStep[] = [];
   private readonly sequencer: FixSequencer;
   private readonly altitudeFilter = new AltitudeFilter();
+  private readonly altitudeNoise = new AltitudeNoiseEstimator();
   private readonly meanSpeedFilter = new MeanSpeedFilter();
   private pipeline = this.createPipeline("unmeasured");
   private lastFix: MeasuredFix | null = null;
+  private lastReceiverAltitudeM: number | null = null;
 
   /** onSample receives each fix that passes the position filters. */
   constructor(
@@ -74,10 +77,13 @@ export class RideEngine {
   private appendStep(sample: SpeedSample, kind: StepKind): void {
     const { t, lat, lon, alt } = sample.point;
     const altitudeM = alt === null ? null : this.altitudeFilter.filterAltitude(t, alt);
+    if (alt !== null && kind === "moving") this.altitudeNoise.addAltitude(t, alt);
     const topSpeedKmh = this.meanSpeedFilter.filterSample(sample, kind === "moving");
     const from = this.lastFix;
     const to = { t, lat, lon, speedKmh: sample.speedKmh, altitudeM };
+    const riseM = alt === null ? 0 : alt - (this.lastReceiverAltitudeM ?? alt);
     this.lastFix = to;
+    this.lastReceiverAltitudeM = alt;
     if (!from) return;
 
     const interval = sample.interval ?? measureInterval(from, to);
@@ -91,6 +97,8 @@ export class RideEngine {
       seconds: interval.seconds,
       speedKmh: interval.speedKmh,
       topSpeedKmh,
+      riseM,
+      altitudeNoiseM: this.altitudeNoise.noiseM,
     });
   }
 }

@@ -69,6 +69,7 @@ export class TrackBuilder {
     this.distanceM += exceedsMaxSpeed(step) ? (step.to.speedKmh / KMH_PER_MPS) * seconds : step.distanceM;
     this.movingSeconds += seconds;
     this.appendTrackPoint(step.to);
+    if (step.to.altitudeM !== null) this.climb.addAltitude(step.to.t, step.to.altitudeM, step.altitudeNoiseM);
 
     const isTopSpeed = step.topSpeedKmh > (this.topSpeedSteps.at(-1)?.topSpeedKmh ?? 0);
     if (isTopSpeed && step.startedAtMs - this.excludedUntilMs >= TOP_SPEED_HOLDOFF_MS) {
@@ -83,7 +84,7 @@ export class TrackBuilder {
 
   private closeSection(): void {
     this.openSection = null;
-    this.climb.resetBaseline();
+    this.climb.skipNextChange();
   }
 
   private correctStopPosition({ from, to }: RideStep): void {
@@ -117,7 +118,6 @@ export class TrackBuilder {
     this.correctedStopPosition = null;
     const { distanceM, movingSeconds } = this;
     this.openSection.push({ t, lat, lon, distanceM, movingSeconds, speedKmh, altitudeM });
-    if (altitudeM !== null) this.climb.addAltitude(t, altitudeM);
     this.updateSplits();
   }
 

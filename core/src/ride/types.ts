@@ -61,6 +61,9 @@ export interface RideStep extends Interval, TimeRange {
   to: MeasuredFix;
   /** The 3-second mean that ends with this step, or 0 where it cannot be trusted. */
   topSpeedKmh: number;
+  /** The change of the receiver's unsmoothed altitude, or 0 where it is unknown. */
+  riseM: number;
+  altitudeNoiseM: number;
 }
 
 /** Fixes that break a verification rule. They reject the ride unless an excluded range overlaps them. */

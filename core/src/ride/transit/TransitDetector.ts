@@ -2,12 +2,14 @@ import { SECOND_MS } from "../../units/conversions";
 import { isStopStep } from "../steps";
 import { LONG_STOP_SECONDS } from "../thresholds";
 import type { RideStep, TimeRange } from "../types";
-import { findOverspeedWindow, isOverspeedGap, type OverspeedWindow } from "./overspeed";
+import { findOverspeedWindow, isDescending, isOverspeedGap, type OverspeedWindow } from "./overspeed";
 import { RangeEndFinder, RIDING_CONFIRMATION_SECONDS } from "./RangeEndFinder";
 import { getTransitLimits, type TransitLimits } from "./transitLimits";
 
 /** A range that holds only a gap is over when it is found. The rider has this long to object. */
 const GAP_NOTICE_MS = 30_000;
+/** A noisy altitude shows a descent this much later than the speed does. */
+const DESCENT_DELAY_MS = 30_000;
 
 export interface TransitSettings {
   /** The scooter's. Null when it is unknown, and then nothing is transit. */
@@ -18,6 +20,8 @@ export interface TransitSettings {
 
 /** endedAtMs is Infinity while the range grows. */
 export interface TransitRange extends TimeRange {
+  /** The end of the first overspeed window. */
+  foundAtMs: number;
   /** The speed and the end of the fastest overspeed window. */
   topSpeedKmh: number;
   peakAtMs: number;
@@ -33,6 +37,7 @@ export class TransitDetector {
   private readonly limits: TransitLimits;
   private readonly ridingConfirmedAtMs: readonly number[];
   private stepCount = 0;
+  private movingSecondsSinceWindow = 0;
   private lastMovedAtMs = -Infinity;
   /** Follows the last range for as long as another overspeed window would join it. */
   private endFinder: RangeEndFinder | null = null;
@@ -86,7 +91,13 @@ export class TransitDetector {
   }
 
   private startRange({ endedAtMs, speedKmh }: OverspeedWindow, startedAtMs: number): TransitRange {
-    const range = { startedAtMs, endedAtMs, topSpeedKmh: speedKmh, peakAtMs: endedAtMs };
+    const range = {
+      startedAtMs,
+      endedAtMs,
+      foundAtMs: endedAtMs,
+      topSpeedKmh: speedKmh,
+      peakAtMs: endedAtMs,
+    };
     this.ranges.push(range);
     return range;
   }
@@ -100,6 +111,7 @@ export class TransitDetector {
       range.peakAtMs = window.endedAtMs;
     }
     this.endFinder = new RangeEndFinder(this.limits, "forward", window.endedAtMs);
+    this.movingSecondsSinceWindow = 0;
   }
 
   /** Reads back no further than the previous range, so that no step is read by two searches. */
@@ -118,11 +130,19 @@ export class TransitDetector {
     const { endFinder } = this;
     const range = this.ranges.at(-1);
     if (!endFinder || !range) return;
+    const isNew = step.endedAtMs - range.foundAtMs <= DESCENT_DELAY_MS;
+    if (isNew && isDescending(this.steps, this.stepCount, range.topSpeedKmh)) {
+      this.ranges.pop();
+      this.endFinder = null;
+      return;
+    }
+
+    if (!isStopStep(step)) this.movingSecondsSinceWindow += step.seconds;
     endFinder.addStep(step);
     range.endedAtMs = endFinder.findLikelyEndMs() ?? Infinity;
     if (endFinder.endMs === null) return;
     // "I'm riding" must not also keep the train that the rider boards after a wait.
-    if (endFinder.ridingSeconds >= RIDING_CONFIRMATION_SECONDS || this.isRidingConfirmed(range)) {
+    if (this.movingSecondsSinceWindow >= RIDING_CONFIRMATION_SECONDS || this.isRidingConfirmed(range)) {
       this.endFinder = null;
     }
   }

@@ -1,3 +1,4 @@
+import { KMH_PER_MPS, SECOND_MS } from "../../units/conversions";
 import { isGap, measureInterval } from "../interval";
 import { getTravelSpeedKmh } from "../steps";
 import { MAX_SHORT_GAP_SECONDS, MIN_TRANSIT_GAP_M } from "../thresholds";
@@ -35,6 +36,18 @@ function listWindowSteps(steps: readonly RideStep[], endIndex: number): RideStep
   }
 }
 
+function isDescent(verticalSpeedMps: number, speedKmh: number): boolean {
+  return speedKmh < MAX_DESCENT_SPEED_KMH && -verticalSpeedMps > (speedKmh / KMH_PER_MPS) * MIN_DESCENT_GRADE;
+}
+
+/** True when the mean altitude in the window that ends with steps[endIndex] falls enough to explain speedKmh. */
+export function isDescending(steps: readonly RideStep[], endIndex: number, speedKmh: number): boolean {
+  const from = listWindowSteps(steps, endIndex)[0]?.from;
+  const to = steps[endIndex]?.to;
+  if (!from || !to || from.altitudeM === null || to.altitudeM === null) return false;
+  return isDescent((to.altitudeM - from.altitudeM) / ((to.t - from.t) / SECOND_MS), speedKmh);
+}
+
 /** The window that ends with steps[endIndex], if its displacement speed and its median speed exceed the limit. */
 export function findOverspeedWindow(
   steps: readonly RideStep[],
@@ -52,7 +65,11 @@ export function findOverspeedWindow(
   const speedsKmh = windowSteps.map(getTravelSpeedKmh).sort((a, b) => a - b);
   const medianKmh = speedsKmh[Math.floor((speedsKmh.length - 1) / 2)] ?? 0;
   const speedKmh = Math.min(displacement.speedKmh, medianKmh);
-  const dropM = from.altitudeM === null || to.altitudeM === null ? 0 : from.altitudeM - to.altitudeM;
-  const isDescent = speedKmh < MAX_DESCENT_SPEED_KMH && dropM > displacement.distanceM * MIN_DESCENT_GRADE;
-  return speedKmh > overspeedKmh && !isDescent ? { startedAtMs: from.t, endedAtMs: to.t, speedKmh } : null;
+  if (speedKmh <= overspeedKmh) return null;
+
+  // The mean altitude lags at the top of a hill, where only the receiver's own shows the descent.
+  const receiverRiseM = windowSteps.reduce((sum, step) => sum + step.riseM, 0);
+  const isDownhill =
+    isDescent(receiverRiseM / displacement.seconds, speedKmh) || isDescending(steps, endIndex, speedKmh);
+  return isDownhill ? null : { startedAtMs: from.t, endedAtMs: to.t, speedKmh };
 }

@@ -1,14 +1,35 @@
+import { MAX_EXCLUDED_RANGE_COUNT } from "../../schemas/rideUpload";
 import { mergeRanges } from "../timeRanges";
-import type { ExcludedRange, RecordingAnalysis } from "../types";
+import type { ExcludedRange, RecordingAnalysis, TimeRange } from "../types";
 import { TransitDetector, type TransitSettings } from "./TransitDetector";
+
+function mergeAsTransit(ranges: readonly TimeRange[]): ExcludedRange[] {
+  return mergeRanges(ranges.map((range) => ({ ...range, reason: "transit" })));
+}
+
+/** Joins the ranges that are closest to each other until the server accepts their number. */
+function limitRangeCount(ranges: ExcludedRange[]): ExcludedRange[] {
+  const excessCount = ranges.length - MAX_EXCLUDED_RANGE_COUNT;
+  if (excessCount <= 0) return ranges;
+  const getDurationMs = (range: TimeRange) => range.endedAtMs - range.startedAtMs;
+  const intervals = ranges
+    .map((range, index) => ({
+      startedAtMs: range.endedAtMs,
+      endedAtMs: ranges[index + 1]?.startedAtMs ?? Infinity,
+    }))
+    .sort((a, b) => getDurationMs(a) - getDurationMs(b));
+  return mergeAsTransit([...ranges, ...intervals.slice(0, excessCount)]);
+}
 
 /** The ranges that a saved ride leaves out unless the rider says otherwise. */
 export function proposeTransitRanges(
-  { steps }: RecordingAnalysis,
+  { steps, violations }: RecordingAnalysis,
   settings: TransitSettings,
 ): ExcludedRange[] {
   const detector = new TransitDetector(steps, settings);
   detector.readNewSteps();
   detector.closeLastRange();
-  return mergeRanges(detector.listRanges().map((range) => ({ ...range, reason: "transit" })));
+  const ranges = detector.listRanges();
+  // Positions jump in stations and underground, which must not cost the rider of such a trip the whole ride.
+  return ranges.length === 0 ? [] : limitRangeCount(mergeAsTransit([...ranges, ...violations]));
 }

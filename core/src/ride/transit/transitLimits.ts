@@ -7,6 +7,7 @@ export interface TransitLimits {
   overspeedKmh: number;
   /** The scooter can reach any speed up to this. */
   ridingKmh: number;
+  maxSpeedKmh: number;
 }
 
 /** 40 and 30 km/h for a maxSpeedKmh of 25. */
@@ -14,5 +15,6 @@ export function getTransitLimits(maxSpeedKmh: number): TransitLimits {
   return {
     overspeedKmh: Math.max(maxSpeedKmh * OVERSPEED_FACTOR, maxSpeedKmh + MIN_OVERSPEED_MARGIN_KMH),
     ridingKmh: maxSpeedKmh * RIDING_FACTOR,
+    maxSpeedKmh,
   };
 }
