@@ -21,9 +21,11 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
-/** Compares the latitudes first, which settles most distant pairs without trigonometry. */
+/** A lower and an upper bound of the distance settle most pairs without trigonometry. */
 export function isWithinRadius(centre: Coordinate, coordinate: Coordinate, radiusM: number): boolean {
-  if (Math.abs(coordinate.lat - centre.lat) * METRES_PER_DEGREE > radiusM) return false;
+  const northM = Math.abs(coordinate.lat - centre.lat) * METRES_PER_DEGREE;
+  if (northM > radiusM) return false;
+  if (northM + Math.abs(coordinate.lon - centre.lon) * METRES_PER_DEGREE <= radiusM) return true;
   return computeDistanceM(centre, coordinate) <= radiusM;
 }
 
@@ -55,7 +57,7 @@ export function densifyPath(path: readonly Coordinate[], maxStepM: number): Coor
   const densePath: Coordinate[] = [];
   let previous: Coordinate | null = null;
   for (const coordinate of path) {
-    if (previous) {
+    if (previous && !isWithinRadius(previous, coordinate, maxStepM)) {
       const stepCount = Math.ceil(computeDistanceM(previous, coordinate) / maxStepM);
       for (let stepIndex = 1; stepIndex < stepCount; stepIndex++) {
         densePath.push(interpolateCoordinate(previous, coordinate, stepIndex / stepCount));

@@ -1,11 +1,12 @@
-import { MAX_SHORT_GAP_SECONDS } from "./thresholds";
 import { SECOND_MS } from "../units/conversions";
+import { MAX_SHORT_GAP_SECONDS } from "./thresholds";
 
 const BUCKET_MS = 10_000;
 /** 20 minutes of movement. */
 const MAX_DIFFERENCE_COUNT = 120;
-/** A poor receiver is assumed until measured differences outnumber these. */
-const INITIAL_DIFFERENCES_M = [3, 3, 3];
+const MIN_DIFFERENCE_COUNT = 5;
+/** That of a poor receiver, which is assumed until enough differences are known. */
+const INITIAL_NOISE_M = 3;
 
 interface Reading {
   t: number;
@@ -30,8 +31,8 @@ function computeSecondDifferenceM(first: Reading, middle: Reading, last: Reading
  * has none: means of 40, 43 and 46 m give 0, and 40, 43 and 41 m give 5. Phones range from about 0.3 to 2.3 m.
  */
 export class AltitudeNoiseEstimator {
-  noiseM = Math.max(...INITIAL_DIFFERENCES_M);
-  private readonly differencesM = [...INITIAL_DIFFERENCES_M];
+  noiseM = INITIAL_NOISE_M;
+  private readonly differencesM: number[] = [];
   private bucket: Reading[] = [];
   private means: Reading[] = [];
 
@@ -51,6 +52,7 @@ export class AltitudeNoiseEstimator {
 
     this.differencesM.push(Math.abs(computeSecondDifferenceM(first, middle, last)));
     if (this.differencesM.length > MAX_DIFFERENCE_COUNT) this.differencesM.shift();
+    if (this.differencesM.length < MIN_DIFFERENCE_COUNT) return;
     const sortedDifferencesM = Float64Array.from(this.differencesM).sort();
     this.noiseM = sortedDifferencesM[Math.floor(sortedDifferencesM.length / 2)] ?? this.noiseM;
   }

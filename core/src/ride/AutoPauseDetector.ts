@@ -1,6 +1,12 @@
-import { isGap, isSlowGap, isStationaryGap } from "./interval";
-import { PAUSE_DELAY_MS, PAUSE_SPEED_KMH, RESUME_DELAY_MS, RESUME_SPEED_KMH } from "./thresholds";
-import type { SpeedSample, StepKind } from "./types";
+import { isGap, isGapWithStop } from "./interval";
+import {
+  MAX_SHORT_GAP_SECONDS,
+  PAUSE_DELAY_MS,
+  PAUSE_SPEED_KMH,
+  RESUME_DELAY_MS,
+  RESUME_SPEED_KMH,
+} from "./thresholds";
+import type { Interval, SpeedSample, StepKind } from "./types";
 
 /** Called once for each sample, in order. kind describes the interval that ends at the sample. */
 type SampleListener = (sample: SpeedSample, kind: StepKind) => void;
@@ -24,8 +30,8 @@ export class AutoPauseDetector {
     const crossedAtMs = this.crossedAtMs ?? this.previousTimeMs ?? point.t;
     this.previousTimeMs = point.t;
 
-    if (isStationaryGap(interval) || isSlowGap(interval)) {
-      this.addGapWithStop(sample, crossedAtMs);
+    if (interval && isGapWithStop(interval)) {
+      this.addGapWithStop(sample, interval, crossedAtMs);
     } else if (isGap(interval) && source !== "positionJump") {
       this.bufferedSamples.push(sample);
       this.stoppedAtMs = null;
@@ -62,12 +68,12 @@ export class AutoPauseDetector {
   }
 
   /** A stop that began and ended between two fixes counts no time, but does not pause a rider who is moving again. */
-  private addGapWithStop(sample: SpeedSample, crossedAtMs: number): void {
+  private addGapWithStop(sample: SpeedSample, gap: Interval, crossedAtMs: number): void {
     const wasMoving = this.stoppedAtMs === null && this.crossedAtMs === null;
     this.stoppedAtMs ??= crossedAtMs;
     this.flushSamples();
-    const holdsRiding = wasMoving && isSlowGap(sample.interval) && sample.interval?.distanceM !== 0;
-    this.onSample?.(sample, holdsRiding ? "slowGap" : "stopped");
+    const includesRiding = wasMoving && gap.seconds > MAX_SHORT_GAP_SECONDS && gap.distanceM > 0;
+    this.onSample?.(sample, includesRiding ? "slowGap" : "stopped");
     if (wasMoving && sample.thresholdSpeedKmh > RESUME_SPEED_KMH) this.stoppedAtMs = null;
   }
 }

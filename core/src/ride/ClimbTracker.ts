@@ -2,7 +2,7 @@ import { removeTrailingItems } from "./sortedArrays";
 
 const MIN_HYSTERESIS_M = 5;
 /** A receiver's altitude drifts by up to this many times its noise on level ground. */
-const HYSTERESIS_PER_NOISE = 12;
+const HYSTERESIS_PER_NOISE = 14;
 
 interface ClimbState {
   t: number;

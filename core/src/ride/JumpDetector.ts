@@ -1,7 +1,10 @@
+import { isWithinRadius } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { exceedsMaxSpeed, getReceiverSpeedKmh, measureInterval } from "./interval";
 import type { Interval } from "./types";
 
+/** The distance at MAX_SPEED_KMH in MIN_INTERVAL_MS. */
+const MIN_JUMP_M = 30;
 /** A vehicle's speed changes by less than this factor from one interval to the next. */
 const MAX_SPEED_CHANGE_FACTOR = 2;
 
@@ -15,7 +18,7 @@ export class JumpDetector {
     const { previous, beforePrevious } = this;
     this.beforePrevious = previous;
     this.previous = point;
-    if (!previous) return null;
+    if (!previous || isWithinRadius(previous, point, MIN_JUMP_M)) return null;
 
     const interval = measureInterval(previous, point);
     if (!exceedsMaxSpeed(interval)) return null;

@@ -2,6 +2,7 @@ import type { RidePoint } from "../schemas/ride";
 import { CellTracker } from "../territory/cells";
 import { RideEngine } from "./RideEngine";
 import { findFirstMatchIndex } from "./sortedArrays";
+import { findLastMovedAtMs } from "./steps";
 import { overlapsAnyRange } from "./timeRanges";
 import { TrackBuilder } from "./TrackBuilder";
 import { TransitDetector, type TransitRange, type TransitSettings } from "./transit/TransitDetector";
@@ -72,6 +73,10 @@ export class LiveMeasurement {
       sections,
       routeRevision: this.routeRevision,
     };
+  }
+
+  findLastMovedAtMs(): number | null {
+    return findLastMovedAtMs(this.engine.steps);
   }
 
   findCurrentTransit(nowMs: number): TransitRange | null {

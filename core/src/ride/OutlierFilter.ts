@@ -1,4 +1,4 @@
-import { computeDistanceM } from "../geo/coordinates";
+import { computeDistanceM, isWithinRadius } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { measureInterval } from "./interval";
 import { MAX_SPEED_KMH } from "./thresholds";
@@ -20,7 +20,7 @@ export class OutlierFilter {
     if (this.candidate && this.isOutlier(this.candidate, point)) this.candidate = null;
     this.flushCandidate();
 
-    const isDistant = this.lastEmitted && computeDistanceM(this.lastEmitted, point) > MIN_OUTLIER_LEG_M;
+    const isDistant = this.lastEmitted && !isWithinRadius(this.lastEmitted, point, MIN_OUTLIER_LEG_M);
     if (isFirstPoint || isDistant) this.candidate = point;
     else this.emitPoint(point);
   }

@@ -187,6 +187,22 @@ describe("elevation gain", () => {
     expect(measureGainM([MINUTE, MINUTE, MINUTE], (index) => 40 + 2 * Math.sin(index * index))).toBe(0);
   });
 
+  /** An 8 m drift over minutes, and 2 m of faster noise. */
+  const getNoiseM = (index: number) => 8 * Math.sin(index / 40) + 2 * Math.sin(index / 4);
+  const LONG_RIDE = [{ ...MINUTE, seconds: 1000 }];
+
+  test("is 0 on a flat route when a noisy altitude drifts by 16 m", () => {
+    expect(measureGainM(LONG_RIDE, getNoiseM)).toBe(0);
+  });
+
+  test("counts four hills of 16 m when the altitude has no noise", () => {
+    expect(measureGainM(LONG_RIDE, (index) => -8 * Math.cos(index / 40))).toBeCloseTo(64, -1);
+  });
+
+  test("counts a 100 m climb under a noisy altitude", () => {
+    expect(measureGainM(LONG_RIDE, (index) => index / 10 + getNoiseM(index))).toBeGreaterThan(90);
+  });
+
   test("counts a 30 m climb in full", () => {
     expect(measureGainM([MINUTE, MINUTE], (index) => Math.min(30, Math.max(0, index - 10) / 2))).toBe(30);
   });

@@ -1,13 +1,6 @@
 import { computeDistanceM, computePathLengthM } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
-import {
-  exceedsMaxSpeed,
-  getReceiverSpeedKmh,
-  isGap,
-  isSlowGap,
-  isStationaryGap,
-  measureInterval,
-} from "./interval";
+import { exceedsMaxSpeed, getReceiverSpeedKmh, isGap, isGapWithStop, measureInterval } from "./interval";
 import { RestDetector } from "./RestDetector";
 import { PAUSE_SPEED_KMH } from "./thresholds";
 import { TimeWindow } from "./TimeWindow";
@@ -62,7 +55,7 @@ export class SpeedEstimator {
 
     if (receiverKmh !== null) {
       // The displacement across a gap that holds a stop is not comparable with the speed at its end.
-      const isComparable = interval !== null && !isStationaryGap(interval) && !isSlowGap(interval);
+      const isComparable = interval !== null && !isGapWithStop(interval);
       const isContradicted =
         isComparable && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
       if (!isContradicted) {
@@ -89,6 +82,7 @@ export class SpeedEstimator {
 
   /** Android reports an unknown speed as 0. True when the position has advanced since the zeros began. */
   private isFalseZero(point: RidePoint): boolean {
+    if (point.speedMs !== 0) return false;
     let firstZeroPoint: RidePoint | null = null;
     for (const recentPoint of this.recentPoints.entries) {
       firstZeroPoint = recentPoint.speedMs === 0 ? (firstZeroPoint ?? recentPoint) : null;

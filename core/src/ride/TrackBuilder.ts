@@ -1,6 +1,7 @@
 import { computeDistanceM, offsetCoordinate, projectCoordinate, type Coordinate } from "../geo/coordinates";
 import type { RideMetrics } from "../schemas/ride";
 import { computeSpeedKmh, KMH_PER_MPS, roundToDecimals } from "../units/conversions";
+import { isStopEnd } from "./analytics/trackSegments";
 import { ClimbTracker } from "./ClimbTracker";
 import { exceedsMaxSpeed } from "./interval";
 import { removeTrailingItems } from "./sortedArrays";
@@ -38,7 +39,7 @@ export class TrackBuilder {
     const lastSection = this.sections.at(-1) ?? [];
     removeTrailingItems(lastSection, (point) => point.t > timeMs);
     // The line across a stop counts only with the step that follows it.
-    if (lastSection.at(-1)?.movingSeconds === lastSection.at(-2)?.movingSeconds) lastSection.pop();
+    if (isStopEnd(lastSection, lastSection.length - 1)) lastSection.pop();
     removeTrailingItems(this.topSpeedSteps, (step) => step.endedAtMs > timeMs);
 
     const { t = -Infinity, distanceM = 0, movingSeconds = 0 } = lastSection.at(-1) ?? {};

@@ -1,10 +1,14 @@
+import { isStopEnd } from "./analytics/trackSegments";
 import { findFirstMatchIndex } from "./sortedArrays";
 import { subtractRange } from "./timeRanges";
 import type { TimeRange, TrackSection } from "./types";
 
+/** The line across a stop counts only between two counted steps, so a stop at either end of range is left out. */
 function computeSectionDistanceM(section: TrackSection, range: TimeRange): number {
-  const first = section[findFirstMatchIndex(section, (point) => point.t >= range.startedAtMs)];
-  const last = section[findFirstMatchIndex(section, (point) => point.t > range.endedAtMs) - 1];
+  const firstIndex = findFirstMatchIndex(section, (point) => point.t >= range.startedAtMs);
+  const lastIndex = findFirstMatchIndex(section, (point) => point.t > range.endedAtMs) - 1;
+  const first = section[isStopEnd(section, firstIndex + 1) ? firstIndex + 1 : firstIndex];
+  const last = section[isStopEnd(section, lastIndex) ? lastIndex - 1 : lastIndex];
   return first && last ? Math.max(0, last.distanceM - first.distanceM) : 0;
 }
 

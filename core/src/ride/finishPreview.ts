@@ -1,5 +1,5 @@
 import { measureRide } from "./measureRide";
-import { isStopStep, measureTravel } from "./steps";
+import { findLastMovedAtMs, measureTravel } from "./steps";
 import { MIN_SECTION_LENGTH_M } from "./thresholds";
 import { subtractRange } from "./timeRanges";
 import { findTrailingWalk, type TrailingWalk } from "./trailingWalk";
@@ -22,14 +22,6 @@ export interface FinishPreview {
   hasMoved: boolean;
 }
 
-function findLastMovedAtMs({ steps, startedAtMs }: RecordingAnalysis): number {
-  const movingSteps = steps.filter(
-    (step) =>
-      step.kind === "moving" || step.kind === "slowGap" || (step.kind === "unmeasured" && !isStopStep(step)),
-  );
-  return movingSteps.at(-1)?.endedAtMs ?? startedAtMs;
-}
-
 /** Measures a recording as the app saves it by default. */
 export function createFinishPreview(
   wholeRecording: RideRecording,
@@ -37,7 +29,8 @@ export function createFinishPreview(
   end: RideEnd = "now",
 ): FinishPreview {
   const wholeAnalysis = analyzeRecording(wholeRecording);
-  const endedAtMs = end === "now" ? wholeRecording.endedAtMs : findLastMovedAtMs(wholeAnalysis);
+  const lastMovedAtMs = findLastMovedAtMs(wholeAnalysis.steps) ?? wholeRecording.startedAtMs;
+  const endedAtMs = end === "now" ? wholeRecording.endedAtMs : lastMovedAtMs;
   // The ranges come from the whole recording, because the stop after a vehicle marks the end of its range.
   const excludedRanges = subtractRange(proposeTransitRanges(wholeAnalysis, settings), {
     startedAtMs: endedAtMs,

@@ -25,14 +25,11 @@ export function isGap(interval: Interval | null): boolean {
 }
 
 /** A gap is judged by how fast it was crossed, since the speed at its end describes one instant. */
-export function isStationaryGap(interval: Interval | null): boolean {
-  return interval !== null && isGap(interval) && interval.speedKmh <= PAUSE_SPEED_KMH;
-}
-
-export function isSlowGap(interval: Interval | null): boolean {
-  return (
-    interval !== null && interval.seconds > MAX_SHORT_GAP_SECONDS && interval.speedKmh < MIN_RIDING_SPEED_KMH
-  );
+export function isGapWithStop(interval: Interval): boolean {
+  if (!isGap(interval)) return false;
+  return interval.seconds > MAX_SHORT_GAP_SECONDS
+    ? interval.speedKmh < MIN_RIDING_SPEED_KMH
+    : interval.speedKmh <= PAUSE_SPEED_KMH;
 }
 
 export function exceedsMaxSpeed(interval: Interval): boolean {

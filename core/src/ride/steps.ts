@@ -13,6 +13,17 @@ export function isStopStep(step: RideStep): boolean {
   return step.kind === "manualPause" || getTravelSpeedKmh(step) < MIN_RIDING_SPEED_KMH;
 }
 
+function isMovement(step: RideStep): boolean {
+  return (
+    step.kind === "moving" || step.kind === "slowGap" || (step.kind === "unmeasured" && !isStopStep(step))
+  );
+}
+
+/** The end of the last movement by any vehicle, or null without one. */
+export function findLastMovedAtMs(steps: readonly RideStep[]): number | null {
+  return steps.filter(isMovement).at(-1)?.endedAtMs ?? null;
+}
+
 /** The time ranges of the consecutive steps that match, where they last at least minSeconds. */
 export function listStepRuns(
   steps: readonly RideStep[],

@@ -1,12 +1,12 @@
 import { computeDistanceM, computePathLengthM } from "../geo/coordinates";
 import { simplifyPath } from "../geo/paths";
-import { getTravelSpeedKmh, isStopStep, listStepRuns } from "./steps";
+import { isStopStep, listStepRuns, measureTravel } from "./steps";
 import { MAX_STOP_DISPLACEMENT_M } from "./thresholds";
 import { sliceByRange } from "./timeRanges";
 import type { RecordingAnalysis, RideStep, TimeRange } from "./types";
 
-/** A walker who hurries across a road, or whose position drifts, does not keep up this speed for this long. */
-const MIN_RIDE_RUN = { speedKmh: 10, seconds: 15 };
+/** A walker who hurries across a road, or whose position jumps, stays under one of these at riding speed. */
+const MIN_RIDE = { distanceM: 60, seconds: 10 };
 /** Removes the position noise, which at walking speed would add a large share to the distance. */
 const PATH_TOLERANCE_M = 10;
 
@@ -16,12 +16,10 @@ export interface TrailingWalk extends TimeRange {
 
 /** When the rider first slowed to walking speed after the last ride. Null for a recording without a ride. */
 function findParkedAtMs(steps: readonly RideStep[]): number | null {
-  const isRideStep = (step: RideStep) => getTravelSpeedKmh(step) >= MIN_RIDE_RUN.speedKmh;
-  const lastRide = listStepRuns(steps, isRideStep, MIN_RIDE_RUN.seconds).at(-1);
-  if (!lastRide) return null;
-  return (
-    steps.find((step) => step.startedAtMs >= lastRide.endedAtMs && isStopStep(step))?.startedAtMs ?? null
+  const rides = listStepRuns(steps, (step) => !isStopStep(step), MIN_RIDE.seconds).filter(
+    (run) => measureTravel(sliceByRange(steps, run)).distanceM >= MIN_RIDE.distanceM,
   );
+  return rides.at(-1)?.endedAtMs ?? null;
 }
 
 /** The walk with which a recording ends, after the last of excludedRanges. Excluding it ends the ride where it began. */

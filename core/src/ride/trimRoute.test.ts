@@ -1,8 +1,11 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { offsetCoordinate, projectCoordinate } from "../geo/coordinates";
 import { decodePolyline } from "../geo/paths";
-import { TRACK_ORIGIN } from "../testing/syntheticTrack";
+import { createExcludedRange } from "../testing/mixedTrip";
+import { createRecording, createStraightTrack, TRACK_ORIGIN, type TrackLeg } from "../testing/syntheticTrack";
 import { createTrimmedPolyline } from "./trimRoute";
+import type { ExcludedRange } from "./types";
+import { verifyRide } from "./verifyRide";
 
 type Vertex = [eastM: number, northM: number];
 
@@ -55,4 +58,36 @@ test("returns null for a route without length", () => {
 
 test("returns null for no sections", () => {
   expect(trimSections()).toBeNull();
+});
+
+describe("with excluded ranges", () => {
+  /** Returns the shared vertices of a track due north, in metres from its start, rounded to 10 m. */
+  function trimTrack(legs: TrackLeg[], ...excludedRanges: ExcludedRange[]): number[] {
+    const result = verifyRide({ ...createRecording(createStraightTrack(legs)), excludedRanges });
+    return decodePolyline(createTrimmedPolyline(result) ?? "").map(
+      (coordinate) => Math.round(projectCoordinate(TRACK_ORIGIN, coordinate).y / 10) * 10,
+    );
+  }
+
+  /** 5 km at 5 m/s. */
+  const NORTHBOUND: TrackLeg = { seconds: 1000, speedKmh: 18 };
+
+  test.each([
+    { description: "a cropped start", range: createExcludedRange(0, 200), expected: [1200, 4800] },
+    { description: "a cropped end", range: createExcludedRange(800, 1000), expected: [200, 3800] },
+    { description: "the start of a range", range: createExcludedRange(600, 800), expected: [200, 2800] },
+    {
+      description: "the end of a range of 10 m",
+      range: createExcludedRange(198, 200),
+      expected: [1200, 4800],
+    },
+  ])("cuts 200 m at $description", ({ range, expected }) => {
+    expect(trimTrack([NORTHBOUND], range)).toEqual(expected);
+  });
+
+  test("still hides the start of the recording when it is cropped and the route passes it again", () => {
+    const southbound = { seconds: 200, speedKmh: -18, overrides: { speedMs: 5 } };
+    const [startM] = trimTrack([southbound, NORTHBOUND], createExcludedRange(0, 200));
+    expect(startM).toBeGreaterThanOrEqual(100);
+  });
 });

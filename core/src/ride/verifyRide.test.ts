@@ -104,6 +104,29 @@ describe("speed_too_high", () => {
     expect(verifyRide(createRecording(points, [pause])).rejectReason).toBeNull();
   });
 
+  test.each([
+    { pauseMs: 200, jumpM: 10_000, expected: "speed_too_high" },
+    { pauseMs: 200, jumpM: 150, expected: null },
+    { pauseMs: 59_000, jumpM: 10_000, expected: "speed_too_high" },
+    { pauseMs: 59_000, jumpM: 1000, expected: null },
+  ])(
+    "returns $expected for $jumpM m across a manual pause of $pauseMs ms",
+    ({ pauseMs, jumpM, expected }) => {
+      const gap = { seconds: Math.ceil(pauseMs / 1000), speedKmh: 18, isGap: true };
+      const points = displacePoints(createStraightTrack([MINUTE, gap, MINUTE]), (index) =>
+        index > 60 ? jumpM : 0,
+      );
+      const pause = { startedAtMs: points[60].t, endedAtMs: points[60].t + pauseMs };
+      expect(verifyRide(createRecording(points, [pause])).rejectReason).toBe(expected);
+    },
+  );
+
+  test("rejects positions at 2,000 km/h without a receiver speed", () => {
+    expect(verifyLegs(MINUTE, { seconds: 60, speedKmh: 2000, overrides: { speedMs: null } })).toBe(
+      "speed_too_high",
+    );
+  });
+
   test("accepts a train journey inside a gap over 5 minutes", () => {
     expect(verifyLegs(MINUTE, { seconds: 301, speedKmh: 200, isGap: true }, MINUTE)).toBeNull();
   });
@@ -130,6 +153,15 @@ describe("acceleration_too_high", () => {
 
   test("accepts any braking", () => {
     expect(verifyLegs({ seconds: 60, speedKmh: 80 }, { seconds: 30, speedKmh: 0 })).toBeNull();
+  });
+});
+
+describe("distance_too_short", () => {
+  test.each([
+    { seconds: 9, expected: "distance_too_short" },
+    { seconds: 10, expected: null },
+  ])("returns $expected for $seconds s at 5 m/s", ({ seconds, expected }) => {
+    expect(verifyLegs({ seconds, speedKmh: 18 }, { seconds: 60, speedKmh: 0 })).toBe(expected);
   });
 });
 

@@ -1,5 +1,6 @@
 import { SECOND_MS } from "../../units/conversions";
 import type { TrackSection } from "../types";
+import { isStopEnd } from "./trackSegments";
 
 export const MIN_CLIMB_LENGTH_M = 100;
 /** A smaller rise is within the error of GPS altitude. The elevation gain ignores it too. */
@@ -27,8 +28,8 @@ interface AltitudeSample {
 function listAltitudeRuns(section: TrackSection): AltitudeSample[][] {
   const runs: AltitudeSample[][] = [];
   let ignoredUntilMs = 0;
-  for (const [index, { t, distanceM, movingSeconds, altitudeM }] of section.entries()) {
-    const isAfterStop = movingSeconds === section[index - 1]?.movingSeconds;
+  for (const [index, { t, distanceM, altitudeM }] of section.entries()) {
+    const isAfterStop = isStopEnd(section, index);
     if (index === 0 || isAfterStop) {
       runs.push([]);
       ignoredUntilMs = Math.max(ignoredUntilMs, t + (isAfterStop ? STOP_HOLDOFF_MS : START_HOLDOFF_MS));

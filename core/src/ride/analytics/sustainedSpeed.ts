@@ -4,8 +4,9 @@ import { listTrackSegments, type TrackSegment } from "./trackSegments";
 
 export const SUSTAINED_WINDOWS_SECONDS = [10, 60, 300] as const;
 
-function computeCoveredM({ speedKmh }: TrackSegment, durationMs: number): number {
-  return (speedKmh / KMH_PER_MPS) * (durationMs / SECOND_MS);
+/** A gap that holds a stop has less moving time than duration, and its distance is spread over the duration. */
+function computeCoveredM({ from, to, speedKmh, movingSeconds }: TrackSegment, durationMs: number): number {
+  return (speedKmh / KMH_PER_MPS) * movingSeconds * (durationMs / (to.t - from.t));
 }
 
 /** The mean speed of the window that ends with each segment, from the first full window on. */

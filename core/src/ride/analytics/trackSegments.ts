@@ -1,4 +1,4 @@
-import { computeSpeedKmh } from "../../units/conversions";
+import { computeSpeedKmh, SECOND_MS } from "../../units/conversions";
 import { MIN_GAP_SECONDS } from "../thresholds";
 import type { TrackPoint, TrackSection } from "../types";
 
@@ -11,6 +11,12 @@ export interface TrackSegment {
   speedKmh: number;
 }
 
+/** True when the segment that ends at section[index] spans a stop. */
+export function isStopEnd(section: TrackSection, index: number): boolean {
+  const point = section[index];
+  return point !== undefined && point.movingSeconds === section[index - 1]?.movingSeconds;
+}
+
 /** Speeds are capped at topSpeedKmh, so that a spike which the top speed ignores appears in no other metric. */
 export function listTrackSegments(section: TrackSection, topSpeedKmh: number): TrackSegment[] {
   return section.flatMap((from, index) => {
@@ -18,7 +24,7 @@ export function listTrackSegments(section: TrackSection, topSpeedKmh: number): T
     if (!to) return [];
     const movingSeconds = to.movingSeconds - from.movingSeconds;
     // A segment that spans a stop or a gap uses its displacement speed.
-    const isSampled = movingSeconds > 0 && movingSeconds < MIN_GAP_SECONDS;
+    const isSampled = movingSeconds > 0 && to.t - from.t < MIN_GAP_SECONDS * SECOND_MS;
     const speedKmh = isSampled
       ? (from.speedKmh + to.speedKmh) / 2
       : computeSpeedKmh(to.distanceM - from.distanceM, movingSeconds);

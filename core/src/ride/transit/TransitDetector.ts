@@ -37,8 +37,8 @@ export class TransitDetector {
   private readonly limits: TransitLimits;
   private readonly ridingConfirmedAtMs: readonly number[];
   private stepCount = 0;
-  private movingSecondsSinceWindow = 0;
   private lastMovedAtMs = -Infinity;
+  private movingSecondsSinceWindow = 0;
   /** Follows the last range for as long as another overspeed window would join it. */
   private endFinder: RangeEndFinder | null = null;
 

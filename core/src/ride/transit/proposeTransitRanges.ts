@@ -1,5 +1,5 @@
 import { MAX_EXCLUDED_RANGE_COUNT } from "../../schemas/rideUpload";
-import { mergeRanges } from "../timeRanges";
+import { mergeRanges, overlapsAnyRange } from "../timeRanges";
 import type { ExcludedRange, RecordingAnalysis, TimeRange } from "../types";
 import { TransitDetector, type TransitSettings } from "./TransitDetector";
 
@@ -30,6 +30,8 @@ export function proposeTransitRanges(
   detector.readNewSteps();
   detector.closeLastRange();
   const ranges = detector.listRanges();
+  if (ranges.length === 0) return [];
   // Positions jump in stations and underground, which must not cost the rider of such a trip the whole ride.
-  return ranges.length === 0 ? [] : limitRangeCount(mergeAsTransit([...ranges, ...violations]));
+  const remainingViolations = violations.filter((violation) => !overlapsAnyRange(violation, ranges));
+  return limitRangeCount(mergeAsTransit([...ranges, ...remainingViolations]));
 }
