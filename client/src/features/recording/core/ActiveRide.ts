@@ -14,11 +14,13 @@ import { RideClock } from "./RideClock";
 import { SignalMonitor } from "./SignalMonitor";
 
 const MAX_IDLE_MS = HOUR_MS;
+/** Points from longer before the last movement affect neither the readout nor the state. */
+const DISPLAY_HISTORY_MS = 30_000;
 
 /** The running ride in memory. Replaying the stored points restores all of its metrics. */
 export class ActiveRide {
   private readonly clock: RideClock;
-  private readonly points: RidePoint[] = [];
+  private readonly points: RidePoint[];
   private measurement: LiveMeasurement;
   private readonly speedometer = new Speedometer();
   private readonly signal = new SignalMonitor();
@@ -28,21 +30,22 @@ export class ActiveRide {
   private lastPointTimeMs: number;
 
   constructor(
-    private ride: RunningRide & { scooterMaxSpeedKmh?: number | null; ridingConfirmedAtMs?: number[] },
+    private ride: RunningRide,
     storedPoints: readonly RidePoint[] = [],
   ) {
     this.clock = new RideClock(ride.startedAtMs, ride);
     this.measurement = new LiveMeasurement(this.getTransitSettings());
-    this.lastPointTimeMs = ride.startedAtMs - 1;
+    this.points = [...storedPoints];
+    this.lastPointTimeMs = storedPoints.at(-1)?.t ?? ride.startedAtMs - 1;
     for (const { startedAtMs, endedAtMs } of ride.manualPauses) {
       this.startManualPause(startedAtMs);
       if (endedAtMs !== null) this.endManualPause(endedAtMs);
     }
-    for (const point of storedPoints) {
-      this.appendPoint(point);
-      this.displayFix(point);
-    }
+    this.clock.markStoredTime(this.lastPointTimeMs);
     this.measurement.addPoints(storedPoints);
+
+    const displayStartMs = (this.measurement.findLastMovedAtMs() ?? -Infinity) - DISPLAY_HISTORY_MS;
+    for (const point of storedPoints.filter(({ t }) => t >= displayStartMs)) this.displayFix(point);
   }
 
   /** The row from which the constructor restores this ride. */
@@ -81,8 +84,14 @@ export class ActiveRide {
     if (alignedFix) this.displayFix(alignedFix);
   }
 
+  /** Keeps the elapsed time running while no fix arrives, also if the phone's clock is set back. */
+  advanceClock(deviceNowMs: number): void {
+    this.clock.advanceClock(deviceNowMs);
+  }
+
   setManuallyPaused(isPaused: boolean, deviceNowMs: number): void {
-    const nowMs = this.clock.advanceNowMs(deviceNowMs);
+    this.advanceClock(deviceNowMs);
+    const nowMs = this.clock.getNowMs(deviceNowMs);
     if (isPaused && !this.findOpenPause()) this.startManualPause(nowMs);
     if (!isPaused && this.findOpenPause()) this.endManualPause(nowMs);
   }
@@ -93,7 +102,7 @@ export class ActiveRide {
 
   /** Why the ride must finish itself, or null while it may go on. */
   getFinishReason(deviceNowMs: number): AutoFinishReason | null {
-    return this.getFinishReasonAt(this.clock.advanceNowMs(deviceNowMs));
+    return this.getFinishReasonAt(this.clock.getNowMs(deviceNowMs));
   }
 
   /** Answers "I'm riding": the current transit range counts, for as long as it goes on. */
@@ -102,7 +111,7 @@ export class ActiveRide {
     if (!range) return;
     this.ride = {
       ...this.ride,
-      ridingConfirmedAtMs: [...(this.ride.ridingConfirmedAtMs ?? []), range.peakAtMs],
+      ridingConfirmedAtMs: [...this.ride.ridingConfirmedAtMs, range.peakAtMs],
     };
     this.measurement = new LiveMeasurement(this.getTransitSettings(), this.manualPauses);
     this.measurement.addPoints(this.points);
@@ -111,14 +120,14 @@ export class ActiveRide {
   /** The ride as it would be saved. This reads every point once and changes nothing. */
   previewFinish(deviceNowMs: number, end: RideEnd): FinishPreview {
     const { startedAtMs } = this.ride;
-    const endedAtMs = Math.min(this.clock.advanceNowMs(deviceNowMs), startedAtMs + MAX_RIDE_DURATION_MS);
+    const endedAtMs = Math.min(this.clock.getNowMs(deviceNowMs), startedAtMs + MAX_RIDE_DURATION_MS);
     const recording = { startedAtMs, endedAtMs, manualPauses: this.manualPauses, points: [...this.points] };
     return createFinishPreview(recording, this.getTransitSettings(), end);
   }
 
   createSnapshot(deviceNowMs: number, isAccelerometerAtRest: boolean): LiveRide {
     const { id, profileId, scooterId, startedAtMs } = this.ride;
-    const nowMs = this.clock.advanceNowMs(deviceNowMs);
+    const nowMs = this.clock.getNowMs(deviceNowMs);
     const { state, idleSinceMs } = this.getActivity(nowMs, isAccelerometerAtRest);
     const gpsState = this.signal.getState(nowMs);
     return {
@@ -140,7 +149,7 @@ export class ActiveRide {
 
   private getTransitSettings(): TransitSettings {
     return {
-      maxSpeedKmh: this.ride.scooterMaxSpeedKmh ?? null,
+      maxSpeedKmh: this.ride.scooterMaxSpeedKmh,
       ridingConfirmedAtMs: this.ride.ridingConfirmedAtMs,
     };
   }
@@ -153,7 +162,7 @@ export class ActiveRide {
 
   private appendPoint(point: RidePoint): void {
     this.points.push(point);
-    this.clock.advanceTo(point.t);
+    this.clock.markStoredTime(point.t);
     this.lastPointTimeMs = point.t;
   }
 
@@ -170,11 +179,11 @@ export class ActiveRide {
     this.pausedMovement = new PausedMovementDetector(
       startedAtMs,
       this.speedometer.getSpeedKmh() ?? 0,
-      this.ride.scooterMaxSpeedKmh ?? null,
+      this.ride.scooterMaxSpeedKmh,
     );
     if (this.measurement.findCurrentTransit(startedAtMs)) this.pausedMovement.dismissSuggestion();
     this.measurement.addManualPause(startedAtMs);
-    this.clock.advanceTo(startedAtMs);
+    this.clock.markStoredTime(startedAtMs);
   }
 
   private endManualPause(endedAtMs: number): void {
@@ -184,7 +193,7 @@ export class ActiveRide {
     }));
     this.pausedMovement = null;
     this.speedometer.resetAutoPause(endedAtMs);
-    this.clock.advanceTo(endedAtMs);
+    this.clock.markStoredTime(endedAtMs);
   }
 
   private findOpenPause(): ManualPause | null {

@@ -1,4 +1,3 @@
-import { verifyRide } from "@kickwatt/core/ride/verifyRide";
 import type { TrackLeg } from "@kickwatt/core/testing/syntheticTrack";
 import { HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { describe, expect, test } from "vitest";
@@ -34,16 +33,17 @@ describe("a change of the phone's clock", () => {
     expect(createRideWithClockChange(SET_BACK).getSnapshot().elapsedSeconds).toBe(60);
   });
 
+  test("the elapsed time runs on without fixes after the clock was set back", () => {
+    const ride = createRideWithClockChange(SET_BACK);
+    ride.activeRide.advanceClock(ride.getDeviceNowMs());
+    ride.timeMs += 10_000;
+    expect(ride.getSnapshot().elapsedSeconds).toBe(70);
+  });
+
   test("R10: the ride is verified with its full distance", () => {
     const ride = createRideWithClockChange(SET_BACK);
     ride.rideLegs(MINUTE);
-    const { recording } = ride.activeRide.previewFinish(ride.getDeviceNowMs(), "now");
-    const result = verifyRide({
-      ...ride.activeRide.getRow(),
-      endedAtMs: recording.endedAtMs,
-      points: ride.storedPoints,
-    });
-    expect(result).toMatchObject({ rejectReason: null, metrics: { distanceM: 595 } });
+    expect(ride.verifyUpload()).toMatchObject({ rejectReason: null, metrics: { distanceM: 595 } });
   });
 
   test("inside one batch changes no metric", () => {
@@ -93,7 +93,44 @@ describe.each([-2 * HOUR_MS, -5000, 5000, 2 * HOUR_MS])(
   },
 );
 
+test("a snapshot changes neither the row nor a later snapshot", () => {
+  const ride = createRideWithClockChange({ deviceMs: 0, fixMs: 0 });
+  ride.activeRide.createSnapshot(ride.timeMs + HOUR_MS, false);
+  expect({ ...ride.getSnapshot(), ...ride.activeRide.getRow() }).toMatchObject({
+    elapsedSeconds: 60,
+    clockOffsetMs: 0,
+  });
+});
+
 describe("late fixes", () => {
+  /** Delivers each fix alone and in order, the first 10 s of each minute late. */
+  function recordWithDelays(getDelayMs: (index: number) => number): TestRide {
+    const ride = new TestRide();
+    for (const [index, fix] of ride.createFixes({ seconds: 300, speedKmh: 20 }).entries()) {
+      ride.timeMs = Math.max(ride.timeMs, fix.t + (index % 60 < 10 ? getDelayMs(index) : 0));
+      ride.deliverFixes([fix]);
+    }
+    return ride;
+  }
+
+  test.each([
+    { description: "2 s", getDelayMs: () => 2000 },
+    { description: "5 s", getDelayMs: () => 5000 },
+    { description: "2 to 5 s", getDelayMs: (index: number) => 2000 + ((index * 700) % 3000) },
+  ])("R39: deliveries that are $description late give the figures of punctual ones", ({ getDelayMs }) => {
+    expect(recordWithDelays(getDelayMs).verifyUpload()).toEqual(recordWithDelays(() => 0).verifyUpload());
+  });
+
+  test("deliveries that stay 20 s late and then catch up shift no fix", () => {
+    const ride = new TestRide();
+    const fixes = ride.createFixes(MINUTE, MINUTE, MINUTE);
+    for (const [index, fix] of fixes.entries()) {
+      ride.timeMs = Math.max(ride.timeMs, fix.t + (index >= 30 && index < 120 ? 20_000 : 0));
+      ride.deliverFixes([fix]);
+    }
+    expect(ride.storedPoints).toEqual(fixes);
+  });
+
   test("a cached fix from before Start is not stored", () => {
     const ride = new TestRide();
     ride.deliverFixes(ride.createFixes(SECOND).map((fix) => ({ ...fix, t: fix.t - 5 * MINUTE_MS })));

@@ -1,3 +1,7 @@
+import type { RideEnd } from "@kickwatt/core/ride/finishPreview";
+import { createRideRequest, parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
+import type { RideResult } from "@kickwatt/core/ride/types";
+import { verifyRide } from "@kickwatt/core/ride/verifyRide";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import {
   createStraightTrack,
@@ -21,7 +25,10 @@ export class TestRide {
   timeMs = TRACK_START_MS;
   private position = TRACK_ORIGIN;
 
-  constructor(public clockErrors: ClockErrors = { deviceMs: 0, fixMs: 0 }) {
+  constructor(
+    public clockErrors: ClockErrors = { deviceMs: 0, fixMs: 0 },
+    scooterMaxSpeedKmh: number | null = 25,
+  ) {
     const ids = { id: "ride", profileId: "profile", scooterId: "scooter" };
     this.activeRide = new ActiveRide({
       ...ids,
@@ -29,7 +36,7 @@ export class TestRide {
       fixOffsetMs: 0,
       clockOffsetMs: 0,
       manualPauses: [],
-      scooterMaxSpeedKmh: null,
+      scooterMaxSpeedKmh,
       ridingConfirmedAtMs: [],
     });
   }
@@ -66,7 +73,23 @@ export class TestRide {
     return this.activeRide.createSnapshot(this.getDeviceNowMs(), false);
   }
 
+  /** What the server computes from the upload of the ride, saved with its default ranges. */
+  verifyUpload(end: RideEnd = "now"): RideResult {
+    const { recording } = this.activeRide.previewFinish(this.getDeviceNowMs(), end);
+    const request = createRideRequest("ride", "scooter", recording);
+    return verifyRide(
+      parseRideRecording(request, { manualPauses: request.manualPauses, points: this.storedPoints }),
+    );
+  }
+
   getFinishReason() {
     return this.activeRide.getFinishReason(this.getDeviceNowMs());
   }
+}
+
+/** A ride on a 25 km/h scooter. */
+export function createRide(...legs: TrackLeg[]): TestRide {
+  const ride = new TestRide();
+  ride.rideLegs(...legs);
+  return ride;
 }
