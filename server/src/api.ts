@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createApi } from "./composition/createApi";
-import { createDependencies } from "./composition/dependencies";
+import { closeDependencies, createDependencies } from "./composition/dependencies";
 import { environmentSchema, readEnvironment } from "./composition/environment";
 import { waitForShutdownSignal } from "./composition/waitForShutdownSignal";
 
@@ -20,7 +20,7 @@ async function runApi(): Promise<void> {
   // close() ends only the connections that are idle at that moment.
   setInterval(() => server.closeIdleConnections(), DRAIN_INTERVAL_MS).unref();
   await once(server.close(), "close");
-  await dependencies.pool.end();
+  await closeDependencies(dependencies);
 }
 
 void runApi();

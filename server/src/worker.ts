@@ -1,5 +1,5 @@
 import { createWorker } from "./composition/createWorker";
-import { createDependencies } from "./composition/dependencies";
+import { closeDependencies, createDependencies } from "./composition/dependencies";
 import { environmentSchema, readEnvironment } from "./composition/environment";
 import { waitForShutdownSignal } from "./composition/waitForShutdownSignal";
 
@@ -19,7 +19,7 @@ async function runWorker(): Promise<void> {
   ]);
   if (!isSignalled) throw new Error("A job runner ended without a shutdown signal");
   await worker.stop();
-  await dependencies.pool.end();
+  await closeDependencies(dependencies);
 }
 
 runWorker().catch((error: unknown) => {

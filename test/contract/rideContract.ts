@@ -24,9 +24,16 @@ export function defineRideTests({ createRider }) {
       const editRide = (changes) => sendRequest("PATCH", ridePath, changes);
       const createRangesFrom = (pointIndex) =>
         formatExcludedRanges([
-          { startedAtMs: points[pointIndex].t + 1, endedAtMs: points.at(-1).t + 1, reason: "manual" },
+          { startedAtMs: points[pointIndex].t, endedAtMs: points.at(-1).t, reason: "manual" },
         ]);
       return { sendRequest, ride, points, sendBatch, getRide, editRide, createRangesFrom };
+    }
+
+    async function completeUpload() {
+      const upload = await startUpload();
+      await upload.sendBatch(0);
+      await expect.poll(upload.getRide).toMatchObject({ status: "verified" });
+      return upload;
     }
 
     test("verifies batches that arrive in reverse order", async () => {
@@ -80,11 +87,35 @@ export function defineRideTests({ createRider }) {
       expect(await getRide()).toMatchObject({ title: "To work", isHiddenFromOthers: true });
     });
 
+    test("applies ranges that an edit stored before the points arrived", async () => {
+      const { sendBatch, getRide, editRide, createRangesFrom } = await startUpload();
+      await editRide({ excludedRanges: createRangesFrom(120) });
+
+      await sendBatch(0);
+
+      await expect.poll(getRide).toMatchObject({ status: "verified", distanceM: 600 });
+    });
+
     test("keeps an edit when the metadata is sent again", async () => {
       const { sendRequest, ride, editRide } = await startUpload();
       await editRide({ title: "To work" });
 
       expect((await sendRequest("POST", "/rides", ride)).body.title).toBe("To work");
+    });
+
+    test("answers an edit of the ranges with the ride measured again", async () => {
+      const { editRide, createRangesFrom } = await completeUpload();
+      const excludedRanges = createRangesFrom(120);
+
+      const { body } = await editRide({ excludedRanges });
+
+      expect(rideSchema.parse(body)).toMatchObject({ status: "verified", distanceM: 600, excludedRanges });
+    });
+
+    test("refuses an edit that would reject a verified ride", async () => {
+      const { editRide, createRangesFrom } = await completeUpload();
+
+      expectError(await editRide({ excludedRanges: createRangesFrom(5) }), 409, "edit_would_reject");
     });
 
     test("refuses an edit that names an unknown scooter", async () => {

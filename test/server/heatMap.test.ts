@@ -50,6 +50,7 @@ function requestHeatMap(
 }
 
 async function listHeatCells(area?: Parameters<typeof requestHeatMap>[1]) {
+  await server.waitForDerivedData();
   const cells: HeatCell[] = (await requestHeatMap(viewer, area)).body.cells;
   return cells.sort((a, b) => (a.cellId < b.cellId ? -1 : 1));
 }
@@ -94,6 +95,15 @@ test("counts the earlier rides of a rider who stops being private", async () => 
   expect(await listHeatCells()).toEqual(TRIMMED_ROUTE_CELLS);
 });
 
+test("counts a private rider who shares their rides by accepting a follower", async () => {
+  const [[rider], [follower]] = await Promise.all([createRouteRiders(1, "private"), createRouteRiders(4)]);
+  await server.sendRequest(follower, `PUT /follows/${rider.id}`);
+
+  await server.sendRequest(rider, `PUT /followers/${follower.id}`, { shouldShareRides: true });
+
+  expect(await listHeatCells()).toEqual(TRIMMED_ROUTE_CELLS);
+});
+
 test("stops counting a rider who turns private", async () => {
   const [rider] = await createRouteRiders(5);
 
@@ -117,6 +127,19 @@ test("keeps counting a rider who deletes one of two rides", async () => {
   await server.sendRequest(rider, `DELETE /rides/${rider.rideId}`);
 
   expect(await listHeatCells()).toEqual(TRIMMED_ROUTE_CELLS);
+});
+
+test.each([
+  { hiddenFlags: [true], expectedCells: [] },
+  { hiddenFlags: [true, true, false], expectedCells: TRIMMED_ROUTE_CELLS },
+])("follows a ride's hidden flag through $hiddenFlags", async ({ hiddenFlags, expectedCells }) => {
+  const [rider] = await createRouteRiders(5);
+
+  for (const isHiddenFromOthers of hiddenFlags) {
+    await server.sendRequest(rider, `PATCH /rides/${rider.rideId}`, { isHiddenFromOthers });
+  }
+
+  expect(await listHeatCells()).toEqual(expectedCells);
 });
 
 test("stops counting a deleted account", async () => {

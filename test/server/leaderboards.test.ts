@@ -195,7 +195,7 @@ describe("periods", () => {
     const rider = await server.createRider({ cityId: CITY_IDS.paris });
     await server.uploadRide(rider, createSteadyRecording({ startedAtMs: Date.parse(startedAt) }));
     const rows = await server.queryRows(
-      "SELECT period, period_key FROM leaderboard_entries JOIN leaderboards ON id = leaderboard_id WHERE profile_id = $1",
+      "SELECT period, period_key FROM rides, list_period_keys(local_date, started_at) WHERE owner_id = $1",
       [rider.id],
     );
     return Object.fromEntries(rows.map((row) => [row.period, row.period_key]));

@@ -76,7 +76,7 @@ describe("DELETE /rides/:id", () => {
     };
   }
 
-  test.each(["ride_points", "splits", "ride_cells", "volts"])(
+  test.each(["ride_point_batches", "splits", "ride_cells", "volts"])(
     "deletes the ride's rows in %s",
     async (table) => {
       const { ride, deleteRide } = await prepareRides();

@@ -37,6 +37,24 @@ test("verifies a ride whose batches arrive concurrently", async () => {
   await expect.poll(() => getRide(rider, ride.id)).toMatchObject({ status: "verified", distanceM: 1000 });
 });
 
+test("keeps the first copy of each point when batches overlap", async () => {
+  const { rider, ride, points } = await prepareUpload();
+  const changedPoints = points.map((point) => ({ ...point, alt: 99 }));
+  await server.sendRequest(rider, "POST /rides", ride);
+  await server.sendRequest(rider, `POST /rides/${ride.id}/points`, {
+    startIndex: 50,
+    points: points.slice(50, 100),
+  });
+
+  await server.sendRequest(rider, `POST /rides/${ride.id}/points`, { startIndex: 0, points: changedPoints });
+
+  expect((await server.sendRequest(rider, `GET /rides/${ride.id}/points`)).body.points).toEqual([
+    ...changedPoints.slice(0, 50),
+    ...points.slice(50, 100),
+    ...changedPoints.slice(100),
+  ]);
+});
+
 test("accepts a ride whose scooter was removed before the upload", async () => {
   const { rider, ride } = await prepareUpload();
   await server.queryRows("UPDATE scooters SET removed_at = now() WHERE id = $1", [rider.scooterId]);

@@ -149,6 +149,7 @@ describe("a curator's edits", () => {
     await server.queryRows(
       "UPDATE seasons SET starts_at = starts_at + interval '10 days', ends_at = ends_at + interval '10 days'",
     );
+    await server.waitForDerivedData();
 
     expect((await getBody(rider, "/seasons/recap")).recap.ownResult).toMatchObject({ distanceM: 300 });
     expect((await getBody(rider, "/leaderboards?period=season")).items).toEqual([]);

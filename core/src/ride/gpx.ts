@@ -3,6 +3,7 @@ import { wrapLongitude } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { roundToDecimals } from "../units/conversions";
 import { FixSequencer } from "./FixSequencer";
+import { createPointBatches } from "./rideTransfer";
 import { filterRecordingPoints, type RideRecording } from "./verifyRide";
 
 export const GPX_MIME_TYPE = "application/gpx+xml";
@@ -13,7 +14,7 @@ const COORDINATE_DECIMAL_COUNT = 7;
 /** Control characters, lone surrogates and non-characters, most of which XML 1.0 cannot represent. */
 const NON_XML_CHARACTERS = /[^\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
-export interface GpxFile {
+interface GpxFile {
   fileName: string;
   content: string;
 }
@@ -43,22 +44,37 @@ function createTrackPointElement({ t, lat, lon, alt }: RidePoint) {
   };
 }
 
-/** Returns a GPX 1.1 file with one trkpt for each stored point. The track is named after the scooter. */
+/**
+ * Yields a GPX 1.1 document with one trkpt for each stored point. The track is named after the scooter.
+ * It is built in parts, because the builder needs many times the memory of its output.
+ */
+export function* generateGpxChunks(
+  recording: RideRecording,
+  scooterNickname: string | null,
+): Generator<string> {
+  yield '<?xml version="1.0" encoding="UTF-8"?>\n';
+  yield `<gpx version="1.1" creator="${CREATOR}" xmlns="http://www.topografix.com/GPX/1/1">\n`;
+  yield builder.build({ metadata: { time: new Date(recording.startedAtMs).toISOString() } });
+  yield "<trk>\n";
+  yield builder.build({ name: scooterNickname?.replace(NON_XML_CHARACTERS, "") || CREATOR });
+  for (const segment of listSegments(recording)) {
+    yield "<trkseg>\n";
+    for (const { points } of createPointBatches(segment)) {
+      yield builder.build({ trkpt: points.map(createTrackPointElement) });
+    }
+    yield "</trkseg>\n";
+  }
+  yield "</trk>\n</gpx>\n";
+}
+
+export function createGpxFileName(startedAtMs: number): string {
+  const startLabel = new Date(startedAtMs).toISOString().slice(0, "YYYY-MM-DDTHH:mm".length).replace(":", "");
+  return `kickwatt-${startLabel}Z.gpx`;
+}
+
 export function createGpxFile(recording: RideRecording, scooterNickname: string | null): GpxFile {
-  const startedAt = new Date(recording.startedAtMs).toISOString();
-  const content = builder.build({
-    "?xml": { "@version": "1.0", "@encoding": "UTF-8" },
-    gpx: {
-      "@version": "1.1",
-      "@creator": CREATOR,
-      "@xmlns": "http://www.topografix.com/GPX/1/1",
-      metadata: { time: startedAt },
-      trk: {
-        name: scooterNickname?.replace(NON_XML_CHARACTERS, "") || CREATOR,
-        trkseg: listSegments(recording).map((points) => ({ trkpt: points.map(createTrackPointElement) })),
-      },
-    },
-  });
-  const startLabel = startedAt.slice(0, "YYYY-MM-DDTHH:mm".length).replace(":", "");
-  return { fileName: `kickwatt-${startLabel}Z.gpx`, content };
+  return {
+    fileName: createGpxFileName(recording.startedAtMs),
+    content: [...generateGpxChunks(recording, scooterNickname)].join(""),
+  };
 }

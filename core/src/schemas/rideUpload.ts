@@ -1,12 +1,15 @@
 import { z } from "zod";
 import { MAX_BATCH_POINT_COUNT, MAX_RIDE_DURATION_MS, MAX_RIDE_POINT_COUNT } from "../ride/thresholds";
-import { HOUR_MS } from "../units/conversions";
+import { HOUR_MS, SECOND_MS } from "../units/conversions";
 import { createTextSchema, idSchema, timestampSchema } from "./common";
 import { excludedRangeSchema, manualPauseSchema, ridePointSchema } from "./ride";
 
 export const MAX_EXCLUDED_RANGE_COUNT = 100;
 export const MAX_RIDE_TITLE_LENGTH = 60;
 const MAX_MANUAL_PAUSE_COUNT = 10_000;
+/** A phone delivers one fix a second, and an external receiver up to 20. */
+const MAX_POINTS_PER_SECOND = 20;
+const POINT_COUNT_MARGIN = 100;
 
 function getDurationMs({ startedAt, endedAt }: { startedAt: string; endedAt: string }): number {
   return Date.parse(endedAt) - Date.parse(startedAt);
@@ -47,7 +50,15 @@ export const createRideRequestSchema = updateRideRequestSchema
   .refine((ride) => getDurationMs(ride) <= MAX_RIDE_DURATION_MS, {
     path: ["endedAt"],
     error: `must be at most ${MAX_RIDE_DURATION_MS / HOUR_MS} h after startedAt`,
-  });
+  })
+  .refine(
+    (ride) =>
+      ride.pointCount <= POINT_COUNT_MARGIN + (MAX_POINTS_PER_SECOND * getDurationMs(ride)) / SECOND_MS,
+    {
+      path: ["pointCount"],
+      error: `must be at most ${POINT_COUNT_MARGIN} plus ${MAX_POINTS_PER_SECOND} for each second of the ride`,
+    },
+  );
 export type CreateRideRequest = z.infer<typeof createRideRequestSchema>;
 
 export const pointBatchRequestSchema = z.object({

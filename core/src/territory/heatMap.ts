@@ -1,6 +1,7 @@
 import { computeDistanceM } from "../geo/coordinates";
 import { MAX_HEAT_MAP_RADIUS_M, type HeatMapQuery } from "../schemas/territory";
 import { getCellCentre, getMaxCellRadiusM } from "./cellGeometry";
+import { CELL_RESOLUTION } from "./cells";
 import { h3 } from "./h3";
 import { measureViewport, type Viewport } from "./viewport";
 
@@ -41,10 +42,16 @@ export interface CellRange {
   lastCellId: string;
 }
 
-/**
- * Covers a circle with inclusive id ranges, at the resolution for its radius. The descendants of an H3 cell are
- * consecutive in id order.
- */
+/** The descendants of an H3 cell are consecutive in id order. */
+function getDescendantRange(parentId: string, resolution: number): CellRange {
+  const lastIndex = h3.cellToChildrenSize(parentId, resolution) - 1;
+  return {
+    firstCellId: h3.childPosToCell(0, parentId, resolution),
+    lastCellId: h3.childPosToCell(lastIndex, parentId, resolution),
+  };
+}
+
+/** Covers a circle with inclusive id ranges, at the resolution for its radius. */
 export function listCellRanges({ radiusM, ...centre }: HeatMapQuery): CellRange[] {
   const resolution = getHeatMapResolution(radiusM);
   const rangeResolution = resolution - RANGE_DEPTH;
@@ -53,11 +60,20 @@ export function listCellRanges({ radiusM, ...centre }: HeatMapQuery): CellRange[
   return h3
     .gridDisk(h3.latLngToCell(centre.lat, centre.lon, rangeResolution), ringCount)
     .filter((parentId) => computeDistanceM(centre, getCellCentre(parentId)) <= maxDistanceM)
-    .map((parentId) => {
-      const lastIndex = h3.cellToChildrenSize(parentId, resolution) - 1;
-      return {
-        firstCellId: h3.childPosToCell(0, parentId, resolution),
-        lastCellId: h3.childPosToCell(lastIndex, parentId, resolution),
-      };
-    });
+    .map((parentId) => getDescendantRange(parentId, resolution));
+}
+
+/** A cell of a coarser zoom step, with the range of its descendants at CELL_RESOLUTION. */
+export interface HeatParent extends CellRange {
+  cellId: string;
+}
+
+export function listHeatParents(cellIds: string[]): HeatParent[] {
+  const parentIds = ZOOM_STEPS.filter((step) => step.resolution < CELL_RESOLUTION).flatMap((step) =>
+    cellIds.map((cellId) => h3.cellToParent(cellId, step.resolution)),
+  );
+  return [...new Set(parentIds)].map((cellId) => ({
+    cellId,
+    ...getDescendantRange(cellId, CELL_RESOLUTION),
+  }));
 }

@@ -3,6 +3,7 @@ import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
 import { createSessionGuard, requireProfile } from "../middleware/authentication";
+import { createRiderConcurrencyLimit } from "../middleware/concurrencyLimit";
 import { createErrorHandler, MAX_BODY_BYTES, rejectUnknownRoute } from "../middleware/errorHandler";
 import { createRiderRateLimit } from "../middleware/rateLimits";
 import { createRequestLogger } from "../middleware/requestLogger";
@@ -83,19 +84,21 @@ export function createApi(dependencies: Dependencies): Express {
   const api = express();
   api.set("trust proxy", dependencies.environment.TRUSTED_PROXY_COUNT);
   api.set("etag", false);
-  api.use(
-    createRequestLogger(dependencies),
-    helmet(),
-    compression(COMPRESSION_OPTIONS),
-    express.json({ limit: MAX_BODY_BYTES }),
-  );
+  api.use(createRequestLogger(dependencies), helmet(), compression(COMPRESSION_OPTIONS));
   api.use((_request, response, next) => {
     response.set("Cache-Control", "no-store");
     next();
   });
 
+  const parseBody = express.json({ limit: MAX_BODY_BYTES });
+  api.use("/auth", parseBody);
   for (const addRoutes of PUBLIC_ROUTES) addRoutes(api, dependencies);
-  api.use(createSessionGuard(dependencies), createRiderRateLimit(dependencies));
+  api.use(
+    createSessionGuard(dependencies),
+    createRiderRateLimit(dependencies),
+    createRiderConcurrencyLimit(),
+    parseBody,
+  );
   for (const addRoutes of ACCOUNT_ROUTES) addRoutes(api, dependencies);
   api.use(requireProfile);
   for (const addRoutes of RIDER_ROUTES) addRoutes(api, dependencies);

@@ -1,9 +1,12 @@
 import { parseCronItems, run } from "graphile-worker";
+import { advanceSeasonRebuild } from "../services/seasonRebuild.service";
+import { applySharedCountChanges } from "../services/sharedCounts.service";
 import { createJobLogger } from "../workers/jobLogger";
+import { startPolling } from "../workers/startPolling";
 import { createTaskList, createWeatherTaskList, SCHEDULED_TASKS } from "../workers/taskList";
 import type { Dependencies } from "./dependencies";
 
-/** For each of the two runners. With their LISTEN connections they use at most the pool's 10. */
+/** For each of the two runners. A job uses one connection at a time. */
 const CONCURRENT_JOB_COUNT = 4;
 
 interface Worker {
@@ -30,10 +33,16 @@ export async function createWorker(dependencies: Dependencies): Promise<Worker> 
     // A runner of its own, so that jobs waiting for a slow weather host never take the slots of verification.
     await run({ ...options, taskList: createWeatherTaskList(dependencies), parsedCronItems: [] }),
   ];
+  const stopSharedCounts = startPolling(dependencies.logger, () => applySharedCountChanges(dependencies));
+  const stopSeasonRebuilds = startPolling(dependencies.logger, () => advanceSeasonRebuild(dependencies));
   return {
     exit: Promise.race(runners.map((runner) => runner.promise)),
     async stop() {
-      await Promise.all(runners.map((runner) => runner.stop()));
+      await Promise.all([
+        ...runners.map((runner) => runner.stop()),
+        stopSharedCounts(),
+        stopSeasonRebuilds(),
+      ]);
     },
   };
 }

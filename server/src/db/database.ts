@@ -50,6 +50,14 @@ export async function runTransaction<Result>(
   }
 }
 
+/** Waits for the lock and holds it until the transaction ends. */
+export async function acquireAdvisoryLock(
+  client: PoolClient,
+  lockName: "account_deletion" | "point_compression" | "shared_counts",
+): Promise<void> {
+  await client.query("SELECT pg_advisory_xact_lock(hashtext($1))", [lockName]);
+}
+
 export async function queryRows<Row extends QueryResultRow>(
   db: Queryable,
   sql: string,

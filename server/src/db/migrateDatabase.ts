@@ -3,6 +3,7 @@ import { runMigrations as migrateJobQueue } from "graphile-worker";
 import { runner as runSqlMigrations } from "node-pg-migrate";
 import type { Logger } from "pino";
 import { createJobLogger } from "../workers/jobLogger";
+import { compressStoredPoints } from "./compressStoredPoints";
 import { createPool } from "./database";
 import { seedCities } from "./seedCities";
 
@@ -24,6 +25,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       databaseUrl,
       log: (message) => logger.debug(message),
     });
+    await compressStoredPoints(pool);
     await seedCities(pool);
     logger.info(
       { appliedMigrations: migrations.map((migration) => migration.name) },

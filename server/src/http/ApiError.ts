@@ -5,6 +5,8 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
+    /** Sent as the Retry-After header. */
+    readonly retryAfterMs?: number,
   ) {
     super(message);
   }

@@ -1,4 +1,5 @@
 import { ERROR_STATUSES, type ErrorResponse } from "@kickwatt/core/schemas/error";
+import { SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { ErrorRequestHandler, RequestHandler } from "express";
 import { z } from "zod";
 import type { Dependencies } from "../composition/dependencies";
@@ -28,7 +29,8 @@ export const rejectUnknownRoute: RequestHandler = (request) => {
 
 export function createErrorHandler({ logger }: Dependencies): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const { code, message } = convertToApiError(error);
+    const { code, message, retryAfterMs } = convertToApiError(error);
+    if (retryAfterMs !== undefined) response.set("Retry-After", String(Math.ceil(retryAfterMs / SECOND_MS)));
     if (code === "internal_error") logger.error({ err: error, path: request.path }, "Request failed");
     response.status(ERROR_STATUSES[code]).json({ error: { code, message } } satisfies ErrorResponse);
   };

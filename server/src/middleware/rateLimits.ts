@@ -34,17 +34,17 @@ function createRateLimit(
     duration: windowSeconds,
   });
 
-  return async (request, response, next) => {
+  return async (request, _response, next) => {
     const key = getKey(request);
     try {
       // Hashed, so that the table holds no email, IP address or rider id.
       if (key !== undefined) await limiter.consume(hashToken(key).toString("base64url"));
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      response.set("Retry-After", String(Math.ceil(rejection.msBeforeNext / 1000)));
       throw new ApiError(
         "rate_limited",
         `exceeded the limit of ${requestCount} requests in ${windowSeconds} s`,
+        rejection.msBeforeNext,
       );
     }
     next();

@@ -34,10 +34,13 @@ export async function updatePasswordHash(
   await db.query("UPDATE accounts SET password_hash = $2 WHERE id = $1", [accountId, passwordHash]);
 }
 
+/** Deletes the rider's leaderboard entries and shared cells, and appends the changes to the counts that riders share. */
+export async function withdrawRider(client: PoolClient, profileId: string): Promise<void> {
+  await client.query("SELECT withdraw_rider($1)", [profileId]);
+}
+
 /** The two sign-in tables are keyed by email. Every other record of the rider cascades from the account. */
 export async function deleteAccountRecords(client: PoolClient, accountId: string): Promise<void> {
-  // Taken before the cascade locks volts that another rider's ride deletion, holding this lock, may need.
-  await client.query("SELECT lock_shared_counts()");
   const matchesEmail = "email = (SELECT email FROM accounts WHERE id = $1)";
   await client.query(`DELETE FROM sign_in_challenges WHERE ${matchesEmail}`, [accountId]);
   await client.query(`DELETE FROM sign_in_code_failures WHERE ${matchesEmail}`, [accountId]);

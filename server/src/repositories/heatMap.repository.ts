@@ -3,45 +3,39 @@ import {
   HEAT_LEVEL_THRESHOLDS,
   MIN_HEAT_RIDER_COUNT,
   type CellRange,
+  type HeatParent,
 } from "@kickwatt/core/territory/heatMap";
 import { queryRows, type Queryable } from "../db/database";
 
-// Triggers on profiles apply visibility changes and account deletions to heat_cells.
-
-/** Stores the cells of a ride's trimmed polyline, and counts a non-private owner on those that are new to the owner. */
-export async function addSharedCells(db: Queryable, rideId: string, cellIds: string[]): Promise<void> {
-  await db.query("UPDATE ride_cells SET shared_cell_ids = $2 WHERE ride_id = $1", [rideId, cellIds]);
-  await db.query(
-    `WITH counted_cells AS (
-       INSERT INTO shared_cells (owner_id, cell_id, ride_count)
-       SELECT owner_id, unnest($2::text[]), 1 FROM rides WHERE id = $1
-       ON CONFLICT (owner_id, cell_id) DO UPDATE SET ride_count = shared_cells.ride_count + 1
-       RETURNING *
-     )
-     SELECT adjust_heat_cells(array_agg(cell_id), 1)
-     FROM counted_cells JOIN profiles ON profiles.id = owner_id
-     WHERE counted_cells.ride_count = 1 AND visibility <> 'private'`,
-    [rideId, cellIds],
+/** Moves heat_cell_changes into heat_cells. Returns the cells whose rider count changed. */
+export async function applyHeatCellChanges(db: Queryable): Promise<string[]> {
+  const cells = await queryRows<{ cellId: string; riderCount: number }>(
+    db,
+    `WITH changes AS (DELETE FROM heat_cell_changes RETURNING *)
+     INSERT INTO heat_cells (cell_id, rider_count)
+     SELECT cell_id, sum(sign) FROM changes, unnest(cell_ids) AS cell_id GROUP BY cell_id HAVING sum(sign) <> 0
+     ON CONFLICT (cell_id) DO UPDATE SET rider_count = heat_cells.rider_count + excluded.rider_count
+     RETURNING cell_id AS "cellId", rider_count AS "riderCount"`,
   );
+  const emptyCellIds = cells.filter((cell) => cell.riderCount === 0).map((cell) => cell.cellId);
+  await db.query("DELETE FROM heat_cells WHERE cell_id = ANY($1)", [emptyCellIds]);
+  return cells.map((cell) => cell.cellId);
 }
 
-/** The inverse of addSharedCells. */
-export async function removeSharedCells(db: Queryable, rideId: string): Promise<void> {
+/** Gives each parent the highest rider count among its descendants. */
+export async function refreshHeatParents(db: Queryable, parents: HeatParent[]): Promise<void> {
   await db.query(
-    `WITH crossed_cells AS (
-       SELECT owner_id, unnest(shared_cell_ids) FROM rides JOIN ride_cells ON ride_id = id WHERE id = $1
-     ), decremented_cells AS (
-       UPDATE shared_cells SET ride_count = ride_count - 1
-       WHERE (owner_id, cell_id) IN (SELECT * FROM crossed_cells) AND ride_count > 1
-     ), deleted_cells AS (
-       DELETE FROM shared_cells
-       WHERE (owner_id, cell_id) IN (SELECT * FROM crossed_cells) AND ride_count = 1
-       RETURNING owner_id, cell_id
+    `WITH counts AS (
+       SELECT "cellId" AS parent_id,
+         (SELECT max(rider_count) FROM heat_cells WHERE cell_id BETWEEN "firstCellId" AND "lastCellId") AS max_count
+       FROM json_to_recordset($1) AS parents ("cellId" text, "firstCellId" text, "lastCellId" text)
+     ), deleted_parents AS (
+       DELETE FROM heat_cells WHERE cell_id = ANY(ARRAY(SELECT parent_id FROM counts WHERE max_count IS NULL))
      )
-     SELECT adjust_heat_cells(array_agg(cell_id), -1)
-     FROM deleted_cells JOIN profiles ON profiles.id = owner_id
-     WHERE visibility <> 'private'`,
-    [rideId],
+     INSERT INTO heat_cells (cell_id, rider_count) SELECT * FROM counts WHERE max_count IS NOT NULL
+     ON CONFLICT (cell_id) DO UPDATE SET rider_count = excluded.rider_count
+     WHERE heat_cells.rider_count <> excluded.rider_count`,
+    [JSON.stringify(parents)],
   );
 }
 

@@ -1,59 +1,91 @@
-import { queryRows, type Queryable } from "../db/database";
+import { queryRow, type Queryable } from "../db/database";
+import type { RideCells } from "../recordings/recordingTasks";
+import type { RideUpload } from "./rideUpload.repository";
 
-/**
- * Stores the cells that a verified ride crossed, and makes it the first ride of each cell that no earlier ride
- * crossed. Returns the ids of the later rides that lost a cell to it.
- */
-export async function claimCells(db: Queryable, rideId: string, cellIds: string[]): Promise<string[]> {
-  await db.query("INSERT INTO ride_cells (ride_id, cell_ids) VALUES ($1, $2)", [rideId, cellIds]);
-  const laterRides = await queryRows<{ id: string }>(
-    db,
-    `SELECT DISTINCT first_ride_id AS id FROM rides JOIN hex_cells USING (owner_id)
-     WHERE rides.id = $1 AND cell_id = ANY($2) AND (first_at, first_ride_id) > (started_at, rides.id)`,
-    [rideId, cellIds],
-  );
+// A cell belongs to the earliest of its owner's rides that crossed it, whatever the order of their uploads.
+
+interface CellChanges {
+  /** The other rides that gained or lost a cell. */
+  otherRideIds: string[];
+  /** The owner gained or lost a cell. */
+  isTerritoryChanged: boolean;
+}
+
+/** Summarizes the rows of "changes", whose other_ride_id is null for a cell that no other ride crossed. */
+const SELECT_CELL_CHANGES = `
+  SELECT ARRAY(SELECT DISTINCT other_ride_id FROM changes WHERE other_ride_id IS NOT NULL) AS "otherRideIds",
+    EXISTS (SELECT FROM changes WHERE other_ride_id IS NULL) AS "isTerritoryChanged"`;
+
+export async function upsertRideCells(db: Queryable, rideId: string, cells: RideCells): Promise<void> {
   await db.query(
-    `INSERT INTO hex_cells (owner_id, cell_id, first_ride_id, first_at)
-     SELECT owner_id, unnest($2::text[]), id, started_at FROM rides WHERE id = $1
-     ON CONFLICT (owner_id, cell_id) DO UPDATE SET first_ride_id = excluded.first_ride_id, first_at = excluded.first_at
-     WHERE (hex_cells.first_at, hex_cells.first_ride_id) > (excluded.first_at, excluded.first_ride_id)`,
-    [rideId, cellIds],
+    `INSERT INTO ride_cells (ride_id, cell_ids, shared_cell_ids) VALUES ($1, $2, $3)
+     ON CONFLICT (ride_id) DO UPDATE SET cell_ids = $2, shared_cell_ids = $3`,
+    [rideId, cells.cellIds, cells.sharedCellIds],
   );
-  return laterRides.map((ride) => ride.id);
 }
 
-/** Passes each cell that a ride unlocked to the next ride that crossed it. Returns the ids of those rides. */
-export async function reassignCells(db: Queryable, ownerId: string, rideId: string): Promise<string[]> {
-  const successorRides = await queryRows<{ id: string }>(
+/** Gives ride each of cellIds that no earlier ride crossed. */
+export function claimCells(db: Queryable, ride: RideUpload, cellIds: string[]): Promise<CellChanges> {
+  return queryRow(
     db,
-    `WITH successors AS (
-       SELECT DISTINCT ON (cell_id) cell_id, rides.id, started_at
-       FROM rides JOIN ride_cells ON ride_id = rides.id, unnest(cell_ids) AS cell_id
-       WHERE owner_id = $1 AND rides.id <> $2 AND cell_id IN (SELECT cell_id FROM hex_cells WHERE first_ride_id = $2)
-       ORDER BY cell_id, started_at, rides.id
-     ), updated_cells AS (
-       UPDATE hex_cells SET first_ride_id = successors.id, first_at = successors.started_at
-       FROM successors WHERE owner_id = $1 AND hex_cells.cell_id = successors.cell_id
-     )
-     SELECT DISTINCT id FROM successors`,
-    [ownerId, rideId],
+    `WITH changes AS (
+       SELECT cell_id, first_ride_id AS other_ride_id
+       FROM unnest($4::text[]) AS cell_id
+       LEFT JOIN (SELECT * FROM hex_cells WHERE owner_id = $1 AND cell_id = ANY($4)) AS unlocked USING (cell_id)
+       WHERE first_ride_id IS NULL OR (first_at, first_ride_id) > ($3, $2)
+     ), claimed AS (
+       INSERT INTO hex_cells (owner_id, cell_id, first_ride_id, first_at) SELECT $1, cell_id, $2, $3 FROM changes
+       ON CONFLICT (owner_id, cell_id) DO UPDATE SET first_ride_id = $2, first_at = $3
+     ) ${SELECT_CELL_CHANGES}`,
+    [ride.ownerId, ride.id, ride.startedAt, cellIds],
   );
-  return successorRides.map((ride) => ride.id);
 }
 
-/** Recounts the cells that each of these rides unlocked, and their owner's total. */
+/** Passes each cell of ride outside keptCellIds to the next ride that crossed it, or deletes it if there is none. */
+export function releaseCells(db: Queryable, ride: RideUpload, keptCellIds: string[]): Promise<CellChanges> {
+  return queryRow(
+    db,
+    `WITH released AS (
+       SELECT cell_id FROM hex_cells WHERE first_ride_id = $2 AND cell_id <> ALL($4)
+     ), successors AS MATERIALIZED (
+       SELECT DISTINCT ON (cell_id) cell_id, rides.id AS other_ride_id, started_at
+       FROM rides JOIN ride_cells ON ride_id = rides.id, unnest(cell_ids) AS cell_id
+       WHERE EXISTS (SELECT FROM released)
+         AND owner_id = $1 AND (started_at, rides.id) > ($3, $2) AND cell_id IN (SELECT cell_id FROM released)
+       ORDER BY cell_id, started_at, rides.id
+     ), changes AS (
+       SELECT * FROM released LEFT JOIN successors USING (cell_id)
+     ), passed AS (
+       UPDATE hex_cells SET first_ride_id = other_ride_id, first_at = started_at
+       FROM successors WHERE owner_id = $1 AND hex_cells.cell_id = successors.cell_id
+     ), deleted AS (
+       DELETE FROM hex_cells WHERE owner_id = $1 AND cell_id IN (SELECT cell_id FROM changes WHERE other_ride_id IS NULL)
+     ) ${SELECT_CELL_CHANGES}`,
+    [ride.ownerId, ride.id, ride.startedAt, keptCellIds],
+  );
+}
+
+/** Recounts the cells that each of these rides unlocked, and adds the difference to their owner's total. */
 export async function updateCellCounts(db: Queryable, ownerId: string, rideIds: string[]): Promise<void> {
   await db.query(
-    "UPDATE rides SET new_cell_count = (SELECT count(*) FROM hex_cells WHERE first_ride_id = rides.id) WHERE id = ANY($1)",
-    [rideIds],
-  );
-  await db.query(
-    "UPDATE profiles SET cell_count = (SELECT count(*) FROM hex_cells WHERE owner_id = $1) WHERE id = $1",
-    [ownerId],
+    `WITH counts AS (
+       SELECT id, new_cell_count AS previous_count, (SELECT count(*) FROM hex_cells WHERE first_ride_id = rides.id)
+       FROM rides WHERE id = ANY($2)
+     ), updated_rides AS (
+       UPDATE rides SET new_cell_count = count FROM counts WHERE rides.id = counts.id AND count <> previous_count
+     )
+     UPDATE profiles SET cell_count = cell_count + difference
+     FROM (SELECT sum(count - previous_count) AS difference FROM counts) AS total
+     WHERE id = $1 AND difference <> 0`,
+    [ownerId, rideIds],
   );
 }
 
-export async function deleteRideCells(db: Queryable, rideId: string): Promise<void> {
-  await db.query("DELETE FROM hex_cells WHERE first_ride_id = $1", [rideId]);
-  await db.query("DELETE FROM ride_cells WHERE ride_id = $1", [rideId]);
+export async function rebuildTerritory(db: Queryable, ownerId: string): Promise<void> {
+  await db.query(
+    `INSERT INTO territories (owner_id, cell_ids)
+     VALUES ($1, to_json(ARRAY(SELECT cell_id FROM hex_cells WHERE owner_id = $1 ORDER BY cell_id)))
+     ON CONFLICT (owner_id) DO UPDATE SET cell_ids = excluded.cell_ids`,
+    [ownerId],
+  );
 }

@@ -1,5 +1,5 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
-import { queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { RIDE_HIGHLIGHTS } from "./highlight.repository";
 import { buildIsBlockedByViewer, CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START } from "./visibility.sql";
@@ -82,20 +82,4 @@ export function findVisibleRidesByOwner(
      ORDER BY started_at DESC, rides.id DESC LIMIT $5`,
     [viewerId, ownerId, after?.time, after?.id, limit],
   );
-}
-
-export async function insertRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<void> {
-  await db.query("INSERT INTO deleted_rides (owner_id, ride_id) VALUES ($1, $2) ON CONFLICT DO NOTHING", [
-    ownerId,
-    rideId,
-  ]);
-}
-
-export function hasRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<boolean> {
-  return queryExists(db, "SELECT FROM deleted_rides WHERE owner_id = $1 AND ride_id = $2", [ownerId, rideId]);
-}
-
-/** Cascades to the ride's points, splits, cells and volts. */
-export async function deleteRideRow(db: Queryable, rideId: string): Promise<void> {
-  await db.query("DELETE FROM rides WHERE id = $1", [rideId]);
 }

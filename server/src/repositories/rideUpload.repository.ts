@@ -1,6 +1,6 @@
-import type { Ride, RidePoint } from "@kickwatt/core/schemas/ride";
-import type { CreateRideRequest, PointBatchRequest } from "@kickwatt/core/schemas/rideUpload";
-import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import type { Ride } from "@kickwatt/core/schemas/ride";
+import type { CreateRideRequest } from "@kickwatt/core/schemas/rideUpload";
+import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
 
 /** A ride's metadata as the phone sent it, with its edits. */
 export interface RideUpload extends Required<CreateRideRequest> {
@@ -59,38 +59,6 @@ export async function updateEditableFields(db: Queryable, ride: RideUpload): Pro
   );
 }
 
-/** A point whose index is already stored is ignored. */
-export async function insertPoints(
-  db: Queryable,
-  rideId: string,
-  { startIndex, points }: PointBatchRequest,
-): Promise<void> {
-  const indexedPoints = points.map((point, offset) => ({ index: startIndex + offset, ...point }));
-  await db.query(
-    `INSERT INTO ride_points (ride_id, point_index, t, lat, lon, alt, accuracy_m, speed_ms, accel_mag)
-     SELECT $1, * FROM json_to_recordset($2) AS points (
-       index integer, t bigint, lat float8, lon float8, alt float8, "accuracyM" float8, "speedMs" float8, "accelMag" float8
-     )
-     ON CONFLICT DO NOTHING`,
-    [rideId, JSON.stringify(indexedPoints)],
-  );
-}
-
-export async function countPoints(db: Queryable, rideId: string): Promise<number> {
-  return (
-    await queryRow<{ count: number }>(db, "SELECT count(*) FROM ride_points WHERE ride_id = $1", [rideId])
-  ).count;
-}
-
-export function findPoints(db: Queryable, rideId: string): Promise<RidePoint[]> {
-  return queryRows(
-    db,
-    `SELECT t, lat, lon, alt, accuracy_m AS "accuracyM", speed_ms AS "speedMs", accel_mag AS "accelMag"
-     FROM ride_points WHERE ride_id = $1 ORDER BY point_index`,
-    [rideId],
-  );
-}
-
 /** Also finds a removed scooter. */
 export async function findScooterNickname(db: Queryable, scooterId: string): Promise<string | null> {
   const scooter = await queryOptionalRow<{ nickname: string }>(
@@ -101,15 +69,27 @@ export async function findScooterNickname(db: Queryable, scooterId: string): Pro
   return scooter?.nickname ?? null;
 }
 
+/** A ride whose season has closed by now stays off that season's boards. */
 export async function markUploadComplete(db: Queryable, rideId: string): Promise<void> {
-  await db.query("UPDATE rides SET upload_completed_at = now() WHERE id = $1", [rideId]);
+  await db.query(
+    "UPDATE rides SET upload_completed_at = now(), missed_season_id = find_closed_season_id(started_at, now()) WHERE id = $1",
+    [rideId],
+  );
 }
 
-/** Rides that were completely uploaded over minAgeSeconds ago and have no verdict. */
-export function findStalledRides(db: Queryable, minAgeSeconds: number): Promise<{ id: string }[]> {
+export function findIncompleteUploads(
+  db: Queryable,
+  minAgeDays: number,
+): Promise<{ id: string; ownerId: string }[]> {
   return queryRows(
     db,
-    "SELECT id FROM rides WHERE status = 'uploading' AND upload_completed_at < now() - make_interval(secs => $1)",
-    [minAgeSeconds],
+    `SELECT id, owner_id AS "ownerId" FROM rides
+     WHERE status = 'uploading' AND upload_completed_at IS NULL AND upload_started_at < now() - make_interval(days => $1)`,
+    [minAgeDays],
   );
+}
+
+/** Cascades to the ride's points, splits, cells and volts. */
+export async function deleteRideRow(db: Queryable, rideId: string): Promise<void> {
+  await db.query("DELETE FROM rides WHERE id = $1", [rideId]);
 }

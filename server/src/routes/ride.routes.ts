@@ -1,3 +1,4 @@
+import { createGunzip } from "node:zlib";
 import { GPX_MIME_TYPE } from "@kickwatt/core/ride/gpx";
 import { pageQuerySchema } from "@kickwatt/core/schemas/common";
 import {
@@ -5,13 +6,20 @@ import {
   pointBatchRequestSchema,
   updateRideRequestSchema,
 } from "@kickwatt/core/schemas/rideUpload";
-import type { Router } from "express";
+import type { Response, Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseIdParam, parseInput } from "../http/parseInput";
 import { getViewer } from "../middleware/authentication";
-import { deleteRide, getRide, getRideGpx, getRidePoints, listRides } from "../services/ride.service";
+import { getRide, listRides } from "../services/ride.service";
+import { deleteRide } from "../services/rideDeletion.service";
 import { editRide } from "../services/rideEdit.service";
+import { exportGzippedGpx, exportGzippedPoints } from "../services/rideExport.service";
 import { addPointBatch, createRide } from "../services/rideUpload.service";
+
+/** Streams the body, which can be 30 MB once decompressed. */
+function sendDecompressed(response: Response, gzippedContent: Buffer): void {
+  createGunzip().end(gzippedContent).pipe(response);
+}
 
 export function addRideRoutes(router: Router, dependencies: Dependencies): void {
   router.post("/rides", async (request, response) => {
@@ -45,12 +53,17 @@ export function addRideRoutes(router: Router, dependencies: Dependencies): void 
   });
 
   router.get("/rides/:id/points", async (request, response) => {
-    response.json(await getRidePoints(dependencies, getViewer(request), parseIdParam(request)));
+    const content = await exportGzippedPoints(dependencies, getViewer(request), parseIdParam(request));
+    sendDecompressed(response.type("json"), content);
   });
 
   router.get("/rides/:id/gpx", async (request, response) => {
-    const { fileName, content } = await getRideGpx(dependencies, getViewer(request), parseIdParam(request));
-    response.attachment(fileName).type(GPX_MIME_TYPE).send(content);
+    const { fileName, content } = await exportGzippedGpx(
+      dependencies,
+      getViewer(request),
+      parseIdParam(request),
+    );
+    sendDecompressed(response.attachment(fileName).type(`${GPX_MIME_TYPE}; charset=utf-8`), content);
   });
 
   router.delete("/rides/:id", async (request, response) => {

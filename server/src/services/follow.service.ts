@@ -25,6 +25,7 @@ import {
 import { findProfile, updateProfileFields } from "../repositories/profile.repository";
 import { findRider, lockProfilePair } from "../repositories/rider.repository";
 import type { Viewer } from "../repositories/session.repository";
+import { applyVisibilityToHeatMap } from "../repositories/sharedCell.repository";
 import { runPairTransaction } from "./riderPair";
 
 /** Follows a public rider and sends any other a request. Throws not_found for a rider whom the viewer has blocked. */
@@ -67,6 +68,7 @@ export function acceptFollower(
     await acceptRequests(client, followKey);
     const follow = requireFound(await approveFollow(client, followKey), `follow request of ${followerId}`);
     if (shouldShareRides && (await findProfile(client, viewer.id))?.visibility === "private") {
+      await applyVisibilityToHeatMap(client, viewer.id, "followers");
       await updateProfileFields(client, viewer.id, { visibility: "followers" });
     }
     return follow;

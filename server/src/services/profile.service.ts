@@ -12,9 +12,11 @@ import {
   findProfile,
   insertProfile,
   isHandleTakenByOther,
+  lockProfile,
   updateProfileFields,
 } from "../repositories/profile.repository";
 import type { Viewer } from "../repositories/session.repository";
+import { applyVisibilityToHeatMap } from "../repositories/sharedCell.repository";
 import { applyVisibilityToFollowers } from "./follow.service";
 
 function rethrowAsApiError(error: unknown, { handle, cityId }: UpdateProfileRequest): never {
@@ -68,6 +70,8 @@ export async function updateProfile(
 ): Promise<Profile> {
   if (changes.handle) await refuseReservedHandle(dependencies, viewer, changes.handle);
   await runTransaction(dependencies.pool, async (client) => {
+    await lockProfile(client, viewer.id);
+    if (changes.visibility) await applyVisibilityToHeatMap(client, viewer.id, changes.visibility);
     await updateProfileFields(client, viewer.id, changes);
     if (changes.visibility) await applyVisibilityToFollowers(client, viewer.id, changes.visibility);
   }).catch((error) => rethrowAsApiError(error, changes));

@@ -9,33 +9,29 @@ import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
 import { ApiError } from "../http/ApiError";
 import { enqueueRideJob } from "../repositories/job.repository";
+import { countPoints, insertMissingPoints } from "../repositories/pointBatch.repository";
 import { lockProfile } from "../repositories/profile.repository";
-import { hasRideTombstone } from "../repositories/ride.repository";
+import { deleteRideTombstone, upsertRideTombstone } from "../repositories/rideTombstone.repository";
 import {
-  countPoints,
+  deleteRideRow,
+  findIncompleteUploads,
   findRideUpload,
-  insertPoints,
   insertRideUpload,
   markUploadComplete,
 } from "../repositories/rideUpload.repository";
 import { isScooterOwner } from "../repositories/scooter.repository";
 import type { Viewer } from "../repositories/session.repository";
-import { requireOwnRide } from "./ride.service";
+import { requireOwnRide, requireUndeletedRide } from "./ride.service";
+import { chargeUploadQuota } from "./uploadQuota";
+import { isLongRide } from "./verification.service";
 
 const MAX_CLOCK_SKEW_HOURS = 24;
+const UPLOAD_EXPIRY_DAYS = 7;
 
-/** The profile lock orders an upload call against the ride's deletion and against its other batches. */
-export async function lockUndeletedRide(client: PoolClient, viewer: Viewer, rideId: string): Promise<void> {
-  await lockProfile(client, viewer.id);
-  if (await hasRideTombstone(client, viewer.id, rideId)) {
-    throw new ApiError("ride_deleted", `ride ${rideId} was deleted`);
-  }
-}
-
-async function completeUpload(client: PoolClient, rideId: string): Promise<void> {
-  await markUploadComplete(client, rideId);
-  await enqueueRideJob(client, "verify_ride", rideId);
-  await enqueueRideJob(client, "fetch_weather", rideId);
+export async function completeUpload(client: PoolClient, ride: CreateRideRequest): Promise<void> {
+  await markUploadComplete(client, ride.id);
+  await enqueueRideJob(client, "verify_ride", ride.id, { priority: isLongRide(ride) ? 1 : 0 });
+  await enqueueRideJob(client, "fetch_weather", ride.id);
 }
 
 /** Stores a ride's metadata. A repeat changes nothing and returns isCreated false. */
@@ -52,13 +48,16 @@ export async function createRide(
   }
 
   return runTransaction(pool, async (client) => {
-    await lockUndeletedRide(client, viewer, ride.id);
+    await lockProfile(client, viewer.id);
+    const { isExpired } = await requireUndeletedRide(client, viewer, ride.id);
+    if (isExpired) await deleteRideTombstone(client, viewer.id, ride.id);
     if (!(await isScooterOwner(client, ride.scooterId, viewer.id))) {
       throw new ApiError("not_found", `scooterId: scooter ${ride.scooterId} not found`);
     }
 
     const isCreated = await insertRideUpload(client, viewer.id, ride);
-    if (isCreated && ride.pointCount === 0) await completeUpload(client, ride.id);
+    if (isCreated) await chargeUploadQuota(client, viewer.id, ride.pointCount);
+    if (isCreated && ride.pointCount === 0) await completeUpload(client, ride);
     if (!isCreated && (await findRideUpload(client, ride.id))?.ownerId !== viewer.id) {
       throw new ApiError("ride_conflict", `id ${ride.id} is in use`);
     }
@@ -74,17 +73,35 @@ export function addPointBatch(
   batch: PointBatchRequest,
 ): Promise<PointBatchResponse> {
   return runTransaction(pool, async (client) => {
-    await lockUndeletedRide(client, viewer, rideId);
-    const { pointCount, isUploadComplete } = await requireOwnRide(client, viewer, rideId);
+    await lockProfile(client, viewer.id);
+    const { isExpired } = await requireUndeletedRide(client, viewer, rideId);
+    // Not a 404, which app 1.1.0 takes as a final refusal of the ride.
+    if (isExpired)
+      throw new ApiError("upload_expired", `the upload of ride ${rideId} must start again with POST /rides`);
+    const ride = await requireOwnRide(client, viewer, rideId);
+    const { pointCount, isUploadComplete } = ride;
     if (batch.startIndex + batch.points.length > pointCount) {
       const message = `startIndex ${batch.startIndex} plus ${batch.points.length} points exceeds pointCount ${pointCount}`;
       throw new ApiError("validation_failed", message);
     }
     if (isUploadComplete) return { receivedPointCount: pointCount };
 
-    await insertPoints(client, rideId, batch);
+    await insertMissingPoints(client, rideId, batch);
     const receivedPointCount = await countPoints(client, rideId);
-    if (receivedPointCount === pointCount) await completeUpload(client, rideId);
+    if (receivedPointCount === pointCount) await completeUpload(client, ride);
     return { receivedPointCount };
   });
+}
+
+/** Deletes the uploads that never completed. A phone that still has such a ride sends it again. */
+export async function expireUploads({ pool }: Dependencies): Promise<void> {
+  for (const { id, ownerId } of await findIncompleteUploads(pool, UPLOAD_EXPIRY_DAYS)) {
+    await runTransaction(pool, async (client) => {
+      await lockProfile(client, ownerId);
+      const ride = await findRideUpload(client, id);
+      if (!ride || ride.isUploadComplete) return;
+      await deleteRideRow(client, id);
+      await upsertRideTombstone(client, ownerId, id, "expired");
+    });
+  }
 }

@@ -1,71 +1,118 @@
-import { decodePolyline } from "@kickwatt/core/geo/paths";
-import { parseRideRecording } from "@kickwatt/core/ride/rideTransfer";
-import { createTrimmedPolyline } from "@kickwatt/core/ride/trimRoute";
-import { isSpeedRankable, verifyRide } from "@kickwatt/core/ride/verifyRide";
-import { listCrossedCells } from "@kickwatt/core/territory/cells";
+import { isDeepStrictEqual } from "node:util";
+import { parseExcludedRanges } from "@kickwatt/core/ride/rideTransfer";
+import { isSpeedRankable } from "@kickwatt/core/ride/verifyRide";
+import type { CreateRideRequest } from "@kickwatt/core/schemas/rideUpload";
+import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import type { PoolClient } from "pg";
 import type { Dependencies } from "../composition/dependencies";
 import { runTransaction } from "../db/database";
-import { addSharedCells } from "../repositories/heatMap.repository";
-import { enqueueRideJob } from "../repositories/job.repository";
+import { measureRecording, type RideMeasurement } from "../recordings/recordingTasks";
+import { enqueueRideJob, findStalledVerifications } from "../repositories/job.repository";
+import { findPeriodKeys, rebuildEntries } from "../repositories/leaderboardEntry.repository";
+import { findCompressedBatches } from "../repositories/pointBatch.repository";
+import { lockProfile } from "../repositories/profile.repository";
+import { findRideUpload, type RideUpload } from "../repositories/rideUpload.repository";
+import { addSharedCells } from "../repositories/sharedCell.repository";
 import {
-  findPoints,
-  findRideUpload,
-  findStalledRides,
-  type RideUpload,
-} from "../repositories/rideUpload.repository";
-import {
-  getRatedTopSpeedKmh,
+  getRideSpeeds,
   hasOverlappingVerifiedRide,
-  insertSplits,
+  replaceSplits,
   updateVerdict,
+  type RankingFlags,
+  type RideSpeeds,
 } from "../repositories/verification.repository";
 import { awardRideBadges } from "./badge.service";
-import { addRideToRankings, lockRiderRankings } from "./ranking.service";
+import { replaceRideCells } from "./rideCells";
 
 const STALL_TIMEOUT_SECONDS = 15;
+const LONG_RIDE_DURATION_MS = 3 * HOUR_MS;
+const LONG_RIDE_POINT_COUNT = 12_000;
 
-export async function storeVerification(client: PoolClient, ride: RideUpload): Promise<void> {
-  const points = await findPoints(client, ride.id);
-  const result = verifyRide(parseRideRecording(ride, { points, manualPauses: ride.manualPauses }));
-  const isOverlapping = await hasOverlappingVerifiedRide(client, ride);
-  const rejectReason = result.rejectReason ?? (isOverlapping ? "overlapping_ride" : null);
-  const trimmedPolyline = createTrimmedPolyline(result);
-
-  await updateVerdict(client, ride.id, {
-    rejectReason,
-    metrics: result.metrics,
-    isTopSpeedRanked: isSpeedRankable(
-      result.metrics.topSpeedKmh,
-      await getRatedTopSpeedKmh(client, ride.scooterId),
-    ),
-    trimmedPolyline,
-  });
-  await insertSplits(client, ride.id, result.splits);
-  if (rejectReason !== null) return;
-
-  // Computed first: the writes below hold a lock that all riders share, until the commit.
-  const sharedCellIds = listCrossedCells([decodePolyline(trimmedPolyline ?? "")]);
-  await addRideToRankings(client, ride, listCrossedCells(result.sections));
-  await addSharedCells(client, ride.id, sharedCellIds);
-  await awardRideBadges(client, ride);
+/** A long ride takes seconds to measure, which must not delay other riders' verdicts. */
+export function isLongRide({ startedAt, endedAt, pointCount }: CreateRideRequest): boolean {
+  return (
+    pointCount > LONG_RIDE_POINT_COUNT || Date.parse(endedAt) - Date.parse(startedAt) > LONG_RIDE_DURATION_MS
+  );
 }
 
-/** Recomputes a ride from its raw points. Does nothing for a ride that has a verdict or was deleted. */
-export function verifyUploadedRide({ pool }: Dependencies, rideId: string): Promise<void> {
-  return runTransaction(pool, async (client) => {
-    const ownerId = (await findRideUpload(client, rideId))?.ownerId;
-    if (!ownerId) return;
-    await lockRiderRankings(client, ownerId);
-    // Read again: another worker may have verified the ride, or its owner deleted it, before the lock was granted.
-    const ride = await findRideUpload(client, rideId);
-    if (ride?.status === "uploading") await storeVerification(client, ride);
+export function haveSameRanges(first: RideUpload, second: RideUpload): boolean {
+  return isDeepStrictEqual(
+    parseExcludedRanges(first.excludedRanges),
+    parseExcludedRanges(second.excludedRanges),
+  );
+}
+
+export function computeRankingFlags({
+  topSpeedKmh,
+  avgSpeedKmh,
+  ratedTopSpeedKmh,
+}: RideSpeeds): RankingFlags {
+  return {
+    isTopSpeedRanked: isSpeedRankable(topSpeedKmh, ratedTopSpeedKmh),
+    unrankedReason: isSpeedRankable(avgSpeedKmh, ratedTopSpeedKmh) ? null : "average_speed_too_high",
+  };
+}
+
+/** Adds the one rule that depends on the owner's other rides to the engine's verdict. */
+export async function applyOverlapRule(
+  client: PoolClient,
+  ride: RideUpload,
+  measurement: RideMeasurement,
+): Promise<RideMeasurement> {
+  if (measurement.rejectReason) return measurement;
+  const isOverlapping = await hasOverlappingVerifiedRide(client, ride, measurement.countedRanges);
+  return isOverlapping ? { ...measurement, rejectReason: "overlapping_ride" } : measurement;
+}
+
+/** Writes the verdict, and for a verified ride its splits, cells and entries. The caller has locked the profile. */
+export async function storeVerdict(
+  client: PoolClient,
+  ride: RideUpload,
+  verdict: RideMeasurement,
+): Promise<void> {
+  if (verdict.rejectReason) {
+    return updateVerdict(client, ride.id, { ...verdict, isTopSpeedRanked: true, unrankedReason: null });
+  }
+  const { ratedTopSpeedKmh } = await getRideSpeeds(client, ride.id);
+  await updateVerdict(client, ride.id, {
+    ...verdict,
+    ...computeRankingFlags({ ...verdict.metrics, ratedTopSpeedKmh }),
   });
+  await replaceSplits(client, ride.id, verdict.splits);
+  const changedRideIds = await replaceRideCells(client, ride, verdict);
+  await rebuildEntries(client, [ride.ownerId], await findPeriodKeys(client, changedRideIds));
+}
+
+/** Gives a ride its first verdict. Does nothing for a ride that has one or was deleted. */
+export async function verifyUploadedRide(dependencies: Dependencies, rideId: string): Promise<void> {
+  const { pool, recordingProcesses } = dependencies;
+  const measuredRide = await findRideUpload(pool, rideId);
+  if (measuredRide?.status !== "uploading") return;
+  const measurement = isLongRide(measuredRide)
+    ? await recordingProcesses.runTask(measureRecording, measuredRide)
+    : measureRecording({ ride: measuredRide, compressedBatches: await findCompressedBatches(pool, rideId) });
+
+  const isMeasurementStale = await runTransaction(pool, async (client) => {
+    await lockProfile(client, measuredRide.ownerId);
+    // Read again: another worker may have verified the ride, or its owner edited or deleted it.
+    const ride = await findRideUpload(client, rideId);
+    if (ride?.status !== "uploading") return false;
+    if (!haveSameRanges(ride, measuredRide)) return true;
+
+    const verdict = await applyOverlapRule(client, ride, measurement);
+    await storeVerdict(client, ride, verdict);
+    if (!verdict.rejectReason) {
+      await addSharedCells(client, rideId);
+      await awardRideBadges(client, ride);
+    }
+    return false;
+  });
+  if (isMeasurementStale) await verifyUploadedRide(dependencies, rideId);
 }
 
 /** graphile-worker keeps a killed worker's jobs locked for 4 hours. This enqueues their rides again. */
 export async function requeueStalledRides({ pool }: Dependencies): Promise<void> {
-  for (const ride of await findStalledRides(pool, STALL_TIMEOUT_SECONDS)) {
-    await enqueueRideJob(pool, "verify_ride", ride.id);
+  for (const { rideId, ...jobOptions } of await findStalledVerifications(pool, STALL_TIMEOUT_SECONDS)) {
+    await enqueueRideJob(pool, "verify_ride", rideId, jobOptions);
   }
 }

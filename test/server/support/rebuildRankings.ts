@@ -8,10 +8,10 @@ export interface CountedRide {
   isOwnerPrivate: boolean;
   startedAtMs: number;
   timeZone: string;
-  /** Like "city/2950159". */
+  scooterId: string;
+  /** Like "city/2950159". Empty for a ride that is on no board. */
   scopes: string[];
   distanceM: number;
-  /** 0 when it is not ranked. */
   topSpeedKmh: number;
   cellIds: string[];
   sharedCellIds: string[];
@@ -23,16 +23,43 @@ interface SeasonRange {
   endsAtMs: number;
 }
 
-function listPeriods({ startedAtMs, timeZone }: CountedRide, seasons: SeasonRange[]) {
-  const localDate = new Date(startedAtMs).toLocaleDateString("sv", { timeZone });
+function listCalendarPeriods(localDate: string) {
   return [
     `day/${localDate}`,
     `week/${moment(localDate).format("GGGG-[W]WW")}`,
     `month/${localDate.slice(0, 7)}`,
+  ];
+}
+
+function listPeriods({ startedAtMs, timeZone }: CountedRide, seasons: SeasonRange[]) {
+  const keptPeriods = [-1, 0, 1, 2].flatMap((dayOffset) =>
+    listCalendarPeriods(moment.utc().add(dayOffset, "days").format("YYYY-MM-DD")),
+  );
+  const localDate = new Date(startedAtMs).toLocaleDateString("sv", { timeZone });
+  return [
+    ...listCalendarPeriods(localDate).filter((period) => keptPeriods.includes(period)),
     ...seasons
       .filter((season) => season.startsAtMs <= startedAtMs && startedAtMs < season.endsAtMs)
       .map((season) => `season/${season.id}`),
   ];
+}
+
+/** The test sets these as the only badges' thresholds. */
+export const BADGE_THRESHOLDS = { distance: 3500, rides: 4, longestRide: 1400, hexagons: 8 };
+
+function listBadgeKeys(rides: CountedRide[], cellCounts: Record<string, number>) {
+  return Object.keys(cellCounts).flatMap((ownerId) => {
+    const distancesM = rides.filter((ride) => ride.ownerId === ownerId).map((ride) => ride.distanceM);
+    const values = {
+      distance: distancesM.reduce((sum, distanceM) => sum + distanceM),
+      rides: distancesM.length,
+      longestRide: Math.max(...distancesM),
+      hexagons: cellCounts[ownerId],
+    };
+    return Object.keys(values).flatMap((code) =>
+      values[code] >= BADGE_THRESHOLDS[code] ? `${ownerId}/${code}` : [],
+    );
+  });
 }
 
 /** Replays rides in order of their start, and returns what each table must hold, by key. */
@@ -40,6 +67,7 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
   const firstRideIds: Record<string, string> = {};
   const newCellCounts: Record<string, number> = {};
   const cellCounts: Record<string, number> = {};
+  const odometersDm: Record<string, number> = {};
   const entries: Record<
     string,
     { distanceDm: number; topSpeedKmh: number; cellCount: number; rideCount: number }
@@ -53,6 +81,7 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
     for (const key of newCellKeys) firstRideIds[key] = ride.id;
     newCellCounts[ride.id] = newCellKeys.length;
     cellCounts[ride.ownerId] = (cellCounts[ride.ownerId] ?? 0) + newCellKeys.length;
+    odometersDm[ride.scooterId] = (odometersDm[ride.scooterId] ?? 0) + Math.round(ride.distanceM * 10);
 
     const entryKeys = listPeriods(ride, seasons).flatMap((period) =>
       ride.scopes.map((scope) => `${ride.ownerId}/${period}/${scope}`),
@@ -76,5 +105,15 @@ export function rebuildRankings(rides: CountedRide[], seasons: SeasonRange[]) {
     }
   }
   const territoryKeys = Object.keys(firstRideIds).sort();
-  return { firstRideIds, newCellCounts, cellCounts, territoryKeys, entries, heatRiderCounts };
+  const badgeKeys = listBadgeKeys(rides, cellCounts).sort();
+  return {
+    firstRideIds,
+    newCellCounts,
+    cellCounts,
+    territoryKeys,
+    entries,
+    heatRiderCounts,
+    odometersDm,
+    badgeKeys,
+  };
 }

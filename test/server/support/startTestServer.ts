@@ -9,8 +9,13 @@ import { getListeningPort } from "@kickwatt/dev/server/getListeningPort";
 import { startMailbox } from "@kickwatt/dev/server/startMailbox";
 import { createApi } from "@kickwatt/server/composition/createApi";
 import { createWorker } from "@kickwatt/server/composition/createWorker";
-import { createDependencies, type Dependencies } from "@kickwatt/server/composition/dependencies";
-import { afterAll, inject } from "vitest";
+import {
+  closeDependencies,
+  createDependencies,
+  type Dependencies,
+} from "@kickwatt/server/composition/dependencies";
+import { applySharedCountChanges } from "@kickwatt/server/services/sharedCounts.service";
+import { afterAll, expect, inject } from "vitest";
 
 interface TestServerOptions {
   variables?: Parameters<typeof createLocalEnvironment>[0];
@@ -39,7 +44,7 @@ export async function startTestServer({ variables, overrides }: TestServerOption
 
   afterAll(async () => {
     await Promise.all([once(httpServer.close(), "close"), worker.stop(), mailbox.stopMailbox()]);
-    await dependencies.pool.end();
+    await closeDependencies(dependencies);
     await dropDatabase(databaseUrl);
   });
 
@@ -74,6 +79,13 @@ export async function startTestServer({ variables, overrides }: TestServerOption
     /** Returns the ride with its verdict. */
     uploadRide: (rider: DemoRider, recording: RideRecording) =>
       uploadDemoRide(dependencies, rider, recording),
+    /** Waits for what the worker derives in the background: the boards of an edited season, and the heat map. */
+    async waitForDerivedData() {
+      await expect
+        .poll(async () => (await dependencies.pool.query("TABLE season_rebuilds")).rows)
+        .toEqual([]);
+      await applySharedCountChanges(dependencies);
+    },
   };
 }
 
