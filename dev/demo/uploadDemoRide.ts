@@ -22,8 +22,9 @@ export async function uploadDemoRide(
   const request = { ...createRideRequest(rideId, rider.scooterId, recording), ...fields };
   await createRide(dependencies, rider, request);
   await runTransaction(dependencies.pool, async (client) => {
-    for (const batch of createPointBatches(recording.points))
+    for (const batch of createPointBatches(recording.points)) {
       await insertMissingPoints(client, rideId, batch);
+    }
     await completeUpload(client, request);
     await client.query("UPDATE rides SET missed_season_id = NULL WHERE id = $1", [rideId]);
   });

@@ -45,8 +45,11 @@ async function* groupIntoBatches(rows: AsyncIterable<PointRow>): AsyncGenerator<
 export function compressStoredPoints(pool: Pool): Promise<void> {
   return runTransaction(pool, async (client) => {
     await acquireAdvisoryLock(client, "point_compression");
-    if (!(await queryExists(client, "SELECT WHERE to_regclass('uncompressed_ride_points') IS NOT NULL", [])))
+    if (
+      !(await queryExists(client, "SELECT WHERE to_regclass('uncompressed_ride_points') IS NOT NULL", []))
+    ) {
       return;
+    }
 
     // With a setting of 0 or less, PostgreSQL rounds the floats that it sends.
     await client.query("SET LOCAL extra_float_digits = 1");

@@ -76,8 +76,9 @@ export function addPointBatch(
     await lockProfile(client, viewer.id);
     const { isExpired } = await requireUndeletedRide(client, viewer, rideId);
     // Not a 404, which app 1.1.0 takes as a final refusal of the ride.
-    if (isExpired)
+    if (isExpired) {
       throw new ApiError("upload_expired", `the upload of ride ${rideId} must start again with POST /rides`);
+    }
     const ride = await requireOwnRide(client, viewer, rideId);
     const { pointCount, isUploadComplete } = ride;
     if (batch.startIndex + batch.points.length > pointCount) {
