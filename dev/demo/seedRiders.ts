@@ -1,7 +1,6 @@
 import { createFinishPreview } from "@kickwatt/core/ride/finishPreview";
 import type { Dependencies } from "@kickwatt/server/composition/dependencies";
 import { queryRows } from "@kickwatt/server/db/database";
-import { editRide } from "@kickwatt/server/services/rideEdit.service";
 import { setPassword } from "@kickwatt/server/services/session.service";
 import { SeededRandom } from "../simulator/SeededRandom";
 import { createDemoRider, type DemoRider } from "./demoAccounts";
@@ -52,8 +51,7 @@ export async function seedRider(
     });
     const savedRecording =
       legs.length > 1 ? createFinishPreview(recording, { maxSpeedKmh: MAX_SPEED_KMH }).recording : recording;
-    const ride = await uploadDemoRide(dependencies, rider, savedRecording);
-    await editRide(dependencies, rider, ride.id, { title });
+    await uploadDemoRide(dependencies, rider, savedRecording, { title });
   }
   return { ...rider, options };
 }

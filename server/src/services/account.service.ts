@@ -5,7 +5,7 @@ import { lockProfile } from "../repositories/profile.repository";
 import type { Viewer } from "../repositories/session.repository";
 
 /** Waits for a verification that is running for this rider. Before onboarding there is no profile row to lock. */
-export function deleteAccount({ pool }: Dependencies, viewer: Viewer): Promise<void> {
+export function deleteAccount({ pool }: Dependencies, viewer: Pick<Viewer, "id">): Promise<void> {
   return runTransaction(pool, async (client) => {
     // The cascades of two friends' deletions would reach their mutual follows and volts in opposite orders.
     await acquireAdvisoryLock(client, "account_deletion");

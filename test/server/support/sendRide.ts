@@ -14,7 +14,7 @@ import type { TestServer } from "./startTestServer";
 /** Uploads a recording over HTTP, as a phone would now, and returns the ride with the worker's verdict. */
 export async function sendRide(
   server: TestServer,
-  rider: DemoRider,
+  rider: Pick<DemoRider, "sessionToken" | "scooterId">,
   recording: RideRecording,
   id: string = randomUUID(),
 ): Promise<Ride> {

@@ -20,6 +20,8 @@ import { afterAll, expect, inject } from "vitest";
 interface TestServerOptions {
   variables?: Parameters<typeof createLocalEnvironment>[0];
   overrides?: Partial<Dependencies>;
+  /** Replaces the copy of the migrated template. */
+  createDatabase?: (databaseUrl: string) => Promise<void>;
 }
 
 export function createUniqueName(prefix: string) {
@@ -27,9 +29,13 @@ export function createUniqueName(prefix: string) {
 }
 
 /** Starts the production API and worker on a throwaway database, until the end of the test file. */
-export async function startTestServer({ variables, overrides }: TestServerOptions = {}) {
+export async function startTestServer({
+  variables,
+  overrides,
+  createDatabase = (databaseUrl) => ensureDatabase(databaseUrl, inject("templateUrl")),
+}: TestServerOptions = {}) {
   const databaseUrl = deriveDatabaseUrl(createUniqueName("test"));
-  await ensureDatabase(databaseUrl, inject("templateUrl"));
+  await createDatabase(databaseUrl);
   const mailbox = await startMailbox();
   const environment = createLocalEnvironment({
     DATABASE_URL: databaseUrl,
