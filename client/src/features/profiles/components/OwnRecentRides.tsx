@@ -11,7 +11,7 @@ const RIDE_COUNT = 2;
 /** The rider's latest rides, pending ones included. The profile around it shows the offline notice. */
 export function OwnRecentRides() {
   const { t } = useTranslation("profiles");
-  const { rides, query } = useOwnRides();
+  const { rides, serverRidesById, query } = useOwnRides();
   return (
     <>
       <SectionHeader
@@ -19,7 +19,7 @@ export function OwnRecentRides() {
         action={{ label: t("profile.allRides"), onPress: () => router.push("/rides") }}
       />
       {rides.slice(0, RIDE_COUNT).map((ride) => (
-        <RideRow key={ride.id} ride={ride} />
+        <RideRow key={ride.id} ride={ride} serverRide={serverRidesById.get(ride.id) ?? null} />
       ))}
       {rides.length === 0 && query.isPending && <Skeleton heights={[100]} />}
       {rides.length === 0 && query.data && <NoRecentRidesCard />}
