@@ -1,8 +1,8 @@
-import { Text } from "react-native";
+import { Text, type TextStyle } from "react-native";
 import type { Quantity } from "../format/quantities";
+import { getTextColor } from "../theme/colors";
 import { FONT_FAMILIES, type ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
-import { AppText } from "./AppText";
 
 /**
  * Large text grows less than body text, as it does in the systems' own type scales. At its limit, a medium
@@ -14,33 +14,31 @@ const SIZES = {
   large: { fontSize: 36, maxFontScale: 1.1 },
   hero: { fontSize: 52, maxFontScale: 1 },
 };
-const LINE_HEIGHT_RATIO = 1.2;
-/** Has no lineHeight, because Android would apply it to the whole line and clip the digits. */
+/** Neither font has a lineHeight, so that a figure is equally high with and without a unit. */
+const DIGIT_FONT: TextStyle = {
+  fontFamily: FONT_FAMILIES.figure,
+  fontVariant: ["tabular-nums"],
+  includeFontPadding: false,
+};
 const UNIT_FONT = { fontFamily: FONT_FAMILIES.semibold, fontSize: 13 };
 
 export interface FigureProps extends Quantity {
   size?: keyof typeof SIZES;
   color?: ColorToken;
+  textAlign?: TextStyle["textAlign"];
 }
 
 /** A number in tabular digits, followed by its unit. Where both do not fit, the unit wraps. */
-export function Figure({ value, unit, size = "medium", color }: FigureProps) {
+export function Figure({ value, unit, size = "medium", color = "onSurface", textAlign }: FigureProps) {
   const { colors } = useTheme();
   const { fontSize, maxFontScale } = SIZES[size];
   return (
-    <AppText
-      color={color}
+    <Text
       maxFontSizeMultiplier={maxFontScale}
-      style={{
-        fontFamily: FONT_FAMILIES.figure,
-        fontSize,
-        lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
-        flexShrink: 0,
-        fontVariant: ["tabular-nums"],
-      }}
+      style={[DIGIT_FONT, { fontSize, textAlign, flexShrink: 0, color: getTextColor(colors, color) }]}
     >
       {value}
       {unit ? <Text style={[UNIT_FONT, { color: colors.onSurfaceVariant }]}>{` ${unit}`}</Text> : null}
-    </AppText>
+    </Text>
   );
 }
