@@ -29,7 +29,7 @@ function createCommuter(city: DemoCity, commuteIndex: number) {
 }
 
 /** Each day of the week occurs, so two of the days are on a weekend. The oldest is outside the free history window. */
-const TEST_LOGIN_RIDES = { rideAgesDays: [20, 11, 9, 8, 6, 5, 3, 1, 0], hasMixedTrip: true };
+const TEST_LOGIN_RIDES = { rideAgesDays: [20, 9, 8, 6, 5, 4, 3, 1, 0], hasMixedTrip: true };
 
 export const DEMO_RIDERS: DemoRiderOptions[] = [
   {
@@ -56,6 +56,7 @@ export const DEMO_RIDERS: DemoRiderOptions[] = [
     modelName: NIU,
     isPro: true,
     latestLoop: TEMPELHOF_LOOP,
+    rideAgesDays: [18, 17, 16, 15, 14, 11, 10, 9, 7, 4, 3, 2, 1, 0],
   },
   { ...createCommuter(BERLIN, 3), handle: "jonas", visibility: "followers", modelName: XIAOMI },
   { ...createCommuter(BERLIN, 4), handle: "ines", visibility: "public" },

@@ -141,7 +141,7 @@ describe("Rankings", () => {
     });
     await phone.launchApp("/rankings?period=season");
 
-    await pressButton("Winter 2026 recap");
+    await pressButton("Last season");
 
     expect(screen).toHavePathname("/season-recap");
   });

@@ -138,6 +138,13 @@ test("shows a rider without cells the locked cells of their city", async () => {
   expect(findPolygons(phone, [centreCellId])).toMatchObject([LOCKED_STYLE]);
 });
 
+test("names and marks the city of a rider without cells", async () => {
+  const phone = await openTerritory({}, EMPTY_TERRITORY);
+
+  expect(await screen.findByText("Berlin: 0 hexagons")).toBeOnTheScreen();
+  expect(getMapProps(phone).markers).toMatchObject([{ title: "Berlin" }]);
+});
+
 describe("heat map", () => {
   test("opens the Paywall for a free rider, without a request", async () => {
     const phone = await openTerritory();

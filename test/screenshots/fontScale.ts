@@ -55,7 +55,7 @@ export function findClippedTexts(page: Page) {
       .filter((element) => element.checkVisibility({ visibilityProperty: true }))
       .filter(
         ({ scrollWidth, clientWidth, scrollHeight, clientHeight }) =>
-          scrollWidth > clientWidth + 1 || scrollHeight > clientHeight * 1.3,
+          scrollWidth > clientWidth || scrollHeight > clientHeight * 1.3,
       )
       .map((element) => element.textContent),
   );

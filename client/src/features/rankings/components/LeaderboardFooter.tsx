@@ -41,10 +41,12 @@ export function LeaderboardFooter({ page, filter }: { page: LeaderboardPage; fil
       {ownEntry && <LeaderboardRow entry={ownEntry} metric={metric} caption={gapLabel} />}
       {!ownEntry && periodKey !== null && <RideInvitation metric={metric} />}
       <View className="flex-row flex-wrap justify-between gap-x-3 px-1">
-        <AppText variant="caption">
+        <AppText variant="caption" maxFontSizeMultiplier={1.15}>
           {t(`boardName.${period}`, { metric: t(`metrics.${metric}.label`) })}
         </AppText>
-        <AppText variant="caption">{t("updated", { time })}</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={1.15}>
+          {t("updated", { time })}
+        </AppText>
       </View>
     </View>
   );

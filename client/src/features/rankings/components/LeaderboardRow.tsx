@@ -26,12 +26,14 @@ export function LeaderboardRow({ entry, metric, caption }: LeaderboardRowProps) 
       </View>
       <Avatar handle={entry.handle} size={34} />
       <View className="flex-1">
-        <AppText variant="strong" numberOfLines={1}>
-          {name}
-        </AppText>
+        <View className="flex-row items-center gap-2">
+          <AppText variant="strong" numberOfLines={1} className="flex-1">
+            {name}
+          </AppText>
+          <Figure {...quantity} size="small" />
+        </View>
         {caption ? <AppText variant="caption">{caption}</AppText> : null}
       </View>
-      <Figure {...quantity} size="small" />
     </Pressable>
   );
 }

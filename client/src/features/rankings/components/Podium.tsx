@@ -49,10 +49,15 @@ function PodiumStep({ entry, metric }: { entry: LeaderboardEntry; metric: Leader
           <Avatar handle={entry.handle} size={medalHeight * AVATAR_FRACTION} />
         </View>
       </View>
-      <AppText variant="strong" color={isOwn ? "primary" : "onSurface"} numberOfLines={1}>
+      <AppText
+        variant="strong"
+        color={isOwn ? "primary" : "onSurface"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
         {name}
       </AppText>
-      <Figure {...quantity} size="small" />
+      <Figure {...quantity} size="small" textAlign="center" />
       <View className="mt-1 self-stretch">
         <Pedestal colors={colors} height={pedestalHeight} />
         <View className="absolute inset-x-0 bottom-1 top-4 items-center justify-center">

@@ -4,7 +4,6 @@ import { Button, type ButtonProps } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { HexagonIcon } from "../../../components/HexagonIcon";
 import { ListRow } from "../../../components/ListRow";
-import { useProfile } from "../../../services/useRider";
 
 export interface StartActionProps {
   /** The button that starts a ride. */
@@ -14,13 +13,12 @@ export interface StartActionProps {
 /** Replaces the stats of a rider without cells. */
 export function FirstCellCard({ startAction }: StartActionProps) {
   const { t } = useTranslation("territory");
-  const { city } = useProfile();
   return (
     <Card className="gap-2 pt-2.5">
       <ListRow
         leading={<HexagonIcon icon={Flag} size={48} />}
         title={t("empty.title")}
-        subtitle={t("empty.message", { city })}
+        subtitle={t("empty.message")}
       />
       <Button {...startAction} label={t("empty.action")} />
     </Card>

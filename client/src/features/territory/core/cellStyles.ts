@@ -29,7 +29,7 @@ export function listHeatColors(palette: Palette): string[] {
 const STATE_STYLES = {
   locked: { tone: "onSurfaceVariant", fillOpacity: 0, strokeOpacity: 0.2, zIndex: 1 },
   unlocked: { tone: "primary", fillOpacity: 0.3, strokeOpacity: 0.9, zIndex: 2 },
-  new: { tone: "volt", fillOpacity: 0.6, strokeOpacity: 1, zIndex: 3 },
+  new: { tone: "volt", fillOpacity: 0.82, strokeOpacity: 1, zIndex: 3 },
 } as const;
 
 export function getCellStyle(palette: Palette, state: CellState): CellStyle {

@@ -31,7 +31,6 @@ export function SeasonBanner() {
           icon={History}
           tone="onSurfaceVariant"
           label={t("recap.link")}
-          accessibilityLabel={t("openRecap", { name: formatSeasonName(previousSeason) })}
           onPress={() => router.push("/season-recap")}
         />
       )}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../../components/AppText";
 import { Figure } from "../../../../components/Figure";
 import { useFormatters } from "../../../../services/useFormatters";
@@ -10,6 +10,8 @@ import { useSeasonNameFormatter } from "../hooks/useSeasonNameFormatter";
 import { TrophyArtwork } from "./TrophyArtwork";
 
 const TIME_UNITS = ["days", "hours", "minutes", "seconds"] as const;
+/** In points at a font scale of 1. On a narrower screen the texts need the trophy's width. */
+const MIN_WIDTH_FOR_TROPHY = 340;
 
 function Countdown({ phase, season, remainingTime }: SeasonCountdown) {
   const { t } = useTranslation("seasons");
@@ -35,6 +37,7 @@ export function SeasonCountdownRow(countdown: SeasonCountdown) {
   const { t } = useTranslation("seasons");
   const { city } = useProfile();
   const { formatNumber } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const { phase, season, cityRank } = countdown;
   const name = useSeasonNameFormatter()(season);
   const rankText = cityRank === null ? t("unranked") : t("cityRank", { rank: formatNumber(cityRank), city });
@@ -47,7 +50,7 @@ export function SeasonCountdownRow(countdown: SeasonCountdown) {
         onPress={() => router.navigate("/rankings?period=season&scope=city&metric=distance")}
         className="flex-1 flex-row items-center gap-2.5 py-3 active:opacity-60"
       >
-        <TrophyArtwork size={30} />
+        {width / fontScale >= MIN_WIDTH_FOR_TROPHY && <TrophyArtwork size={30} />}
         <View className="flex-1">
           <AppText variant="strong">{name}</AppText>
           <AppText variant="caption">{caption}</AppText>
