@@ -6,7 +6,9 @@ import {
   openRoute,
   setOnline,
   signInAs,
+  simulateRiding,
 } from "../browser/support/preview";
+import { startRide } from "../browser/support/rideControls";
 import { captureScreen } from "./captureScreen";
 
 function setBillingState(page: Page, state: object) {
@@ -35,6 +37,12 @@ test("paywall and purchase outcomes", async ({ page }) => {
   await page.evaluate(() => kickwattDev.fakes.billing.approvePendingPurchase());
   await getVisibleText(page, "Welcome to Pro").waitFor();
   await captureScreen(page, "paywall-purchased");
+});
+
+test("paywall for the heat map", async ({ page }) => {
+  await openRoute(page, "/paywall?feature=heatMap");
+  await getVisibleText(page, "7 days free").waitFor();
+  await captureScreen(page, "paywall-heat-map");
 });
 
 test("paywall offline", async ({ page }) => {
@@ -68,4 +76,15 @@ test("subscription", async ({ page }) => {
     await getVisibleText(page, label).waitFor();
     await captureScreen(page, `subscription-${state}`);
   }
+});
+
+test("locked analytics", async ({ page }) => {
+  await startRide(page);
+  await simulateRiding(page, { speedKmh: 20, seconds: 60 });
+  // A verified ride would earn a badge, whose celebration covers the report.
+  await setOnline(page, false);
+  await clickButton(page, "Finish");
+  await clickButton(page, "Save ride");
+  await page.getByRole("radio", { name: "Analytics" }).click();
+  await captureScreen(page, "analytics-locked");
 });

@@ -1,19 +1,26 @@
-import type { LucideIcon } from "lucide-react-native";
-import { View } from "react-native";
+import type { ProFeature } from "@kickwatt/core/entitlement/proFeatures";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { HexagonIcon } from "../../../components/HexagonIcon";
+import { ProArtwork } from "../../../services/pro/artwork/ProArtwork";
+
+/** Keeps the plans in view on a small phone. */
+const MAX_ARTWORK_WINDOW_FRACTION = 0.175;
 
 interface PaywallHeroProps {
   title: string;
   message: string;
-  icon?: LucideIcon;
+  feature?: ProFeature;
 }
 
-export function PaywallHero({ title, message, icon }: PaywallHeroProps) {
+export function PaywallHero({ title, message, feature }: PaywallHeroProps) {
+  const { height, fontScale } = useWindowDimensions();
   return (
-    <View className="items-center gap-1.5" aria-live="polite">
-      <HexagonIcon icon={icon} tone="volt" size={76} />
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.1} className="text-center">
+    <View className="items-center gap-1" aria-live="polite">
+      <ProArtwork
+        subject={feature === "heatMap" ? "heatMap" : "overview"}
+        maxHeight={(height / fontScale) * MAX_ARTWORK_WINDOW_FRACTION}
+      />
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.1} className="text-center">
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" className="text-center">

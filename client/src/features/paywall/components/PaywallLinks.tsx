@@ -11,7 +11,7 @@ export function PaywallLinks({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation("billing");
   const [documentName, setDocumentName] = useState<LegalDocumentName | null>(null);
   return (
-    <View className="-mx-4 -mt-2 flex-row flex-wrap justify-center">
+    <View className="-mx-4 -mb-3 -mt-2 flex-row flex-wrap justify-center">
       <Pressable
         role="button"
         aria-label={t("restore")}

@@ -44,7 +44,7 @@ export function PlanPicker({ products, selectedId, onSelect, isDisabled }: PlanP
             className={`flex-1 rounded-card border-2 bg-surface p-3.5 active:opacity-70 ${isSelected ? "border-primary" : "border-outline"}`}
           >
             <View className="flex-row items-center gap-1">
-              <AppText variant="strong" className="flex-1">
+              <AppText variant="strong" maxFontSizeMultiplier={1.3} className="flex-1">
                 {name}
               </AppText>
               {isSelected ? (
@@ -53,7 +53,12 @@ export function PlanPicker({ products, selectedId, onSelect, isDisabled }: PlanP
                 <Circle size={20} color={colors.onSurfaceVariant} />
               )}
             </View>
-            <Figure value={price} unit={t(`plans.${product.period}.unit`)} />
+            <View className="flex-row flex-wrap items-baseline gap-x-1">
+              <Figure value={price} />
+              <AppText variant="label" color="onSurfaceVariant">
+                {t(`plans.${product.period}.unit`)}
+              </AppText>
+            </View>
             <AppText variant="caption">{note}</AppText>
           </Pressable>
         );

@@ -15,35 +15,33 @@ import { PaywallLinks } from "./PaywallLinks";
 import { PlanPicker } from "./PlanPicker";
 import { PurchaseButton } from "./PurchaseButton";
 
-/** In a shorter window the benefits would push the plans out of view, so the plans come first. */
-const MIN_FULL_LAYOUT_HEIGHT = 740;
 const PLAN_CARD_HEIGHT = 104;
 
 export function ProOffer({ feature, checkout }: { feature?: ProFeature; checkout: Checkout }) {
   const { t } = useTranslation(["billing", "common"]);
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const { fontScale } = useWindowDimensions();
   const { data: products, isPending, isLoadingError, refetch } = useProducts();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const product = products?.find(({ id }) => id === selectedId) ?? products?.[0];
   const headline = feature ?? "general";
+  // With large text the links wrap, and the footer would then cover the plans.
+  const areLinksInFooter = fontScale <= 1 || !product;
 
   return (
     <PaywallLayout
-      hasDivider={isCompact}
       footer={
         <>
           <CheckoutNotice checkout={checkout} />
           {product && <PurchaseButton product={product} checkout={checkout} />}
-          <PaywallLinks checkout={checkout} />
+          {areLinksInFooter && <PaywallLinks checkout={checkout} />}
         </>
       }
     >
       <PaywallHero
+        feature={feature}
         title={t(`headlines.${headline}.title`, { days: HISTORY_DAYS.pro })}
         message={t(`headlines.${headline}.message`)}
       />
-      {!isCompact && <BenefitList omittedFeature={feature} />}
       {isPending && <Skeleton heights={[PLAN_CARD_HEIGHT]} />}
       {isLoadingError && (
         <Notice
@@ -69,7 +67,8 @@ export function ProOffer({ feature, checkout }: { feature?: ProFeature; checkout
           isDisabled={checkout.isPending}
         />
       )}
-      {isCompact && <BenefitList omittedFeature={feature} />}
+      <BenefitList omittedFeature={feature} />
+      {!areLinksInFooter && <PaywallLinks checkout={checkout} />}
     </PaywallLayout>
   );
 }

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components/Button";
 import { useFormatters } from "../../../services/useFormatters";
@@ -19,12 +18,11 @@ export function ProWelcome({ isRestored }: { isRestored: boolean }) {
       footer={
         <>
           {isTrial && <TrialReminderNotice trialEndsAt={subscription.expiresAt} />}
-          <Button label={t("common:continue")} onPress={navigateBack} className="mb-3" />
+          <Button label={t("common:continue")} onPress={navigateBack} />
         </>
       }
     >
       <PaywallHero
-        icon={Check}
         title={t(isRestored ? "welcome.restoredTitle" : "welcome.title")}
         message={
           isTrial
