@@ -34,6 +34,7 @@ export const ROUTE_SAMPLES: Record<string, RouteSample> = {
   "GET /.well-known/apple-app-site-association": { isPublic: true },
   "GET /.well-known/assetlinks.json": { isPublic: true },
   "POST /auth/email-link": { isPublic: true, body: { email: "robin@example.com", language: "en" } },
+  "POST /auth/link-account": { isPublic: true, body: { token: "abc" } },
   "POST /auth/verify": { isPublic: true, body: { email: "robin@example.com", code: "123456" } },
   "POST /auth/password": { isPublic: true, body: { email: "robin@example.com", password: "password" } },
   "POST /auth/sign-out": {},
