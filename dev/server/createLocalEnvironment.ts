@@ -5,6 +5,8 @@ export function createLocalEnvironment(variables: Partial<Record<keyof Environme
   return environmentSchema.parse({
     MAIL_FROM: "Kickwatt <hello@kickwatt.example>",
     PUBLIC_URL: "https://kickwatt.example",
+    OPERATOR_NAME: "Example Mobility GmbH",
+    OPERATOR_ADDRESS: "Musterstraße 1, 10115 Berlin, Germany",
     LOG_LEVEL: "warn",
     ...variables,
   });

@@ -86,6 +86,16 @@ test("opens a new rider's link after Garage setup", async () => {
   expect(await screen.findByText(START_QUESTION)).toBeOnTheScreen();
 });
 
+test("opens a profile link after sign-in", async () => {
+  phone.server.createRider({ handle: "robin" });
+  await phone.launchApp("/link/rider?handle=mara");
+
+  await signInByCode(phone);
+  await advanceTime(1000);
+
+  expect(phone.server.listRequests("GET /profiles")).toMatchObject([{ query: { handle: "mara" } }]);
+});
+
 test("opens the link only once", async () => {
   phone.server.createRider({ handle: "robin" });
   await phone.launchApp("/link/start");

@@ -227,3 +227,17 @@ test.each([
 
   expect(screen.getByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
 });
+
+test.each(["Terms", "Privacy"])("%s names the server's operator", async (linkName) => {
+  const phone = new TestPhone();
+  phone.server.stubResponse("GET /operator", {
+    name: "Roll GmbH",
+    address: "Berlin",
+    email: "roll@example.com",
+  });
+  await phone.launchApp();
+
+  await pressControl("link", linkName);
+
+  expect(await screen.findByText("Roll GmbH")).toBeOnTheScreen();
+});

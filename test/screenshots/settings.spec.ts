@@ -107,4 +107,9 @@ test("legal pages, signed out", async ({ page }) => {
     await captureScreen(page, `legal-${name.toLowerCase()}`);
     await clickButton(page, "Back");
   }
+
+  await page.getByRole("link", { name: "Privacy" }).click();
+  await getVisibleText(page, "Example Mobility GmbH").waitFor();
+  await getVisibleText(page, /^Last updated/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "legal-operator");
 });

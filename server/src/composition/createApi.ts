@@ -11,6 +11,7 @@ import { addAppLinkRoutes } from "../routes/appLink.routes";
 import { addAuthRoutes } from "../routes/auth.routes";
 import { addCityRoutes } from "../routes/city.routes";
 import { addHealthRoutes } from "../routes/health.routes";
+import { addLegalRoutes } from "../routes/legal.routes";
 import { addProfileRoutes } from "../routes/profile.routes";
 import { addRideRoutes } from "../routes/ride.routes";
 import { addScooterRoutes } from "../routes/scooter.routes";
@@ -40,6 +41,7 @@ const PUBLIC_ROUTES = [
   addAuthRoutes,
   addSignInLinkRoutes,
   addAppLinkRoutes,
+  addLegalRoutes,
   addProfileLinkRoutes,
 ];
 /** Need a session, and work before onboarding. */

@@ -1,4 +1,5 @@
 import { APP_ID } from "@kickwatt/core/links/startLink";
+import { emailSchema } from "@kickwatt/core/schemas/auth";
 import { z } from "zod";
 
 export const databaseEnvironmentSchema = z.object({
@@ -10,6 +11,10 @@ export const environmentSchema = databaseEnvironmentSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(1),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, "")),
+  /** Who the legal pages name. OPERATOR_EMAIL defaults to the address in MAIL_FROM. */
+  OPERATOR_NAME: z.string().trim().min(1).optional(),
+  OPERATOR_ADDRESS: z.string().trim().min(1).optional(),
+  OPERATOR_EMAIL: emailSchema.optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** How many reverse proxies stand in front of the API. With 0, X-Forwarded-For is ignored. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { LegalDocument } from "../components/LegalDocument";
 import { LegalPage } from "../components/LegalPage";
+import { useLegalTexts } from "../useLegalTexts";
 
 export function PrivacyScreen() {
-  const { t } = useTranslation("legal");
+  const { title } = useLegalTexts().privacy;
   return (
-    <LegalPage title={t("privacy.title")}>
+    <LegalPage title={title}>
       <LegalDocument name="privacy" />
     </LegalPage>
   );

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { LegalDocument } from "../components/LegalDocument";
 import { LegalPage } from "../components/LegalPage";
+import { useLegalTexts } from "../useLegalTexts";
 
 export function TermsScreen() {
-  const { t } = useTranslation("legal");
+  const { title } = useLegalTexts().terms;
   return (
-    <LegalPage title={t("terms.title")}>
+    <LegalPage title={title}>
       <LegalDocument name="terms" />
     </LegalPage>
   );
