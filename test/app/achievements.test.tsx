@@ -46,7 +46,7 @@ test("Home shows the two badges nearest to completion", async () => {
     createAchievement("hexagons", 242),
   ]);
 
-  const name = "Explorer · Silver, 8 hexagons to go, Supporter · Bronze, 2 volts to give";
+  const name = "Explorer, 8 hexagons to Silver, Supporter, Give 2 volts for Bronze";
   expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
 });
 

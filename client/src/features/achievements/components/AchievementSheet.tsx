@@ -29,7 +29,7 @@ function TierRow({ badge, progress }: { badge: Badge; progress: BadgeProgress | 
         </AppText>
         <AppText variant="strong">{formatGoal(badge)}</AppText>
         {earnedAt === null ? (
-          <AppText variant="caption">{progress ? formatValue(code, progress.value) : t("notEarned")}</AppText>
+          <AppText variant="caption">{progress ? formatValue(progress) : t("notEarned")}</AppText>
         ) : (
           <View className="flex-row items-center gap-1.5">
             <CircleCheck size={14} color={colors.primary} />

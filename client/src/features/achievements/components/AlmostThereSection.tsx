@@ -22,9 +22,10 @@ function openAchievements() {
 }
 
 function NearestBadgesCard({ nearestBadges }: { nearestBadges: BadgeProgress[] }) {
-  const { formatTitle, formatRemaining } = useBadgeLabels();
+  const { t } = useTranslation("achievements");
+  const { formatRemaining } = useBadgeLabels();
   const labels = nearestBadges.flatMap((progress) => [
-    formatTitle(progress.badge),
+    t(`badges.${progress.badge.code}.name`),
     formatRemaining(progress),
   ]);
   return (
@@ -33,7 +34,7 @@ function NearestBadgesCard({ nearestBadges }: { nearestBadges: BadgeProgress[] }
         <View key={progress.badge.code} className="flex-row items-center gap-3">
           <BadgeArtwork code={progress.badge.code} tier={progress.badge.tier} size={54} />
           <View className="flex-1">
-            <AppText variant="strong">{formatTitle(progress.badge)}</AppText>
+            <AppText variant="strong">{t(`badges.${progress.badge.code}.name`)}</AppText>
             <AppText variant="caption" className="mb-1.5">
               {formatRemaining(progress)}
             </AppText>

@@ -15,13 +15,21 @@ export function createBadgeLabels(t: TFunction<"achievements">, units: Units, la
     return formatDistanceLabel(value, isWholeDistance ? 0 : undefined);
   }
 
-  /** Keeps an unearned badge from showing "0.0 km to go". */
+  /** Keeps an unearned badge from showing "0.0 km to Silver". */
   function getMinRemainingValue(code: BadgeCode): number {
     return code === "distance" ? METRES_PER_UNIT[units] / 10 : 1;
   }
 
-  function formatText(code: BadgeCode, textName: "goal" | "remaining" | "value" | "earned", value: number) {
-    return t(`badges.${code}.${textName}`, { count: value, amount: formatAmount(code, value) });
+  function formatText(
+    { code, tier }: Badge,
+    textName: "goal" | "remaining" | "value" | "earned",
+    value: number,
+  ) {
+    return t(`badges.${code}.${textName}`, {
+      count: value,
+      amount: formatAmount(code, value),
+      tier: t(`tiers.${tier}`),
+    });
   }
 
   return {
@@ -29,15 +37,16 @@ export function createBadgeLabels(t: TFunction<"achievements">, units: Units, la
     formatTitle: ({ code, tier }: Pick<Badge, "code" | "tier">) =>
       `${t(`badges.${code}.name`)} · ${t(`tiers.${tier}`)}`,
     /** "Unlock 250 hexagons". */
-    formatGoal: ({ code, threshold }: Badge) => formatText(code, "goal", threshold),
+    formatGoal: (badge: Badge) => formatText(badge, "goal", badge.threshold),
     /** "You've unlocked 250 hexagons." */
-    formatEarnedMessage: ({ code, threshold }: Badge) => formatText(code, "earned", threshold),
+    formatEarnedMessage: (badge: Badge) => formatText(badge, "earned", badge.threshold),
     /** "242 hexagons so far". */
-    formatValue: (code: BadgeCode, value: number) => formatText(code, "value", value),
-    /** "8 hexagons to go". Rides do not add up to a longest ride, so that label states the whole distance. */
-    formatRemaining({ badge: { code, threshold }, value }: BadgeProgress) {
+    formatValue: ({ badge, value }: BadgeProgress) => formatText(badge, "value", value),
+    /** "8 hexagons to Silver". Rides do not add up to a longest ride, so that label states the whole distance. */
+    formatRemaining({ badge, value }: BadgeProgress) {
+      const { code, threshold } = badge;
       const remainingValue = code === "longestRide" ? threshold : threshold - value;
-      return formatText(code, "remaining", Math.max(remainingValue, getMinRemainingValue(code)));
+      return formatText(badge, "remaining", Math.max(remainingValue, getMinRemainingValue(code)));
     },
   };
 }
