@@ -1,10 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { DocumentRepository } from "@kickwatt/client/src/features/garage/documents/DocumentRepository";
 import { deleteLocalRiderData } from "@kickwatt/client/src/features/auth/deleteLocalRiderData";
 import { act, screen } from "@testing-library/react-native";
 import { createTestPage } from "../inMemoryServer/fixtures";
-import { createGaragePhone } from "./support/garageFixtures";
-import { advanceTime, enterText, pressButton, pressControl } from "./support/interactions";
+import { createGaragePhone, openScooterMenu, removeScooter, selectMaxG30 } from "./support/garageFixtures";
+import { advanceTime, pressButton, pressControl } from "./support/interactions";
 import { startRide } from "./support/rideControls";
 
 describe("Garage", () => {
@@ -24,7 +23,7 @@ describe("Garage", () => {
     const { phone } = await createGaragePhone();
     await phone.launchApp("/add-scooter");
 
-    await pressButton(/^Max G30,/);
+    await selectMaxG30();
     await pressButton("Add scooter");
 
     expect(await screen.findByText("Room for every scooter")).toBeOnTheScreen();
@@ -35,12 +34,14 @@ describe("Garage", () => {
     phone.server.state.scooters = [];
     await phone.launchApp("/garage");
     await pressButton("Add scooter");
-    await pressButton(/^Max G30,/);
+    await selectMaxG30();
     phone.server.state.scooters = [scooter];
 
     await pressButton("Add scooter");
 
-    expect(await screen.findByLabelText("Edit Commuter", { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText(/^Commuter, Max G30,/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   test("the name of a speed class follows the language", async () => {
@@ -62,40 +63,23 @@ describe("Garage", () => {
     expect(await screen.findByText("Up to 16 mph")).toBeOnTheScreen();
   });
 
-  test("closing the form after a change of model asks first", async () => {
-    const { phone, scooter } = await createGaragePhone();
-    scooter.model = { ...scooter.model, id: randomUUID(), model: "F2" };
-    await phone.launchApp("/garage");
-    await pressButton("Edit Commuter");
-    await pressButton("Change");
-    await pressButton(/^Max G30,/);
-
-    await pressButton("Close");
-
-    expect(screen.getByRole("button", { name: "Keep editing" })).toBeOnTheScreen();
-  });
-
-  test("editing the nickname keeps the odometer start that the field shows rounded", async () => {
-    const { phone, scooter, listRequestBodies } = await createGaragePhone({ units: "mi" });
-    scooter.odometerStartKm = 1200;
-    await phone.launchApp("/garage");
-
-    await pressButton("Edit Commuter");
-    await enterText("Nickname (optional)", "Blue");
-    await pressButton("Save");
-
-    expect(await screen.findByRole("button", { name: "Edit Blue" })).toBeOnTheScreen();
-    expect(listRequestBodies("PATCH /scooters/:id")).toMatchObject([{ odometerStartKm: 1200 }]);
-  });
-
   test("removal is the only action on a read-only scooter", async () => {
     const { phone, addSecondScooter } = await createGaragePhone();
     addSecondScooter();
-
     await phone.launchApp("/garage");
 
-    expect(await screen.findByRole("button", { name: "Remove Weekender" })).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /Ride this one|Edit Weekender|for Weekender/ })).toBeNull();
+    await openScooterMenu("Weekender");
+
+    expect(await screen.findByRole("button", { name: "Remove from garage" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Edit scooter|NFC/ })).toBeNull();
+  });
+
+  test("removing a scooter returns to the Garage", async () => {
+    await (await createGaragePhone()).phone.launchApp("/garage");
+
+    await removeScooter();
+
+    expect(await screen.findByText("No scooter yet")).toBeOnTheScreen();
   });
 
   test.each([
@@ -109,9 +93,7 @@ describe("Garage", () => {
     await screen.findByText("Next ride");
     await advanceTime(100);
 
-    expect(screen.queryAllByRole("button", { name: "Write NFC sticker for Commuter" })).toHaveLength(
-      expectedCount,
-    );
+    expect(screen.queryAllByText("NFC sticker")).toHaveLength(expectedCount);
   });
 });
 
@@ -179,8 +161,7 @@ describe("documents", () => {
       fileName: "other.jpg",
     });
 
-    await pressButton("Remove Commuter");
-    await pressButton("Remove scooter");
+    await removeScooter();
 
     expect(await repository.listDocuments()).toMatchObject([{ fileName: "other.jpg" }]);
     expect(phone.fakes.photos.store.getState().fileNames).toEqual([]);

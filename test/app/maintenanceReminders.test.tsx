@@ -1,6 +1,6 @@
 import type { LocalReminder } from "@kickwatt/client/src/ports/PushService";
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { createGaragePhone } from "./support/garageFixtures";
+import { createGaragePhone, removeScooter } from "./support/garageFixtures";
 import { pressButton } from "./support/interactions";
 import { finishRide, startRide } from "./support/rideControls";
 
@@ -89,6 +89,31 @@ test("sign-in rebuilds the reminders that sign-out cancelled", async () => {
   await expectReminders([TYRE_REMINDER]);
 });
 
+test("reminders whose time passes while the rider is signed out fire at sign-in", async () => {
+  const { phone, account, scooter, expectReminders } = await createReminderPhone();
+  scooter.warrantyEnd = "2026-07-25";
+  await phone.launchApp();
+  await expectReminders([TYRE_REMINDER, { title: "Warranty ends in 30 days" }]);
+  await act(() => phone.services.session.signOut());
+  jest.setSystemTime(Date.parse("2026-06-30T12:00"));
+
+  await act(() => phone.services.session.signIn(phone.server.state.createSession(account)));
+
+  await expectReminders([TYRE_REMINDER, { title: "Warranty ends in 25 days" }]);
+});
+
+test("a reminder that fired before a sign-out does not fire at sign-in", async () => {
+  const { phone, account, brakes, expectReminders } = await createReminderPhone();
+  brakes.distanceSinceDoneKm = 300;
+  await phone.launchApp();
+  await expectReminders([{ title: "Brakes due" }, TYRE_REMINDER]);
+  await act(() => phone.services.session.signOut());
+
+  await act(() => phone.services.session.signIn(phone.server.state.createSession(account)));
+
+  await expectReminders([TYRE_REMINDER]);
+});
+
 test("muting maintenance notifications cancels the reminders", async () => {
   const { phone, expectReminders } = await createReminderPhone();
   await phone.launchApp();
@@ -104,8 +129,7 @@ test("removing the scooter cancels its reminders", async () => {
   await phone.launchApp("/garage");
   await expectReminders([TYRE_REMINDER]);
 
-  await pressButton("Remove Commuter");
-  await pressButton("Remove scooter");
+  await removeScooter();
 
   await expectReminders([]);
 });

@@ -44,12 +44,44 @@ test("garage", async ({ page }) => {
   await clickButton(page, "Open Garage");
   await captureScreen(page, "garage");
 
-  await clickButton(page, "Remove Weekender");
+  await clickButton(page, /^Commuter,/);
+  await clickButton(page, "Scooter options");
+  await captureScreen(page, "scooter-menu");
+
+  await clickButton(page, "Remove from garage");
   await captureScreen(page, "garage-remove");
 
   await clickButton(page, "Cancel");
-  await clickButton(page, "Edit Commuter");
+  await clickButton(page, "Scooter options");
+  await clickButton(page, /^Edit scooter/);
   await captureScreen(page, "garage-edit");
+
+  await clickButton(page, "Change");
+  await clickButton(page, /^Dualtron,/);
+  await clickButton(page, /^Achilleus,/);
+  await page.getByLabel("Odometer start").fill("12 50");
+  await page.getByLabel("Top speed").fill("40");
+  await clickButton(page, "Save");
+  await captureScreen(page, "garage-edit-model");
+});
+
+test("catalogue", async ({ page }) => {
+  await signInAs(page, "alex");
+  await openRoute(page, "/add-scooter?onboarding=true");
+  await getVisibleText(page, "Popular brands").waitFor();
+  await captureScreen(page, "catalogue-brands");
+
+  await getVisibleText(page, "Apollo").last().scrollIntoViewIfNeeded();
+  await captureScreen(page, "catalogue-all-brands");
+
+  await clickButton(page, /^Segway-Ninebot,/);
+  await captureScreen(page, "catalogue-brand");
+
+  await page.getByLabel("Search brand or model").fill("nineboot g30");
+  await captureScreen(page, "catalogue-nearest");
+
+  await page.getByLabel("Search brand or model").fill("qwertz");
+  await captureScreen(page, "catalogue-unlisted");
 });
 
 test("scooter page", async ({ page }) => {
@@ -69,9 +101,17 @@ test("scooter page", async ({ page }) => {
   await selectTab(page, "Service log");
   await captureScreen(page, "scooter-service-log");
 
-  await clickButton(page, /^Edit Brakes,/);
+  await clickButton(page, /^Brakes,/);
+  await captureScreen(page, "scooter-entry");
+
+  await clickButton(page, "Edit entry");
   await captureScreen(page, "scooter-entry-form");
 
+  await page.getByLabel("Currency").fill("EUO");
+  await clickButton(page, "Save");
+  await captureScreen(page, "scooter-entry-form-invalid");
+
+  await page.getByLabel("Currency").fill("EUR");
   await clickButton(page, "Close");
   await selectTab(page, "Warranty");
   await captureScreen(page, "scooter-warranty");
@@ -122,7 +162,14 @@ test("free rider", async ({ page }) => {
   await clickButton(page, "Back");
   await captureScreen(page, "garage-free");
 
-  await clickButton(page, "Remove Commuter");
+  await clickButton(page, /^Commuter,/);
+  await clickButton(page, /^Screws,/);
+  await clickButton(page, "Mark as done");
+  await getVisibleText(page, "Done today").waitFor();
+  await captureScreen(page, "scooter-maintenance-undo");
+
+  await clickButton(page, "Scooter options");
+  await clickButton(page, "Remove from garage");
   await clickButton(page, "Remove scooter");
   await getVisibleText(page, "No scooter yet").waitFor();
   await captureScreen(page, "garage-empty");

@@ -6,6 +6,8 @@ test.each([
   ["12.5", 12.5],
   [" 12 ", 12],
   ["12,", 12],
+  ["12, 50", 12.5],
+  ["1 200,5", 1200.5],
   [",5", 0.5],
   ["0.125", 0.125],
   ["1 200", 1200],
@@ -19,6 +21,9 @@ test.each([
   expect(parseDecimal(text)).toBe(expected);
 });
 
-test.each(["", ".", "abc", "-5", "1e3", "12 km", "1,2,3", "1.200.5"])("returns null for %j", (text) => {
-  expect(parseDecimal(text)).toBeNull();
-});
+test.each(["", ".", "abc", "-5", "1e3", "12 km", "1,2,3", "1.200.5", "12 50", "12'5", "1 2000"])(
+  "returns null for %j",
+  (text) => {
+    expect(parseDecimal(text)).toBeNull();
+  },
+);

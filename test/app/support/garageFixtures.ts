@@ -5,6 +5,7 @@ import type { Profile } from "@kickwatt/core/schemas/profile";
 import type { CostTotal, ServiceEntry } from "@kickwatt/core/schemas/serviceEntry";
 import { createTestPage, createTestScooter } from "../../inMemoryServer/fixtures";
 import { createResponse } from "../../inMemoryServer/state";
+import { pressButton } from "./interactions";
 import { TestPhone } from "./TestPhone";
 
 /** A signed-in phone, not yet launched, whose server lists what the test adds. The phone's date is 2026-06-17. */
@@ -23,7 +24,12 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
   server.stubResponse("GET /scooters/:id/service-entries", { ...createTestPage(entries), costTotals });
   server.overrideRoute("POST /maintenance-items/:id/done", ({ id }) => {
     const lastDoneAt = new Date().toISOString();
-    const changes = { lastDoneAt, lastDoneDate: lastDoneAt.slice(0, 10), distanceSinceDoneKm: 0 };
+    const changes = {
+      lastDoneAt,
+      lastDoneDate: lastDoneAt.slice(0, 10),
+      distanceSinceDoneKm: 0,
+      undoableEntryId: randomUUID(),
+    };
     return createResponse(Object.assign(items.find((item) => item.id === id) ?? {}, changes));
   });
   server.overrideRoute("DELETE /scooters/:id", ({ state, id }) => {
@@ -79,4 +85,23 @@ export async function createGaragePhone(profileOverrides: Partial<Profile> = {})
       return entry;
     },
   };
+}
+
+/** Starts in the Garage. */
+export async function openScooterMenu(nickname = "Commuter") {
+  await pressButton(new RegExp(`^${nickname},`));
+  await pressButton("Scooter options");
+}
+
+/** Starts in the Garage. */
+export async function removeScooter() {
+  await openScooterMenu();
+  await pressButton("Remove from garage");
+  await pressButton("Remove scooter");
+}
+
+/** Starts on the catalogue's brands. */
+export async function selectMaxG30() {
+  await pressButton(/^Segway-Ninebot,/);
+  await pressButton(/^Max G30,/);
 }

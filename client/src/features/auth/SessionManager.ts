@@ -4,6 +4,7 @@ import { createStore } from "zustand";
 import { ApiClient } from "../../api/ApiClient";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { RiderServices } from "../../services/useRider";
+import { suspendPendingReminders } from "../garage/maintenance/reminderStore";
 import type { RideRecorder } from "../recording/RideRecorder";
 import type { UploadQueue } from "../upload/UploadQueue";
 import type { VoltQueue } from "../volts/VoltQueue";
@@ -208,6 +209,7 @@ export class SessionManager {
     if (reason === "accountDeleted") await this.deletion.confirmDeletion();
     await this.discardStoredSession();
     await rider?.deleteQueryCache();
+    if (rider) await suspendPendingReminders(rider.profileId);
     await this.dependencies.push.cancelAllReminders();
     await this.deletion.finishCleanup();
   }

@@ -5,6 +5,7 @@ import {
   scooterPageSchema,
   scooterSchema,
   type CreateScooterRequest,
+  type Scooter,
   type UpdateScooterRequest,
 } from "@kickwatt/core/schemas/scooter";
 import { queryOptions, skipToken, useMutation, useQuery } from "@tanstack/react-query";
@@ -84,14 +85,14 @@ export function useUpdateScooter(scooterId: string) {
 }
 
 /** Also deletes the scooter's documents from this phone. */
-export function useRemoveScooter(scooterId: string) {
+export function useRemoveScooter() {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
   const documentRepository = useDocumentRepository();
   return useMutation({
-    mutationFn: async () => {
-      await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/scooters/${scooterId}` });
-      await documentRepository.deleteScooterDocuments([scooterId]);
+    mutationFn: async ({ id }: Scooter) => {
+      await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/scooters/${id}` });
+      await documentRepository.deleteScooterDocuments([id]);
     },
     onSuccess: refreshScooters,
   });

@@ -3,24 +3,22 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Lock from "lucide-react-native/icons/lock";
-import Trash from "lucide-react-native/icons/trash-2";
+import Nfc from "lucide-react-native/icons/nfc";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Chip, ChipButton } from "../../../components/Chip";
-import { ConfirmSheet } from "../../../components/ConfirmSheet";
-import { IconButton } from "../../../components/IconButton";
 import { useTheme } from "../../../theme/useTheme";
 import { useDueLabel } from "../maintenance/hooks/useDueLabel";
 import { useSetting } from "../../../services/settings/useSetting";
-import { useRemoveScooter } from "../api/scooters";
 import { useScooterNames } from "../hooks/useScooterNames";
 import { getScooterPath } from "../core/scooterTabs";
 import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
 import { useSelectedScooter } from "../hooks/useSelectedScooter";
-import { ScooterActions } from "./ScooterActions";
+import { useIsNfcSupported } from "../nfc/api/nfcSupport";
+import { WriteStickerSheet } from "../nfc/components/WriteStickerSheet";
 import { ScooterSummary } from "./ScooterSummary";
 
 function SelectionChip({ scooter }: { scooter: Scooter }) {
@@ -39,29 +37,32 @@ function SelectionChip({ scooter }: { scooter: Scooter }) {
   );
 }
 
-function RemoveScooterSheet({ scooter, onClose }: { scooter: Scooter; onClose: () => void }) {
+function StickerChip({ scooter }: { scooter: Scooter }) {
   const { t } = useTranslation("garage");
-  const { getScooterNames } = useScooterNames();
-  const removeScooter = useRemoveScooter(scooter.id);
+  const name = useScooterNames().getScooterNames(scooter).title;
+  const isNfcSupported = useIsNfcSupported();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!scooter.active || !isNfcSupported) return null;
+
   return (
-    <ConfirmSheet
-      title={t("remove.title", { name: getScooterNames(scooter).title })}
-      message={t("remove.message")}
-      confirmLabel={t("remove.confirm")}
-      onConfirm={() => removeScooter.mutate(undefined, { onSuccess: onClose })}
-      onCancel={onClose}
-      mutation={removeScooter}
-    />
+    <>
+      <ChipButton
+        icon={Nfc}
+        tone="onSurface"
+        label={t("sticker.label")}
+        accessibilityLabel={t("sticker.writeFor", { name })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <WriteStickerSheet scooter={scooter} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }
 
 export function GarageScooterCard({ scooter }: { scooter: Scooter }) {
-  const { t } = useTranslation("garage");
   const { getScooterNames } = useScooterNames();
   const { colors } = useTheme();
   const { formatKilometres } = useKilometreFormatters();
   const dueLabel = useDueLabel(scooter);
-  const [isRemoveSheetOpen, setIsRemoveSheetOpen] = useState(false);
   const { title, subtitle } = getScooterNames(scooter);
 
   return (
@@ -84,22 +85,12 @@ export function GarageScooterCard({ scooter }: { scooter: Scooter }) {
         <ChevronRight size={20} color={colors.onSurfaceVariant} />
       </Pressable>
 
-      <View className="-mb-2 mt-3 flex-row items-center border-t border-outline pt-2">
-        <View className="flex-1 items-start">
+      <View className="-mb-2 mt-3 flex-row flex-wrap items-center justify-between gap-x-2 border-t border-outline pt-2">
+        <View className="min-h-11 justify-center">
           <SelectionChip scooter={scooter} />
         </View>
-        <View className="-mr-2.5 flex-row">
-          <ScooterActions scooter={scooter} color="onSurfaceVariant" />
-          <IconButton
-            icon={Trash}
-            accessibilityLabel={t("remove.action", { name: title })}
-            onPress={() => setIsRemoveSheetOpen(true)}
-          />
-        </View>
+        <StickerChip scooter={scooter} />
       </View>
-      {isRemoveSheetOpen && (
-        <RemoveScooterSheet scooter={scooter} onClose={() => setIsRemoveSheetOpen(false)} />
-      )}
     </Card>
   );
 }

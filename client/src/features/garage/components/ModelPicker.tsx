@@ -1,42 +1,78 @@
 import type { ScooterModel } from "@kickwatt/core/schemas/scooter";
-import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { ListRow } from "../../../components/ListRow";
 import { QueryContent } from "../../../components/QueryContent";
 import { SearchField } from "../../../components/SearchField";
+import { SectionHeader } from "../../../components/SectionHeader";
 import { Skeleton } from "../../../components/Skeleton";
-import { useContentPadding } from "../../../components/useContentPadding";
-import { useFormatters } from "../../../services/useFormatters";
 import { useScooterModels } from "../api/scooters";
-import { listSpeedClassModels } from "../core/catalogue";
-import { useScooterNames } from "../hooks/useScooterNames";
-import { searchModels } from "../core/searchModels";
+import { listSpeedClassModels, type Brand } from "../core/catalogue";
+import { createModelSearch } from "../core/searchModels";
+import { BrandList } from "./BrandList";
+import { ModelList, ModelRow } from "./ModelList";
 
-function ModelRow({ model, onPress }: { model: ScooterModel; onPress: () => void }) {
-  const { getModelNames } = useScooterNames();
-  const { formatSpeedLabel } = useFormatters();
-  const { title, subtitle } = getModelNames(model);
+interface CatalogueProps {
+  catalogue: ScooterModel[];
+  onSelect: (model: ScooterModel) => void;
+}
+
+function BrandBrowser({ catalogue, onSelect }: CatalogueProps) {
+  const { t } = useTranslation("garage");
+  const [brand, setBrand] = useState<Brand | null>(null);
+  if (!brand) return <BrandList models={catalogue} onSelect={setBrand} />;
+
+  const action = { label: t("search.allBrands"), onPress: () => setBrand(null) };
   return (
-    <View className="border-t border-outline py-1">
-      <ListRow
-        title={title}
-        subtitle={`${subtitle} · ${formatSpeedLabel(model.ratedTopSpeedKmh, 0)}`}
-        onPress={onPress}
-      />
-    </View>
+    <ModelList
+      models={brand.models}
+      header={<SectionHeader title={brand.name} action={action} />}
+      onSelect={onSelect}
+    />
   );
 }
 
-export function ModelPicker({ onSelect }: { onSelect: (model: ScooterModel) => void }) {
+function SpeedClassRows({ catalogue, onSelect }: CatalogueProps) {
   const { t } = useTranslation("garage");
-  const { paddingBottom } = useContentPadding();
+  return (
+    <>
+      <AppText variant="caption" className="pb-3 pt-5">
+        {t("search.pickSpeedClass")}
+      </AppText>
+      {listSpeedClassModels(catalogue).map((model) => (
+        <ModelRow key={model.id} model={model} onSelect={onSelect} />
+      ))}
+    </>
+  );
+}
+
+function SearchResults({ catalogue, query, onSelect }: CatalogueProps & { query: string }) {
+  const { t } = useTranslation("garage");
+  const searchModels = useMemo(() => createModelSearch(catalogue), [catalogue]);
+  const { models, isExact } = useMemo(() => searchModels(query), [searchModels, query]);
+
+  if (models.length === 0) {
+    const header = <AppText variant="caption">{t("search.noResults")}</AppText>;
+    return <ModelList models={listSpeedClassModels(catalogue)} header={header} onSelect={onSelect} />;
+  }
+  const caption = isExact ? t("search.modelCount", { count: models.length }) : t("search.nearestModels");
+  return (
+    <ModelList
+      key={query}
+      models={models}
+      header={<AppText variant="caption">{caption}</AppText>}
+      footer={<SpeedClassRows catalogue={catalogue} onSelect={onSelect} />}
+      onSelect={onSelect}
+    />
+  );
+}
+
+export function ModelPicker({ onSelect }: Pick<CatalogueProps, "onSelect">) {
+  const { t } = useTranslation("garage");
   const modelsQuery = useScooterModels();
   const [text, setText] = useState("");
-  const query = useDeferredValue(text);
-  const matches = useMemo(() => searchModels(modelsQuery.data ?? [], query), [modelsQuery.data, query]);
+  const query = useDeferredValue(text.trim());
 
   return (
     <View className="flex-1 gap-3 px-4 pt-4">
@@ -46,25 +82,15 @@ export function ModelPicker({ onSelect }: { onSelect: (model: ScooterModel) => v
         value={text}
         onChangeText={setText}
       />
-      <QueryContent query={modelsQuery} skeleton={<Skeleton heights={[52, 52, 52, 52, 52, 52]} />}>
-        {(models) => (
-          <>
-            <AppText variant="caption">
-              {matches.length > 0
-                ? t("search.resultCount", { count: matches.length })
-                : t("search.noResults")}
-            </AppText>
-            <FlashList
-              key={query}
-              data={matches.length > 0 ? matches : listSpeedClassModels(models)}
-              keyExtractor={(model) => model.id}
-              automaticallyAdjustKeyboardInsets
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
-              contentContainerStyle={{ paddingBottom }}
-              renderItem={({ item: model }) => <ModelRow model={model} onPress={() => onSelect(model)} />}
-            />
-          </>
+      <QueryContent query={modelsQuery} skeleton={<Skeleton heights={[28, 136, 136, 136]} />}>
+        {(catalogue) => (
+          <View className="-mx-4 -mt-1 flex-1">
+            {query === "" ? (
+              <BrandBrowser catalogue={catalogue} onSelect={onSelect} />
+            ) : (
+              <SearchResults catalogue={catalogue} query={query} onSelect={onSelect} />
+            )}
+          </View>
         )}
       </QueryContent>
     </View>

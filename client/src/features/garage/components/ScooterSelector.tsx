@@ -2,7 +2,6 @@ import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ScooterIcon from "lucide-react-native/icons/scooter";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,6 +14,7 @@ import { useScooters } from "../api/scooters";
 import { useScooterNames } from "../hooks/useScooterNames";
 import { getScooterPath } from "../core/scooterTabs";
 import { useKilometreFormatters } from "../hooks/useKilometreFormatters";
+import { ScooterArtwork } from "./artwork/ScooterArtwork";
 import { ScooterChoiceSheet } from "./ScooterChoiceSheet";
 
 /** The scooter for the next ride, on Home. It opens the choice of scooter, or the Scooter page when there is no choice. */
@@ -40,9 +40,9 @@ export function ScooterSelector({ scooter }: { scooter: Scooter }) {
         aria-label={`${title}, ${details}`}
         accessibilityHint={hasChoice ? t("selection.title") : undefined}
         onPress={() => (hasChoice ? setIsSheetOpen(true) : openScooterPage())}
-        className="min-h-12 max-w-full grow flex-row items-center gap-3 py-1.5 active:opacity-60"
+        className="min-h-12 max-w-full grow flex-row items-center gap-2.5 py-1 active:opacity-60"
       >
-        <ScooterIcon size={34} color={colors.primary} />
+        <ScooterArtwork ratedTopSpeedKmh={scooter.model.ratedTopSpeedKmh} size={48} />
         <View className="shrink">
           <View className="flex-row items-center gap-1">
             <AppText variant="strong" numberOfLines={1} className="shrink">

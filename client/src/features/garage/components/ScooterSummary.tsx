@@ -1,13 +1,12 @@
 import { METRES_PER_UNIT } from "@kickwatt/core/units/conversions";
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
-import ScooterIcon from "lucide-react-native/icons/scooter";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Figure } from "../../../components/Figure";
 import { useFormatters } from "../../../services/useFormatters";
-import { useTheme } from "../../../theme/useTheme";
+import { ScooterArtwork } from "./artwork/ScooterArtwork";
 
 interface ScooterSummaryProps {
   scooter: Scooter;
@@ -15,7 +14,7 @@ interface ScooterSummaryProps {
   subtitle: string;
 }
 
-/** A scooter's icon, names and total distance. children go below the distance. */
+/** A scooter's artwork, names and total distance. children go below the distance. */
 export function ScooterSummary({
   scooter,
   title,
@@ -23,15 +22,14 @@ export function ScooterSummary({
   children,
 }: PropsWithChildren<ScooterSummaryProps>) {
   const { t } = useTranslation("garage");
-  const { colors } = useTheme();
   const { formatDistance } = useFormatters();
   const { value, unit } = formatDistance(scooter.totalDistanceKm * METRES_PER_UNIT.km);
   return (
-    <View className="flex-1 flex-row items-center gap-5">
-      <ScooterIcon
-        size={72}
-        strokeWidth={1.8}
-        color={scooter.active ? colors.primary : colors.onSurfaceVariant}
+    <View className="flex-1 flex-row items-center gap-3">
+      <ScooterArtwork
+        ratedTopSpeedKmh={scooter.model.ratedTopSpeedKmh}
+        size={96}
+        isLocked={!scooter.active}
       />
       <View className="flex-1">
         <AppText variant="caption">{subtitle}</AppText>

@@ -1,14 +1,25 @@
-import { useEffect, useRef, useState } from "react";
+import type { LucideIcon } from "lucide-react-native";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import FileText from "lucide-react-native/icons/file-text";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import TicketPercent from "lucide-react-native/icons/ticket-percent";
+import Wrench from "lucide-react-native/icons/wrench";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { Pressable, View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { getTintedColors } from "../../../theme/colors";
 import { useTheme } from "../../../theme/useTheme";
 import { SCOOTER_TABS, type ScooterTab } from "../core/scooterTabs";
 
-/** The space before the selected tab, in which the previous tab stays partly visible. */
-const LEADING_SPACE = 72;
+const TAB_ICONS: Record<ScooterTab, LucideIcon> = {
+  maintenance: Wrench,
+  serviceLog: ClipboardList,
+  warranty: ShieldCheck,
+  discountCodes: TicketPercent,
+  documents: FileText,
+};
+
+/** Up to this scale, the five labels fit a screen of 360 pt. */
+const MAX_FONT_SCALE = 1.1;
 
 interface ScooterTabBarProps {
   selectedTab: ScooterTab;
@@ -18,55 +29,34 @@ interface ScooterTabBarProps {
 export function ScooterTabBar({ selectedTab, onSelect }: ScooterTabBarProps) {
   const { t } = useTranslation("garage");
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [offsetsByTab, setOffsetsByTab] = useState<Partial<Record<ScooterTab, number>>>({});
-  const selectedOffset = offsetsByTab[selectedTab] ?? 0;
-
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - LEADING_SPACE),
-      animated: !isMotionReduced,
-    });
-  }, [selectedOffset, isMotionReduced]);
-
   return (
-    <View role="tablist">
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: 16, gap: 8 }}
-      >
-        {SCOOTER_TABS.map((tab) => {
-          const isSelected = tab === selectedTab;
-          const { background, foreground } = isSelected
-            ? { background: colors.primary, foreground: colors.onPrimary }
-            : getTintedColors(colors, colors.onSurfaceVariant);
-          return (
-            <Pressable
-              key={tab}
-              role="tab"
-              aria-label={t(`tabs.${tab}`)}
-              aria-selected={isSelected}
-              onPress={() => onSelect(tab)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsetsByTab((offsets) => ({ ...offsets, [tab]: layout.x }))
-              }
-              className="py-1 active:opacity-70"
+    <View role="tablist" className="flex-row border-b border-outline bg-surface px-1">
+      {SCOOTER_TABS.map((tab) => {
+        const Icon = TAB_ICONS[tab];
+        const isSelected = tab === selectedTab;
+        const tone = isSelected ? "primary" : "onSurfaceVariant";
+        return (
+          <Pressable
+            key={tab}
+            role="tab"
+            aria-label={t(`tabs.${tab}`)}
+            aria-selected={isSelected}
+            onPress={() => onSelect(tab)}
+            className="min-w-11 grow items-center gap-0.5 pt-2.5 active:opacity-60"
+          >
+            <Icon size={22} color={colors[tone]} />
+            <AppText
+              variant="label"
+              color={tone}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={{ fontSize: 11 }}
             >
-              <View
-                className="min-h-10 justify-center rounded-full px-3.5 py-1"
-                style={{ backgroundColor: background }}
-              >
-                <AppText variant="strong" style={{ color: foreground, fontSize: 14 }}>
-                  {t(`tabs.${tab}`)}
-                </AppText>
-              </View>
-            </Pressable>
-          );
-        })}
-      </ScrollView>
+              {t(tab === "discountCodes" ? "tabs.discountCodesShort" : `tabs.${tab}`)}
+            </AppText>
+            <View className={`mt-0.5 h-1 w-10 rounded-t-full ${isSelected ? "bg-primary" : "bg-surface"}`} />
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

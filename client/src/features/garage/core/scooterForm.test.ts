@@ -1,27 +1,48 @@
+import type { Units } from "@kickwatt/core/units/conversions";
 import { expect, test } from "vitest";
 import { createScooterFormSchema } from "./scooterForm";
 
+/** The model is rated at 25 km/h. */
+function parseForm(units: Units, fields: object) {
+  return createScooterFormSchema(units, 25).safeParse({
+    nickname: "",
+    odometerStartKm: "",
+    maxSpeedKmh: "",
+    ...fields,
+  });
+}
+
+test.each<[Units, string, number]>([
+  ["km", "  ", 0],
+  ["km", "12,5", 12.5],
+  ["km", "1.200", 1200],
+  ["km", "350 km", 350],
+  ["km", "100 miles", 160.9344],
+  ["mi", "100", 160.9344],
+  ["mi", "350km", 350],
+])("in %s, reads the odometer %j as %d km", (units, odometerStartKm, expectedKm) => {
+  expect(parseForm(units, { odometerStartKm }).data?.odometerStartKm).toBeCloseTo(expectedKm, 6);
+});
+
 test.each([
-  ["", 0],
-  ["  ", 0],
-  ["12,5", 12.5],
-  [" 12.5 ", 12.5],
-  ["1,200", 1200],
-  ["1.200", 1200],
-])("reads the odometer %j as %d km", (odometerStartKm, expectedKm) => {
-  expect(createScooterFormSchema("km").parse({ nickname: "", odometerStartKm }).odometerStartKm).toBe(
-    expectedKm,
-  );
+  ["abc", { message: "invalidNumber" }],
+  ["12 50", { message: "invalidNumber" }],
+  ["350 m", { message: "unknownUnit" }],
+  ["200001", { code: "too_big" }],
+])("refuses the odometer %j with %j", (odometerStartKm, expectedIssue) => {
+  expect(parseForm("km", { odometerStartKm }).error?.issues).toMatchObject([
+    { path: ["odometerStartKm"], ...expectedIssue },
+  ]);
 });
 
-test("converts an odometer in miles to kilometres", () => {
-  const { odometerStartKm } = createScooterFormSchema("mi").parse({ nickname: "", odometerStartKm: "100" });
-
-  expect(odometerStartKm).toBeCloseTo(160.9344, 6);
+test.each<[Units, string, number]>([
+  ["km", "", 25],
+  ["km", "35 km/h", 35],
+  ["mi", "20", 32.18688],
+])("in %s, reads the top speed %j as %d km/h", (units, maxSpeedKmh, expectedKmh) => {
+  expect(parseForm(units, { maxSpeedKmh }).data?.maxSpeedKmh).toBeCloseTo(expectedKmh, 6);
 });
 
-test.each(["abc", "-1", "200001"])("refuses the odometer %j", (odometerStartKm) => {
-  const { error } = createScooterFormSchema("km").safeParse({ nickname: "", odometerStartKm });
-
-  expect(error?.issues).toMatchObject([{ path: ["odometerStartKm"] }]);
+test.each(["24", "121"])("refuses the top speed %j", (maxSpeedKmh) => {
+  expect(parseForm("km", { maxSpeedKmh }).error?.issues).toMatchObject([{ path: ["maxSpeedKmh"] }]);
 });

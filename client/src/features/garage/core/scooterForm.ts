@@ -1,15 +1,28 @@
+import { MAX_SPEED_KMH } from "@kickwatt/core/ride/thresholds";
 import { createScooterRequestSchema } from "@kickwatt/core/schemas/scooter";
-import { parseDecimal } from "@kickwatt/core/text/parseDecimal";
-import { convertToKilometres, type Units } from "@kickwatt/core/units/conversions";
+import type { Units } from "@kickwatt/core/units/conversions";
 import { z } from "zod";
+import { createKilometreFieldSchema } from "./amountField";
 
-/** The request schema, with the odometer as text in the rider's units. An empty odometer is 0. */
-export function createScooterFormSchema(units: Units) {
-  return createScooterRequestSchema.omit({ modelId: true }).extend({
-    odometerStartKm: z
-      .string()
-      .transform((text) => convertToKilometres(parseDecimal(text.trim() || "0") ?? NaN, units))
+/** A rating that is shown in whole mph can be this far below its value. */
+const SPEED_ROUNDING_KMH = 0.9;
+
+/** The request's fields as text in the rider's units. An empty odometer is 0, and an empty top speed is the rating. */
+export function createScooterFormSchema(units: Units, ratedTopSpeedKmh: number) {
+  const minSpeedKmh = Math.min(ratedTopSpeedKmh, MAX_SPEED_KMH);
+  return z.object({
+    nickname: createScooterRequestSchema.shape.nickname,
+    odometerStartKm: createKilometreFieldSchema(units)
+      .transform((distanceKm) => distanceKm ?? 0)
       .pipe(createScooterRequestSchema.shape.odometerStartKm),
+    maxSpeedKmh: createKilometreFieldSchema(units)
+      .transform((speedKmh) => speedKmh ?? minSpeedKmh)
+      .pipe(
+        z
+          .number()
+          .min(minSpeedKmh - SPEED_ROUNDING_KMH)
+          .max(MAX_SPEED_KMH),
+      ),
   });
 }
 

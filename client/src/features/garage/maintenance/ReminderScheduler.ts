@@ -1,17 +1,14 @@
 import { Mutex } from "async-mutex";
 import type { DeviceServices } from "../../../ports/DeviceServices";
-import type { LocalReminder } from "../../../ports/PushService";
-import { loadProfileStore } from "../../../storage/profileStorage";
-import { computeReminderChanges, type ScheduledTimes } from "./core/reminderChanges";
+import { computeReminderChanges, type PlannedReminder } from "./core/reminderChanges";
+import { loadReminderStore } from "./reminderStore";
 
 interface ReminderSync {
-  plannedReminders: LocalReminder[];
+  plannedReminders: PlannedReminder[];
   isEnabled: boolean;
   /** Aborted when a later sync replaces this one, and at sign-out. */
   signal: AbortSignal;
 }
-
-const INITIAL_STATE: { scheduledTimes: ScheduledTimes } = { scheduledTimes: {} };
 
 /** Keeps one rider's maintenance and warranty reminders equal to a plan. Syncs run one at a time. */
 export class ReminderScheduler {
@@ -29,7 +26,7 @@ export class ReminderScheduler {
   private async runSync({ signal, ...plan }: ReminderSync): Promise<void> {
     const { push } = this.services;
     if (signal.aborted) return;
-    const store = await loadProfileStore(this.profileId, "maintenanceReminders", INITIAL_STATE);
+    const store = await loadReminderStore(this.profileId);
     const changes = computeReminderChanges({ ...plan, ...store.getState(), nowMs: Date.now() });
 
     for (const id of changes.idsToCancel) {
@@ -40,8 +37,10 @@ export class ReminderScheduler {
     for (const reminder of changes.remindersToSchedule) {
       if (signal.aborted) return;
       await push.schedule(reminder);
+      const { scheduledTimes, suspendedIds } = store.getState();
       await store.setState({
-        scheduledTimes: { ...store.getState().scheduledTimes, [reminder.id]: reminder.fireAtMs },
+        scheduledTimes: { ...scheduledTimes, [reminder.id]: reminder.fireAtMs },
+        suspendedIds: suspendedIds.filter((id) => id !== reminder.id),
       });
     }
   }

@@ -26,7 +26,7 @@ export function EditScooterScreen() {
       title={t("editTitle")}
       submitLabel={t("common:save")}
       scooter={scooter}
-      onSubmit={updateScooter.mutate}
+      onSubmit={(_request, changes) => updateScooter.mutate(changes)}
       mutation={updateScooter}
     />
   );

@@ -1,8 +1,8 @@
-import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import {
   maintenanceItemPageSchema,
   maintenanceItemSchema,
   type MaintenanceItem,
+  type MaintenanceItemChanges,
   type MaintenanceItemRequest,
 } from "@kickwatt/core/schemas/maintenance";
 import { queryOptions, useMutation, useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
@@ -10,12 +10,16 @@ import type { ApiClient } from "../../../../api/ApiClient";
 import { useRider } from "../../../../services/useRider";
 import { useCreationId } from "../../../../hooks/useCreationId";
 import { scooterKeys, useRefreshScooters } from "../../api/scooters";
+import { deleteRecord } from "./deleteRecord";
+
+function getItemsPath(scooterId: string): string {
+  return `/scooters/${encodeURIComponent(scooterId)}/maintenance`;
+}
 
 function createItemsQueryOptions(api: ApiClient, scooterId: string) {
-  const path = `/scooters/${encodeURIComponent(scooterId)}/maintenance`;
   return queryOptions({
     queryKey: scooterKeys.maintenance(scooterId),
-    queryFn: async () => (await api.sendGet(maintenanceItemPageSchema, path)).items,
+    queryFn: async () => (await api.sendGet(maintenanceItemPageSchema, getItemsPath(scooterId))).items,
   });
 }
 
@@ -36,23 +40,27 @@ export function useAllMaintenanceItems(scooterIds: string[]): MaintenanceItem[] 
   });
 }
 
-/** Adds a custom item when itemId is undefined. */
-export function useSaveMaintenanceItem(scooterId: string, itemId: string | undefined) {
+export function useAddCustomItem(scooterId: string) {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
   const id = useCreationId();
   return useMutation({
     mutationFn: (body: MaintenanceItemRequest) =>
-      api.sendRequest(
-        maintenanceItemSchema,
-        itemId
-          ? { method: "PUT", path: `/maintenance-items/${itemId}`, body }
-          : {
-              method: "POST",
-              path: `/scooters/${encodeURIComponent(scooterId)}/maintenance`,
-              body: { ...body, id },
-            },
-      ),
+      api.sendRequest(maintenanceItemSchema, {
+        method: "POST",
+        path: getItemsPath(scooterId),
+        body: { ...body, id },
+      }),
+    onSuccess: refreshScooters,
+  });
+}
+
+export function useUpdateMaintenanceItem() {
+  const { api } = useRider();
+  const refreshScooters = useRefreshScooters();
+  return useMutation({
+    mutationFn: ({ id, ...body }: MaintenanceItemChanges & { id: string }) =>
+      api.sendRequest(maintenanceItemSchema, { method: "PATCH", path: `/maintenance-items/${id}`, body }),
     onSuccess: refreshScooters,
   });
 }
@@ -71,8 +79,7 @@ export function useDeleteMaintenanceItem(itemId: string) {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
   return useMutation({
-    mutationFn: () =>
-      api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/maintenance-items/${itemId}` }),
+    mutationFn: () => deleteRecord(api, `/maintenance-items/${itemId}`),
     onSuccess: refreshScooters,
   });
 }

@@ -1,7 +1,7 @@
-import { emptyResponseSchema } from "@kickwatt/core/schemas/common";
 import {
   serviceEntrySchema,
   serviceLogSchema,
+  type ServiceEntryChanges,
   type ServiceEntryRequest,
 } from "@kickwatt/core/schemas/serviceEntry";
 import { useInfiniteQuery, useMutation } from "@tanstack/react-query";
@@ -9,6 +9,7 @@ import { CURSOR_PAGING } from "../../../../api/paging";
 import { useRider } from "../../../../services/useRider";
 import { useCreationId } from "../../../../hooks/useCreationId";
 import { scooterKeys, useRefreshScooters } from "../../api/scooters";
+import { deleteRecord } from "./deleteRecord";
 
 function getLogPath(scooterId: string): string {
   return `/scooters/${encodeURIComponent(scooterId)}/service-entries`;
@@ -24,29 +25,37 @@ export function useServiceLog(scooterId: string) {
   });
 }
 
-/** Adds an entry when entryId is undefined. */
-export function useSaveServiceEntry(scooterId: string, entryId: string | undefined) {
+export function useAddServiceEntry(scooterId: string) {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
   const id = useCreationId();
   return useMutation({
     mutationFn: (body: ServiceEntryRequest) =>
-      api.sendRequest(
-        serviceEntrySchema,
-        entryId
-          ? { method: "PUT", path: `/service-entries/${entryId}`, body }
-          : { method: "POST", path: getLogPath(scooterId), body: { ...body, id } },
-      ),
+      api.sendRequest(serviceEntrySchema, {
+        method: "POST",
+        path: getLogPath(scooterId),
+        body: { ...body, id },
+      }),
     onSuccess: refreshScooters,
   });
 }
 
-export function useDeleteServiceEntry(entryId: string) {
+export function useUpdateServiceEntry() {
   const { api } = useRider();
   const refreshScooters = useRefreshScooters();
   return useMutation({
-    mutationFn: () =>
-      api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/service-entries/${entryId}` }),
+    mutationFn: ({ id, ...body }: ServiceEntryChanges & { id: string }) =>
+      api.sendRequest(serviceEntrySchema, { method: "PATCH", path: `/service-entries/${id}`, body }),
+    onSuccess: refreshScooters,
+  });
+}
+
+/** The mutation takes the entry's id. */
+export function useDeleteServiceEntry() {
+  const { api } = useRider();
+  const refreshScooters = useRefreshScooters();
+  return useMutation({
+    mutationFn: (entryId: string) => deleteRecord(api, `/service-entries/${entryId}`),
     onSuccess: refreshScooters,
   });
 }

@@ -15,6 +15,7 @@ import { useFormatters } from "../../../../services/useFormatters";
 import { ProChip } from "../../../../services/pro/ProChip";
 import { useIsPro } from "../../../../services/pro/useIsPro";
 import { openPaywall } from "../../../../services/pro/openPaywall";
+import { AmountField } from "../../components/AmountField";
 import type { EntryFormInput } from "../core/serviceEntryForm";
 
 interface CostFieldsProps {
@@ -66,16 +67,15 @@ export function CostFields({ control }: CostFieldsProps) {
   return (
     <View className="flex-row gap-3">
       <View className="flex-1">
-        <FormTextField
+        <AmountField
           control={control}
           name="costCents"
           label={t("entryForm.cost")}
           placeholder={formatNumber(0, 2)}
           invalidMessage={t("entryForm.costInvalid", { max: formatNumber(MAX_COST_CENTS / CENTS_PER_UNIT) })}
-          inputMode="decimal"
         />
       </View>
-      <View className="w-28">
+      <View className="w-32">
         <FormTextField
           control={control}
           name="currency"

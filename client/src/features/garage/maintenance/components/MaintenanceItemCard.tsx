@@ -10,6 +10,7 @@ import { AppText } from "../../../../components/AppText";
 import { Button } from "../../../../components/Button";
 import { Card } from "../../../../components/Card";
 import { Chip } from "../../../../components/Chip";
+import { HexagonIcon } from "../../../../components/HexagonIcon";
 import { ProgressBar } from "../../../../components/ProgressBar";
 import { showErrorToast, showToast } from "../../../../components/showToast";
 import { useHaptics } from "../../../../services/useHaptics";
@@ -18,6 +19,7 @@ import { useMarkItemDone } from "../api/maintenanceItems";
 import { useMaintenanceTexts } from "../hooks/useMaintenanceTexts";
 import { getKindIcon } from "./kindIcons";
 import { MaintenanceItemDetails } from "./MaintenanceItemDetails";
+import { UndoDoneRow } from "./UndoDoneRow";
 
 interface MaintenanceItemCardProps {
   item: MaintenanceItem;
@@ -35,8 +37,9 @@ export function MaintenanceItemCard({ item, status, isReadOnly }: MaintenanceIte
   const [isExpanded, setIsExpanded] = useState(false);
 
   const name = getItemName(item);
-  const summary = `${formatInterval(item)} · ${formatRemaining(status)}`;
-  const Icon = getKindIcon(item.kind);
+  // No-break spaces keep a line break from separating a number from its unit.
+  const summary = `${formatInterval(item)} · ${formatRemaining(status).replaceAll(" ", "\u00a0")}`;
+  const tone = status.isDue ? "warning" : "primary";
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   function confirmDone() {
@@ -54,7 +57,7 @@ export function MaintenanceItemCard({ item, status, isReadOnly }: MaintenanceIte
         onPress={() => setIsExpanded(!isExpanded)}
         className="flex-row items-center gap-3 active:opacity-60"
       >
-        <Icon size={28} color={status.isDue ? colors.warning : colors.onSurfaceVariant} />
+        <HexagonIcon icon={getKindIcon(item.kind)} tone={tone} size={44} />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
             <AppText variant="strong" className="flex-1">
@@ -66,7 +69,7 @@ export function MaintenanceItemCard({ item, status, isReadOnly }: MaintenanceIte
           <AppText variant="caption" className="mb-2">
             {summary}
           </AppText>
-          <ProgressBar fraction={status.elapsedFraction} tone={status.isDue ? "warning" : "primary"} />
+          <ProgressBar fraction={status.elapsedFraction} tone={tone} />
         </View>
       </Pressable>
 
@@ -80,6 +83,7 @@ export function MaintenanceItemCard({ item, status, isReadOnly }: MaintenanceIte
           isLoading={markDone.isPending}
         />
       )}
+      {!isReadOnly && <UndoDoneRow item={item} />}
     </Card>
   );
 }

@@ -20,7 +20,7 @@ import { useFormatters } from "../../../../services/useFormatters";
 import { useIsPro } from "../../../../services/pro/useIsPro";
 import { openPaywall } from "../../../../services/pro/openPaywall";
 import { useKilometreFormatters } from "../../hooks/useKilometreFormatters";
-import { useDeleteMaintenanceItem, useSaveMaintenanceItem } from "../api/maintenanceItems";
+import { useDeleteMaintenanceItem, useUpdateMaintenanceItem } from "../api/maintenanceItems";
 
 function EditItemChip({ item }: { item: MaintenanceItem }) {
   const { t } = useTranslation("maintenance");
@@ -44,15 +44,17 @@ function EditItemChip({ item }: { item: MaintenanceItem }) {
 
 function RestoreDefaultChip({ item, kind }: { item: MaintenanceItem; kind: StandardKind }) {
   const { t } = useTranslation("maintenance");
-  const saveItem = useSaveMaintenanceItem(item.scooterId, item.id);
+  const updateItem = useUpdateMaintenanceItem();
   if (isDefaultInterval(kind, item)) return null;
   return (
     <ChipButton
       icon={RotateCcw}
       tone="onSurface"
       label={t("item.restoreDefault")}
-      onPress={() => saveItem.mutate({ name: null, ...DEFAULT_INTERVALS[kind] }, { onError: showErrorToast })}
-      isDisabled={saveItem.isPending}
+      onPress={() =>
+        updateItem.mutate({ id: item.id, ...DEFAULT_INTERVALS[kind] }, { onError: showErrorToast })
+      }
+      isDisabled={updateItem.isPending}
     />
   );
 }

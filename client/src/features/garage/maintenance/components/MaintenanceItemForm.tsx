@@ -5,6 +5,7 @@ import BellRing from "lucide-react-native/icons/bell-ring";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { pickDirtyFields } from "../../../../api/pickDirtyFields";
 import { Button } from "../../../../components/Button";
 import { ErrorNotice } from "../../../../components/ErrorNotice";
 import { FormTextField } from "../../../../components/FormTextField";
@@ -12,8 +13,9 @@ import { Notice } from "../../../../components/Notice";
 import { ScrollContent } from "../../../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../../../components/UnsavedChangesGuard";
 import { useFormatters } from "../../../../services/useFormatters";
+import { AmountField } from "../../components/AmountField";
 import { useKilometreFormatters } from "../../hooks/useKilometreFormatters";
-import { useSaveMaintenanceItem } from "../api/maintenanceItems";
+import { useAddCustomItem, useUpdateMaintenanceItem } from "../api/maintenanceItems";
 import { createItemFormSchema } from "../core/itemForm";
 
 interface MaintenanceItemFormProps {
@@ -26,7 +28,9 @@ export function MaintenanceItemForm({ scooterId, item }: MaintenanceItemFormProp
   const { t } = useTranslation(["maintenance", "common"]);
   const { units, formatNumber } = useFormatters();
   const { convertKilometres, formatKilometresInput } = useKilometreFormatters();
-  const saveItem = useSaveMaintenanceItem(scooterId, item?.id);
+  const addItem = useAddCustomItem(scooterId);
+  const updateItem = useUpdateMaintenanceItem();
+  const saveItem = item ? updateItem : addItem;
   const isCustom = !item || item.kind === "custom";
   const maxDistance = formatNumber(Math.floor(convertKilometres(MAX_INTERVAL_KM)));
   const form = useForm({
@@ -47,9 +51,8 @@ export function MaintenanceItemForm({ scooterId, item }: MaintenanceItemFormProp
   }, [intervalDays, isSubmitted, trigger]);
 
   const submitForm = form.handleSubmit((request) => {
-    // The field shows a rounded value, which must not replace the stored one unless the rider edits it.
-    const isDistanceKept = item && !dirtyFields.intervalKm;
-    saveItem.mutate(isDistanceKept ? { ...request, intervalKm: item.intervalKm } : request);
+    if (item) updateItem.mutate({ id: item.id, ...pickDirtyFields(request, dirtyFields) });
+    else addItem.mutate(request);
   });
 
   return (
@@ -63,15 +66,14 @@ export function MaintenanceItemForm({ scooterId, item }: MaintenanceItemFormProp
           invalidMessage={t("textInvalid", { max: MAX_SERVICE_KIND_LENGTH })}
         />
       )}
-      <FormTextField
+      <AmountField
         control={form.control}
         name="intervalKm"
         label={t("itemForm.distance")}
         invalidMessage={t("itemForm.distanceInvalid", { max: `${maxDistance} ${units}` })}
         unit={units}
-        inputMode="decimal"
       />
-      <FormTextField
+      <AmountField
         control={form.control}
         name="intervalDays"
         label={t("itemForm.days")}

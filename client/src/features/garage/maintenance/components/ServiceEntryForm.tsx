@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { STANDARD_KINDS } from "@kickwatt/core/maintenance/defaultIntervals";
 import {
   CENTS_PER_UNIT,
   MAX_NOTE_LENGTH,
@@ -8,21 +7,21 @@ import {
 } from "@kickwatt/core/schemas/serviceEntry";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import { pickDirtyFields } from "../../../../api/pickDirtyFields";
 import { Button } from "../../../../components/Button";
-import { ChipButton } from "../../../../components/Chip";
 import { ErrorNotice } from "../../../../components/ErrorNotice";
 import { FormTextField } from "../../../../components/FormTextField";
 import { ScrollContent } from "../../../../components/ScrollContent";
 import { UnsavedChangesGuard } from "../../../../components/UnsavedChangesGuard";
 import { useFormatters } from "../../../../services/useFormatters";
-import { useSaveServiceEntry } from "../api/serviceEntries";
+import { useAddServiceEntry, useUpdateServiceEntry } from "../api/serviceEntries";
 import { createEntryFormSchema } from "../core/serviceEntryForm";
 import { useMaintenanceTexts } from "../hooks/useMaintenanceTexts";
 import { useToday } from "../hooks/useToday";
 import { CostFields } from "./CostFields";
 import { DateField } from "./DateField";
-import { getKindIcon } from "./kindIcons";
+import { KindSuggestions } from "./KindSuggestions";
 
 interface ServiceEntryFormProps {
   scooterId: string;
@@ -36,10 +35,12 @@ export function ServiceEntryForm({ scooterId, entry, defaultCurrency }: ServiceE
   const { formatNumber } = useFormatters();
   const { getKindName } = useMaintenanceTexts();
   const today = useToday();
-  const saveEntry = useSaveServiceEntry(scooterId, entry?.id);
+  const addEntry = useAddServiceEntry(scooterId);
+  const updateEntry = useUpdateServiceEntry();
+  const saveEntry = entry ? updateEntry : addEntry;
   const costCents = entry?.costCents ?? null;
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createEntryFormSchema(getKindName)),
+    resolver: zodResolver(createEntryFormSchema(getKindName, entry?.currency)),
     defaultValues: {
       kind: entry ? getKindName(entry.kind) : "",
       date: entry?.date ?? today,
@@ -50,6 +51,19 @@ export function ServiceEntryForm({ scooterId, entry, defaultCurrency }: ServiceE
   });
   const { field: kindField } = useController({ control, name: "kind" });
   const { field: dateField } = useController({ control, name: "date" });
+  const { isDirty, dirtyFields } = formState;
+
+  const submitForm = handleSubmit((request) => {
+    if (!entry) return addEntry.mutate(request);
+    // An amount and its currency are one value.
+    const isCostDirty = dirtyFields.costCents || dirtyFields.currency;
+    const changes = pickDirtyFields(request, {
+      ...dirtyFields,
+      costCents: isCostDirty,
+      currency: isCostDirty,
+    });
+    updateEntry.mutate({ id: entry.id, ...changes });
+  });
 
   return (
     <ScrollContent gap={16}>
@@ -61,23 +75,7 @@ export function ServiceEntryForm({ scooterId, entry, defaultCurrency }: ServiceE
           placeholder={t("entryForm.kindPlaceholder")}
           invalidMessage={t("textInvalid", { max: MAX_SERVICE_KIND_LENGTH })}
         />
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={{ marginHorizontal: -16 }}
-          contentContainerStyle={{ paddingHorizontal: 16, gap: 8 }}
-        >
-          {STANDARD_KINDS.map((kind) => (
-            <ChipButton
-              key={kind}
-              icon={getKindIcon(kind)}
-              tone={kindField.value === getKindName(kind) ? "primary" : "onSurfaceVariant"}
-              label={getKindName(kind)}
-              onPress={() => kindField.onChange(getKindName(kind))}
-            />
-          ))}
-        </ScrollView>
+        <KindSuggestions scooterId={scooterId} selectedName={kindField.value} onSelect={kindField.onChange} />
       </View>
       <DateField
         label={t("entryForm.date")}
@@ -98,11 +96,11 @@ export function ServiceEntryForm({ scooterId, entry, defaultCurrency }: ServiceE
       <ErrorNotice error={saveEntry.error} />
       <Button
         label={t("common:save")}
-        onPress={handleSubmit((request) => saveEntry.mutate(request))}
+        onPress={submitForm}
         isLoading={saveEntry.isPending}
         className="mt-auto"
       />
-      <UnsavedChangesGuard hasChanges={formState.isDirty} isSaved={saveEntry.isSuccess} />
+      <UnsavedChangesGuard hasChanges={isDirty} isSaved={saveEntry.isSuccess} />
     </ScrollContent>
   );
 }

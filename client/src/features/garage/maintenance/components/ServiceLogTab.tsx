@@ -9,14 +9,14 @@ import { View } from "react-native";
 import { flattenPages } from "../../../../api/paging";
 import { Button } from "../../../../components/Button";
 import { Card } from "../../../../components/Card";
-import { ConfirmSheet } from "../../../../components/ConfirmSheet";
 import { EmptyState } from "../../../../components/EmptyState";
 import { PagedList } from "../../../../components/PagedList";
 import { Skeleton } from "../../../../components/Skeleton";
 import { Stat } from "../../../../components/Stat";
-import { useDeleteServiceEntry, useServiceLog } from "../api/serviceEntries";
+import { useServiceLog } from "../api/serviceEntries";
 import { useMaintenanceTexts } from "../hooks/useMaintenanceTexts";
 import { ServiceEntryCard } from "./ServiceEntryCard";
+import { ServiceEntrySheet } from "./ServiceEntrySheet";
 
 function CostTotalsCard({ costTotals }: { costTotals: CostTotal[] }) {
   const { t } = useTranslation("maintenance");
@@ -34,26 +34,10 @@ function CostTotalsCard({ costTotals }: { costTotals: CostTotal[] }) {
   );
 }
 
-function DeleteEntrySheet({ entry, onClose }: { entry: ServiceEntry; onClose: () => void }) {
-  const { t } = useTranslation("maintenance");
-  const { getKindName } = useMaintenanceTexts();
-  const deleteEntry = useDeleteServiceEntry(entry.id);
-  return (
-    <ConfirmSheet
-      title={t("log.deleteTitle")}
-      message={t("log.deleteMessage", { name: getKindName(entry.kind) })}
-      confirmLabel={t("log.deleteConfirm")}
-      onConfirm={() => deleteEntry.mutate(undefined, { onSuccess: onClose })}
-      onCancel={onClose}
-      mutation={deleteEntry}
-    />
-  );
-}
-
 export function ServiceLogTab({ scooter }: { scooter: Scooter }) {
   const { t } = useTranslation("maintenance");
   const query = useServiceLog(scooter.id);
-  const [entryToDelete, setEntryToDelete] = useState<ServiceEntry | null>(null);
+  const [openEntry, setOpenEntry] = useState<ServiceEntry | null>(null);
   const entries = flattenPages(query.data);
   const costTotals = query.data?.pages[0]?.costTotals ?? [];
   const addAction = {
@@ -68,13 +52,7 @@ export function ServiceLogTab({ scooter }: { scooter: Scooter }) {
         query={query}
         items={entries}
         keyExtractor={(entry) => entry.id}
-        renderItem={(entry) => (
-          <ServiceEntryCard
-            entry={entry}
-            isReadOnly={!scooter.active}
-            onDelete={() => setEntryToDelete(entry)}
-          />
-        )}
+        renderItem={(entry) => <ServiceEntryCard entry={entry} onPress={() => setOpenEntry(entry)} />}
         header={
           <>
             {costTotals.length > 0 && <CostTotalsCard costTotals={costTotals} />}
@@ -91,7 +69,13 @@ export function ServiceLogTab({ scooter }: { scooter: Scooter }) {
           />
         }
       />
-      {entryToDelete && <DeleteEntrySheet entry={entryToDelete} onClose={() => setEntryToDelete(null)} />}
+      {openEntry && (
+        <ServiceEntrySheet
+          entry={openEntry}
+          isReadOnly={!scooter.active}
+          onClose={() => setOpenEntry(null)}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { computeReminderChanges } from "./reminderChanges";
 
-const STATE = { plannedReminders: [], scheduledTimes: {}, isEnabled: true, nowMs: 1000 };
+const STATE = { plannedReminders: [], scheduledTimes: {}, suspendedIds: [], isEnabled: true, nowMs: 1000 };
 
 function createReminder(id: string, fireAtMs: number) {
   return { id, fireAtMs, title: "Brakes due", body: "", path: "/" };
@@ -14,6 +14,20 @@ test("schedules a new reminder whose time has passed", () => {
     plannedReminders,
   );
 });
+
+test.each([
+  { suspendedIds: [], expectedCount: 0 },
+  { suspendedIds: ["warranty"], expectedCount: 1 },
+])(
+  "with suspendedIds $suspendedIds, schedules $expectedCount late reminders that have isSkippedWhenLate",
+  ({ suspendedIds, expectedCount }) => {
+    const plannedReminders = [{ ...createReminder("warranty", 500), isSkippedWhenLate: true }];
+
+    const changes = computeReminderChanges({ ...STATE, plannedReminders, suspendedIds });
+
+    expect(changes.remindersToSchedule).toHaveLength(expectedCount);
+  },
+);
 
 test("schedules a pending reminder again under the same id", () => {
   const plannedReminders = [createReminder("brakes", 2000)];

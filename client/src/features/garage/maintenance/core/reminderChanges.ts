@@ -6,26 +6,36 @@ const MAX_PENDING_REMINDER_COUNT = 56;
 /** The fireAtMs with which this phone last scheduled each reminder id. */
 export type ScheduledTimes = Record<string, number>;
 
+export interface PlannedReminder extends LocalReminder {
+  /** With a time in the past, it fires only if a sign-out kept it from firing on time. */
+  isSkippedWhenLate?: boolean;
+}
+
 interface ReminderState {
-  plannedReminders: LocalReminder[];
+  plannedReminders: PlannedReminder[];
   scheduledTimes: ScheduledTimes;
+  /** The reminders that a sign-out cancelled before their time. */
+  suspendedIds: string[];
   isEnabled: boolean;
   nowMs: number;
 }
 
 /**
  * Compares the planned reminders with the scheduled ones. A reminder that has fired is left alone, so it fires once.
- * A pending one is always scheduled again, because sign-out cancels it and its text may have changed.
+ * A pending one is always scheduled again, because its text may have changed.
  */
 export function computeReminderChanges({
   plannedReminders,
   scheduledTimes,
+  suspendedIds,
   isEnabled,
   nowMs,
 }: ReminderState) {
   const hasFired = ({ id }: LocalReminder) => (scheduledTimes[id] ?? Infinity) <= nowMs;
+  const isSkipped = ({ id, fireAtMs, isSkippedWhenLate }: PlannedReminder) =>
+    isSkippedWhenLate && fireAtMs <= nowMs && !suspendedIds.includes(id);
   const pendingReminders = plannedReminders
-    .filter((reminder) => !hasFired(reminder))
+    .filter((reminder) => !hasFired(reminder) && !isSkipped(reminder))
     .sort((a, b) => a.fireAtMs - b.fireAtMs);
 
   const remindersToSchedule = isEnabled ? pendingReminders.slice(0, MAX_PENDING_REMINDER_COUNT) : [];

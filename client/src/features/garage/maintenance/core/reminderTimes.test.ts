@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { getItemReminderTimeMs, getWarrantyReminderTimeMs } from "./reminderTimes";
+import { getItemReminderTimeMs, getWarrantyReminderTiming } from "./reminderTimes";
 
 // A timestamp without an offset is parsed in the local time zone.
 const NOW_MS = Date.parse("2026-03-21T18:30");
@@ -18,9 +18,16 @@ test("a reached distance interval fires at once, ahead of the day interval", () 
 });
 
 test("a warranty reminder fires at 09:00, 30 days before the end", () => {
-  expect(getWarrantyReminderTimeMs("2026-05-31", NOW_MS)).toBe(Date.parse("2026-05-01T09:00"));
+  expect(getWarrantyReminderTiming("2026-05-31", NOW_MS)).toEqual({
+    fireAtMs: Date.parse("2026-05-01T09:00"),
+    remainingDays: 30,
+  });
 });
 
-test("a warranty that ends in under 30 days has no reminder", () => {
-  expect(getWarrantyReminderTimeMs("2026-04-10", NOW_MS)).toBeNull();
+test("a late warranty reminder counts the days from today", () => {
+  expect(getWarrantyReminderTiming("2026-04-10", NOW_MS)?.remainingDays).toBe(20);
+});
+
+test("a warranty that has ended has no reminder", () => {
+  expect(getWarrantyReminderTiming("2026-03-20", NOW_MS)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { addDays } from "@kickwatt/core/maintenance/calendarDays";
+import { addDays, countDaysBetween } from "@kickwatt/core/maintenance/calendarDays";
 import { computeMaintenanceStatus } from "@kickwatt/core/maintenance/maintenanceStatus";
 import { getWarrantyReminderDate } from "@kickwatt/core/maintenance/warrantyStatus";
 import type { MaintenanceItem } from "@kickwatt/core/schemas/maintenance";
@@ -22,8 +22,10 @@ export function getItemReminderTimeMs(
   return item.intervalDays === null ? null : getReminderTimeMs(addDays(item.lastDoneDate, item.intervalDays));
 }
 
-/** Returns null once the time has passed, so that entering an imminent end date fires no reminder. */
-export function getWarrantyReminderTimeMs(warrantyEnd: string, nowMs: number): number | null {
-  const timeMs = getReminderTimeMs(getWarrantyReminderDate(warrantyEnd));
-  return timeMs > nowMs ? timeMs : null;
+/** The reminder's time and the days that the warranty has left when it fires. Null once the warranty has ended. */
+export function getWarrantyReminderTiming(warrantyEnd: string, nowMs: number) {
+  const fireAtMs = getReminderTimeMs(getWarrantyReminderDate(warrantyEnd));
+  const fireDate = moment(Math.max(fireAtMs, nowMs)).format(moment.HTML5_FMT.DATE);
+  const remainingDays = countDaysBetween(fireDate, warrantyEnd);
+  return remainingDays < 0 ? null : { fireAtMs, remainingDays };
 }

@@ -1,7 +1,7 @@
 import { isStandardKind, type MaintenanceInterval } from "@kickwatt/core/maintenance/defaultIntervals";
 import type { MaintenanceStatus } from "@kickwatt/core/maintenance/maintenanceStatus";
 import type { MaintenanceItem } from "@kickwatt/core/schemas/maintenance";
-import { CENTS_PER_UNIT } from "@kickwatt/core/schemas/serviceEntry";
+import { CENTS_PER_UNIT, type ServiceEntry } from "@kickwatt/core/schemas/serviceEntry";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { joinQuantity } from "../../../../format/quantities";
@@ -12,7 +12,7 @@ import { useKilometreFormatters } from "../../hooks/useKilometreFormatters";
 export function useMaintenanceTexts() {
   const { t, i18n } = useTranslation("maintenance");
   const { language } = i18n;
-  const { units, formatNumber } = useFormatters();
+  const { units, formatNumber, formatDate } = useFormatters();
   const { convertKilometres, formatKilometres } = useKilometreFormatters();
 
   return useMemo(() => {
@@ -42,13 +42,22 @@ export function useMaintenanceTexts() {
       return t("status.distanceOverdue", { distance: formatWholeDistance(distance) });
     }
 
+    const formatCost = (costCents: number, currency: string) =>
+      new Intl.NumberFormat(language, { style: "currency", currency }).format(costCents / CENTS_PER_UNIT);
+
+    /** "2 Jun 2026", or with a cost "2 Jun 2026 · €24.90". */
+    function formatEntrySummary({ date, costCents, currency }: ServiceEntry): string {
+      if (costCents === null || currency === null) return formatDate(date);
+      return `${formatDate(date)} · ${formatCost(costCents, currency)}`;
+    }
+
     return {
       getKindName,
       getItemName: ({ name, kind }: MaintenanceItem) => name ?? getKindName(kind),
       formatInterval,
       formatRemaining,
-      formatCost: (costCents: number, currency: string) =>
-        new Intl.NumberFormat(language, { style: "currency", currency }).format(costCents / CENTS_PER_UNIT),
+      formatCost,
+      formatEntrySummary,
     };
-  }, [t, language, units, formatNumber, convertKilometres, formatKilometres]);
+  }, [t, language, units, formatNumber, formatDate, convertKilometres, formatKilometres]);
 }

@@ -1,19 +1,18 @@
-import { WARRANTY_REMINDER_DAYS } from "@kickwatt/core/maintenance/warrantyStatus";
 import type { MaintenanceItem } from "@kickwatt/core/schemas/maintenance";
 import type { Scooter } from "@kickwatt/core/schemas/scooter";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../../../services/useFormatters";
-import type { LocalReminder } from "../../../../ports/PushService";
 import { useScooters } from "../../api/scooters";
 import { useScooterNames } from "../../hooks/useScooterNames";
 import { getScooterPath } from "../../core/scooterTabs";
 import { useAllMaintenanceItems } from "../api/maintenanceItems";
-import { getItemReminderTimeMs, getWarrantyReminderTimeMs } from "../core/reminderTimes";
+import type { PlannedReminder } from "../core/reminderChanges";
+import { getItemReminderTimeMs, getWarrantyReminderTiming } from "../core/reminderTimes";
 import { useMaintenanceTexts } from "./useMaintenanceTexts";
 
 /** The reminders that the rider's active scooters need. Null until the whole garage is loaded. */
-export function usePlannedReminders(): LocalReminder[] | null {
+export function usePlannedReminders(): PlannedReminder[] | null {
   const { t } = useTranslation("maintenance");
   const { getScooterNames } = useScooterNames();
   const { formatDate } = useFormatters();
@@ -25,7 +24,7 @@ export function usePlannedReminders(): LocalReminder[] | null {
     if (!scooters || !items) return null;
     const nowMs = Date.now();
 
-    function planItemReminder(scooter: Scooter, item: MaintenanceItem): LocalReminder | null {
+    function planItemReminder(scooter: Scooter, item: MaintenanceItem): PlannedReminder | null {
       const fireAtMs = getItemReminderTimeMs(item, nowMs);
       if (fireAtMs === null) return null;
       return {
@@ -38,18 +37,20 @@ export function usePlannedReminders(): LocalReminder[] | null {
       };
     }
 
-    function planWarrantyReminder(scooter: Scooter): LocalReminder | null {
+    function planWarrantyReminder(scooter: Scooter): PlannedReminder | null {
       if (scooter.warrantyEnd === null) return null;
-      const fireAtMs = getWarrantyReminderTimeMs(scooter.warrantyEnd, nowMs);
-      if (fireAtMs === null) return null;
+      const timing = getWarrantyReminderTiming(scooter.warrantyEnd, nowMs);
+      if (timing === null) return null;
       return {
         id: ["warranty", scooter.id, scooter.warrantyEnd].join("/"),
-        title: t("reminders.warrantyTitle", { days: WARRANTY_REMINDER_DAYS }),
+        title: t("reminders.warrantyTitle", { count: timing.remainingDays }),
         body: t("reminders.warrantyBody", {
           scooter: getScooterNames(scooter).title,
           date: formatDate(scooter.warrantyEnd),
         }),
-        fireAtMs,
+        fireAtMs: timing.fireAtMs,
+        // A rider who enters an imminent end date needs no reminder of it.
+        isSkippedWhenLate: true,
         path: getScooterPath(scooter.id, "warranty"),
       };
     }

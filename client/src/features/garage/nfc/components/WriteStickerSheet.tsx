@@ -31,7 +31,13 @@ const STATE_APPEARANCES: Record<StickerState, { icon: LucideIcon; tone: ColorTok
   interrupted: { icon: Unlink, tone: "warning" },
 };
 
-export function WriteStickerSheet({ scooter, onClose }: { scooter: Scooter; onClose: () => void }) {
+interface WriteStickerProps {
+  scooter: Scooter;
+  onClose: () => void;
+}
+
+/** Writes a sticker, as a step inside an open Sheet. */
+export function WriteStickerStep({ scooter, onClose }: WriteStickerProps) {
   const { t } = useTranslation(["entryPoints", "common"]);
   const { getScooterNames } = useScooterNames();
   const { nfc } = useServices();
@@ -40,7 +46,7 @@ export function WriteStickerSheet({ scooter, onClose }: { scooter: Scooter; onCl
   const hasFailed = state !== "waiting" && state !== "written";
 
   return (
-    <Sheet title={t("sticker.title", { name })} onClose={onClose}>
+    <>
       <View aria-live="polite" className="-my-6">
         <EmptyState
           {...STATE_APPEARANCES[state]}
@@ -71,6 +77,16 @@ export function WriteStickerSheet({ scooter, onClose }: { scooter: Scooter; onCl
       ) : (
         <Button variant="secondary" label={t("common:cancel")} onPress={onClose} />
       )}
+    </>
+  );
+}
+
+export function WriteStickerSheet({ scooter, onClose }: WriteStickerProps) {
+  const { t } = useTranslation("entryPoints");
+  const name = useScooterNames().getScooterNames(scooter).title;
+  return (
+    <Sheet title={t("sticker.title", { name })} onClose={onClose}>
+      <WriteStickerStep scooter={scooter} onClose={onClose} />
     </Sheet>
   );
 }
