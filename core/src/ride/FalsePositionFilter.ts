@@ -1,27 +1,33 @@
 import { computeDistanceM } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
-import { KMH_PER_MPS, MINUTE_MS } from "../units/conversions";
-import { exceedsMaxSpeed, getReceiverSpeedKmh, hasSamePosition, measureInterval } from "./interval";
+import { KMH_PER_MPS, MINUTE_MS, SECOND_MS } from "../units/conversions";
+import { getReceiverSpeedKmh, hasSamePosition, isLongJump, measureInterval } from "./interval";
 import { JumpDetector } from "./JumpDetector";
-import { MAX_CORRECTION_M, MIN_TRANSIT_GAP_M, RESUME_SPEED_KMH } from "./thresholds";
-import type { Interval } from "./types";
+import {
+  MAX_CORRECTION_M,
+  MAX_TRAIN_SPEED_KMH,
+  MIN_GAP_SECONDS,
+  MIN_TRANSIT_GAP_M,
+  RESUME_SPEED_KMH,
+} from "./thresholds";
 
 /** A run that stays this close to its first fix is a cluster. A receiver's speed proves movement sooner. */
 const CLUSTER_RADIUS_M = { withSpeed: 15, withoutSpeed: 50 };
 /** How long a run awaits the jump back. The live distance stands still meanwhile. */
 const RETURN_TIMEOUT_MS = { plausibleJump: 15_000, impossibleJump: 5 * MINUTE_MS };
-const MAX_TRAIN_SPEED_KMH = 350;
 const MIN_REACHABLE_SPEED_KMH = 45;
 const REACHABLE_SPEED_FACTOR = 1.5;
 const POSITION_TOLERANCE_M = 30;
 
-/** The fixes since a jump, or since the first fix. */
+/** A correction, a frozen position or a train can explain a "plausibleJump". */
+type RunEntry = "start" | "gap" | "plausibleJump" | "impossibleJump";
+
 interface Run {
+  entry: RunEntry;
   firstPoint: RidePoint;
   points: RidePoint[];
-  jumpDistanceM: number;
-  /** False when no correction, frozen position or train explains the jump. */
-  isPlausible: boolean;
+  /** A shorter jump is noise within the run. */
+  minExitJumpM: number;
   isCluster: boolean;
 }
 
@@ -43,9 +49,29 @@ function isReachable(from: RidePoint, to: RidePoint): boolean {
   return distanceM <= (speedKmh / KMH_PER_MPS) * seconds + POSITION_TOLERANCE_M;
 }
 
+function classifyJump(anchor: RidePoint, point: RidePoint): RunEntry {
+  const interval = measureInterval(anchor, point);
+  const isTrainGap = interval.distanceM > MIN_TRANSIT_GAP_M && interval.speedKmh <= MAX_TRAIN_SPEED_KMH;
+  return isLongJump(interval) && !isTrainGap ? "impossibleJump" : "plausibleJump";
+}
+
+function isAccepted({ entry, firstPoint, isCluster }: Run, timeMs: number): boolean {
+  const durationMs = timeMs - firstPoint.t;
+  switch (entry) {
+    case "start":
+      return !isCluster;
+    case "gap":
+      return !isCluster || durationMs >= RETURN_TIMEOUT_MS.plausibleJump;
+    case "plausibleJump":
+      return durationMs >= RETURN_TIMEOUT_MS.plausibleJump;
+    case "impossibleJump":
+      return !isCluster && durationMs >= RETURN_TIMEOUT_MS.impossibleJump;
+  }
+}
+
 /**
  * Drops runs of false positions, such as those of a Wi-Fi access point that has moved. It buffers the fixes after a
- * jump, and drops them if another jump leads back to where the rider could be. It also drops a cluster that only
+ * jump or a gap, and drops them if another jump leads back to where the rider could be. It also drops a cluster that only
  * jumps connect to the ride. Of fixes at 0, 5, 4000, 4000, 20 and 25 m, it emits 0, 5, 20 and 25. A run that moves on
  * without a jump back is emitted, and verification judges its jump.
  */
@@ -54,55 +80,49 @@ export class FalsePositionFilter {
   /** The last emitted fix, apart from those of a frozen receiver. Null before the first movement. */
   private anchor: RidePoint | null = null;
   private run: Run | null = null;
+  private lastTimeMs = -Infinity;
 
   constructor(private readonly onPoint: (point: RidePoint) => void) {}
 
   addPoint(point: RidePoint): void {
     const jump = this.jumpDetector.detectJump(point);
-    if (jump) this.addJump(point, jump);
-    else if (!this.anchor && !this.run) this.startRun(point, 0);
+    const isAfterGap = point.t - this.lastTimeMs >= MIN_GAP_SECONDS * SECOND_MS;
+    this.lastTimeMs = point.t;
+    if (jump) this.addJump(point, jump.distanceM);
+    else if (isAfterGap && !this.run) this.startRun(point, this.anchor ? "gap" : "start");
 
     const { run } = this;
     if (!run) return this.emitPoint(point);
     run.points.push(point);
     run.isCluster &&= !leavesCluster(run, point);
-    if (this.isAccepted(run, point.t - run.firstPoint.t)) this.emitRun();
+    if (isAccepted(run, point.t)) this.emitRun();
   }
 
-  /** Ends the input. */
+  /** Ends the current run without a jump back. */
   flushRun(): void {
-    if (this.run?.isCluster && !this.run.isPlausible) this.run = null;
+    const { run } = this;
+    if (run?.isCluster && run.entry === "impossibleJump") this.run = null;
     this.emitRun();
   }
 
-  private addJump(point: RidePoint, { distanceM }: Interval): void {
+  private addJump(point: RidePoint, distanceM: number): void {
     const { run, anchor } = this;
-    const isReturn =
-      run &&
-      anchor &&
-      distanceM >= Math.min(run.jumpDistanceM / 2, MAX_CORRECTION_M) &&
-      isReachable(anchor, point);
-    if (isReturn || !anchor) this.run = null;
-    else this.flushRun();
-    if (!isReturn) this.startRun(point, distanceM);
+    if (!anchor) return this.startRun(point, "start");
+    if (run && distanceM < run.minExitJumpM) return;
+    if (run && isReachable(anchor, point)) {
+      this.run = null;
+      return;
+    }
+    this.flushRun();
+    this.startRun(
+      point,
+      classifyJump(this.anchor ?? anchor, point),
+      Math.min(distanceM / 2, MAX_CORRECTION_M),
+    );
   }
 
-  private startRun(firstPoint: RidePoint, jumpDistanceM: number): void {
-    const isPlausible = this.isPlausiblePosition(firstPoint);
-    this.run = { firstPoint, points: [], jumpDistanceM, isPlausible, isCluster: true };
-  }
-
-  private isPlausiblePosition(point: RidePoint): boolean {
-    if (!this.anchor) return true;
-    const interval = measureInterval(this.anchor, point);
-    const isTrainGap = interval.distanceM > MIN_TRANSIT_GAP_M && interval.speedKmh <= MAX_TRAIN_SPEED_KMH;
-    return interval.distanceM <= MAX_CORRECTION_M || !exceedsMaxSpeed(interval) || isTrainGap;
-  }
-
-  private isAccepted(run: Run, durationMs: number): boolean {
-    if (!this.anchor) return !run.isCluster;
-    if (run.isPlausible) return durationMs >= RETURN_TIMEOUT_MS.plausibleJump;
-    return !run.isCluster && durationMs >= RETURN_TIMEOUT_MS.impossibleJump;
+  private startRun(firstPoint: RidePoint, entry: RunEntry, minExitJumpM = MAX_CORRECTION_M): void {
+    this.run = { entry, firstPoint, points: [], minExitJumpM, isCluster: true };
   }
 
   private emitRun(): void {

@@ -1,6 +1,7 @@
 import { isWithinRadius } from "../geo/coordinates";
 import type { RidePoint } from "../schemas/ride";
 import { exceedsMaxSpeed, getReceiverSpeedKmh, measureInterval } from "./interval";
+import { MAX_TRAIN_SPEED_KMH } from "./thresholds";
 import type { Interval } from "./types";
 
 /** The distance at MAX_SPEED_KMH in MIN_INTERVAL_MS. */
@@ -23,7 +24,8 @@ export class JumpDetector {
     const interval = measureInterval(previous, point);
     if (!exceedsMaxSpeed(interval)) return null;
     const minSteadyKmh = interval.speedKmh / MAX_SPEED_CHANGE_FACTOR;
-    if ((getReceiverSpeedKmh(point) ?? 0) > minSteadyKmh) return null;
+    const receiverKmh = getReceiverSpeedKmh(point) ?? 0;
+    if (receiverKmh > minSteadyKmh && receiverKmh <= MAX_TRAIN_SPEED_KMH) return null;
     const continuesProgress =
       beforePrevious !== null &&
       measureInterval(beforePrevious, previous).speedKmh > minSteadyKmh &&

@@ -28,6 +28,7 @@ export const MAX_SHORT_GAP_SECONDS = 30;
 export const MAX_GAP_MS = 15 * MINUTE_MS;
 /** A gap that is longer than this and was crossed fast can be an underground train. */
 export const MIN_TRANSIT_GAP_M = 1000;
+export const MAX_TRAIN_SPEED_KMH = 350;
 /** A position jump of up to this length is a receiver's correction. */
 export const MAX_CORRECTION_M = 200;
 /** A shorter section unlocks no cell and is not shared. */

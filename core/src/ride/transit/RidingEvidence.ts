@@ -3,6 +3,9 @@ import { getTravelSpeedKmh } from "../steps";
 import { MAX_SHORT_GAP_SECONDS } from "../thresholds";
 import type { RideStep } from "../types";
 
+/** Keeps a bus that only now and then reaches the band from collecting evidence in a long jam. */
+const BELOW_BAND_WEIGHT = -0.25;
+
 /** Sums the movement within one band of speeds since the last step above that band. */
 export class RidingEvidence {
   seconds = 0;
@@ -23,10 +26,12 @@ export class RidingEvidence {
       this.lastFastMs = farEdgeMs;
       this.firstStopMs = null;
       this.seconds = 0;
-    } else if (speedKmh >= this.band.minKmh) {
-      // A long gap's average speed says little about the vehicle.
-      this.seconds += Math.min(step.seconds, MAX_SHORT_GAP_SECONDS);
+      return;
     }
+    // A long gap's average speed says little about the vehicle.
+    const seconds = Math.min(step.seconds, MAX_SHORT_GAP_SECONDS);
+    const weight = speedKmh >= this.band.minKmh ? 1 : BELOW_BAND_WEIGHT;
+    this.seconds = Math.max(0, this.seconds + seconds * weight);
   }
 
   /** Where the rider changed vehicles, if this movement is a ride. */

@@ -55,9 +55,9 @@ export class TransitDetector {
     for (const step of this.steps.slice(this.stepCount)) {
       const window = findOverspeedWindow(this.steps, this.stepCount, this.limits);
       if (window) this.addWindow(window);
-      else if (!isOverspeedGap(step, this.limits)) this.followLastRange(step);
-      else if (this.endFinder) this.addWindow(step);
-      else this.startRange(step, step.startedAtMs);
+      else if (this.continuesLastRange(step)) this.addWindow(step);
+      else if (isOverspeedGap(step, this.limits)) this.startRange(step, step.startedAtMs);
+      else this.followLastRange(step);
       if (!isStopStep(step)) this.lastMovedAtMs = step.endedAtMs;
       this.stepCount += 1;
     }
@@ -88,6 +88,13 @@ export class TransitDetector {
 
   private isRidingConfirmed({ startedAtMs, endedAtMs }: TimeRange): boolean {
     return this.ridingConfirmedAtMs.some((timeMs) => timeMs > startedAtMs && timeMs <= endedAtMs);
+  }
+
+  /** Less than a window proves that a journey goes on: a fast gap after a window, or a few fast fixes after a gap. */
+  private continuesLastRange(step: RideStep): boolean {
+    if (this.endFinder) return isOverspeedGap(step, this.limits);
+    if (step.topSpeedKmh <= this.limits.overspeedKmh) return false;
+    return step.startedAtMs - (this.ranges.at(-1)?.endedAtMs ?? -Infinity) < LONG_STOP_SECONDS * SECOND_MS;
   }
 
   private startRange({ endedAtMs, speedKmh }: OverspeedWindow, startedAtMs: number): TransitRange {

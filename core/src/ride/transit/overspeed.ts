@@ -1,7 +1,7 @@
 import { KMH_PER_MPS, SECOND_MS } from "../../units/conversions";
 import { isGap, measureInterval } from "../interval";
 import { getTravelSpeedKmh } from "../steps";
-import { MAX_SHORT_GAP_SECONDS, MIN_TRANSIT_GAP_M } from "../thresholds";
+import { MIN_TRANSIT_GAP_M } from "../thresholds";
 import type { RideStep, TimeRange } from "../types";
 import type { TransitLimits } from "./transitLimits";
 
@@ -25,12 +25,12 @@ export function isOverspeedGap(step: RideStep, { ridingKmh }: TransitLimits): bo
   );
 }
 
-/** The fewest steps up to endIndex that fill a window. Empty if a manual pause or a long gap comes first. */
+/** The fewest steps up to endIndex that fill a window. Empty if a manual pause comes first. */
 function listWindowSteps(steps: readonly RideStep[], endIndex: number): RideStep[] {
   const endedAtMs = steps[endIndex]?.endedAtMs ?? 0;
   for (let index = endIndex; ; index--) {
     const step = steps[index];
-    if (!step || step.kind === "manualPause" || step.seconds > MAX_SHORT_GAP_SECONDS) return [];
+    if (!step || step.kind === "manualPause") return [];
     const isFull = endedAtMs - step.startedAtMs >= WINDOW_MS && endIndex - index + 1 >= MIN_WINDOW_STEP_COUNT;
     if (isFull) return steps.slice(index, endIndex + 1);
   }

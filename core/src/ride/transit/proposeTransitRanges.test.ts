@@ -126,6 +126,16 @@ describe("a gap of over 1 km", () => {
     ).toEqual([[160, 280]]);
   });
 
+  test("includes a few fast fixes where the train surfaces", () => {
+    const surfacing = [
+      { ...UNDERGROUND, overrides: { speedMs: 45 / 3.6 } },
+      { seconds: 5, speedKmh: 45 },
+    ];
+    expect(proposeForLegs(RIDE_LEG, createStop(100), ...surfacing, createStop(100), RIDE_LEG)).toEqual([
+      [400, 525],
+    ]);
+  });
+
   test("is none at the scooter's speed", () => {
     expect(proposeForLegs(RIDE_LEG, { ...UNDERGROUND, seconds: 300, speedKmh: 29 }, RIDE_LEG)).toEqual([]);
   });

@@ -55,6 +55,16 @@ describe("false positions", () => {
     expectVerifiedDistance(savePoints(createFalseRun(fixCount, 4000)), RIDE_M, 0);
   });
 
+  test("the first 5 fixes after a tunnel lie 450 m away", () => {
+    const track = createStraightTrack([
+      { ...RIDE_LEG, seconds: 100 },
+      { ...RIDE_LEG, seconds: 60, isGap: true },
+      { ...RIDE_LEG, seconds: 140 },
+    ]);
+    const points = displacePoints(track, (index) => (index > 100 && index <= 105 ? 450 : 0));
+    expectVerifiedDistance(savePoints(points.map((point) => ({ ...point, speedMs: null }))), RIDE_M, 0);
+  });
+
   test("R25: 3 fixes 1,000 km away unlock no cell", () => {
     const { sections } = savePoints(createFalseRun(3, 1_000_000));
     expect(listCrossedCells(sections)).toEqual(listCrossedCells([createStraightTrack([RIDE_LEG])]));
