@@ -9,7 +9,7 @@ function findClimbOfTrack(
   legs: TrackLeg[] = [{ seconds: 600, speedKmh: 18 }],
 ) {
   const points = createStraightTrack(legs).map((point, second) => ({ ...point, alt: getAltitudeM(second) }));
-  return findSteepestClimb(verifyRide(createRecording(points)).sections);
+  return findSteepestClimb(verifyRide(createRecording(points)));
 }
 
 /** Rises linearly from 0 at startSecond to 1 at endSecond. */
@@ -57,4 +57,8 @@ test("returns null for altitude that drifts during a stop", () => {
   const legs = [movingLeg, { seconds: 40, speedKmh: 0 }, movingLeg];
 
   expect(findClimbOfTrack((second) => 20 * computeProgress(second, 200, 240), legs)).toBeNull();
+});
+
+test("returns null when a noisy altitude only drifts", () => {
+  expect(findClimbOfTrack((second) => 8 * Math.sin(second / 40) + 2 * Math.sin(second / 4))).toBeNull();
 });

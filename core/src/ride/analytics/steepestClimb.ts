@@ -1,5 +1,5 @@
 import { SECOND_MS } from "../../units/conversions";
-import type { TrackSection } from "../types";
+import type { RideResult, TrackSection } from "../types";
 import { isStopEnd } from "./trackSegments";
 
 export const MIN_CLIMB_LENGTH_M = 100;
@@ -56,8 +56,12 @@ function listClimbs(run: AltitudeSample[]): Climb[] {
   });
 }
 
-/** Returns null for a flat ride and for one without altitude. */
-export function findSteepestClimb(sections: readonly TrackSection[]): Climb | null {
+/** Returns null for a flat ride, for one whose rises are all within its altitude noise, and for one without altitude. */
+export function findSteepestClimb({
+  sections,
+  metrics,
+}: Pick<RideResult, "sections" | "metrics">): Climb | null {
+  if (metrics.elevGainM === 0) return null;
   const climbs = sections.flatMap(listAltitudeRuns).flatMap(listClimbs);
   return climbs.sort((a, b) => b.gradePercent - a.gradePercent)[0] ?? null;
 }

@@ -18,7 +18,7 @@ export function SteepestClimbCard({ track }: { track: RideTrack }) {
   const { t } = useTranslation(["analytics", "rides"]);
   const { formatNumber, formatElevation } = useFormatters();
   const elevation = useElevationChart(track);
-  const climb = useMemo(() => findSteepestClimb(track.sections), [track]);
+  const climb = useMemo(() => findSteepestClimb(track), [track]);
   const title = t("climb.title");
 
   if (!elevation) return <ReportCard title={title} caption={t("rides:elevation.missing")} />;
