@@ -54,6 +54,8 @@ export class AltitudeNoiseEstimator {
     if (this.differencesM.length > MAX_DIFFERENCE_COUNT) this.differencesM.shift();
     if (this.differencesM.length < MIN_DIFFERENCE_COUNT) return;
     const sortedDifferencesM = Float64Array.from(this.differencesM).sort();
-    this.noiseM = sortedDifferencesM[Math.floor(sortedDifferencesM.length / 2)] ?? this.noiseM;
+    const medianM = sortedDifferencesM[Math.floor(sortedDifferencesM.length / 2)] ?? this.noiseM;
+    // A counted climb stays counted, so the estimate errs upwards by about the median's standard error.
+    this.noiseM = medianM * (1 + 1 / Math.sqrt(sortedDifferencesM.length));
   }
 }

@@ -9,7 +9,7 @@ const MIN_STOP_SECONDS = 8;
 /** A vehicle does not move at a scooter's speed for this long. */
 export const RIDING_CONFIRMATION_SECONDS = 240;
 /** Where the recording ends sooner, this much is taken for a ride. */
-const LIKELY_RIDING_SECONDS = 90;
+const LIKELY_RIDING_SECONDS = 120;
 
 /**
  * Finds one end of a transit range from the steps that lead away from an overspeed window, in either direction. The

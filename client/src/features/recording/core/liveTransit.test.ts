@@ -26,8 +26,8 @@ describe("the transit state", () => {
       expected: false,
     },
     {
-      description: "a bus, a short stop and 90 s of riding",
-      legs: [...BUS_HOP, createStop(20), { ...RIDE_LEG, seconds: 90 }],
+      description: "a bus, a short stop and 2 min of riding",
+      legs: [...BUS_HOP, createStop(20), { ...RIDE_LEG, seconds: 120 }],
       expected: false,
     },
   ])("is $expected after $description", ({ legs, expected }) => {
@@ -60,8 +60,8 @@ describe("the live figures", () => {
   });
 
   test("include the whole ride that follows a short change", () => {
-    const ride = createRide(createStop(100), ...BUS_LEGS, createStop(20), { seconds: 100, speedKmh: 18 });
-    expect(ride.getSnapshot().distanceM).toBeCloseTo(500, -1);
+    const ride = createRide(createStop(100), ...BUS_LEGS, createStop(20), { seconds: 120, speedKmh: 18 });
+    expect(ride.getSnapshot().distanceM).toBeCloseTo(600, -1);
   });
 });
 
