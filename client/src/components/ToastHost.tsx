@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { getTextColor } from "../theme/colors";
 import { useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
 import type { ToastAppearance } from "./showToast";
@@ -18,7 +19,7 @@ function ToastCard({ text1, onPress, props }: ToastConfigParams<Partial<ToastApp
       className="min-h-14 w-11/12 max-w-md flex-row items-center gap-3 rounded-control border bg-surface px-4 py-3"
       style={{ borderColor: colors[tone] }}
     >
-      <Icon size={22} color={colors[tone]} />
+      <Icon size={22} color={getTextColor(colors, tone)} />
       <AppText variant="strong" className="flex-1">
         {text1}
       </AppText>
