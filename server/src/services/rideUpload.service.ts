@@ -56,9 +56,10 @@ export async function createRide(
     }
 
     const isCreated = await insertRideUpload(client, viewer.id, ride);
-    if (isCreated) await chargeUploadQuota(client, viewer.id, ride.pointCount);
-    if (isCreated && ride.pointCount === 0) await completeUpload(client, ride);
-    if (!isCreated && (await findRideUpload(client, ride.id))?.ownerId !== viewer.id) {
+    if (isCreated) {
+      await chargeUploadQuota(client, viewer.id, ride.pointCount + ride.manualPauses.length);
+      if (ride.pointCount === 0) await completeUpload(client, ride);
+    } else if ((await findRideUpload(client, ride.id))?.ownerId !== viewer.id) {
       throw new ApiError("ride_conflict", `id ${ride.id} is in use`);
     }
     return { isCreated };
