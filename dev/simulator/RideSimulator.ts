@@ -1,4 +1,3 @@
-import { offsetCoordinate } from "@kickwatt/core/geo/coordinates";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { SECOND_MS } from "@kickwatt/core/units/conversions";
 import AsyncStorage from "@react-native-async-storage/async-storage";
@@ -7,18 +6,10 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import type { Fakes } from "../fakes/createFakes";
 import type { GpsSignal, ScenarioStep } from "./scenarios";
 import { SeededRandom } from "./SeededRandom";
+import { SimulatedReceiver } from "./SimulatedReceiver";
 import { BERLIN_CENTRE, SimulatedScooter } from "./SimulatedScooter";
 
 const SHAKING_ACCEL_MAG = { min: 7, max: 13 };
-
-/** What the receiver delivers of a fix under each signal condition. */
-const SIGNAL_EFFECTS: Record<GpsSignal, (point: RidePoint) => RidePoint[]> = {
-  good: (point) => [point],
-  weak: (point) => [{ ...point, accuracyM: 45 }],
-  none: () => [],
-  noSpeed: (point) => [{ ...point, speedMs: null }],
-  offTrack: (point) => [{ ...point, ...offsetCoordinate(point, { x: 100, y: 0 }) }],
-};
 
 interface SimulatorState {
   speedKmh: number;
@@ -38,6 +29,7 @@ export class RideSimulator {
     persist(() => ({ offsetMs: 0 }), { name: "dev/clock", storage: createJSONStorage(() => AsyncStorage) }),
   );
   private readonly random = new SeededRandom(Date.now());
+  private readonly receiver = new SimulatedReceiver();
   private scooter = new SimulatedScooter(BERLIN_CENTRE, this.random);
   /** One entry for each remaining second of the running scenario. */
   private script: ScenarioStep[] = [];
@@ -102,6 +94,6 @@ export class RideSimulator {
       ? this.random.drawBetween(SHAKING_ACCEL_MAG.min, SHAKING_ACCEL_MAG.max)
       : point.accelMag;
     if (accelMag !== null) this.fakes.motion.readings.emitEvent(accelMag);
-    return SIGNAL_EFFECTS[signal](point);
+    return this.receiver.receiveFixes(point, signal);
   }
 }
