@@ -1,12 +1,11 @@
 import * as statModule from "@kickwatt/client/src/components/Stat";
 import { TRACK_ORIGIN } from "@kickwatt/core/testing/syntheticTrack";
 import { h3 } from "@kickwatt/core/territory/h3";
-import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { advanceTime, pressButton, pressControl } from "./support/interactions";
-import { launchRunningRide, simulateDowntime, startRide } from "./support/rideControls";
-import { launchSignedInApp, TestPhone } from "./support/TestPhone";
+import { launchRunningRide, launchRunningRideWithTerritory } from "./support/rideControls";
+import { launchSignedInApp } from "./support/TestPhone";
 
 const RIDING = { seconds: 11, speedKmh: 18 };
 const STOP = { seconds: 7, speedKmh: 0 };
@@ -60,7 +59,7 @@ describe("states", () => {
   test("R3: shows weak GPS without a speed or a pause", async () => {
     const phone = await launchRunningRide();
     await phone.rideLegs(RIDING, { seconds: 15, speedKmh: 20, overrides: { accuracyM: 45 } });
-    expect(screen.getByText("GPS weak")).toBeOnTheScreen();
+    expect(screen.getByLabelText("GPS weak")).toBeOnTheScreen();
     expect(screen.getByLabelText("Speed unknown")).toBeOnTheScreen();
     expect(screen.getByText("Recording")).toBeOnTheScreen();
   });
@@ -85,16 +84,7 @@ describe("states", () => {
       expectedText: "Pauses by itself when you stop",
     },
   ])("shows '$expectedText' with the unlocked cells $cellIds", async ({ cellIds, expectedText }) => {
-    const phone = new TestPhone();
-    await phone.createSignedInRider();
-    phone.server.stubResponse("GET /territory", {
-      cellCount: cellIds.length,
-      worldRank: null,
-      cityRank: null,
-      cellIds,
-    });
-    await phone.launchApp();
-    await startRide();
+    const phone = await launchRunningRideWithTerritory(cellIds);
     await phone.rideLegs({ seconds: 14, speedKmh: 6 });
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -113,7 +103,7 @@ describe("states", () => {
     await phone.rideLegs({ seconds: 3, speedKmh: 18 });
     phone.fakes.location.store.setState({ access: "servicesOff" });
     await act(() => phone.services.recorder.refreshTracking());
-    expect(screen.getByText("No GPS")).toBeOnTheScreen();
+    expect(screen.getByLabelText("No GPS")).toBeOnTheScreen();
   });
 
   test("R9: opens into the same metrics after process death", async () => {
@@ -124,11 +114,11 @@ describe("states", () => {
     expect(listTileLabels()).toEqual(expectedLabels);
   });
 
-  test("tells the rider at launch that a ride finished itself", async () => {
+  test("says that the phone cannot save", async () => {
     const phone = await launchRunningRide();
-    simulateDowntime(phone, HOUR_MS);
-    await phone.launchApp();
-    expect(screen.getByText("Your ride finished itself")).toBeOnTheScreen();
+    jest.spyOn(await phone.database, "runAsync").mockRejectedValue(new Error("SQLITE_FULL"));
+    await phone.rideLegs(RIDING);
+    expect(screen.getByText("Your phone can't save right now")).toBeOnTheScreen();
   });
 
   test("offers to start a ride when none is running", async () => {
@@ -149,6 +139,30 @@ test("a start that fails after the permission prompt returns to Home", async () 
   await pressButton("Continue");
 
   expect(await screen.findByRole("button", { name: "Start ride" })).toBeOnTheScreen();
+});
+
+describe("the ride bar", () => {
+  async function minimizeRide() {
+    const phone = await launchRunningRide();
+    await phone.rideLegs(RIDING);
+    await pressButton("Minimize the ride");
+    return phone;
+  }
+
+  const getBar = () => screen.getByRole("button", { name: "Open the running ride" });
+
+  test("shows lost GPS", async () => {
+    await minimizeRide();
+    await advanceTime(7000);
+    expect(getBar()).toHaveTextContent(/^No GPS/);
+  });
+
+  test("does not say Recording while location is switched off", async () => {
+    const phone = await minimizeRide();
+    phone.fakes.location.store.setState({ access: "servicesOff" });
+    await act(() => phone.services.recorder.refreshTracking());
+    expect(getBar()).toHaveTextContent(/^Not recording.*Location is switched off$/);
+  });
 });
 
 describe("tile layout", () => {

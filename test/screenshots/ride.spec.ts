@@ -1,5 +1,5 @@
 import { TEST_LOGIN_HANDLES } from "@kickwatt/dev/demo/testLogins";
-import type { ScenarioStep } from "@kickwatt/dev/simulator/scenarios";
+import { SCENARIOS, type ScenarioStep } from "@kickwatt/dev/simulator/scenarios";
 import { test, type Page } from "@playwright/test";
 import {
   clickButton,
@@ -17,6 +17,11 @@ const FIRST_MINUTES: ScenarioStep[] = [
   { seconds: 10, speedKmh: 24 },
 ];
 
+const BOARDING: ScenarioStep[] = [
+  { seconds: 120, speedKmh: 0 },
+  { seconds: 60, speedKmh: 58 },
+];
+
 /** The simulator then goes on at the last step's speed and signal. */
 function skipSteps(page: Page, ...steps: ScenarioStep[]) {
   const skippedSteps = steps.map((step) => ({ ...step, isSkipped: true }));
@@ -31,15 +36,32 @@ async function openRunningRide(page: Page, handle: string = TEST_LOGIN_HANDLES.p
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
+function selectView(page: Page, name: string) {
+  return page.getByRole("radio", { name, exact: true }).click();
+}
+
+/** Ends on the gauge. */
+async function captureViews(page: Page, name: string) {
+  for (const view of ["Digits", "Map", "Gauge"]) {
+    await selectView(page, view);
+    await captureScreen(page, view === "Gauge" ? name : `${name}-${view.toLowerCase()}`);
+  }
+}
+
 test("ride states", async ({ page }) => {
   await openRunningRide(page);
-  await captureScreen(page, "ride-recording");
+  await captureViews(page, "ride-recording");
   await skipSteps(page, { seconds: 23, speedKmh: 0 });
-  await captureScreen(page, "ride-auto-paused");
+  await captureViews(page, "ride-auto-paused");
+});
+
+test("ride paused and locked", async ({ page }) => {
+  await openRunningRide(page);
+  await skipSteps(page, { seconds: 23, speedKmh: 0 });
   await clickButton(page, "Pause");
   await captureScreen(page, "ride-manual-pause");
   await skipSteps(page, { seconds: 10, speedKmh: 18 });
-  await captureScreen(page, "ride-resume-prompt");
+  await captureViews(page, "ride-resume-prompt");
   await clickButton(page, "Resume ride");
   await clickButton(page, "Lock the screen");
   await captureScreen(page, "ride-locked");
@@ -48,16 +70,46 @@ test("ride states", async ({ page }) => {
 test("ride in landscape", async ({ page }) => {
   await openRunningRide(page);
   await page.setViewportSize({ width: 844, height: 390 });
-  await captureScreen(page, "ride-landscape");
+  await captureViews(page, "ride-landscape");
+  await skipSteps(page, ...BOARDING);
+  await captureViews(page, "ride-landscape-transit");
   await clickButton(page, "Finish");
   await captureScreen(page, "ride-landscape-finish");
+});
+
+test("ride on a bus", async ({ page }) => {
+  await openRunningRide(page, createUniqueHandle());
+  await skipSteps(page, ...BOARDING);
+  await captureViews(page, "ride-transit");
+  await clickButton(page, "I'm riding");
+  await captureScreen(page, "ride-raise-speed");
+});
+
+test("finishing a mixed trip", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await startRide(page);
+  await skipSteps(page, ...SCENARIOS["Whole bus trip"], ...SCENARIOS["Forgotten Finish, walk"]);
+  await clickButton(page, "Finish");
+  await captureScreen(page, "ride-finish-mixed");
+  await clickButton(page, "Trim");
+  await captureScreen(page, "ride-finish-trimmed");
+  await clickButton(page, "Review");
+  await captureScreen(page, "ride-finish-review");
+});
+
+test("finishing a ride that is all transit", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await startRide(page);
+  await skipSteps(page, { seconds: 10, speedKmh: 0 }, ...BOARDING, { seconds: 20, speedKmh: 0 });
+  await clickButton(page, "Finish");
+  await captureScreen(page, "ride-finish-all-transit");
 });
 
 test("ride GPS states and faults", async ({ page }) => {
   await signInAs(page, TEST_LOGIN_HANDLES.pro);
   await page.evaluate(() => kickwattDev.simulator.store.setState({ signal: "none" }));
   await startRide(page);
-  await captureScreen(page, "ride-gps-searching");
+  await captureViews(page, "ride-gps-searching");
   await skipSteps(page, ...FIRST_MINUTES, { seconds: 8, speedKmh: 20, signal: "weak" });
   await captureScreen(page, "ride-gps-weak");
   await skipSteps(page, { seconds: 8, speedKmh: 20, signal: "none" });
@@ -69,6 +121,8 @@ test("ride GPS states and faults", async ({ page }) => {
   await page.evaluate(() => kickwattDev.fakes.location.store.setState({ access: "servicesOff" }));
   await getVisibleText(page, "Location is switched off").waitFor();
   await captureScreen(page, "ride-location-off");
+  await clickButton(page, "Minimize the ride");
+  await captureScreen(page, "ride-bar-location-off");
 });
 
 test("ride sheets", async ({ page }) => {

@@ -1,13 +1,14 @@
 import { useEffect, useState } from "react";
 
-const DEBOUNCE_MS = 250;
+/** For a request that follows typing. */
+const DEFAULT_DELAY_MS = 250;
 
-/** Returns value once it has stopped changing, for a request that follows typing. */
-export function useDebouncedValue<Value>(value: Value): Value {
+/** Returns value once it has not changed for delayMs. */
+export function useDebouncedValue<Value>(value: Value, delayMs = DEFAULT_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, delayMs]);
   return debouncedValue;
 }

@@ -1,6 +1,7 @@
+import { DOUBLE_TAP_INTERVAL_MS } from "@kickwatt/client/src/features/recording/hooks/useDoubleTapGuard";
 import { screen } from "@testing-library/react-native";
-import { pressButton } from "./interactions";
-import { launchSignedInApp, type TestPhone } from "./TestPhone";
+import { advanceTime, pressButton } from "./interactions";
+import { launchSignedInApp, TestPhone } from "./TestPhone";
 
 export async function startRide() {
   await pressButton("Start ride");
@@ -13,8 +14,28 @@ export async function launchRunningRide(...launchArguments: Parameters<typeof la
   return phone;
 }
 
-export async function finishRide() {
+export async function launchRunningRideWithTerritory(cellIds: string[]) {
+  const phone = new TestPhone();
+  await phone.createSignedInRider();
+  phone.server.stubResponse("GET /territory", {
+    cellCount: cellIds.length,
+    worldRank: null,
+    cityRank: null,
+    cellIds,
+  });
+  await phone.launchApp();
+  await startRide();
+  return phone;
+}
+
+/** Returns once the sheet accepts taps. */
+export async function openFinishSheet() {
   await pressButton("Finish");
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+}
+
+export async function finishRide() {
+  await openFinishSheet();
   await pressButton("Save ride");
 }
 

@@ -1,3 +1,4 @@
+import type { FinishPreview, RideEnd } from "@kickwatt/core/ride/finishPreview";
 import { roundPoint } from "@kickwatt/core/ride/roundPoint";
 import { ridePointSchema, type RidePoint } from "@kickwatt/core/schemas/ride";
 import type { DeviceServices } from "../../ports/DeviceServices";
@@ -5,6 +6,7 @@ import type { LocationFix } from "../../ports/LocationService";
 import type { RunningRide } from "../../services/localRides/localRide";
 import type { RunningRideRepository } from "../../services/localRides/RunningRideRepository";
 import { ActiveRide } from "./core/ActiveRide";
+import { applyFinishChoices, type FinishChoices } from "./core/finishChoices";
 import type { AutoFinishReason, LiveRide } from "./core/liveRide";
 import { MotionSampler } from "./core/MotionSampler";
 
@@ -54,6 +56,17 @@ export class RecordingSession {
     return this.saveProgress();
   }
 
+  /** Measures the ride again, because scooterMaxSpeedKmh decides what is transit. */
+  async changeScooter(scooterId: string, scooterMaxSpeedKmh: number): Promise<void> {
+    const row = this.ride.getRow();
+    if (row.scooterId === scooterId && row.scooterMaxSpeedKmh === scooterMaxSpeedKmh) return;
+    const storedPoints = await this.dependencies.runningRides.listPoints(row.id);
+    const lastStoredTimeMs = storedPoints.at(-1)?.t ?? -Infinity;
+    const points = [...storedPoints, ...this.unsavedPoints.filter((point) => point.t > lastStoredTimeMs)];
+    this.ride = new ActiveRide({ ...row, scooterId, scooterMaxSpeedKmh }, points);
+    await this.saveProgress();
+  }
+
   /** Never rejects: isStorageFailing tells the outcome. */
   async saveProgress(): Promise<void> {
     const { runningRides, crashReporter } = this.dependencies;
@@ -72,17 +85,20 @@ export class RecordingSession {
     }
   }
 
+  previewFinish(end: RideEnd): FinishPreview {
+    return this.ride.previewFinish(this.dependencies.getNowMs(), end);
+  }
+
   /** Stores the ride as pending. If that fails, it rejects and the ride can go on. */
-  async saveFinishedRide(end: "now" | "lastMovement"): Promise<void> {
-    const { runningRides, getNowMs } = this.dependencies;
+  async saveFinishedRide(preview: FinishPreview, choices: FinishChoices): Promise<void> {
     await this.saveProgress();
     const row = this.ride.getRow();
     if (this.isStorageFailing) {
       throw new Error(`Ride ${row.id} cannot be finished with ${this.unsavedPoints.length} unsaved points`);
     }
 
-    const { recording, result } = this.ride.previewFinish(getNowMs(), end);
-    await runningRides.finishRide(row, recording.endedAtMs, result, recording.excludedRanges);
+    const { result, excludedRanges } = applyFinishChoices(preview, choices);
+    await this.dependencies.runningRides.finishRide(row, preview.recording.endedAtMs, result, excludedRanges);
   }
 
   createSnapshot(): LiveRide {

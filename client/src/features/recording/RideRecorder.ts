@@ -1,3 +1,4 @@
+import type { FinishPreview } from "@kickwatt/core/ride/finishPreview";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { Mutex } from "async-mutex";
 import { randomUUID } from "expo-crypto";
@@ -5,6 +6,7 @@ import { createStore } from "zustand";
 import type { DeviceServices } from "../../ports/DeviceServices";
 import type { LocationFix } from "../../ports/LocationService";
 import type { RunningRide } from "../../services/localRides/localRide";
+import { DEFAULT_FINISH_CHOICES } from "./core/finishChoices";
 import type { AutoFinishReason } from "./core/liveRide";
 import type { RecorderState } from "./core/recorderState";
 import { LocationTracker } from "./LocationTracker";
@@ -82,12 +84,37 @@ export class RideRecorder {
     return this.runExclusively(async () => this.session?.setManuallyPaused(isPaused));
   }
 
+  /** Answers "I'm riding". */
+  confirmRiding(): Promise<void> {
+    return this.runExclusively(async () => {
+      this.session?.ride.confirmRiding();
+      await this.session?.saveProgress();
+    });
+  }
+
+  changeScooter(scooterId: string, maxSpeedKmh: number): Promise<void> {
+    return this.runExclusively(async () => this.session?.changeScooter(scooterId, maxSpeedKmh));
+  }
+
+  /** A ride that started without a known speed keeps none: its rider never saw a transit notice. */
+  async updateScooterSpeed(scooterId: string, maxSpeedKmh: number): Promise<void> {
+    const row = this.session?.ride.getRow();
+    if (row?.scooterId === scooterId && row.scooterMaxSpeedKmh !== null) {
+      await this.changeScooter(scooterId, maxSpeedKmh);
+    }
+  }
+
+  /** Null when no ride is running. */
+  previewFinish(): FinishPreview | null {
+    return this.session?.previewFinish("now") ?? null;
+  }
+
   /** Saves the ride as pending, which is where the upload queue finds it. Returns its id, or null if none was running. */
-  finishRide(): Promise<string | null> {
+  finishRide(choices = DEFAULT_FINISH_CHOICES): Promise<string | null> {
     return this.runExclusively(async () => {
       const { session } = this;
       if (!session) return null;
-      await session.saveFinishedRide("now");
+      await session.saveFinishedRide(session.previewFinish("now"), choices);
       await this.closeSession();
       return session.ride.getRow().id;
     });
@@ -152,12 +179,15 @@ export class RideRecorder {
   }
 
   private async finishAutomatically(session: RecordingSession, reason: AutoFinishReason): Promise<void> {
+    const { runningRides } = this.dependencies;
     const { id, profileId } = session.ride.getRow();
-    await session.saveFinishedRide("lastMovement");
+    const preview = session.previewFinish("lastMovement");
+    if (preview.hasMoved) await session.saveFinishedRide(preview, DEFAULT_FINISH_CHOICES);
+    else await runningRides.deleteRunningRide();
     await this.closeSession();
-    const notice = { profileId, rideId: id, reason };
+    const notice = { profileId, rideId: preview.hasMoved ? id : null, reason };
     this.store.setState({ autoFinishNotice: { ...notice, isRestored: false } });
-    await this.dependencies.runningRides.insertAutoFinishNotice(notice);
+    await runningRides.insertAutoFinishNotice(notice);
   }
 
   /** Fix handlers can overlap with each other and with the rider's taps. The store shows each operation's outcome. */
@@ -172,7 +202,10 @@ export class RideRecorder {
       session.motionSampler.addReading(getNowMs(), accelMag),
     );
     const timers = [
-      setInterval(() => this.publishSnapshot(), TICK_INTERVAL_MS),
+      setInterval(() => {
+        session.ride.advanceClock(getNowMs());
+        this.publishSnapshot();
+      }, TICK_INTERVAL_MS),
       setInterval(() => this.checkHealth().catch(crashReporter.reportError), HEALTH_CHECK_INTERVAL_MS),
     ];
     this.stopSampling = () => {

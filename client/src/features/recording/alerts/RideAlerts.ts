@@ -7,14 +7,16 @@ import type { HapticEffect } from "../../../ports/Haptics";
 import type { LocalReminder } from "../../../ports/PushService";
 import type { Tone } from "../../../ports/TonePlayer";
 import { getAutoFinishTexts } from "../core/autoFinishTexts";
-import type { LiveRide } from "../core/liveRide";
+import type { LiveRide, RideState } from "../core/liveRide";
 import type { RecorderState, RecordingFault } from "../core/recorderState";
-import { SpeedAlertTrigger } from "../core/speedAlert";
+import { isSpeedAlertActive, SpeedAlertTrigger } from "../core/speedAlert";
 import { getRiderLanguage, type AlertDependencies } from "./alertDependencies";
 
 const REMINDER_DELAY_MS = 10 * MINUTE_MS;
 /** A phone that is carried indoors loses its fixes without pausing. */
 const MIN_SIGNAL_LOSS_SECONDS = 60;
+/** A train that leaves after a long stop is detected again within this much moving time. */
+const TRANSIT_DETECTION_SECONDS = 45;
 
 const REMINDER_IDS = {
   forgottenRide: "ride-forgotten",
@@ -29,6 +31,8 @@ type RideAlertsDependencies = AlertDependencies & Pick<DeviceServices, "haptics"
 export class RideAlerts {
   private readonly unsubscribeFunctions: (() => void)[];
   private speedAlert = new SpeedAlertTrigger();
+  /** The ride's moving time when it was last in transit. */
+  private lastTransitMovingSeconds = -Infinity;
   /** Unknown at launch: the platform keeps a reminder through process death. */
   private isReminderScheduled: boolean | null = null;
 
@@ -53,7 +57,10 @@ export class RideAlerts {
   private reportChanges({ ride, fault, autoFinishNotice }: RecorderState, previous: RecorderState): void {
     this.updateReminder();
     if (ride && previous.ride) this.reportProgress(ride, previous.ride);
-    else this.speedAlert = new SpeedAlertTrigger();
+    else {
+      this.speedAlert = new SpeedAlertTrigger();
+      this.lastTransitMovingSeconds = -Infinity;
+    }
 
     const isResumeSuggested = ride?.isResumeSuggested ?? false;
     if (isResumeSuggested !== (previous.ride?.isResumeSuggested ?? false)) {
@@ -66,12 +73,12 @@ export class RideAlerts {
   private reportProgress(ride: LiveRide, previous: LiveRide): void {
     const { units } = this.dependencies.profileStore.getState();
     const { speedAlertKmh } = this.dependencies.settingsStore.getState();
-    if (ride.state !== previous.state) {
-      const event = ride.state === "recording" ? "resume" : "pause";
-      this.playEffect(event);
-      this.playTone(event);
-      AccessibilityInfo.announceForAccessibility(this.t(`state.${ride.state}`));
-    }
+    if (ride.transit) this.lastTransitMovingSeconds = ride.movingSeconds;
+    const mayBeInTransit = ride.movingSeconds < this.lastTransitMovingSeconds + TRANSIT_DETECTION_SECONDS;
+    const isManualChange = ride.state === "manualPause" || previous.state === "manualPause";
+    if (ride.state !== previous.state && (isManualChange || !mayBeInTransit)) this.reportState(ride.state);
+    if (mayBeInTransit) return;
+
     const split = ride.recentSplits[units];
     if (split && split.index !== previous.recentSplits[units]?.index) {
       this.playTone("split");
@@ -79,11 +86,17 @@ export class RideAlerts {
         this.t(`split.${units}`, { number: split.index + 1, time: formatDuration(split.seconds) }),
       );
     }
-    // A paused ride may be on a train.
-    if (ride.state !== "manualPause" && this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units)) {
+    if (isSpeedAlertActive(ride) && this.speedAlert.detectCrossing(ride.speedKmh, speedAlertKmh, units)) {
       this.playEffect("alert");
       this.playTone("alert");
     }
+  }
+
+  private reportState(state: RideState): void {
+    const event = state === "recording" ? "resume" : "pause";
+    this.playEffect(event);
+    this.playTone(event);
+    AccessibilityInfo.announceForAccessibility(this.t(`state.${state}`));
   }
 
   private reportResumeSuggestion(isSuggested: boolean): void {

@@ -1,5 +1,5 @@
 import type { Language } from "@kickwatt/core/schemas/auth";
-import { getDeviceLanguage } from "../../../i18n/initializeI18n";
+import { resolveLanguage } from "../../../i18n/initializeI18n";
 import type { RiderServices } from "../../../services/useRider";
 import type { SharedServices } from "../../../services/useServices";
 import type { RideRecorder } from "../RideRecorder";
@@ -14,6 +14,5 @@ export interface AlertDependencies
 
 /** In a headless start no component has applied the language setting. */
 export function getRiderLanguage({ settingsStore }: AlertDependencies): Language {
-  const { language } = settingsStore.getState();
-  return language === "system" ? getDeviceLanguage() : language;
+  return resolveLanguage(settingsStore.getState().language);
 }

@@ -5,9 +5,8 @@ import { Path } from "react-native-svg";
 import { useProfile } from "../../../services/useRider";
 import { useTheme } from "../../../theme/useTheme";
 import { ARC_LENGTH, ARC_PATH, GAUGE } from "../core/gauge";
-import { useExceededSpeedAlert } from "../hooks/useExceededSpeedAlert";
+import { useAttentionTone } from "../hooks/useAttentionTone";
 import { useLiveRide } from "../hooks/useLiveRide";
-import { STATE_APPEARANCES } from "./RideStateChip";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -20,9 +19,9 @@ const MIN_FRACTION = 0.001;
 export function GaugeArc({ maxSpeed }: { maxSpeed: number }) {
   const { colors } = useTheme();
   const { units } = useProfile();
-  const state = useLiveRide((ride) => ride.state) ?? "recording";
+  const isInTransit = useLiveRide((ride) => ride.transit !== null);
   const speedKmh = useLiveRide((ride) => ride.speedKmh);
-  const isAboveLimit = useExceededSpeedAlert() !== null;
+  const tone = useAttentionTone() ?? (isInTransit ? "onSurfaceVariant" : "primary");
   const targetFraction = Math.min(1, Math.max(MIN_FRACTION, convertSpeed(speedKmh ?? 0, units) / maxSpeed));
   const fraction = useSharedValue(targetFraction);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: ARC_LENGTH * (1 - fraction.get()) }));
@@ -35,7 +34,7 @@ export function GaugeArc({ maxSpeed }: { maxSpeed: number }) {
     <AnimatedPath
       d={ARC_PATH}
       fill="none"
-      stroke={colors[isAboveLimit ? "error" : STATE_APPEARANCES[state].tone]}
+      stroke={colors[tone]}
       strokeOpacity={speedKmh === null ? 0 : 1}
       strokeWidth={GAUGE.strokeWidth}
       strokeLinecap="round"

@@ -6,8 +6,6 @@ import { ARC_PATH, createRadialPath, GAUGE, getGaugePoint, listGaugeTicks } from
 
 const RADII = { tickEnd: 138, minorTickStart: 132, majorTickStart: 126, label: 112 };
 const LABEL_FONT_SIZE = 15;
-/** Centres a digit vertically on its point. */
-const LABEL_BASELINE_OFFSET = LABEL_FONT_SIZE * 0.35;
 
 /** The gauge's track, ticks and numbers. */
 export const GaugeDial = memo(function GaugeDial({ maxSpeed }: { maxSpeed: number }) {
@@ -40,7 +38,7 @@ export const GaugeDial = memo(function GaugeDial({ maxSpeed }: { maxSpeed: numbe
             {isMajor && (
               <Text
                 x={x}
-                y={y + LABEL_BASELINE_OFFSET}
+                y={y + LABEL_FONT_SIZE * GAUGE.baselineOffsetRatio}
                 textAnchor="middle"
                 fill={colors.onSurfaceVariant}
                 fontFamily={FONT_FAMILIES.figure}

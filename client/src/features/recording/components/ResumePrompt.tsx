@@ -5,11 +5,13 @@ import { Button } from "../../../components/Button";
 import { showErrorToast } from "../../../components/showToast";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
+import { useTouchLock } from "../hooks/useTouchLock";
 
 /** Covers its parent when the rider starts moving during a manual pause. It is no sheet, so the speed stays in view. */
-export function ResumePrompt({ isLocked }: { isLocked: boolean }) {
+export function ResumePrompt() {
   const { t } = useTranslation("recording", { keyPrefix: "resumePrompt" });
   const recorder = useRecorder();
+  const { isLocked } = useTouchLock();
   const isSuggested = useLiveRide((ride) => ride.isResumeSuggested);
   if (!isSuggested) return null;
 

@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { showErrorToast } from "../../../components/showToast";
 import { useLayoutSize } from "../../../components/useLayoutSize";
+import { useDoubleTapGuard } from "../hooks/useDoubleTapGuard";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
 import { RideIconButton } from "./RideIconButton";
@@ -25,24 +26,31 @@ export function RideControls({ isCompact, onLock, onFinish }: RideControlsProps)
   const recorder = useRecorder();
   const { fontScale } = useWindowDimensions();
   const { size, onLayout } = useLayoutSize();
+  const { areTapsBlocked, blockTaps } = useDoubleTapGuard();
   const isPaused = useLiveRide((ride) => ride.state === "manualPause");
   const hasIcons = !size || size.width >= MIN_WIDTH_WITH_ICONS * fontScale;
   const gapClass = isCompact ? "gap-2" : "gap-3";
   const pauseIcon = isPaused ? Play : Pause;
 
+  function togglePause() {
+    blockTaps();
+    recorder.setManuallyPaused(!isPaused).catch(showErrorToast);
+  }
+
   return (
     <View onLayout={onLayout} className={`flex-row ${gapClass}`}>
       <RideIconButton isOutlined icon={Lock} accessibilityLabel={t("lock")} onPress={onLock} />
       <View className={`flex-1 flex-row ${gapClass}`}>
+        <View pointerEvents={areTapsBlocked ? "none" : "auto"} className="min-w-[42%] grow">
+          <Button
+            size="large"
+            icon={hasIcons ? pauseIcon : undefined}
+            label={t(isPaused ? "resume" : "pause")}
+            onPress={togglePause}
+          />
+        </View>
         <Button
           variant="secondary"
-          size="large"
-          icon={hasIcons ? pauseIcon : undefined}
-          label={t(isPaused ? "resume" : "pause")}
-          onPress={() => recorder.setManuallyPaused(!isPaused).catch(showErrorToast)}
-          className="min-w-[42%] grow"
-        />
-        <Button
           size="large"
           icon={hasIcons ? Flag : undefined}
           label={t("finish")}

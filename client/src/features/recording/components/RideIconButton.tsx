@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { TOUCH_TARGETS } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
 
@@ -32,7 +32,10 @@ export function RideIconButton({
       className={`items-center justify-center rounded-control active:opacity-60 ${isOutlined ? "border border-outline bg-surface" : ""} ${className}`}
       style={{ width: TOUCH_TARGETS.riding, height: TOUCH_TARGETS.riding }}
     >
-      <Icon size={24} color={isDisabled ? colors.track : iconColor} />
+      {/* The disc keeps the icon readable on the map. */}
+      <View className={isOutlined ? "" : "rounded-full bg-background p-2"}>
+        <Icon size={24} color={isDisabled ? colors.track : iconColor} />
+      </View>
     </Pressable>
   );
 }

@@ -9,8 +9,8 @@ import { useExceededSpeedAlert } from "../hooks/useExceededSpeedAlert";
 import { useLiveRide } from "../hooks/useLiveRide";
 import { useNewCellCount } from "../hooks/useNewCellCount";
 
-/** The status message with the highest priority, under the gauge. */
-export function RideStatusLine() {
+/** The status message with the highest priority, under the speed. Plain text would be unreadable on the map. */
+export function RideStatusLine({ hasChipsOnly = false }: { hasChipsOnly?: boolean }) {
   const { t } = useTranslation("recording");
   const { units, formatSpeedLabel } = useFormatters();
   const exceededLimitKmh = useExceededSpeedAlert();
@@ -29,6 +29,7 @@ export function RideStatusLine() {
     const label = t(`split.${units}`, { number: split.index + 1, time: formatDuration(split.seconds) });
     return <Chip size="large" tone="volt" icon={Milestone} label={label} />;
   }
+  if (hasChipsOnly) return null;
   const progress = newCellCount > 0 ? t("status.newCells", { count: newCellCount }) : t("status.good");
   return (
     <AppText

@@ -7,7 +7,7 @@ import { useFormatters } from "../../../services/useFormatters";
 import type { LiveRide } from "../core/liveRide";
 import type { RideTileKind } from "../../../services/settings/rideTiles";
 import { useLiveRide } from "../hooks/useLiveRide";
-import { useRideTiles, useTileLabel } from "../hooks/useRideTiles";
+import { useTileLabel } from "../hooks/useRideTiles";
 
 function RideTile({ kind, isCompact }: { kind: RideTileKind; isCompact: boolean }) {
   const { getNowMs } = useServices();
@@ -32,10 +32,10 @@ function RideTile({ kind, isCompact }: { kind: RideTileKind; isCompact: boolean 
   );
 }
 
-export function RideTiles({ isCompact }: { isCompact: boolean }) {
+export function RideTiles({ kinds, isCompact }: { kinds: RideTileKind[]; isCompact: boolean }) {
   return (
     <View className={`flex-row flex-wrap ${isCompact ? "gap-2" : "gap-3"}`}>
-      {useRideTiles().map((kind) => (
+      {kinds.map((kind) => (
         <RideTile key={kind} kind={kind} isCompact={isCompact} />
       ))}
     </View>

@@ -13,9 +13,10 @@ import { useFormatters } from "../../../services/useFormatters";
 import { TOUCH_TARGETS } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
 import { getAutoFinishTexts } from "../core/autoFinishTexts";
+import { getRideStatus } from "../core/rideStatus";
 import { useAutoFinishNotice, useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
-import { RideStateChip } from "./RideStateChip";
+import { RideStatusChip } from "./RideStateChip";
 
 function AutoFinishedBar() {
   const { t } = useTranslation("recording");
@@ -52,22 +53,24 @@ export function RunningRideBar() {
   const { colors } = useTheme();
   const { formatDistanceLabel } = useFormatters();
   const fault = useRecordingFault();
+  const status = useLiveRide((ride) => getRideStatus(ride, fault));
   const resumePrompt = useLiveRide((ride) => (ride.isResumeSuggested ? t("resumePrompt.title") : null));
   const summary = useLiveRide(
     (ride) => `${formatDistanceLabel(ride.distanceM, 2)} · ${formatDuration(ride.elapsedSeconds)}`,
   );
-  if (summary === null) return <AutoFinishedBar />;
+  if (status === null) return <AutoFinishedBar />;
   const warning = fault ? t(`fault.${fault}.title`) : resumePrompt;
 
   return (
     <Pressable
       role="button"
       aria-label={t("openRunningRide")}
+      accessibilityHint={`${t(`state.${status}`)}, ${warning ?? summary}`}
       onPress={() => router.navigate("/ride")}
       className="flex-row items-center gap-3 border-b border-outline px-4 active:opacity-70"
       style={{ minHeight: TOUCH_TARGETS.riding }}
     >
-      <RideStateChip />
+      <RideStatusChip status={status} />
       <AppText
         variant="strong"
         color={warning ? "warning" : "onSurface"}

@@ -15,11 +15,18 @@ import { RideIconButton } from "./RideIconButton";
 const DEFAULT_LIMITS: Record<Units, number> = { km: 25, mi: 15 };
 const MIN_LIMIT = 5;
 
+function getSubtitleKey(isHapticsEnabled: boolean, areTonesEnabled: boolean) {
+  if (areTonesEnabled) return isHapticsEnabled ? "hapticsAndTones" : "tones";
+  return isHapticsEnabled ? "haptics" : "screenOnly";
+}
+
 /** The speed alert switch and limit, as rows for a Card or a Sheet. */
 export function SpeedAlertControl() {
   const { t } = useTranslation("recording", { keyPrefix: "speedAlert" });
   const { units, formatSpeed } = useFormatters();
   const [limitKmh, setLimitKmh] = useSetting("speedAlertKmh");
+  const [isHapticsEnabled] = useSetting("isHapticsEnabled");
+  const [areTonesEnabled] = useSetting("areTonesEnabled");
   const limit = Math.round(convertSpeed(limitKmh ?? 0, units));
 
   return (
@@ -27,7 +34,7 @@ export function SpeedAlertControl() {
       <SwitchRow
         icon={Gauge}
         title={t("title")}
-        subtitle={t("subtitle")}
+        subtitle={t(getSubtitleKey(isHapticsEnabled, areTonesEnabled))}
         value={limitKmh !== null}
         onChange={(isEnabled) =>
           setLimitKmh(isEnabled ? convertToKilometres(DEFAULT_LIMITS[units], units) : null)

@@ -1,27 +1,17 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
-import { SPEED_UNITS } from "../../../format/quantities";
-import { useFormatters } from "../../../services/useFormatters";
 import { FONT_FAMILIES } from "../../../theme/tokens";
-import { useLiveRide } from "../hooks/useLiveRide";
+import { useSpeedReadout } from "../hooks/useSpeedReadout";
 
 /** In points, at the gauge's full size. */
 const SIZES = { top: 72, lineHeight: 184, twoDigits: 152, threeDigits: 118, unit: 19, unitTop: 244 };
 
 /** The number at the centre of the gauge. scale is that of the gauge. */
 export function SpeedReadout({ scale }: { scale: number }) {
-  const { t } = useTranslation("recording");
-  const { units, formatSpeed } = useFormatters();
-  const speed = useLiveRide(({ speedKmh }) => (speedKmh === null ? null : formatSpeed(speedKmh, 0).value));
-  const unit = SPEED_UNITS[units];
-  const fontSize = speed !== null && speed.length > 2 ? SIZES.threeDigits : SIZES.twoDigits;
+  const { text, hasThreeDigits, unit, accessibilityLabel } = useSpeedReadout();
+  const fontSize = hasThreeDigits ? SIZES.threeDigits : SIZES.twoDigits;
   return (
-    <View
-      accessible
-      aria-label={speed === null ? t("speedUnknown") : t("speed", { speed, unit })}
-      className="absolute inset-0"
-    >
+    <View accessible aria-label={accessibilityLabel} className="absolute inset-0">
       <AppText
         allowFontScaling={false}
         className="absolute inset-x-0 text-center"
@@ -33,7 +23,7 @@ export function SpeedReadout({ scale }: { scale: number }) {
           fontVariant: ["tabular-nums"],
         }}
       >
-        {speed ?? "– –"}
+        {text}
       </AppText>
       <AppText
         variant="strong"

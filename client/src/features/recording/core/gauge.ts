@@ -1,8 +1,16 @@
 /** The gauge's drawing space, in points at full size. The arc is open at the bottom. */
-export const GAUGE = { width: 344, height: 296, centre: 172, radius: 156, strokeWidth: 18 };
+export const GAUGE = {
+  width: 344,
+  height: 296,
+  centre: 172,
+  radius: 156,
+  strokeWidth: 18,
+  /** Of the font size. It centres a digit vertically on its point. */
+  baselineOffsetRatio: 0.35,
+};
 
 const SWEEP_RADIANS = 1.5 * Math.PI;
-const RATED_SPEED_HEADROOM = 1.1;
+const SCOOTER_SPEED_HEADROOM = 1.1;
 const TICKS_PER_LABEL = 5;
 
 /** The point at radius from the centre, for a fraction of the scale from 0 to 1. */
@@ -31,9 +39,9 @@ function getLabelStep(maxSpeed: number): number {
   return maxSpeed <= 60 ? 10 : 20;
 }
 
-/** The end of the scale: a round number above the rated speed that also covers the top speed. Any speed unit. */
-export function computeGaugeMax(ratedSpeed: number, topSpeed: number): number {
-  const minSpeed = Math.max(ratedSpeed * RATED_SPEED_HEADROOM, topSpeed);
+/** The end of the scale: a round number above scooterSpeed that also covers markedSpeed. Any speed unit. */
+export function computeGaugeMax(scooterSpeed: number, markedSpeed: number): number {
+  const minSpeed = Math.max(scooterSpeed * SCOOTER_SPEED_HEADROOM, markedSpeed);
   const labelStep = getLabelStep(minSpeed);
   return Math.ceil(minSpeed / labelStep) * labelStep;
 }

@@ -1,4 +1,5 @@
 import { convertSpeed, type Units } from "@kickwatt/core/units/conversions";
+import type { LiveRide } from "./liveRide";
 
 /** Cruising at the limit crosses it with every other fix, so the speed must fall this far below it between alerts. */
 const REARM_MARGIN_KMH = 2;
@@ -7,6 +8,11 @@ const REARM_MARGIN_KMH = 2;
 export function exceedsSpeedAlert(speedKmh: number | null, limitKmh: number | null, units: Units): boolean {
   if (speedKmh === null || limitKmh === null) return false;
   return Math.round(convertSpeed(speedKmh, units)) > Math.round(convertSpeed(limitKmh, units));
+}
+
+/** A paused ride may be on a train that has not been detected yet. */
+export function isSpeedAlertActive({ state, transit }: LiveRide): boolean {
+  return state === "recording" && transit === null;
 }
 
 export class SpeedAlertTrigger {

@@ -18,6 +18,19 @@ export function useRecordingFault(): RecordingFault | null {
   return useStore(useRecorder().store, ({ fault }) => fault);
 }
 
+/** The top speed of the bus, train or car that is being left out. Null without one, and in a manual pause. */
+export function useTransitSpeedKmh(): number | null {
+  return useLiveRide(({ state, transit }) =>
+    transit && state !== "manualPause" ? transit.topSpeedKmh : null,
+  );
+}
+
+/** True while the Ride screen must make room for the storage notice or the transit notice. */
+export function useHasRideNotice(): boolean {
+  const fault = useRecordingFault();
+  return useTransitSpeedKmh() !== null || fault === "storage";
+}
+
 /** Null unless the notice is about a ride of the signed-in rider. */
 export function useAutoFinishNotice(): AutoFinishNotice | null {
   const { profileId } = useRider();

@@ -8,6 +8,7 @@ import { ProChip } from "../../../services/pro/ProChip";
 import { useIsPro } from "../../../services/pro/useIsPro";
 import { openPaywall } from "../../../services/pro/openPaywall";
 import { SpeedAlertControl } from "../../recording/components/SpeedAlertControl";
+import { TonesSwitch } from "../../recording/components/TonesSwitch";
 import { useSetting } from "../../../services/settings/useSetting";
 import { SettingsSection } from "./SettingsSection";
 
@@ -25,6 +26,7 @@ export function RidingSection() {
         value={isHapticsEnabled}
         onChange={setIsHapticsEnabled}
       />
+      <TonesSwitch />
       <ListRow
         icon={LayoutGrid}
         title={t("rideLayout.title")}

@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { SPEED_UNITS } from "../../../format/quantities";
+import { useFormatters } from "../../../services/useFormatters";
+import { useAttentionTone } from "./useAttentionTone";
+import { useLiveRide } from "./useLiveRide";
+
+/** The current speed as every view shows it. */
+export function useSpeedReadout() {
+  const { t } = useTranslation("recording");
+  const { units, formatSpeed } = useFormatters();
+  const speed = useLiveRide(({ speedKmh }) => (speedKmh === null ? null : formatSpeed(speedKmh, 0).value));
+  const unit = SPEED_UNITS[units];
+  return {
+    text: speed ?? "– –",
+    hasThreeDigits: speed !== null && speed.length > 2,
+    unit,
+    tone: useAttentionTone() ?? "onSurface",
+    accessibilityLabel: speed === null ? t("speedUnknown") : t("speed", { speed, unit }),
+  };
+}
