@@ -7,14 +7,14 @@ import type { RideUpload } from "./rideUpload.repository";
 interface CellChanges {
   /** The other rides that gained or lost a cell. */
   otherRideIds: string[];
-  /** The owner gained or lost a cell. */
-  isTerritoryChanged: boolean;
+  /** The cells that the owner gained or lost. */
+  territoryCellIds: string[];
 }
 
 /** Summarizes the rows of "changes", whose other_ride_id is null for a cell that no other ride crossed. */
 const SELECT_CELL_CHANGES = `
   SELECT ARRAY(SELECT DISTINCT other_ride_id FROM changes WHERE other_ride_id IS NOT NULL) AS "otherRideIds",
-    EXISTS (SELECT FROM changes WHERE other_ride_id IS NULL) AS "isTerritoryChanged"`;
+    ARRAY(SELECT cell_id FROM changes WHERE other_ride_id IS NULL) AS "territoryCellIds"`;
 
 export async function upsertRideCells(db: Queryable, rideId: string, cells: RideCells): Promise<void> {
   await db.query(
@@ -81,11 +81,26 @@ export async function updateCellCounts(db: Queryable, ownerId: string, rideIds: 
   );
 }
 
-export async function rebuildTerritory(db: Queryable, ownerId: string): Promise<void> {
+/** Rewrites the owner's rows of territories for the regions that hold cellIds. */
+export async function rebuildTerritoryRegions(
+  db: Queryable,
+  ownerId: string,
+  cellIds: string[],
+): Promise<void> {
+  if (cellIds.length === 0) return;
+  // Ids are hexadecimal, so all that start with region sort below region || 'g'.
   await db.query(
-    `INSERT INTO territories (owner_id, cell_ids)
-     VALUES ($1, to_json(ARRAY(SELECT cell_id FROM hex_cells WHERE owner_id = $1 ORDER BY cell_id)))
-     ON CONFLICT (owner_id) DO UPDATE SET cell_ids = excluded.cell_ids`,
-    [ownerId],
+    `WITH regions AS (
+       SELECT region, (
+         SELECT to_json(array_agg(cell_id ORDER BY cell_id)) FROM hex_cells
+         WHERE owner_id = $1 AND cell_id BETWEEN region AND region || 'g'
+       ) AS cell_ids
+       FROM (SELECT DISTINCT get_cell_region(unnest($2::text[])) AS region) AS changed
+     ), deleted AS (
+       DELETE FROM territories WHERE owner_id = $1 AND region IN (SELECT region FROM regions WHERE cell_ids IS NULL)
+     )
+     INSERT INTO territories (owner_id, region, cell_ids) SELECT $1, * FROM regions WHERE cell_ids IS NOT NULL
+     ON CONFLICT (owner_id, region) DO UPDATE SET cell_ids = excluded.cell_ids`,
+    [ownerId, cellIds],
   );
 }

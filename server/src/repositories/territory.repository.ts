@@ -2,7 +2,11 @@ import { MAX_LATEST_CELL_COUNT } from "@kickwatt/core/schemas/territory";
 import { queryOptionalRow, type Queryable } from "../db/database";
 
 const SELECT_TERRITORY = `
-  SELECT owner.cell_count AS "cellCount", ranks.*, coalesce(territories.cell_ids, '[]') AS "cellIds",
+  SELECT owner.cell_count AS "cellCount", ranks.*,
+    (
+      SELECT concat('[', string_agg(btrim(cell_ids::text, '[]'), ',' ORDER BY region), ']')::json
+      FROM territories WHERE owner_id = $1
+    ) AS "cellIds",
     ARRAY(
       SELECT cell_id FROM hex_cells WHERE first_ride_id = ANY(ARRAY(
         SELECT id FROM rides WHERE owner_id = $1
@@ -18,7 +22,6 @@ const SELECT_TERRITORY = `
     CASE WHEN lat IS NOT NULL THEN json_build_object('lat', lat, 'lon', lon) END AS "cityCentre"
   FROM profiles AS owner
   JOIN cities ON cities.id = owner.city_id
-  LEFT JOIN territories ON territories.owner_id = owner.id
   LEFT JOIN LATERAL (
     SELECT 1 + count(*) AS "worldRank", 1 + count(*) FILTER (WHERE city_id = owner.city_id) AS "cityRank"
     FROM profiles WHERE cell_count > owner.cell_count

@@ -2,7 +2,7 @@ import type { PoolClient } from "pg";
 import type { RideCells } from "../recordings/recordingTasks";
 import {
   claimCells,
-  rebuildTerritory,
+  rebuildTerritoryRegions,
   releaseCells,
   updateCellCounts,
   upsertRideCells,
@@ -24,6 +24,9 @@ export async function replaceRideCells(
 
   const changedRideIds = [ride.id, ...released.otherRideIds, ...claimed.otherRideIds];
   await updateCellCounts(client, ride.ownerId, changedRideIds);
-  if (released.isTerritoryChanged || claimed.isTerritoryChanged) await rebuildTerritory(client, ride.ownerId);
+  await rebuildTerritoryRegions(client, ride.ownerId, [
+    ...released.territoryCellIds,
+    ...claimed.territoryCellIds,
+  ]);
   return changedRideIds;
 }
