@@ -4,9 +4,8 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient, type DataTag, type Query, type QueryKey } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { z } from "zod";
+import { CACHE_VERSION, upgradeQueryCache } from "./upgradeQueryCache";
 
-/** Increase it when a cached response changes shape. The stored cache is then discarded. */
-const CACHE_VERSION = "1";
 const CACHE_LIFETIME_MS = 14 * DAY_MS;
 /** Android's AsyncStorage holds about 2 MB in one entry. */
 const MAX_PERSISTED_PAGE_COUNT = 2;
@@ -69,6 +68,7 @@ export async function persistQueryCache(
   let isDeleted = false;
   const persister = createAsyncStoragePersister({
     key: storageKey,
+    deserialize: (json) => upgradeQueryCache(JSON.parse(json)),
     // The persister throttles its writes, so one can still be scheduled when the cache is deleted.
     storage: {
       ...AsyncStorage,
