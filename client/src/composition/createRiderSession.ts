@@ -14,6 +14,7 @@ import { startRecordingWatchdog } from "../features/recording/alerts/startRecord
 import type { RideRecorder } from "../features/recording/RideRecorder";
 import { RiderCacheEvictor } from "../features/profiles/eviction/RiderCacheEvictor";
 import { createUploadListener } from "../features/rides/createUploadListener";
+import { startRideEditSync } from "../features/rides/startRideEditSync";
 import { startRideReconciliation } from "../features/rides/startRideReconciliation";
 import { DEFAULT_SETTINGS } from "../services/settings/settings";
 import { UploadQueue } from "../features/upload/UploadQueue";
@@ -65,9 +66,10 @@ export async function createRiderSession(
     startLockScreenUpdates({ ...alertDependencies, lockScreen }),
     recorder.store.subscribe(({ ride }, previous) => {
       if (ride || !previous.ride) return;
-      listener.onLocalRidesChanged();
+      void listener.onLocalRidesChanged();
       uploadQueue.retryNow();
     }),
+    startRideEditSync({ localRides, crashReporter, profileId, queryClient }),
     startRideReconciliation({
       localRides,
       crashReporter,

@@ -11,9 +11,10 @@ import { ScrollContent } from "../../../components/ScrollContent";
 import { StaleDataNotice } from "../../../components/StaleDataNotice";
 import { useFormatters } from "../../../services/useFormatters";
 import { useServerRide } from "../../rides/api/rides";
+import { ClimbCaption } from "../../rides/components/ClimbCaption";
 import { RideStatsCard } from "../../rides/components/RideStatsCard";
 import { WeatherAttribution } from "../../rides/components/WeatherAttribution";
-import { WeatherStat } from "../../rides/components/WeatherStat";
+import { WeatherCaption } from "../../rides/components/WeatherCaption";
 import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
 import { HighlightLine } from "../../rides/highlights/components/HighlightLine";
 import { useOpenInMapApp } from "../../rides/share/hooks/useOpenInMapApp";
@@ -56,7 +57,8 @@ export function FriendRideScreen({ ride }: { ride: Ride }) {
         </Card>
         {hasRoute && <SharedRouteMap route={route} />}
         <RideStatsCard metrics={ride}>
-          <WeatherStat ride={ride} />
+          <WeatherCaption ride={ride} />
+          <ClimbCaption elevGainM={ride.elevGainM} />
         </RideStatsCard>
         {ride.weather && <WeatherAttribution />}
       </ScrollContent>

@@ -13,7 +13,7 @@ import { StopsCaption } from "./StopsCaption";
 import { UnrankedNotices } from "./UnrankedNotices";
 import { UploadStatusNotice } from "./UploadStatusNotice";
 import { WeatherAttribution } from "./WeatherAttribution";
-import { WeatherStat } from "./WeatherStat";
+import { WeatherCaption } from "./WeatherCaption";
 
 export function RideOverview(ownRide: OwnRide) {
   const { ride, serverRide } = ownRide;
@@ -26,7 +26,7 @@ export function RideOverview(ownRide: OwnRide) {
       <UploadStatusNotice {...ownRide} />
       <RouteCard ride={ride} />
       <RideStatsCard metrics={ride.metrics} status={ride.status}>
-        <WeatherStat
+        <WeatherCaption
           ride={serverRide ?? { weather: null, endedAt: new Date(ride.endedAtMs).toISOString() }}
         />
         {hasCountedRoute && <StopsCaption track={track} />}

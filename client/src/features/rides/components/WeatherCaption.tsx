@@ -28,7 +28,7 @@ const CONDITION_ICONS = {
 };
 
 /** The condition, the temperature and the wind. A screen that shows it also shows WeatherAttribution. */
-export function WeatherStat({ ride: { weather, endedAt } }: { ride: Pick<Ride, "weather" | "endedAt"> }) {
+export function WeatherCaption({ ride: { weather, endedAt } }: { ride: Pick<Ride, "weather" | "endedAt"> }) {
   const { t } = useTranslation("rides");
   const { formatTemperature, formatSpeedLabel } = useFormatters();
   const hasTimedOut = useHasWeatherTimedOut(endedAt);
