@@ -8,9 +8,11 @@ const DASHED_STROKE_WIDTH = 3;
 
 /** Whether a map would show anything. Without result, the ride's summary decides. */
 export function hasRoute(ride: RideSummary, result?: RideResult): boolean {
-  if (!result) return ride.metrics.distanceM > 0 || ride.excludedRanges.length > 0;
+  const hasDistance = ride.metrics.distanceM > 0;
+  if (!result) return hasDistance || ride.excludedRanges.length > 0;
   return (
-    result.sections.length > 0 || [...result.excludedParts, ...result.gaps].some((part) => part.distanceM > 0)
+    (hasDistance && result.sections.length > 0) ||
+    [...result.excludedParts, ...result.gaps].some((part) => part.distanceM > 0)
   );
 }
 

@@ -1,8 +1,5 @@
-import { computeDistanceInRangeM } from "@kickwatt/core/ride/countedDistance";
 import type { RidePart } from "@kickwatt/core/ride/rideParts";
-import { overlapsAnyRange } from "@kickwatt/core/ride/timeRanges";
 import type { RecordingAnalysis, TrackSection } from "@kickwatt/core/ride/types";
-import { sum } from "d3-array";
 import BusFront from "lucide-react-native/icons/bus-front";
 import Footprints from "lucide-react-native/icons/footprints";
 import Scooter from "lucide-react-native/icons/scooter";
@@ -14,26 +11,18 @@ import { ListRow } from "../../../../components/ListRow";
 import type { RideSummary } from "../../../../services/localRides/localRide";
 import { useFormatters } from "../../../../services/useFormatters";
 import { useTheme } from "../../../../theme/useTheme";
-import {
-  excludePart,
-  includePart,
-  isPartCounted,
-  listExcludedRanges,
-  subtractRanges,
-  type RideSelection,
-} from "../core/rideSelection";
+import { cropPart, excludePart, includePart, isPartCounted, type RideSelection } from "../core/rideSelection";
 import { useRideParts } from "../hooks/useRideParts";
 
 const PART_ICONS = { ride: Scooter, transit: BusFront, walk: Footprints };
 
 interface PartRowProps {
   part: RidePart;
-  distanceM: number;
   isCounted: boolean;
   onChange: (isCounted: boolean) => void;
 }
 
-function PartRow({ part: { kind, movement, topSpeedKmh }, distanceM, isCounted, onChange }: PartRowProps) {
+function PartRow({ part: { kind, movement, distanceM, topSpeedKmh }, isCounted, onChange }: PartRowProps) {
   const { t } = useTranslation("rides");
   const { colors } = useTheme();
   const { formatTime, formatShortDistanceLabel, formatSpeedLabel } = useFormatters();
@@ -79,24 +68,14 @@ export const PartsCard = memo(function PartsCard({
   onChange,
 }: PartsCardProps) {
   const parts = useRideParts(ride, analysis);
-  const excludedRanges = listExcludedRanges(selection);
   if (parts.length <= 1 && parts.every((part) => isPartCounted(selection, part))) return null;
-
-  /** A cropped part shows what remains of it. */
-  function getDistanceM(part: RidePart): number {
-    if (!isPartCounted(selection, part) || !overlapsAnyRange(part, excludedRanges)) return part.distanceM;
-    return sum(subtractRanges([part], excludedRanges), (range) =>
-      computeDistanceInRangeM(wholeSections, range),
-    );
-  }
 
   return (
     <Card className="py-2">
       {parts.map((part) => (
         <PartRow
           key={part.startedAtMs}
-          part={part}
-          distanceM={getDistanceM(part)}
+          part={cropPart(selection, part, wholeSections)}
           isCounted={isPartCounted(selection, part)}
           onChange={(isCounted) => onChange((isCounted ? includePart : excludePart)(selection, part))}
         />

@@ -3,7 +3,7 @@ import { mergeRanges } from "@kickwatt/core/ride/timeRanges";
 import type { ExcludedRange } from "@kickwatt/core/ride/types";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { createSelection, excludePart, includePart, listExcludedRanges } from "./rideSelection";
+import { createSelection, cropPart, excludePart, includePart, listExcludedRanges } from "./rideSelection";
 
 const BOUNDS = { startedAtMs: 0, endedAtMs: 600 };
 
@@ -72,4 +72,20 @@ test("including a part beyond the crop leaves the parts in between excluded", ()
   const selection = includePart(createSelection(BOUNDS, [createRange(200, 600)]), createPart(400, 600));
 
   expect(selection).toMatchObject({ crop: BOUNDS, innerRanges: [createRange(200, 400)] });
+});
+
+test("a cropped part has the time and the distance that remain", () => {
+  const section = [0, 50, 200].map((t) => ({
+    t,
+    distanceM: t * 5,
+    lat: 0,
+    lon: 0,
+    speedKmh: 18,
+    altitudeM: null,
+    movingSeconds: 0,
+  }));
+
+  const part = cropPart(createSelection(BOUNDS, [createRange(0, 50)]), createPart(0, 200), [section]);
+
+  expect(part).toMatchObject({ movement: { startedAtMs: 50, endedAtMs: 200 }, distanceM: 750 });
 });

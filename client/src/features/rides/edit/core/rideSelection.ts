@@ -3,9 +3,11 @@
  * keeps both apart, so that dragging a handle across a part and back leaves the part's switch as it was. For a
  * recording of 0 to 600 s, the ranges manual 0-60 and transit 200-400 become the crop 60-600 with one inner range.
  */
+import { computeDistanceInRangeM } from "@kickwatt/core/ride/countedDistance";
 import { mergeRanges, overlapsAnyRange, subtractRange } from "@kickwatt/core/ride/timeRanges";
 import type { RidePart } from "@kickwatt/core/ride/rideParts";
-import type { ExcludedRange, TimeRange } from "@kickwatt/core/ride/types";
+import type { ExcludedRange, TimeRange, TrackSection } from "@kickwatt/core/ride/types";
+import { sum } from "d3-array";
 
 export interface RideSelection {
   /** The whole recording. */
@@ -15,7 +17,7 @@ export interface RideSelection {
   innerRanges: readonly ExcludedRange[];
 }
 
-export function subtractRanges<Range extends TimeRange>(
+function subtractRanges<Range extends TimeRange>(
   ranges: Range[],
   removedRanges: readonly TimeRange[],
 ): Range[] {
@@ -63,6 +65,25 @@ export function listCountedRanges({ crop, innerRanges }: RideSelection): TimeRan
 
 export function isPartCounted(selection: RideSelection, part: RidePart): boolean {
   return overlapsAnyRange(part.movement, listCountedRanges(selection));
+}
+
+/** What counts of part. A part that counts wholly, or not at all, is returned as it is. */
+export function cropPart(
+  selection: RideSelection,
+  part: RidePart,
+  wholeSections: readonly TrackSection[],
+): RidePart {
+  const excludedRanges = listExcludedRanges(selection);
+  const countedRanges = subtractRanges([part.movement], excludedRanges);
+  const [first, last] = [countedRanges[0], countedRanges.at(-1)];
+  if (!first || !last || !overlapsAnyRange(part, excludedRanges)) return part;
+  return {
+    ...part,
+    movement: { startedAtMs: first.startedAtMs, endedAtMs: last.endedAtMs },
+    distanceM: sum(subtractRanges([part], excludedRanges), (range) =>
+      computeDistanceInRangeM(wholeSections, range),
+    ),
+  };
 }
 
 export function excludePart(

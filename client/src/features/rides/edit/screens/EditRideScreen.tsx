@@ -2,7 +2,7 @@ import { Stack, useLocalSearchParams } from "expo-router";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Card } from "../../../../components/Card";
 import { ChipButton } from "../../../../components/Chip";
 import { Notice } from "../../../../components/Notice";
@@ -51,12 +51,14 @@ function RideEditor({ ride, serverRide }: OwnRide) {
     <Screen>
       <ScreenHeader title={t("edit.title")}>
         {canCrop && (
-          <ChipButton
-            tone="onSurfaceVariant"
-            label={t("edit.reset")}
-            accessibilityLabel={t("edit.resetLabel")}
-            onPress={() => setSelection(createSelection(ride, []))}
-          />
+          <View className="pr-2">
+            <ChipButton
+              tone="onSurfaceVariant"
+              label={t("edit.reset")}
+              accessibilityLabel={t("edit.resetLabel")}
+              onPress={() => setSelection(createSelection(ride, []))}
+            />
+          </View>
         )}
       </ScreenHeader>
       {canCrop && (

@@ -24,15 +24,17 @@ import {
 } from "./imageParts";
 
 const HEXAGON_COLUMN_WIDTH = 250;
+const MAX_LARGE_TITLE_LENGTH = 28;
 
 /** SVG text cannot wrap, so the title is a view on top of the image, laid out in points. */
 function ImageTitle({ title, layout }: { title: string; layout: ImageLayout }) {
   const { width, height, margin, distanceBaseline, distanceFontSize } = layout;
+  const fontSize = title.length > MAX_LARGE_TITLE_LENGTH ? 32 : 42;
   const convertToPoints = (pixels: number) => pixels / PixelRatio.get();
   return (
     <WrappingText
       allowFontScaling={false}
-      numberOfLines={2}
+      numberOfLines={3}
       style={{
         position: "absolute",
         left: convertToPoints(margin),
@@ -40,8 +42,8 @@ function ImageTitle({ title, layout }: { title: string; layout: ImageLayout }) {
         bottom: convertToPoints(height - distanceBaseline + distanceFontSize * 0.7 + 20),
         color: COLORS.onSurface,
         fontFamily: FONT_FAMILIES.semibold,
-        fontSize: convertToPoints(38),
-        lineHeight: convertToPoints(46),
+        fontSize: convertToPoints(fontSize),
+        lineHeight: convertToPoints(fontSize * 1.2),
       }}
     >
       {title}
@@ -103,7 +105,7 @@ export function ShareImage({ ride, serverRide, layout }: OwnRide & { layout: Ima
               route={route}
               width={width}
               height={routeHeight}
-              color={COLORS.primary}
+              color={track ? COLORS.onSurfaceVariant : COLORS.primary}
               getColorAt={getSpeedColor}
               strokeWidth={14}
             />
