@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
 import { simulateRecording, type SimulatedRide } from "@kickwatt/dev/simulator/simulateRecording";
 import { test, type Page } from "@playwright/test";
 import { clickButton, getVisibleText, openRoute, setOnline, signInAs } from "../browser/support/preview";
+import { startDrag } from "../browser/support/startDrag";
 import { openReport, signInAsNewRider, storeRide } from "../browser/support/storeRide";
 import { captureScreen } from "./captureScreen";
 
@@ -93,6 +94,14 @@ test("a 100 km ride with a manual pause", async ({ page }) => {
   await clickButton(page, "Open the full-screen map");
   await getVisibleText(page, "End").waitFor();
   await captureScreen(page, "report-map");
+});
+
+test("a drag along the elevation chart", async ({ page }) => {
+  await signInAs(page, "alex");
+  await openNewestRide(page);
+  await scrollToText(page, "Elevation");
+  await startDrag(page.getByRole("img", { name: /^Elevation relative/ }), 60);
+  await captureScreen(page, "report-chart-cursor");
 });
 
 test("a 200 m ride", async ({ page }) => {
