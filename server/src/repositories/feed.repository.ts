@@ -1,6 +1,6 @@
 import { queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
-import { buildIsSharedRide, CAN_VIEW_PROFILE, HISTORY_START } from "./visibility.sql";
+import { CAN_VIEW_PROFILE, HISTORY_START, IS_SHARED_RIDE } from "./visibility.sql";
 
 interface FeedQuery {
   viewerId: string;
@@ -10,7 +10,7 @@ interface FeedQuery {
 
 const SELECT_FOLLOWEE_RIDES = `
   SELECT started_at, id FROM rides
-  WHERE owner_id = followee_id AND ${buildIsSharedRide("rides")}
+  WHERE owner_id = followee_id AND ${IS_SHARED_RIDE}
     AND ($2::timestamptz IS NULL OR (started_at, id) < ($2, $3::uuid))
   ORDER BY started_at DESC, id DESC`;
 

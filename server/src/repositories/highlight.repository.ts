@@ -1,6 +1,5 @@
 import type { ReachedRank } from "@kickwatt/core/schemas/highlight";
 import { queryOptionalRow, type Queryable } from "../db/database";
-import { buildIsSharedRide } from "./visibility.sql";
 
 // Highlights and ranks are read from the rides that exist now, so no edit, deletion or late upload has to update them.
 
@@ -18,7 +17,7 @@ const STREAK_DAY_COUNT = `(
     SELECT started_at, local_date, lead(local_date) OVER (ORDER BY started_at DESC) AS previous_date
     FROM rides AS counted
     WHERE counted.owner_id = rides.owner_id AND counted.status = 'verified' AND counted.started_at <= rides.started_at
-      AND (rides.owner_id = $1 OR ${buildIsSharedRide("counted")})
+      AND (rides.owner_id = $1 OR NOT counted.is_hidden_from_others)
   ) AS ride_dates
   WHERE previous_date IS NULL OR previous_date < ride_dates.local_date - 1 OR previous_date >= rides.local_date
   ORDER BY ride_dates.started_at DESC LIMIT 1
@@ -50,8 +49,7 @@ export function findReachedRank(db: Queryable, rideId: string): Promise<ReachedR
        WITH week_rides AS NOT MATERIALIZED (
          SELECT owner_id, distance_m FROM rides
          WHERE ${IS_RANKED} AND city_id = ride.city_id AND ended_at <= ride.ended_at
-           AND local_date BETWEEN date_trunc('week', ride.local_date::timestamp)::date
-             AND date_trunc('week', ride.local_date::timestamp)::date + 6
+           AND date_trunc('week', local_date::timestamp) = date_trunc('week', ride.local_date::timestamp)
        ), own AS MATERIALIZED (
          SELECT sum(distance_m) AS total_m, nullif(sum(distance_m) - ride.distance_m, 0) AS previous_total_m
          FROM week_rides WHERE owner_id = ride.owner_id

@@ -31,12 +31,10 @@ export const CAN_VIEW_PROFILE = `(
   )
 )`;
 
-/** The ride that tableAlias names is shown to whoever may see its owner's profile. */
-export function buildIsSharedRide(tableAlias: string): string {
-  return `(${tableAlias}.status = 'verified' AND NOT ${tableAlias}.is_hidden_from_others)`;
-}
+/** The ride is shown to whoever may see its owner's profile. */
+export const IS_SHARED_RIDE = "(rides.status = 'verified' AND NOT rides.is_hidden_from_others)";
 
-export const CAN_VIEW_RIDE = `((owner.id = $1 OR ${buildIsSharedRide("rides")}) AND ${CAN_VIEW_PROFILE})`;
+export const CAN_VIEW_RIDE = `((owner.id = $1 OR ${IS_SHARED_RIDE}) AND ${CAN_VIEW_PROFILE})`;
 
 /** Applies on top of CAN_VIEW_RIDE. */
 export const CAN_VIEW_ROUTE = `(owner.id = $1 OR ${IS_TRUSTED_FOLLOWER})`;
@@ -51,7 +49,7 @@ export function buildLatestRideId(idColumn: string): string {
   return `(
     SELECT (
       SELECT rides.id FROM rides
-      WHERE rides.owner_id = owner.id AND ${buildIsSharedRide("rides")} AND started_at >= ${HISTORY_START}
+      WHERE rides.owner_id = owner.id AND ${IS_SHARED_RIDE} AND started_at >= ${HISTORY_START}
       ORDER BY started_at DESC, rides.id DESC LIMIT 1
     ) FROM profiles AS owner WHERE owner.id = ${idColumn} AND ${CAN_VIEW_PROFILE}
   )`;
