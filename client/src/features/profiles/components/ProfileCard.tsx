@@ -43,7 +43,7 @@ export function ProfileCard({
         <View className="rounded-full bg-surface p-1">
           <Avatar handle={handle} size={76} />
         </View>
-        <AppText variant="title" maxFontSizeMultiplier={1.1} className="max-w-full text-center">
+        <AppText variant="title" maxFontSizeMultiplier={1} className="max-w-full text-center">
           {handle}
         </AppText>
         {city ? (

@@ -18,7 +18,6 @@ export function VoltBackButton({ ride }: { ride: VoltBackRide }) {
   const { handleTap, boltProps } = useVoltTap(volts);
   const { ownVoltStatus } = volts;
   const isGiven = ownVoltStatus === "given";
-  const contentColor = isGiven ? "onVolt" : "voltText";
   const description = t(ownVoltStatus === "none" ? "voltBackTo" : `button.${ownVoltStatus}`, {
     handle: ride.ownerHandle,
   });
@@ -30,10 +29,10 @@ export function VoltBackButton({ ride }: { ride: VoltBackRide }) {
     >
       <View
         className="flex-row items-center gap-1.5 rounded-full px-3 py-1"
-        style={{ backgroundColor: isGiven ? colors.volt : colors.voltTint }}
+        style={{ backgroundColor: isGiven ? "transparent" : colors.voltTint }}
       >
-        <VoltBolt {...boltProps} size={14} color={colors[contentColor]} />
-        <AppText variant="label" color={contentColor}>
+        <VoltBolt {...boltProps} size={14} color={isGiven ? colors.volt : colors.voltText} />
+        <AppText variant="label" color={isGiven ? "onSurfaceVariant" : "volt"}>
           {t(`voltBack.${ownVoltStatus}`)}
         </AppText>
       </View>

@@ -10,7 +10,7 @@ export function VoltBackPanel({ ride, onOpenRide }: { ride: VoltBackRide; onOpen
   const { t } = useTranslation("volts");
   const formatRideTitle = useRideTitleFormatter();
   return (
-    <View className="flex-row items-center gap-2 rounded-control bg-background px-3">
+    <View className="flex-row items-center gap-2 rounded-control border border-outline bg-background px-3">
       <Pressable role="link" onPress={onOpenRide} className="flex-1 py-2 active:opacity-60">
         <AppText variant="caption">{t("latestRideOf", { handle: ride.ownerHandle })}</AppText>
         <AppText variant="label" numberOfLines={2}>

@@ -73,7 +73,7 @@ export function VoltTapArea({ ride, onSingleTap, children }: VoltTapAreaProps) {
 
   return (
     <GestureDetector gesture={Gesture.Exclusive(doubleTap, singleTap)} touchAction="pan-y">
-      <View aria-hidden collapsable={false} style={{ zIndex: 1 }}>
+      <View testID="voltTapArea" aria-hidden collapsable={false} style={{ zIndex: 1 }}>
         {children}
         {tapPosition && <TapBurst key={boltProps.pulseCount} {...tapPosition} />}
       </View>

@@ -11,12 +11,14 @@ export function HighlightLine({ ride }: { ride: Ride }) {
   const [firstHighlight, ...otherHighlights] = listHighlights(ride);
   if (!firstHighlight) return null;
 
-  const shownHighlights = [firstHighlight, ...otherHighlights.filter(({ kind }) => kind === "hexagons")];
+  // A badge's name fills the line.
+  const hexagons =
+    firstHighlight.kind === "badge" ? [] : otherHighlights.filter(({ kind }) => kind === "hexagons");
   return (
     <View className="flex-row items-center gap-2">
       <HighlightIcon highlight={firstHighlight} />
       <AppText variant="label" className="flex-1">
-        {shownHighlights.map(formatHighlight).join(" · ")}
+        {[firstHighlight, ...hexagons].map(formatHighlight).join(" · ")}
       </AppText>
     </View>
   );
