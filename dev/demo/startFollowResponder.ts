@@ -18,7 +18,7 @@ async function answerFollows(dependencies: Dependencies, from: Date, until: Date
     dependencies.pool,
     `SELECT follower_id AS "followerId", followee_id AS "followeeId"
      FROM follows JOIN profiles ON profiles.id = followee_id
-     WHERE handle = ANY($1) AND follows.created_at >= $2 AND follows.created_at < $3`,
+     WHERE handle = ANY($1) AND NOT is_approved AND follows.created_at >= $2 AND follows.created_at < $3`,
     [RESPONDER_HANDLES, from, until],
   );
   for (const { followerId, followeeId } of follows) {

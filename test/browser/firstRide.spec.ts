@@ -1,39 +1,11 @@
-import { expect, test, type Page } from "@playwright/test";
-import {
-  clickButton,
-  createUniqueHandle,
-  getVisibleText,
-  setOnline,
-  signInAs,
-  simulateRiding,
-} from "./support/preview";
+import { expect, test } from "@playwright/test";
+import { createUniqueHandle, getVisibleText, setOnline, signInAs, simulateRiding } from "./support/preview";
 import { finishRide, startRide } from "./support/rideControls";
-
-async function requestSignInMail(page: Page, email: string) {
-  await page.goto("/");
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await clickButton(page, "Email me a sign-in link");
-  await getVisibleText(page, "Check your mail").waitFor();
-  const { body: mails } = await page.evaluate(() =>
-    kickwattDev.services.http.sendRequest({ method: "GET", path: "/dev/mails" }),
-  );
-  return mails.find((mail) => mail.to === email);
-}
+import { requestSignInMail, signUp } from "./support/signUp";
 
 test("a newcomer signs up, adds a scooter, rides and sees Verified", async ({ page }) => {
-  const handle = createUniqueHandle();
-  const { code } = await requestSignInMail(page, `${handle}@example.com`);
-  await page.getByLabel("6-digit code").fill(code);
-
-  await page.getByLabel("Handle").fill(handle);
-  await page.getByLabel("City").fill("munchen");
-  await clickButton(page, /^Munich/);
-  await clickButton(page, "Continue");
-
-  await page.getByLabel("Search brand or model").fill("XIAOMI pro2");
-  await clickButton(page, /^Mi Electric Scooter Pro 2/);
-  await page.getByLabel("Odometer start").fill("12,5");
-  await clickButton(page, "Add scooter");
+  await page.goto("/");
+  await signUp(page, createUniqueHandle());
 
   await startRide(page);
   await simulateRiding(page, { speedKmh: 20, seconds: 90 });
@@ -43,6 +15,7 @@ test("a newcomer signs up, adds a scooter, rides and sees Verified", async ({ pa
 });
 
 test("the mail's link signs the rider in", async ({ page }) => {
+  await page.goto("/");
   const { token } = await requestSignInMail(page, `${createUniqueHandle()}@example.com`);
 
   await page.goto(`/link/sign-in?token=${token}`);

@@ -6,7 +6,9 @@ import {
   openRoute,
   setOnline,
   signInAs,
+  simulateRiding,
 } from "../browser/support/preview";
+import { finishRide, startRide } from "../browser/support/rideControls";
 import { captureScreen } from "./captureScreen";
 
 function getFirstButton(page: Page, name: RegExp) {
@@ -67,9 +69,28 @@ test("volts sheet of an own ride", async ({ page }) => {
   const { items } = await sendRequest(page, "GET", "/rides?limit=3");
   const [ride] = items.sort((first, second) => second.voltCount - first.voltCount);
   await openRoute(page, `/rides/${ride.id}`);
-  await clickButton(page, /others?$/);
+  const giverSummary = page.getByRole("button", { name: /others?$/ });
+  await getVisibleText(page, "By distance, as this ride ended").waitFor();
+  await giverSummary.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await captureScreen(page, "report-highlights");
+
+  await giverSummary.click();
   await getFirstButton(page, /^(Volt back|Volt given) to/).click();
   await captureScreen(page, "volts-sheet-own-ride");
+});
+
+test("a private rider's report", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await startRide(page);
+  await simulateRiding(page, { speedKmh: 20, seconds: 120 });
+  await finishRide(page);
+  await getVisibleText(page, "Share with followers").evaluate((element) =>
+    element.scrollIntoView({ block: "center" }),
+  );
+  await captureScreen(page, "report-private");
+
+  await clickButton(page, "Share with followers");
+  await captureScreen(page, "report-share-with-followers");
 });
 
 test("empty feed and hidden routes", async ({ page }) => {

@@ -21,12 +21,20 @@ test("own profile and its lists", async ({ page }) => {
   await getVisibleText(page, "Volts received").waitFor();
   await captureScreen(page, "profile-own");
 
-  await scrollToText(page, "Public");
+  await scrollToText(page, "Achievements");
+  await captureScreen(page, "profile-own-badges");
+
+  await clickButton(page, "Invite a friend");
+  await captureScreen(page, "invite");
+  await clickButton(page, "Back");
+
+  await clickButton(page, /^Who sees your rides/);
   await captureScreen(page, "profile-visibility");
 
   await page.getByRole("radio", { name: /^Public/ }).click();
   await captureScreen(page, "profile-make-public");
   await clickButton(page, "Cancel");
+  await clickButton(page, "Done");
 
   await clickButton(page, /^\d+ Followers$/);
   await getVisibleText(page, "Follow back").first().waitFor();
@@ -42,7 +50,7 @@ test("own profile and its lists", async ({ page }) => {
 
   const ownId = await page.evaluate(() => kickwattDev.services.session.store.getState().rider.profileId);
   await openRoute(page, `/riders/${ownId}`);
-  await page.getByRole("heading", { name: "Last ride" }).waitFor();
+  await page.getByRole("heading", { name: "Recent rides" }).waitFor();
   await captureScreen(page, "rider-own");
 });
 
@@ -79,6 +87,10 @@ test("find riders and their profiles", async ({ page }) => {
   await openRoute(page, `/riders/${randomUUID()}`);
   await getVisibleText(page, "This rider isn't here").waitFor();
   await captureScreen(page, "rider-missing");
+
+  await openRoute(page, "/link/rider?handle=zzyzx");
+  await getVisibleText(page, /^We found nobody/).waitFor();
+  await captureScreen(page, "profile-link-unknown");
 });
 
 test("report and block", async ({ page }) => {
