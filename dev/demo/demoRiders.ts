@@ -24,7 +24,7 @@ function createCommuter(city: DemoCity, commuteIndex: number) {
     city,
     cityId: city.cityId,
     commute: getCyclicItem(city.commutes, commuteIndex),
-    rideAgesDays: [9, 5, 1, 0],
+    rideAgesDays: [9, 8, 5, 1, 0],
   };
 }
 

@@ -4,7 +4,7 @@ import type { SeededRandom } from "../simulator/SeededRandom";
 import type { DemoRiderOptions } from "./demoRiders";
 import { getCyclicItem } from "./getCyclicItem";
 import type { TripLeg } from "./routes/createDemoRecording";
-import { createStreetPath } from "./routes/createStreetPath";
+import { createStreetPath, moveAlongHeading } from "./routes/createStreetPath";
 import { MIXED_TRIP, type TitledRoute } from "./routes/demoCities";
 
 /** The earliest and latest local start hour, and an upper bound of the duration in hours. */
@@ -14,6 +14,16 @@ const SCHEDULE = {
   weekend: { minHour: 10, maxHour: 14.5, maxDurationHours: 2 },
 };
 const ERRAND_PROBABILITY = 0.4;
+const ERRAND_TITLES = [
+  "Home from climbing",
+  "Back from the market",
+  "The long way home",
+  "Beat the rain",
+  "Pizza run",
+  null,
+  null,
+  null,
+];
 const BUS_SPEED_KMH = 66;
 
 export interface LocalDay {
@@ -48,10 +58,15 @@ function listTimeSlots(random: SeededRandom, days: LocalDay[], nowMs: number): T
     .filter(({ kind, startedAtMs }) => startedAtMs + SCHEDULE[kind].maxDurationHours * HOUR_MS <= nowMs);
 }
 
-/** From home to one of the places along the city's loops. */
-export function drawErrandPath(random: SeededRandom, { city, commute }: DemoRiderOptions): Coordinate[] {
-  const places = city.loops.flatMap((loop) => loop.waypoints);
-  return createStreetPath([...commute.slice(0, 3), drawItem(random, places)]);
+/** From home to a place 3 to 6 km away, with two bends on the way. */
+export function drawErrandPath(random: SeededRandom, { commute }: DemoRiderOptions): Coordinate[] {
+  const heading = random.drawBetween(0, 2 * Math.PI);
+  const drawNextWaypoint = (from: Coordinate) =>
+    moveAlongHeading(from, heading + random.drawBetween(-0.9, 0.9), random.drawBetween(1100, 2000));
+  const home = getCyclicItem(commute, 0);
+  const firstBend = drawNextWaypoint(home);
+  const secondBend = drawNextWaypoint(firstBend);
+  return createStreetPath([home, firstBend, secondBend, drawNextWaypoint(secondBend)]);
 }
 
 /** A rider's commutes and weekend loops on days, oldest first. */
@@ -80,22 +95,32 @@ export function planRecentRides(
     return { title, legs };
   }
 
-  function createShortTrip(kind: TimeSlot["kind"]): Trip {
-    if (kind === "toWork") return { title: "To work", legs: [createLeg(createStreetPath(commute))] };
-    const path = random.drawChance(ERRAND_PROBABILITY)
-      ? drawErrandPath(random, rider)
-      : createStreetPath(commute);
-    return { title: null, legs: [createLeg(path.reverse())] };
+  function createErrand(): Trip {
+    return {
+      title: drawItem(random, ERRAND_TITLES),
+      legs: [createLeg(drawErrandPath(random, rider).reverse())],
+    };
   }
 
   // latestLoop takes longer than the commute whose slot it may get.
   const slots = listTimeSlots(random, days, latestLoop ? nowMs - HOUR_MS : nowMs);
-  const mixedTripSlot = hasMixedTrip && slots.filter((slot) => slot.kind === "weekend").at(-1);
-  return slots.map((slot) => {
-    if (latestLoop && slot === slots.at(-1)) return { ...slot, ...createLoop(latestLoop) };
-    if (slot === mixedTripSlot) return { ...slot, ...createMixedTrip() };
-    // Another loop could be longer than latestLoop.
-    if (slot.kind !== "weekend" || latestLoop) return { ...slot, ...createShortTrip(slot.kind) };
-    return { ...slot, ...createLoop(drawItem(random, city.loops)) };
-  });
+
+  function createTrip(slot: TimeSlot): Trip {
+    if (latestLoop && slot === slots.at(-1)) return createLoop(latestLoop);
+    const isLatestOfKind = slot === slots.filter(({ kind }) => kind === slot.kind).at(-1);
+    switch (slot.kind) {
+      case "toWork":
+        return { title: "To work", legs: [createLeg(createStreetPath(commute))] };
+      case "toHome":
+        // A recent errand gives every rider new cells.
+        if (isLatestOfKind || random.drawChance(ERRAND_PROBABILITY)) return createErrand();
+        return { title: null, legs: [createLeg(createStreetPath(commute).reverse())] };
+      case "weekend":
+        if (hasMixedTrip && isLatestOfKind) return createMixedTrip();
+        // Another loop could be longer than latestLoop.
+        return latestLoop ? createErrand() : createLoop(drawItem(random, city.loops));
+    }
+  }
+
+  return slots.map((slot) => ({ ...slot, ...createTrip(slot) }));
 }

@@ -11,7 +11,7 @@ import { TEST_LOGIN_HANDLES } from "./testLogins";
 const VOLT_PROBABILITY = 0.6;
 const MAX_VOLT_DELAY_MS = 6 * HOUR_MS;
 /** The test logins leave rides younger than this for the developer to tap. */
-const MIN_TEST_LOGIN_DELAY_MS = 2 * HOUR_MS;
+const MIN_TEST_LOGIN_DELAY_MS = 24 * HOUR_MS;
 
 /** Most volts come within the first hour. The result can lie in the future. */
 function drawVoltTimeMs(random: SeededRandom, giver: SeededRider, ride: Ride): number {

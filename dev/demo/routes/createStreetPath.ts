@@ -5,7 +5,7 @@ import { SeededRandom } from "../../simulator/SeededRandom";
 const MAX_DIRECT_DISTANCE_M = 650;
 const SIDE_STREET_PROBABILITY = 0.45;
 
-function moveAlongHeading(position: Coordinate, heading: number, distanceM: number): Coordinate {
+export function moveAlongHeading(position: Coordinate, heading: number, distanceM: number): Coordinate {
   return offsetCoordinate(position, { x: Math.cos(heading) * distanceM, y: Math.sin(heading) * distanceM });
 }
 
