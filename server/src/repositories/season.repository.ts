@@ -1,5 +1,4 @@
 import type { Season, SeasonResult, SeasonTotals } from "@kickwatt/core/schemas/season";
-import type { PoolClient } from "pg";
 import { queryOptionalRow, queryRow, type Queryable } from "../db/database";
 
 const SELECT_SEASONS = `SELECT id, name, starts_at AS "startsAt", ends_at AS "endsAt" FROM seasons`;
@@ -50,9 +49,4 @@ export function findRiderSeasonTotals(
      FROM leaderboard_entries WHERE leaderboard_id = $1 AND profile_id = $2`,
     [leaderboardId, profileId],
   );
-}
-
-/** Excludes a curator's season edit, whose rebuild cannot see this transaction's rides. Holders do not block each other. */
-export async function lockSeasons(client: PoolClient): Promise<void> {
-  await client.query("LOCK TABLE seasons IN SHARE MODE");
 }
