@@ -96,7 +96,7 @@ test("a card opens the friend's ride with its route, average speed and weather",
 
   expect(await screen.findByLabelText("Map of the shared route")).toBeOnTheScreen();
   expect(screen.getByLabelText("Average: 20.0 km/h")).toBeOnTheScreen();
-  expect(screen.getByText("Cloudy, 12 km/h")).toBeOnTheScreen();
+  expect(screen.getByText("4 °C, wind 12 km/h")).toBeOnTheScreen();
 });
 
 test("the feed and its rides open offline after a restart", async () => {
