@@ -216,6 +216,14 @@ test("shows the step of onboarding", async () => {
   expect(await screen.findByLabelText("Step 2 of 3: Profile")).toBeOnTheScreen();
 });
 
+test("shows Garage setup as the last step of onboarding", async () => {
+  await launchOnboarding();
+
+  await completeOnboarding();
+
+  expect(await screen.findByLabelText("Step 3 of 3: Scooter")).toBeOnTheScreen();
+});
+
 test("shows that a typed handle is taken", async () => {
   const phone = await launchOnboarding();
   phone.server.createRider({ handle: "mara" });

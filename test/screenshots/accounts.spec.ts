@@ -20,7 +20,7 @@ test("links before sign-in", async ({ page }) => {
   await captureScreen(page, "sign-in-deferred-link");
 
   await openLink(page, "link/sign-in?token=used");
-  await getVisibleText(page, "This link doesn't work").waitFor();
+  await getVisibleText(page, "We couldn't sign you in").waitFor();
   await captureScreen(page, "sign-in-link-invalid");
   await clickButton(page, "Back to sign-in");
 

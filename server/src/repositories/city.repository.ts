@@ -32,6 +32,7 @@ export async function upsertCities(db: Queryable, seedRows: Record<string, strin
 /** Orders the matches of any of searchKeys by population, weighted up for a whole name and for the city's main name. */
 export function findCitiesByPrefix(db: Queryable, searchKeys: string[], limit: number): Promise<City[]> {
   // A range uses the index in a join, and LIKE does not. 1114111 is the highest code point.
+  // OFFSET 0 keeps the subquery separate, so that each prefix is one index scan.
   return queryRows(
     db,
     `SELECT ${CITY_COLUMNS}

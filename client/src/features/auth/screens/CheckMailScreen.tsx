@@ -26,7 +26,7 @@ export function CheckMailScreen() {
           <AppText color="onSurfaceVariant" className="mt-3 text-center">
             {t("checkMail.sentTo")}
           </AppText>
-          <AppText variant="heading" className="max-w-full text-center">
+          <AppText variant="heading" maxFontSizeMultiplier={1.1} className="max-w-full text-center">
             {email}
           </AppText>
         </View>

@@ -26,6 +26,7 @@ async function syncReceipts(billing: Billing, rider: RiderServices): Promise<voi
 export function useReceiptSync(): void {
   const { billing, crashReporter } = useServices();
   const rider = useRider();
+  // A checkout that stores an unsent receipt restarts the effect through this value.
   const hasUnsentReceipt = useUnfinishedPurchase() === "unconfirmed";
 
   useEffect(() => {
