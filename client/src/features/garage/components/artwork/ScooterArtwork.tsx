@@ -9,8 +9,8 @@ import { CityScooter, PerformanceScooter, TouringScooter } from "./silhouettes";
 const [BLUE, GREEN, , ORANGE] = SPEED_COLORS;
 
 const APPEARANCES = {
-  city: { Silhouette: CityScooter, paint: GREEN },
-  touring: { Silhouette: TouringScooter, paint: BLUE },
+  city: { Silhouette: CityScooter, paint: BLUE },
+  touring: { Silhouette: TouringScooter, paint: GREEN },
   performance: { Silhouette: PerformanceScooter, paint: ORANGE },
 };
 
