@@ -1,4 +1,4 @@
-import type { Coordinate } from "@kickwatt/core/geo/coordinates";
+import { projectCoordinate, type Coordinate } from "@kickwatt/core/geo/coordinates";
 import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import type { SeededRandom } from "../simulator/SeededRandom";
 import type { DemoRiderOptions } from "./demoRiders";
@@ -58,12 +58,13 @@ function listTimeSlots(random: SeededRandom, days: LocalDay[], nowMs: number): T
     .filter(({ kind, startedAtMs }) => startedAtMs + SCHEDULE[kind].maxDurationHours * HOUR_MS <= nowMs);
 }
 
-/** From home to a place 3 to 6 km away, with two bends on the way. */
+/** From home to a place 3 to 6 km away, roughly towards work, where the heat map has cells. */
 export function drawErrandPath(random: SeededRandom, { commute }: DemoRiderOptions): Coordinate[] {
-  const heading = random.drawBetween(0, 2 * Math.PI);
+  const home = getCyclicItem(commute, 0);
+  const workOffset = projectCoordinate(home, commute.at(-1) ?? home);
+  const heading = Math.atan2(workOffset.y, workOffset.x) + random.drawBetween(-1.2, 1.2);
   const drawNextWaypoint = (from: Coordinate) =>
     moveAlongHeading(from, heading + random.drawBetween(-0.9, 0.9), random.drawBetween(1100, 2000));
-  const home = getCyclicItem(commute, 0);
   const firstBend = drawNextWaypoint(home);
   const secondBend = drawNextWaypoint(firstBend);
   return createStreetPath([home, firstBend, secondBend, drawNextWaypoint(secondBend)]);
