@@ -51,3 +51,11 @@ test("a walk that counts is a part of its own", () => {
     { kind: "walk", distanceM: expect.closeTo(500) },
   ]);
 });
+
+test("a ride that a transit range includes after a quick change is a part of its own", () => {
+  const legs = [{ ...RIDE_LEG, seconds: 180 }, createStop(20), ...BUS_LEGS];
+  expect(listParts(legs, createExcludedRange(0, 770, "transit"))).toMatchObject([
+    { distanceM: 1000, topSpeedKmh: 20 },
+    { topSpeedKmh: 55 },
+  ]);
+});

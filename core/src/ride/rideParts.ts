@@ -1,9 +1,12 @@
 import { computeDistanceInRangeM } from "./countedDistance";
 import { measureRide } from "./measureRide";
 import { isStopStep, listStepRuns, measureTravel } from "./steps";
-import { LONG_STOP_SECONDS, MAX_STOP_DISPLACEMENT_M } from "./thresholds";
+import { LONG_STOP_SECONDS, MAX_STOP_DISPLACEMENT_M, MIN_STOP_SECONDS } from "./thresholds";
 import { overlapsAnyRange, sliceByRange } from "./timeRanges";
-import type { RecordingAnalysis, TimeRange } from "./types";
+import type { RecordingAnalysis, RideStep, TimeRange } from "./types";
+
+/** The end of a transit range can be a ride if it is this long and this much slower than the vehicle. */
+const SLOW_END = { minDistanceM: 500, maxSpeedRatio: 0.6 };
 
 /** A part that the rider can switch off. Its time range includes the waits next to it. */
 export interface RidePart extends TimeRange {
@@ -14,8 +17,8 @@ export interface RidePart extends TimeRange {
   topSpeedKmh: number;
 }
 
-/** Cuts the recording at both ends of each of ranges. */
-function cutRecording({ startedAtMs, endedAtMs }: TimeRange, ranges: readonly TimeRange[]): TimeRange[] {
+/** Cuts a range at both ends of each of ranges. */
+function cutRange({ startedAtMs, endedAtMs }: TimeRange, ranges: readonly TimeRange[]): TimeRange[] {
   const cutTimesMs = [...new Set(ranges.flatMap((range) => [range.startedAtMs, range.endedAtMs]))]
     .filter((timeMs) => timeMs > startedAtMs && timeMs < endedAtMs)
     .sort((a, b) => a - b);
@@ -23,6 +26,19 @@ function cutRecording({ startedAtMs, endedAtMs }: TimeRange, ranges: readonly Ti
     startedAtMs: timeMs,
     endedAtMs: cutTimesMs[index] ?? endedAtMs,
   }));
+}
+
+/** After a quick change of vehicles a range can include some riding, which the rider must be able to switch on alone. */
+function listSlowEnds(steps: readonly RideStep[], transitRange: TimeRange): TimeRange[] {
+  const { startedAtMs, endedAtMs } = transitRange;
+  const measureRange = (range: TimeRange) => measureTravel(sliceByRange(steps, range));
+  const maxSlowKmh = measureRange(transitRange).topSpeedKmh * SLOW_END.maxSpeedRatio;
+  const stops = listStepRuns(sliceByRange(steps, transitRange), isStopStep, MIN_STOP_SECONDS);
+  const fastLegs = cutRange(transitRange, stops).filter((leg) => measureRange(leg).topSpeedKmh > maxSlowKmh);
+  return [
+    { startedAtMs, endedAtMs: fastLegs[0]?.startedAtMs ?? startedAtMs },
+    { startedAtMs: fastLegs.at(-1)?.endedAtMs ?? endedAtMs, endedAtMs },
+  ].filter((end) => measureRange(end).distanceM >= SLOW_END.minDistanceM);
 }
 
 function isWait(part: RidePart): boolean {
@@ -62,7 +78,8 @@ function joinWaits(parts: readonly RidePart[]): RidePart[] {
 export function listRideParts(analysis: RecordingAnalysis, transitRanges: readonly TimeRange[]): RidePart[] {
   const longStops = listStepRuns(analysis.steps, isStopStep, LONG_STOP_SECONDS);
   const { sections } = measureRide(analysis, []);
-  const parts = cutRecording(analysis, [...longStops, ...transitRanges]).map((range): RidePart => {
+  const slowEnds = transitRanges.flatMap((range) => listSlowEnds(analysis.steps, range));
+  const parts = cutRange(analysis, [...longStops, ...transitRanges, ...slowEnds]).map((range): RidePart => {
     const part = { ...range, movement: range, ...measureTravel(sliceByRange(analysis.steps, range)) };
     if (overlapsAnyRange(range, transitRanges)) return { ...part, kind: "transit" };
     const kind = overlapsAnyRange(range, longStops) ? "walk" : "ride";

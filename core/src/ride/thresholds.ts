@@ -13,7 +13,9 @@ export const RESUME_DELAY_MS = 3000;
 
 /** A slower rider is walking or standing. */
 export const MIN_RIDING_SPEED_KMH = 7;
-/** A rider who stays under MIN_RIDING_SPEED_KMH for this long may have changed vehicles. */
+/** A shorter time under MIN_RIDING_SPEED_KMH is too brief to get on or off a vehicle. */
+export const MIN_STOP_SECONDS = 8;
+/** A rider who stays under MIN_RIDING_SPEED_KMH for this long has likely changed vehicles. */
 export const LONG_STOP_SECONDS = 90;
 /** A larger displacement during an auto-pause exceeds GPS drift and slow traffic. It is a walk, and counts nothing. */
 export const MAX_STOP_DISPLACEMENT_M = 100;

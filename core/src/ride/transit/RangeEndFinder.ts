@@ -1,11 +1,9 @@
 import { isStopStep } from "../steps";
-import { LONG_STOP_SECONDS, MIN_RIDING_SPEED_KMH } from "../thresholds";
+import { LONG_STOP_SECONDS, MIN_RIDING_SPEED_KMH, MIN_STOP_SECONDS } from "../thresholds";
 import type { RideStep } from "../types";
 import { RidingEvidence } from "./RidingEvidence";
 import type { TransitLimits } from "./transitLimits";
 
-/** A stop lasts at least this long, and so does the movement that ends it. */
-const MIN_STOP_SECONDS = 8;
 /** A vehicle does not move at a scooter's speed for this long. */
 export const RIDING_CONFIRMATION_SECONDS = 240;
 /** Where the recording ends sooner, this much is taken for a ride. */
@@ -40,6 +38,7 @@ export class RangeEndFinder {
     const isForward = this.direction === "forward";
     if (isStopStep(step)) return this.extendStop(isForward ? step.startedAtMs : step.endedAtMs, step.seconds);
 
+    // A few noisy fixes do not end a stop.
     this.secondsSinceStop += step.seconds;
     if (this.secondsSinceStop >= MIN_STOP_SECONDS) this.currentStop = null;
     for (const band of this.evidence) band.addMovingStep(step, isForward ? step.endedAtMs : step.startedAtMs);
