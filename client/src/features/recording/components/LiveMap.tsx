@@ -1,12 +1,12 @@
 import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import { createViewport } from "@kickwatt/core/territory/viewport";
+import Radar from "lucide-react-native/icons/radar";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { AppText } from "../../../components/AppText";
 import { HexagonIcon } from "../../../components/HexagonIcon";
-import Radar from "lucide-react-native/icons/radar";
 import { useServices } from "../../../services/useServices";
 import { useTheme } from "../../../theme/useTheme";
 import type { LiveRide } from "../core/liveRide";

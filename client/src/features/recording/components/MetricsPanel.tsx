@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Notice } from "../../../components/Notice";
 import type { RideTileKind } from "../../../services/settings/rideTiles";
 import type { RideView } from "../../../services/settings/settings";
-import { useHasRideNotice, useRecordingFault } from "../hooks/useLiveRide";
+import { useHasRideNotice, useLiveRide, useRecordingFault } from "../hooks/useLiveRide";
 import { useRideTiles } from "../hooks/useRideTiles";
 import { MapSummary } from "./MapSummary";
 import { ResumePrompt } from "./ResumePrompt";
@@ -39,6 +39,9 @@ export function MetricsPanel(props: MetricsPanelProps) {
   const { t } = useTranslation("recording", { keyPrefix: "fault.storage" });
   const fault = useRecordingFault();
   const tiles = selectTiles(useRideTiles(), props, useHasRideNotice());
+  const isResumeSuggested = useLiveRide((ride) => ride.isResumeSuggested);
+  if (isResumeSuggested) return <ResumePrompt />;
+
   return (
     <View className={isCompact ? "gap-2" : "gap-3"}>
       {fault === "storage" ? (
@@ -48,7 +51,6 @@ export function MetricsPanel(props: MetricsPanelProps) {
       )}
       {view === "map" && <MapSummary />}
       {tiles.length > 0 && <RideTiles kinds={tiles} isCompact={isCompact} />}
-      <ResumePrompt />
     </View>
   );
 }

@@ -3,21 +3,17 @@ import { View } from "react-native";
 import { AppText } from "../../../components/AppText";
 import { Button } from "../../../components/Button";
 import { showErrorToast } from "../../../components/showToast";
-import { useLiveRide } from "../hooks/useLiveRide";
 import { useRecorder } from "../hooks/useRecorder";
 import { useTouchLock } from "../hooks/useTouchLock";
 
-/** Covers its parent when the rider starts moving during a manual pause. It is no sheet, so the speed stays in view. */
+/** Replaces the tiles when the rider starts moving during a manual pause. It is no sheet, so the speed stays in view. */
 export function ResumePrompt() {
   const { t } = useTranslation("recording", { keyPrefix: "resumePrompt" });
   const recorder = useRecorder();
   const { isLocked } = useTouchLock();
-  const isSuggested = useLiveRide((ride) => ride.isResumeSuggested);
-  if (!isSuggested) return null;
-
   return (
-    <View className="absolute inset-x-0 bottom-0 min-h-full gap-2 rounded-card border border-warning bg-surface p-3">
-      <View className="grow justify-center">
+    <View className="gap-2 rounded-card border border-warning bg-surface p-3">
+      <View className="py-2">
         <AppText role="heading" variant="title" className="text-center">
           {t("title")}
         </AppText>

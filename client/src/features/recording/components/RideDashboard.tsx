@@ -1,7 +1,7 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayoutSize } from "../../../components/useLayoutSize";
 import { useSetting } from "../../../services/settings/useSetting";
@@ -71,7 +71,10 @@ export function RideDashboard({ save, discard }: EndRideActions) {
             style={isLandscape && LANDSCAPE_COLUMN_STYLE}
           >
             {isLandscape && header}
-            <MetricsPanel view={view} isLandscape={isLandscape} isCompact={isCompact} />
+            {/* With large text in landscape, the metrics scroll and the controls stay in reach. */}
+            <ScrollView bounces={false} style={{ flexGrow: 0 }}>
+              <MetricsPanel view={view} isLandscape={isLandscape} isCompact={isCompact} />
+            </ScrollView>
             {isLocked ? (
               <UnlockButton onUnlock={toggleLock} />
             ) : (
