@@ -1,7 +1,6 @@
 import { TilelessMapView } from "@kickwatt/client/src/components/map/TilelessMapView";
 import { GaugeDial } from "@kickwatt/client/src/features/recording/components/GaugeDial";
 import { LimitSign } from "@kickwatt/client/src/features/recording/components/GaugeMarks";
-import { HIGHLIGHT_STYLE } from "@kickwatt/client/src/features/recording/hooks/useCellPolygons";
 import { getCellStyle } from "@kickwatt/client/src/features/territory/core/cellStyles";
 import type { MapViewProps } from "@kickwatt/client/src/ports/MapView";
 import { PALETTES } from "@kickwatt/client/src/theme/tokens";
@@ -136,13 +135,13 @@ describe("the map", () => {
 
   test("lights up a new hexagon", async () => {
     await rideOnMap();
-    expect(getStartCellFill()).toBe(HIGHLIGHT_STYLE.fillColor);
+    expect(getStartCellFill()).toBe(PALETTES.dark.volt);
     expect(screen.getByLabelText("1 new hexagon so far")).toBeOnTheScreen();
   });
 
   test("dims a new hexagon after 3 s", async () => {
     await rideOnMap();
     await advanceTime(3000);
-    expect(getStartCellFill()).toBe(getCellStyle(PALETTES.dark, "new").fillColor);
+    expect(getStartCellFill()).toBe(`${PALETTES.dark.volt}66`);
   });
 });

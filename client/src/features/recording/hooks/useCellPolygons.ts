@@ -2,18 +2,22 @@ import type { Coordinate } from "@kickwatt/core/geo/coordinates";
 import { useMemo, useState } from "react";
 import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import type { MapPolygon } from "../../../ports/MapView";
-import { mixColors } from "../../../theme/colors";
-import { DARK_PALETTE } from "../../../theme/tokens";
+import type { Palette } from "../../../theme/tokens";
 import { useTheme } from "../../../theme/useTheme";
 import { getCellStyle } from "../../territory/core/cellStyles";
 import { useUnlockedCellIds } from "../../territory/hooks/useUnlockedCellIds";
 import { NearbyCells } from "../core/NearbyCells";
 
 const HIGHLIGHT_DURATION_MS = 3000;
-export const HIGHLIGHT_STYLE = {
-  fillColor: mixColors(DARK_PALETTE.volt, DARK_PALETTE.onSurface, 0.55),
-  strokeWidth: 6,
-};
+const HIGHLIGHT_STROKE_WIDTH = 6;
+/** 40%, in hexadecimal. The trail would not show on the Territory map's stronger yellow. */
+const NEW_CELL_ALPHA = "66";
+
+function getNewCellStyle({ volt }: Palette, isHighlighted: boolean) {
+  return isHighlighted
+    ? { fillColor: volt, strokeWidth: HIGHLIGHT_STROKE_WIDTH }
+    : { fillColor: volt + NEW_CELL_ALPHA };
+}
 
 /** The hexagons around position. One that the ride has just unlocked lights up for a moment. */
 export function useCellPolygons(position: Coordinate, crossedCellIds: readonly string[]): MapPolygon[] {
@@ -29,7 +33,7 @@ export function useCellPolygons(position: Coordinate, crossedCellIds: readonly s
       cells.map(({ state, ...shape }) => ({
         ...shape,
         ...getCellStyle(colors, state),
-        ...(state === "new" && shape.id === highlightedCellId && HIGHLIGHT_STYLE),
+        ...(state === "new" && getNewCellStyle(colors, shape.id === highlightedCellId)),
       })),
     [cells, colors, highlightedCellId],
   );
