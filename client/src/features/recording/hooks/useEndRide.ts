@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
-import { router, useIsFocused } from "expo-router";
+import { router, useIsFocused, useNavigation } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { navigateBack } from "../../../components/navigateBack";
 import { showToast } from "../../../components/showToast";
 import { useHaptics } from "../../../services/useHaptics";
 import type { FinishChoices } from "../core/finishChoices";
@@ -14,6 +13,7 @@ export function useEndRide() {
   const { t } = useTranslation("recording");
   const recorder = useRecorder();
   const playEffect = useHaptics();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const save = useMutation({
     mutationFn: (choices: FinishChoices) => recorder.finishRide(choices),
@@ -28,14 +28,16 @@ export function useEndRide() {
   const { reset: resetDiscard } = discard;
 
   // A start link can cover this screen while the ride ends, and return to it with or without a new ride.
+  // router.back would be queued behind such a link, and close it instead of this screen.
   useEffect(() => {
-    if (!hasEnded || !isFocused) return;
+    if (!hasEnded || !isFocused || !navigation.isFocused()) return;
     if (recorder.store.getState().ride) {
       resetSave();
       resetDiscard();
     } else if (savedRideId) router.replace(`/rides/${savedRideId}`);
-    else navigateBack();
-  }, [hasEnded, isFocused, recorder, savedRideId, resetSave, resetDiscard]);
+    else if (navigation.canGoBack()) navigation.goBack();
+    else router.replace("/");
+  }, [hasEnded, isFocused, navigation, recorder, savedRideId, resetSave, resetDiscard]);
 
   return { save, discard, isEnding: hasEnded || save.isPending || discard.isPending };
 }
