@@ -57,7 +57,8 @@ export class SpeedEstimator {
       // The displacement across a gap that holds a stop is not comparable with the speed at its end.
       const isComparable = interval !== null && !isGapWithStop(interval);
       const isContradicted =
-        isComparable && (this.isFalseZero(point) || this.contradictsPositions(receiverKmh, displacementKmh));
+        isComparable &&
+        (this.isFalseZero(point) || this.contradictsPositions(point, receiverKmh, displacementKmh));
       if (!isContradicted) {
         return { point, interval, speedKmh: receiverKmh, source: "receiver", thresholdSpeedKmh: receiverKmh };
       }
@@ -92,7 +93,7 @@ export class SpeedEstimator {
     return distanceM > FALSE_ZERO_DISTANCE_M && speedKmh > PAUSE_SPEED_KMH;
   }
 
-  private contradictsPositions(receiverKmh: number, displacementKmh: number): boolean {
+  private contradictsPositions(point: RidePoint, receiverKmh: number, displacementKmh: number): boolean {
     const toleranceKmh = Math.max(MAX_DISAGREEMENT_KMH, displacementKmh * MAX_DISAGREEMENT_RATIO);
     if (Math.abs(receiverKmh - displacementKmh) <= toleranceKmh) return false;
 
@@ -101,6 +102,11 @@ export class SpeedEstimator {
       .map(getReceiverSpeedKmh)
       .filter((speedKmh) => speedKmh !== null);
     const meanKmh = speedsKmh.reduce((sum, speedKmh) => sum + speedKmh, 0) / speedsKmh.length;
-    return Math.abs(meanKmh - displacementKmh) > MAX_DISAGREEMENT_KMH;
+    if (Math.abs(meanKmh - displacementKmh) <= MAX_DISAGREEMENT_KMH) return false;
+
+    // A sharp corner shortens the displacement, but not the path.
+    const straightness = this.computeStraightness(point);
+    const pathKmh = straightness === 0 ? 0 : displacementKmh / straightness;
+    return [receiverKmh, meanKmh].some((speedKmh) => Math.abs(speedKmh - pathKmh) > MAX_DISAGREEMENT_KMH);
   }
 }
