@@ -82,7 +82,7 @@ export function DraggableTile({ kind, index, width, isSelected, onSelect, onMove
             <Icon size={24} color={isSelected ? colors.primary : colors.onSurfaceVariant} />
             <GripVertical size={20} color={colors.onSurfaceVariant} />
           </View>
-          <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.1}>
             {name}
           </AppText>
         </Pressable>
