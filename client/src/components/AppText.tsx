@@ -22,10 +22,7 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = "body", color, style, ...textProps }: AppTextProps) {
   const { colors } = useTheme();
   const colorToken = color ?? (variant === "caption" ? "onSurfaceVariant" : "onSurface");
-  const { lineHeight, ...font } = VARIANTS[variant];
-  // iOS fits text by scaling only the font, so a fixed line that exceeds its frame by a rounding error ends at 4 pt.
-  const lineStyle = textProps.adjustsFontSizeToFit ? { includeFontPadding: false } : { lineHeight };
   return (
-    <Text {...textProps} style={[font, lineStyle, { color: getTextColor(colors, colorToken) }, style]} />
+    <Text {...textProps} style={[VARIANTS[variant], { color: getTextColor(colors, colorToken) }, style]} />
   );
 }
