@@ -122,7 +122,7 @@ test("a ride without altitude", async ({ page }) => {
 
 test("a ride that is not ranked", async ({ page }) => {
   await signInAsNewRider(page);
-  await openReport(page, createRecording({ distanceM: 6000, cruiseSpeedKmh: 90 }));
+  await openReport(page, createRecording({ distanceM: 20_000, cruiseSpeedKmh: 112 }));
   await getVisibleText(page, "This ride isn't in any ranking").waitFor();
   await captureScreen(page, "report-unranked");
 });

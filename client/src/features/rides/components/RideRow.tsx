@@ -20,6 +20,8 @@ import { useRideScooterNames } from "../hooks/useRideScooterNames";
 import { IconCaption } from "./IconCaption";
 import { UploadStatusChip } from "./UploadStatusChip";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface RideRowProps extends OwnRide {
   /** Leaves out the title, the scooter and the hexagons. */
   isCompact?: boolean;
@@ -38,7 +40,7 @@ export function RideRow({ ride, serverRide, isCompact = false }: RideRowProps) {
   const startLabel = formatDayAndTime(ride.startedAtMs);
   const durationLabel = ride.isUploadingFromOtherDevice
     ? t("uploadingElsewhere.title")
-    : formatDurationLabel(ride.metrics.movingSeconds);
+    : formatDurationLabel(ride.metrics.movingSeconds).replaceAll(" ", NO_BREAK_SPACE);
   const spokenLabels = [
     joinQuantity(distance),
     title,

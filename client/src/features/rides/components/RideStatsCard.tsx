@@ -1,14 +1,20 @@
 import type { RideMetrics } from "@kickwatt/core/schemas/ride";
+import { HOUR_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
 import { Stat } from "../../../components/Stat";
-import { formatDuration, joinQuantity } from "../../../format/quantities";
+import { formatDuration, formatDurationQuantity, joinQuantity, type Quantity } from "../../../format/quantities";
 import type { UploadStatus } from "../../../services/localRides/localRide";
 import { useFormatters } from "../../../services/useFormatters";
 import { UploadStatusChip } from "./UploadStatusChip";
+
+/** Hours, minutes and seconds together are wider than a third of the card. */
+function formatMovingTime(seconds: number): Quantity {
+  return seconds * SECOND_MS < HOUR_MS ? { value: formatDuration(seconds) } : formatDurationQuantity(seconds);
+}
 
 interface RideStatsCardProps {
   metrics: RideMetrics;
@@ -34,7 +40,7 @@ export function RideStatsCard({ metrics, status, children }: PropsWithChildren<R
         <Stat
           className="flex-1"
           label={t("metrics.movingTime")}
-          value={formatDuration(metrics.movingSeconds)}
+          {...formatMovingTime(metrics.movingSeconds)}
         />
         <Stat className="flex-1" label={t("rides:averageSpeed")} {...formatSpeed(metrics.avgSpeedKmh)} />
         <Stat className="flex-1" label={t("metrics.topSpeed")} {...formatSpeed(metrics.topSpeedKmh)} />

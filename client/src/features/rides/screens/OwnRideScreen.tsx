@@ -4,6 +4,7 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { EmptyState } from "../../../components/EmptyState";
 import { IconButton } from "../../../components/IconButton";
 import { Screen } from "../../../components/Screen";
@@ -23,6 +24,8 @@ import { useRideScooterNames } from "../hooks/useRideScooterNames";
 import { isShareable } from "../share/core/isShareable";
 
 const TABS = ["overview", "analytics"] as const;
+/** On a narrower screen, or with larger text, only the details card names the scooter. */
+const MIN_WIDTH_FOR_SCOOTER_NAME = 330;
 
 export function OwnRideScreen({ ride, serverRide }: OwnRide) {
   const { t } = useTranslation(["rides", "share"]);
@@ -30,6 +33,8 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
   const { formatDayAndTime } = useFormatters();
   const formatRideTitle = useRideTitleFormatter();
   const scooterName = useRideScooterNames({ ride, serverRide }).displayName;
+  const { width, fontScale } = useWindowDimensions();
+  const isScooterNameShown = width / fontScale >= MIN_WIDTH_FOR_SCOOTER_NAME;
   const [tab, setTab] = useState<(typeof TABS)[number]>("overview");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [cursorStore] = useState(createChartCursorStore);
@@ -56,7 +61,7 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
     <Screen>
       <ScreenHeader
         title={formatRideTitle(ride.title, ride.startedAtMs)}
-        subtitle={[formatDayAndTime(ride.startedAtMs), scooterName].filter(Boolean).join(" · ")}
+        subtitle={[formatDayAndTime(ride.startedAtMs), isScooterNameShown && scooterName].filter(Boolean).join(" · ")}
       >
         {isShareable(ride) && (
           <IconButton

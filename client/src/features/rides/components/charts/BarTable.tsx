@@ -6,7 +6,7 @@ import { joinQuantity, type Quantity } from "../../../../format/quantities";
 import type { ColorToken } from "../../../../theme/tokens";
 
 /** The largest width of a character at a font scale of 1. It gives every row the same columns. */
-const CHARACTER_WIDTHS = { label: 8.6, digit: 11, separator: 7, unit: 8.6 };
+const CHARACTER_WIDTHS = { label: 8.6, digit: 11, separator: 7, unit: 8.6, head: 12 };
 
 export interface BarTableRow {
   label: string;
@@ -44,7 +44,7 @@ export function BarTable({ rows, heads }: BarTableProps) {
   const labelLength = Math.max(heads?.label.length ?? 0, ...rows.map((row) => row.label.length));
   const labelWidth = labelLength * CHARACTER_WIDTHS.label * fontScale;
   const figureWidths = rows[0]?.quantities.map((_, index) => {
-    const headWidth = (heads?.quantities[index]?.length ?? 0) * CHARACTER_WIDTHS.label;
+    const headWidth = (heads?.quantities[index]?.length ?? 0) * CHARACTER_WIDTHS.head;
     return (
       Math.max(headWidth, ...rows.map((row) => estimateFigureWidth(row.quantities[index], !heads))) *
       fontScale
