@@ -56,7 +56,8 @@ describe("Edit ride", () => {
 
     const switches = await screen.findAllByRole("switch");
 
-    expect(switches.map(({ props }) => [props.accessibilityLabel, props.value])).toEqual([
+    // Android's native switch calls its value "on".
+    expect(switches.map(({ props }) => [props.accessibilityLabel, props.value ?? props.on])).toEqual([
       [expect.stringMatching(/^Ride, 1.5 km/), true],
       [expect.stringMatching(/^Bus, train or car, 5.0 km, .* up to 60 km\/h$/), false],
       [expect.stringMatching(/^Ride, 1.0 km/), true],
