@@ -5,6 +5,7 @@ import { test, type Page } from "@playwright/test";
 import { clickButton, getVisibleText, openRoute, setOnline, signInAs } from "../browser/support/preview";
 import { startDrag } from "../browser/support/startDrag";
 import { openReport, signInAsNewRider, storeRide } from "../browser/support/storeRide";
+import { createSteadyRecording } from "../support/createSteadyRecording";
 import { captureScreen } from "./captureScreen";
 
 function createRecording(options: Partial<SimulatedRide>) {
@@ -122,7 +123,10 @@ test("a ride without altitude", async ({ page }) => {
 
 test("a ride that is not ranked", async ({ page }) => {
   await signInAsNewRider(page);
-  await openReport(page, createRecording({ distanceM: 20_000, cruiseSpeedKmh: 112 }));
+  await openReport(
+    page,
+    createSteadyRecording({ distanceM: 6000, speedKmh: 80, startedAtMs: Date.now() - HOUR_MS }),
+  );
   await getVisibleText(page, "This ride isn't in any ranking").waitFor();
   await captureScreen(page, "report-unranked");
 });

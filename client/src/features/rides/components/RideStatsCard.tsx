@@ -6,7 +6,12 @@ import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Figure } from "../../../components/Figure";
 import { Stat } from "../../../components/Stat";
-import { formatDuration, formatDurationQuantity, joinQuantity, type Quantity } from "../../../format/quantities";
+import {
+  formatDuration,
+  formatDurationQuantity,
+  joinQuantity,
+  type Quantity,
+} from "../../../format/quantities";
 import type { UploadStatus } from "../../../services/localRides/localRide";
 import { useFormatters } from "../../../services/useFormatters";
 import { UploadStatusChip } from "./UploadStatusChip";

@@ -61,7 +61,9 @@ export function OwnRideScreen({ ride, serverRide }: OwnRide) {
     <Screen>
       <ScreenHeader
         title={formatRideTitle(ride.title, ride.startedAtMs)}
-        subtitle={[formatDayAndTime(ride.startedAtMs), isScooterNameShown && scooterName].filter(Boolean).join(" · ")}
+        subtitle={[formatDayAndTime(ride.startedAtMs), isScooterNameShown && scooterName]
+          .filter(Boolean)
+          .join(" · ")}
       >
         {isShareable(ride) && (
           <IconButton

@@ -82,7 +82,7 @@ test("a cropped part has the time and the distance that remain", () => {
     lon: 0,
     speedKmh: 18,
     altitudeM: null,
-    movingSeconds: 0,
+    movingSeconds: t,
   }));
 
   const part = cropPart(createSelection(BOUNDS, [createRange(0, 50)]), createPart(0, 200), [section]);
