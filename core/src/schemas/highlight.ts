@@ -19,9 +19,9 @@ const reachedRankSchema = z.object({
   previousRank: z.int().nullable(),
   isCurrentWeek: z.boolean(),
 });
-/** The owner's rank on the weekly distance board of the ride's city, among the rides that had ended when it did. */
+/** The owner's rank on the weekly distance board of the ride's city when the ride was last verified. */
 export type ReachedRank = z.infer<typeof reachedRankSchema>;
 
-/** reachedRank is null for a ride that is on no board. */
+/** reachedRank is null for a ride that is on no board, or was verified after its week's board had been deleted. */
 export const rideRankSchema = z.object({ reachedRank: reachedRankSchema.nullable() });
 export type RideRank = z.infer<typeof rideRankSchema>;

@@ -1,7 +1,4 @@
-import type { ReachedRank } from "@kickwatt/core/schemas/highlight";
-import { queryOptionalRow, type Queryable } from "../db/database";
-
-// Highlights and ranks are read from the rides that exist now, so no edit, deletion or late upload has to update them.
+// Highlights are read from the rides that exist now, so no edit, deletion or late upload has to update them.
 
 /** Hidden rides are included, so that a shorter ride is never called the longest. */
 const EARLIER_RIDES = `rides AS earlier
@@ -35,33 +32,3 @@ export const RIDE_HIGHLIGHTS = `CASE WHEN rides.status = 'verified' THEN json_bu
     AND EXISTS (SELECT FROM ${EARLIER_RIDES}),
   'streakDayCount', ${STREAK_DAY_COUNT}
 ) END`;
-
-const IS_RANKED = "status = 'verified' AND unranked_reason IS NULL";
-
-/** Returns null for a ride that is on no board. Equal distances share a rank, as on the board. */
-export function findReachedRank(db: Queryable, rideId: string): Promise<ReachedRank | null> {
-  return queryOptionalRow(
-    db,
-    `SELECT ranks.*, date_trunc('week', ride.local_date::timestamp) = (
-       SELECT date_trunc('week', now() AT TIME ZONE time_zone) FROM cities WHERE id = ride.city_id
-     ) AS "isCurrentWeek"
-     FROM rides AS ride CROSS JOIN LATERAL (
-       WITH week_rides AS NOT MATERIALIZED (
-         SELECT owner_id, distance_m FROM rides
-         WHERE ${IS_RANKED} AND city_id = ride.city_id AND ended_at <= ride.ended_at
-           AND date_trunc('week', local_date::timestamp) = date_trunc('week', ride.local_date::timestamp)
-       ), own AS MATERIALIZED (
-         SELECT sum(distance_m) AS total_m, nullif(sum(distance_m) - ride.distance_m, 0) AS previous_total_m
-         FROM week_rides WHERE owner_id = ride.owner_id
-       )
-       SELECT counts.* FROM own CROSS JOIN LATERAL (
-         SELECT 1 + count(*) FILTER (WHERE other.total_m > own.total_m) AS rank,
-           CASE WHEN previous_total_m IS NOT NULL THEN 1 + count(*) FILTER (WHERE other.total_m > previous_total_m) END
-             AS "previousRank"
-         FROM (SELECT sum(distance_m) AS total_m FROM week_rides WHERE owner_id <> ride.owner_id GROUP BY owner_id) AS other
-       ) AS counts
-     ) AS ranks
-     WHERE ride.id = $1 AND ${IS_RANKED} AND ride.distance_m > 0`,
-    [rideId],
-  );
-}

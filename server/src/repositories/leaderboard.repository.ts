@@ -68,14 +68,14 @@ interface Board {
 }
 
 /** The rows (profile_id, value) of leaderboard $2. It is inlined, so that each use gets its own index scan. */
-function createBoardCte(metric: LeaderboardMetric): string {
+export function createBoardCte(metric: LeaderboardMetric): string {
   return `board AS NOT MATERIALIZED (
     SELECT profile_id, ${METRIC_COLUMNS[metric]} AS value FROM leaderboard_entries WHERE leaderboard_id = $2
   )`;
 }
 
 /** Counts the entries of the board above valueSql: the higher buckets whole, and the value's own bucket by entry. */
-function createHigherCountSql(metric: LeaderboardMetric, valueSql: string): string {
+export function createHigherCountSql(metric: LeaderboardMetric, valueSql: string): string {
   const bound = `get_bucket_bound('${metric}', ${valueSql})`;
   return `(
     SELECT coalesce(sum(entry_count), 0) FROM leaderboard_buckets

@@ -1,6 +1,6 @@
 import type { RideRank } from "@kickwatt/core/schemas/highlight";
 import type { Dependencies } from "../composition/dependencies";
-import { findReachedRank } from "../repositories/highlight.repository";
+import { findReachedRank } from "../repositories/reachedRank.repository";
 import type { Viewer } from "../repositories/session.repository";
 import { requireOwnRide } from "./ride.service";
 

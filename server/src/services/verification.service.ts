@@ -11,6 +11,7 @@ import { enqueueRideJob, findStalledVerifications } from "../repositories/job.re
 import { findPeriodKeys, rebuildEntries } from "../repositories/leaderboardEntry.repository";
 import { findCompressedBatches } from "../repositories/pointBatch.repository";
 import { lockProfile } from "../repositories/profile.repository";
+import { updateReachedRank } from "../repositories/reachedRank.repository";
 import { findRideUpload, type RideUpload } from "../repositories/rideUpload.repository";
 import { addSharedCells } from "../repositories/sharedCell.repository";
 import {
@@ -64,7 +65,7 @@ export async function applyOverlapRule(
   return isOverlapping ? { ...measurement, rejectReason: "overlapping_ride" } : measurement;
 }
 
-/** Writes the verdict, and for a verified ride its splits, cells and entries. The caller has locked the profile. */
+/** Writes the verdict, and for a verified ride its splits, cells, entries and rank. The caller has locked the profile. */
 export async function storeVerdict(
   client: PoolClient,
   ride: RideUpload,
@@ -81,6 +82,7 @@ export async function storeVerdict(
   await replaceSplits(client, ride.id, verdict.splits);
   const changedRideIds = await replaceRideCells(client, ride, verdict);
   await rebuildEntries(client, [ride.ownerId], await findPeriodKeys(client, changedRideIds));
+  await updateReachedRank(client, ride.id);
 }
 
 /** Gives a ride its first verdict. Does nothing for a ride that has one or was deleted. */

@@ -25,7 +25,3 @@ WHERE profiles.id = followee_id AND visibility <> 'public' AND state = 'accepted
 DROP INDEX rides_feed_idx;
 CREATE INDEX rides_feed_idx ON rides (owner_id, started_at DESC, id DESC)
 INCLUDE (is_hidden_from_others, local_date, distance_m) WHERE status = 'verified';
-
--- The rank that a ride reached sums one week of a city from this index alone.
-CREATE INDEX rides_city_week_idx ON rides (city_id, date_trunc('week', local_date::timestamp), owner_id)
-INCLUDE (local_date, ended_at, distance_m) WHERE status = 'verified' AND unranked_reason IS NULL;

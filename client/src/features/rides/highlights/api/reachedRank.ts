@@ -3,12 +3,11 @@ import type { Ride } from "@kickwatt/core/schemas/ride";
 import { useQuery } from "@tanstack/react-query";
 import { useRider } from "../../../../services/useRider";
 
-/** The key holds what an edit of the ride changes. Other rides change the rank too, so every mount refetches it. */
+/** The key holds what an edit of the ride changes. */
 export function useReachedRank({ id, distanceM, unrankedReason }: Ride) {
   const { api } = useRider();
   return useQuery({
     queryKey: ["reachedRank", id, distanceM, unrankedReason],
     queryFn: async () => (await api.sendGet(rideRankSchema, `/rides/${id}/rank`)).reachedRank,
-    staleTime: 0,
   });
 }
