@@ -1,4 +1,4 @@
-import { activityPageSchema, unreadActivitySchema } from "@kickwatt/core/schemas/activity";
+import { ACTIVITY_KINDS, activityPageSchema, unreadActivitySchema } from "@kickwatt/core/schemas/activity";
 import { HOUR_MS } from "@kickwatt/core/units/conversions";
 import type { DemoRider } from "@kickwatt/dev/demo/demoAccounts";
 import { describe, expect, test } from "vitest";
@@ -7,8 +7,12 @@ import { startTestServer } from "./support/startTestServer";
 
 const { createRider, queryRows, sendRequest, uploadRide } = await startTestServer();
 
+const ALL_KINDS = ACTIVITY_KINDS.join(",");
+
 async function getActivityPage(rider: DemoRider, query = "") {
-  return activityPageSchema.parse((await sendRequest(rider, `GET /activity?${query}`)).body);
+  return activityPageSchema.parse(
+    (await sendRequest(rider, `GET /activity?kinds=${ALL_KINDS}&${query}`)).body,
+  );
 }
 
 async function listItems(rider: DemoRider) {
@@ -16,7 +20,9 @@ async function listItems(rider: DemoRider) {
 }
 
 async function listUnreadEvents(rider: DemoRider) {
-  return unreadActivitySchema.parse((await sendRequest(rider, "GET /activity/unread")).body).events;
+  return unreadActivitySchema.parse(
+    (await sendRequest(rider, `GET /activity/unread?kinds=${ALL_KINDS}`)).body,
+  ).events;
 }
 
 async function markAllRead(rider: DemoRider) {
@@ -157,6 +163,19 @@ describe("follows", () => {
     expect(await listUnreadEvents(follower)).toMatchObject([
       { kind: "followAccepted", handle: followee.handle },
     ]);
+  });
+
+  test.each([
+    ["/activity", "items"],
+    ["/activity?kinds=badge", "items"],
+    ["/activity/unread", "events"],
+    ["/activity/unread?kinds=badge", "events"],
+  ])("GET %s leaves out an accepted request", async (path, listName) => {
+    const { followee, follower } = await createFollow("followers");
+
+    await sendRequest(followee, `PUT /followers/${follower.id}`);
+
+    expect((await sendRequest(follower, `GET ${path}`)).body[listName]).toEqual([]);
   });
 
   test("a repeated acceptance is no new event", async () => {

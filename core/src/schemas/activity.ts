@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { BADGE_CODES, BADGE_TIERS } from "./badge";
-import { createPageSchema, idSchema, timestampSchema } from "./common";
+import { createPageSchema, idSchema, pageQuerySchema, timestampSchema } from "./common";
 import { followStateSchema } from "./follow";
 import { rideNameSchema, voltBackRideSchema } from "./volt";
 
@@ -9,6 +9,22 @@ export const MAX_NAMED_GIVER_COUNT = 2;
 
 /** followAccepted is the answer to a request that the viewer sent. */
 const followKindSchema = z.enum(["followRequest", "newFollower", "followAccepted"]);
+
+export const ACTIVITY_KINDS = ["volts", ...followKindSchema.options, "badge"] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
+
+/** A client names the kinds that it can parse, separated by commas, so that a new kind breaks no installed app. */
+export const activityFilterSchema = z.object({
+  kinds: z
+    .string()
+    .transform((text) => text.split(","))
+    .pipe(z.array(z.enum(ACTIVITY_KINDS)))
+    .default(["volts", "followRequest", "newFollower", "badge"]),
+});
+export type ActivityFilter = z.infer<typeof activityFilterSchema>;
+
+export const activityQuerySchema = pageQuerySchema.extend(activityFilterSchema.shape);
+export type ActivityQuery = z.infer<typeof activityQuerySchema>;
 
 /** All volts of one ride. id is the ride's, and occurredAt is that of the latest volt. */
 const voltsItemSchema = rideNameSchema.extend({

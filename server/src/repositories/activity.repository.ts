@@ -2,6 +2,8 @@ import {
   MAX_NAMED_GIVER_COUNT,
   MAX_UNREAD_EVENT_COUNT,
   type ActivityEvent,
+  type ActivityFilter,
+  type ActivityKind,
   type BadgeItem,
   type FollowItem,
   type VoltsItem,
@@ -43,41 +45,65 @@ const SELECT_VOLTS_ITEMS = `
   ) AS latest
   WHERE own_rides.owner_id = $1`;
 
-/** One query for each kind, because an index of follows is ordered by time only within a direction and a state. */
-const FOLLOW_SOURCES: { kind: FollowItem["kind"]; riderColumn: string; condition: string }[] = [
-  { kind: "followRequest", riderColumn: "follower_id", condition: "followee_id = $1 AND state = 'pending'" },
-  { kind: "newFollower", riderColumn: "follower_id", condition: "followee_id = $1 AND state = 'accepted'" },
-  {
-    kind: "followAccepted",
-    riderColumn: "followee_id",
-    condition: "follower_id = $1 AND state = 'accepted' AND was_requested",
-  },
-];
-
-const SELECT_FOLLOW_ITEMS_BY_KIND = FOLLOW_SOURCES.map(
-  ({ kind, riderColumn, condition }) => `
-  SELECT created_at AS occurred_at, ${riderColumn} AS id, NULL::uuid AS giver_id, (
-    SELECT jsonb_build_object('kind', '${kind}', 'handle', handle, 'followState', ${buildFollowState("rider.id")})
-    FROM profiles AS rider WHERE rider.id = follows.${riderColumn}
+const SELECT_VOLT_EVENTS = `
+  SELECT created_at AS occurred_at, (
+    SELECT jsonb_build_object(
+      'kind', 'volt', 'handle', (SELECT handle FROM profiles WHERE id = giver_id), 'rideId', ride_id, ${RIDE_FIELDS}
+    ) FROM rides WHERE rides.id = ride_id
   ) AS fields
-  FROM follows WHERE ${condition}`,
-);
-
-/** A follower whom the viewer accepted or approved is no event. */
-const SELECT_FOLLOW_EVENTS = FOLLOW_SOURCES.map(
-  ({ kind, riderColumn, condition }) => `(
-    SELECT created_at,
-      jsonb_build_object('kind', '${kind}', 'handle', (SELECT handle FROM profiles WHERE id = ${riderColumn}))
-    FROM follows
-    WHERE ${condition} AND created_at > $2 AND NOT (followee_id = $1 AND (was_requested OR is_approved))
-    ORDER BY created_at DESC LIMIT $3
-  )`,
-).join(" UNION ALL ");
+  FROM active_volt_notifications WHERE owner_id = $1`;
 
 const SELECT_BADGE_ITEMS = `
   SELECT earned_at AS occurred_at, badges.id, NULL::uuid AS giver_id,
     jsonb_build_object('kind', 'badge', 'code', code, 'tier', tier) AS fields
   FROM profile_badges JOIN badges ON badges.id = badge_id WHERE profile_id = $1`;
+
+const SELECT_BADGE_EVENTS = `
+  SELECT earned_at AS occurred_at, jsonb_build_object('kind', 'badge') AS fields
+  FROM profile_badges WHERE profile_id = $1`;
+
+/** The queries of one kind for profile $1. Both select occurred_at and fields, and selectItems also id and giver_id. */
+interface ActivitySource {
+  kind: ActivityKind;
+  selectItems: string;
+  selectEvents: string;
+}
+
+/** Each kind has its own source, because an index of follows is ordered by time only within a direction and a state. */
+function createFollowSource(
+  kind: FollowItem["kind"],
+  riderColumn: string,
+  condition: string,
+): ActivitySource {
+  const selectItems = `
+    SELECT created_at AS occurred_at, ${riderColumn} AS id, NULL::uuid AS giver_id, (
+      SELECT jsonb_build_object('kind', '${kind}', 'handle', handle, 'followState', ${buildFollowState("rider.id")})
+      FROM profiles AS rider WHERE rider.id = follows.${riderColumn}
+    ) AS fields
+    FROM follows WHERE ${condition}`;
+  // A follower whom the viewer accepted or approved is no event.
+  const selectEvents = `
+    SELECT created_at AS occurred_at,
+      jsonb_build_object('kind', '${kind}', 'handle', (SELECT handle FROM profiles WHERE id = ${riderColumn})) AS fields
+    FROM follows WHERE ${condition} AND NOT (followee_id = $1 AND (was_requested OR is_approved))`;
+  return { kind, selectItems, selectEvents };
+}
+
+const SOURCES: ActivitySource[] = [
+  { kind: "volts", selectItems: SELECT_VOLTS_ITEMS, selectEvents: SELECT_VOLT_EVENTS },
+  createFollowSource("followRequest", "follower_id", "followee_id = $1 AND state = 'pending'"),
+  createFollowSource("newFollower", "follower_id", "followee_id = $1 AND state = 'accepted'"),
+  createFollowSource(
+    "followAccepted",
+    "followee_id",
+    "follower_id = $1 AND state = 'accepted' AND was_requested",
+  ),
+  { kind: "badge", selectItems: SELECT_BADGE_ITEMS, selectEvents: SELECT_BADGE_EVENTS },
+];
+
+function listSources(kinds: ActivityKind[]): ActivitySource[] {
+  return SOURCES.filter((source) => kinds.includes(source.kind));
+}
 
 interface ActivityRow {
   item: Omit<VoltsItem, "latestRide"> | FollowItem | BadgeItem;
@@ -87,10 +113,15 @@ interface ActivityRow {
 /** Newest first. */
 export function findActivityItems(
   db: Queryable,
-  { profileId, after, limit }: { profileId: string; after: TimeKeyset | null; limit: number },
+  {
+    profileId,
+    kinds,
+    after,
+    limit,
+  }: ActivityFilter & { profileId: string; after: TimeKeyset | null; limit: number },
 ): Promise<ActivityRow[]> {
-  const sourcePages = [SELECT_VOLTS_ITEMS, ...SELECT_FOLLOW_ITEMS_BY_KIND, SELECT_BADGE_ITEMS].map(
-    (selectItems) => `(
+  const sourcePages = listSources(kinds).map(
+    ({ selectItems }) => `(
       SELECT * FROM (${selectItems}) AS source_items
       WHERE $2::timestamptz IS NULL OR (occurred_at, id) < ($2, $3::uuid)
       ORDER BY occurred_at DESC, id DESC LIMIT $4
@@ -107,30 +138,21 @@ export function findActivityItems(
 }
 
 /** Newest first. */
-export async function findEventsAfter(
+export async function findUnreadEvents(
   db: Queryable,
-  profileId: string,
-  timestamp: string,
+  { profileId, kinds, readUntil }: ActivityFilter & { profileId: string; readUntil: string },
 ): Promise<ActivityEvent[]> {
+  const sourcePages = listSources(kinds).map(
+    ({ selectEvents }) => `(
+      SELECT * FROM (${selectEvents}) AS source_events WHERE occurred_at > $2 ORDER BY occurred_at DESC LIMIT $3
+    )`,
+  );
   const rows = await queryRows<{ event: ActivityEvent }>(
     db,
     `SELECT fields || jsonb_build_object('occurredAt', ${OCCURRED_AT_TEXT}) AS event
-     FROM (
-       (
-         SELECT created_at AS occurred_at, (
-           SELECT jsonb_build_object(
-             'kind', 'volt', 'handle', (SELECT handle FROM profiles WHERE id = giver_id), 'rideId', ride_id, ${RIDE_FIELDS}
-           ) FROM rides WHERE rides.id = ride_id
-         ) AS fields
-         FROM active_volt_notifications WHERE owner_id = $1 AND created_at > $2
-         ORDER BY created_at DESC LIMIT $3
-       ) UNION ALL ${SELECT_FOLLOW_EVENTS} UNION ALL (
-         SELECT earned_at, jsonb_build_object('kind', 'badge')
-         FROM profile_badges WHERE profile_id = $1 AND earned_at > $2
-       )
-     ) AS events
+     FROM (${sourcePages.join(" UNION ALL ")}) AS events
      ORDER BY occurred_at DESC LIMIT $3`,
-    [profileId, timestamp, MAX_UNREAD_EVENT_COUNT],
+    [profileId, readUntil, MAX_UNREAD_EVENT_COUNT],
   );
   return rows.map(({ event }) => event);
 }

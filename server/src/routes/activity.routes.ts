@@ -1,5 +1,8 @@
-import { markReadRequestSchema } from "@kickwatt/core/schemas/activity";
-import { pageQuerySchema } from "@kickwatt/core/schemas/common";
+import {
+  activityFilterSchema,
+  activityQuerySchema,
+  markReadRequestSchema,
+} from "@kickwatt/core/schemas/activity";
 import type { Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
 import { parseInput } from "../http/parseInput";
@@ -8,12 +11,13 @@ import { getUnreadActivity, listActivity, markActivityRead } from "../services/a
 
 export function addActivityRoutes(router: Router, dependencies: Dependencies): void {
   router.get("/activity", async (request, response) => {
-    const page = parseInput(pageQuerySchema, request.query);
-    response.json(await listActivity(dependencies, getViewer(request), page));
+    const query = parseInput(activityQuerySchema, request.query);
+    response.json(await listActivity(dependencies, getViewer(request), query));
   });
 
   router.get("/activity/unread", async (request, response) => {
-    response.json(await getUnreadActivity(dependencies, getViewer(request)));
+    const filter = parseInput(activityFilterSchema, request.query);
+    response.json(await getUnreadActivity(dependencies, getViewer(request), filter));
   });
 
   router.put("/activity/read", async (request, response) => {

@@ -1,12 +1,17 @@
-import type { ActivityItem, UnreadActivity } from "@kickwatt/core/schemas/activity";
-import type { Page, PageQuery } from "@kickwatt/core/schemas/common";
+import type {
+  ActivityFilter,
+  ActivityItem,
+  ActivityQuery,
+  UnreadActivity,
+} from "@kickwatt/core/schemas/activity";
+import type { Page } from "@kickwatt/core/schemas/common";
 import type { Dependencies } from "../composition/dependencies";
 import type { Queryable } from "../db/database";
 import { createPage, decodeCursor, timeKeysetSchema } from "../http/pagination";
 import {
   advanceReadMarker,
   findActivityItems,
-  findEventsAfter,
+  findUnreadEvents,
   getReadUntil,
   insertVoltNotification,
   type NewVolt,
@@ -28,10 +33,10 @@ export async function recordNewVolt(db: Queryable, volt: NewVolt): Promise<void>
 export async function listActivity(
   { pool }: Dependencies,
   viewer: Viewer,
-  { cursor, limit }: PageQuery,
+  { kinds, cursor, limit }: ActivityQuery,
 ): Promise<Page<ActivityItem>> {
   const after = decodeCursor(timeKeysetSchema, cursor);
-  const rows = await findActivityItems(pool, { profileId: viewer.id, after, limit: limit + 1 });
+  const rows = await findActivityItems(pool, { profileId: viewer.id, kinds, after, limit: limit + 1 });
   const latestRideIds = rows.map((row) => row.latestRideId);
   const latestRidesById = await findVoltBackRides(pool, viewer.id, latestRideIds);
   const items = rows.map(({ item, latestRideId }) =>
@@ -40,9 +45,13 @@ export async function listActivity(
   return createPage(items, limit, (item) => ({ time: item.occurredAt, id: item.id }));
 }
 
-export async function getUnreadActivity({ pool }: Dependencies, viewer: Viewer): Promise<UnreadActivity> {
+export async function getUnreadActivity(
+  { pool }: Dependencies,
+  viewer: Viewer,
+  { kinds }: ActivityFilter,
+): Promise<UnreadActivity> {
   const readUntil = await getReadUntil(pool, viewer.id);
-  return { readUntil, events: await findEventsAfter(pool, viewer.id, readUntil) };
+  return { readUntil, events: await findUnreadEvents(pool, { profileId: viewer.id, kinds, readUntil }) };
 }
 
 export function markActivityRead({ pool }: Dependencies, viewer: Viewer, readUntil: string): Promise<void> {
