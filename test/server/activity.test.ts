@@ -232,7 +232,7 @@ describe("the read marker", () => {
 
   test("does not move into the future", async () => {
     const { owner, ride } = await createVoltedRide();
-    await sendRequest(owner, "PUT /activity/read", { readUntil: "9999-12-31T23:59:59-23:00" });
+    await sendRequest(owner, "PUT /activity/read", { readUntil: "9999-12-31T23:59:59Z" });
 
     await giveVoltAsNewRider(ride.id);
 
