@@ -1,3 +1,4 @@
+import { ACTIVITY_KINDS } from "@kickwatt/core/schemas/activity";
 import type { Dependencies } from "@kickwatt/server/composition/dependencies";
 import { listActivity, markActivityRead } from "@kickwatt/server/services/activity.service";
 import type { SeededRider } from "./seedRiders";
@@ -52,7 +53,10 @@ export async function seedActivity(dependencies: Dependencies, riders: SeededRid
   await backdateVoltNotifications(dependencies);
   await backdateBadges(dependencies);
   for (const rider of riders) {
-    const { items } = await listActivity(dependencies, rider, { limit: UNREAD_ITEM_COUNT + 1 });
+    const { items } = await listActivity(dependencies, rider, {
+      kinds: [...ACTIVITY_KINDS],
+      limit: UNREAD_ITEM_COUNT + 1,
+    });
     const latestReadItem = items[UNREAD_ITEM_COUNT];
     if (latestReadItem) await markActivityRead(dependencies, rider, latestReadItem.occurredAt);
   }
