@@ -78,11 +78,11 @@ test("rides that upload in any order earn the badges of a rebuild", async () => 
     fc.asyncProperty(ageDaysInAnyOrder, async (ageDays) => {
       const rider = await createRider();
       for (const days of ageDays) await uploadShortRide(rider, noonMs - days * DAY_MS);
-      const awardedBadges = await findEarnedBadges(dependencies.pool, rider.id);
+      const awardedBadges = await findEarnedBadges(dependencies.pool, rider.id, rider.id);
 
       await recomputeRideBadges(dependencies.pool, rider.id);
 
-      expect(await findEarnedBadges(dependencies.pool, rider.id)).toEqual(awardedBadges);
+      expect(await findEarnedBadges(dependencies.pool, rider.id, rider.id)).toEqual(awardedBadges);
     }),
     { seed: 1, numRuns: 6 },
   );

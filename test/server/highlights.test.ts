@@ -141,3 +141,12 @@ test("a ride names the badge that it earned", async () => {
 
   expect((await getHighlights(ride)).badges).toContainEqual({ code: "longestRide", tier: "bronze" });
 });
+
+test("a hidden ride's badge does not give another rider the ride's time", async () => {
+  const owner = await createOwner();
+  await hideRide(owner, await uploadDatedRide(owner, { distanceM: 10_100 }));
+
+  const [badge] = (await sendRequest(viewer, `GET /profiles/${owner.id}/badges`)).body.items;
+
+  expect(new Date(badge.earnedAt).toLocaleTimeString("de", { timeZone: "Europe/Berlin" })).toBe("00:00:00");
+});

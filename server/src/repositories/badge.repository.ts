@@ -108,15 +108,18 @@ export function findBadges(db: Queryable, profileId: string): Promise<Badge[]> {
   );
 }
 
-/** Every earned tier, newest first. */
-export function findEarnedBadges(db: Queryable, profileId: string): Promise<EarnedBadge[]> {
+/** Every earned tier, newest first. For a hidden ride's badge, another viewer gets the day without the time. */
+export function findEarnedBadges(db: Queryable, viewerId: string, profileId: string): Promise<EarnedBadge[]> {
   return queryRows(
     db,
-    `SELECT code, tier, earned_at AS "earnedAt"
+    `SELECT code, tier, coalesce((
+       SELECT date_trunc('day', earned_at, time_zone) FROM rides JOIN cities ON cities.id = city_id
+       WHERE rides.id = ride_id AND is_hidden_from_others AND owner_id <> $2
+     ), earned_at) AS "earnedAt"
      FROM profile_badges JOIN badges ON badges.id = badge_id
      WHERE profile_id = $1
-     ORDER BY earned_at DESC, code, threshold DESC`,
-    [profileId],
+     ORDER BY "earnedAt" DESC, code, threshold DESC`,
+    [profileId, viewerId],
   );
 }
 

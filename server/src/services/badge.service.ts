@@ -55,7 +55,7 @@ export async function listProfileBadges(
   if (!(await canViewProfile(pool, viewer.id, profileId))) {
     throw new ApiError("not_found", `profile ${profileId} not found`);
   }
-  return { items: await findEarnedBadges(pool, profileId), nextCursor: null };
+  return { items: await findEarnedBadges(pool, viewer.id, profileId), nextCursor: null };
 }
 
 export function markBadgesCelebrated(

@@ -41,7 +41,7 @@ export async function getSeasonRecap({ pool }: Dependencies, viewer: Viewer): Pr
     findEntries(pool, board, { viewerId: viewer.id, after: null, limit: TOP_ENTRY_COUNT }),
     findRiderEntry(pool, board, viewer.id),
     findRiderSeasonTotals(pool, leaderboardId, viewer.id),
-    findEarnedBadges(pool, viewer.id),
+    findEarnedBadges(pool, viewer.id, viewer.id),
   ]);
   return {
     recap: {
