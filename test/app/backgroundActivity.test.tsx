@@ -1,5 +1,6 @@
 import type { Settings } from "@kickwatt/client/src/services/settings/settings";
 import { act } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { launchRideOwnerApp, RIDE_TITLE, waitForPoll } from "./support/activityFixtures";
 import { startRide } from "./support/rideControls";
 import type { TestPhone } from "./support/TestPhone";
@@ -22,6 +23,10 @@ async function runTaskWhileClosed(phone: TestPhone) {
   await backgroundTask.runTask();
   return push.store.getState().reminders.filter(({ id }) => id === "activity");
 }
+
+afterEach(() => {
+  AppState.currentState = "active";
+});
 
 test("posts one notification for the volts that arrived meanwhile", async () => {
   const { phone, ride, addVolt } = await launchWithNotifications();
@@ -64,6 +69,17 @@ test("no toast repeats a notification", async () => {
   await waitForPoll();
 
   expect(listToastMessages()).toEqual([]);
+});
+
+test("screens that mount in a background launch leave the volt to the task", async () => {
+  const { phone, addVolt } = await launchWithNotifications();
+  addVolt("mara");
+  AppState.currentState = "background";
+
+  await phone.restartApp();
+  await waitForPoll();
+
+  expect(await runTaskWhileClosed(phone)).toHaveLength(1);
 });
 
 test("posts nothing when volts are muted", async () => {

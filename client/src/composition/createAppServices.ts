@@ -26,6 +26,8 @@ export function createAppServices(device: DeviceServices): AppServices {
   // These two managers are the app's only source of "online" and "in the foreground".
   onlineManager.setEventListener((setIsOnline) => device.network.onConnectionChange(setIsOnline));
   focusManager.setEventListener((setIsFocused) => {
+    // A launch for a background task has no change event.
+    setIsFocused(AppState.currentState !== "background");
     const subscription = AppState.addEventListener("change", (state) => setIsFocused(state === "active"));
     return () => subscription.remove();
   });
