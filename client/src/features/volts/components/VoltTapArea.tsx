@@ -19,6 +19,8 @@ const BOLT_SIZE = 36;
 const BURST_DURATION_MS = 800;
 /** A single tap takes effect after this time. */
 const DOUBLE_TAP_TIMEOUT_MS = 250;
+/** In points from the first touch. The library's default is unlimited, which makes a horizontal swipe a tap. */
+const MAX_TAP_DISTANCES = { single: 12, double: 64 };
 
 /** A bolt that grows and fades inside its sparks, centred on x and y. It plays once, on mount. */
 function TapBurst({ x, y }: { x: number; y: number }) {
@@ -61,6 +63,7 @@ export function VoltTapArea({ ride, onSingleTap, children }: VoltTapAreaProps) {
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
+    .maxDistance(MAX_TAP_DISTANCES.double)
     .maxDelay(DOUBLE_TAP_TIMEOUT_MS)
     .runOnJS(true)
     .onStart(({ x, y }) => {
@@ -68,6 +71,7 @@ export function VoltTapArea({ ride, onSingleTap, children }: VoltTapAreaProps) {
       handleTap();
     });
   const singleTap = Gesture.Tap()
+    .maxDistance(MAX_TAP_DISTANCES.single)
     .runOnJS(true)
     .onStart(() => onSingleTap());
 
