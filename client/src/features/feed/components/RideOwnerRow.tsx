@@ -30,9 +30,7 @@ export function RideOwnerRow({ ride }: { ride: Ride }) {
     >
       <Avatar handle={ride.ownerHandle} />
       <View className="flex-1">
-        <AppText variant="strong" numberOfLines={1}>
-          {ride.ownerHandle}
-        </AppText>
+        <AppText variant="strong">{ride.ownerHandle}</AppText>
         <AppText variant="caption">{subtitle}</AppText>
       </View>
     </Pressable>
