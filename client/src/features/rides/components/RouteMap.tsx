@@ -12,7 +12,7 @@ import { useEndMarkers } from "../hooks/useEndMarkers";
 
 /** An interactive map can be zoomed, so it has more detail. A static one shifts the route up, clear of its legend. */
 const MODES = {
-  static: { segmentCount: 120, marginFactor: 1.45, shiftFraction: 0.03 },
+  static: { segmentCount: 120, marginFactor: 1.55, shiftFraction: 0.05 },
   interactive: { segmentCount: 800, marginFactor: 1.3, shiftFraction: 0 },
 };
 
