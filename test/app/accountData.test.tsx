@@ -163,6 +163,33 @@ describe("account deletion", () => {
     expect(screen.getByText(DELETION_QUESTION)).toBeOnTheScreen();
   });
 
+  test("treats a 401 to the request itself as a lost response", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    phone.server.overrideRoute("DELETE /account", () => createErrorResponse("unauthenticated"));
+    await requestDeletion();
+
+    await pressButton("Delete them from this phone");
+
+    await screen.findByText("The account's data was deleted from this phone.");
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
+  test("completes when another request's 401 arrives before its response", async () => {
+    const { phone, profile } = await launchRiderWithLocalData();
+    const { api } = phone.rider;
+    phone.server.overrideRoute("DELETE /account", async ({ state }) => {
+      state.accountsBySessionToken.clear();
+      await Promise.allSettled([api.sendGet(z.unknown(), "/profile")]);
+      return createResponse("", 204);
+    });
+
+    await requestDeletion();
+    await advanceTime(5000);
+
+    expect(screen.getByText(DELETED_NOTICE)).toBeOnTheScreen();
+    expect(await listStoredData(phone, profile.id)).toEqual([]);
+  });
+
   describe("with an unknown outcome", () => {
     async function launchDeletionQuestion() {
       const { phone, profile } = await launchRiderWithLocalData();

@@ -8,8 +8,11 @@ import { ResponseError, type ApiClient } from "../../api/ApiClient";
 const RECORD_KEY = "accountDeletion";
 /** The server can still be working on a request that timed out on the phone. */
 const MAX_DELETION_DURATION_MS = 5 * MINUTE_MS;
-/** A proxy answers with these when it has lost the API's own response. */
-const GATEWAY_STATUSES = [502, 504];
+/**
+ * These statuses can follow a completed deletion. A proxy answers 502 or 504 when it has lost the API's response, and
+ * the API answers 401 when the phone's HTTP stack repeats the request after a broken connection.
+ */
+const UNKNOWN_OUTCOME_STATUSES = [401, 502, 504];
 
 const recordSchema = z.object({ profileId: z.string(), requestedAtMs: z.number(), isConfirmed: z.boolean() });
 type DeletionRecord = z.infer<typeof recordSchema>;
@@ -43,7 +46,7 @@ export class AccountDeletion {
     try {
       await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: "/account" });
     } catch (error) {
-      const hasFailed = error instanceof ResponseError && !GATEWAY_STATUSES.includes(error.status);
+      const hasFailed = error instanceof ResponseError && !UNKNOWN_OUTCOME_STATUSES.includes(error.status);
       if (hasFailed) await this.writeRecord(earlierRecord);
       throw error;
     }

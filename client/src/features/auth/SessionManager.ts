@@ -125,7 +125,9 @@ export class SessionManager {
     await this.deletion.requestDeletion(rider.api, rider.profileId);
     // A start link can begin a ride while the request is in flight, and location tracking must not outlive the account.
     if (this.isRideRunning()) await this.dependencies.recorder.discardRide();
-    if (rider === this.getRider()) await this.closeSession("accountDeleted");
+    // Another request's 401 can close the session before the deletion's response arrives.
+    const isAwaitingOutcome = this.deletion.getStatus(rider.profileId) === "requested";
+    if (rider === this.getRider() || isAwaitingOutcome) await this.closeSession("accountDeleted");
   }
 
   /** Applies the rider's answer after the session ended with the reason deletionUnconfirmed. */
