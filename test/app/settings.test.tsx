@@ -204,6 +204,16 @@ describe("password", () => {
     expect(await screen.findByText("Password saved")).toBeOnTheScreen();
   });
 
+  test("says that the new password was not saved when the mail's link restarts the app", async () => {
+    const phone = await launchWithOldSession({ hasPassword: false });
+    await pressButton("Save password");
+    await screen.findByText("We sent a code to robin@example.com.");
+
+    await phone.restartApp(`/link/sign-in?token=${phone.server.state.mails[0].token}`);
+
+    expect(await screen.findByText(/your new password wasn't saved/)).toBeOnTheScreen();
+  });
+
   test("the session that the mailed code opened survives a restart", async () => {
     const phone = await launchWithOldSession({ hasPassword: false });
     await saveWithMailedCode(phone);

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import LogIn from "lucide-react-native/icons/log-in";
 import Unlink from "lucide-react-native/icons/unlink";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { hasErrorCode } from "../../../api/ApiClient";
 import { EmptyState } from "../../../components/EmptyState";
@@ -44,9 +44,16 @@ function LinkExchange({ token, requestedEmail, hadSession, onLeave }: LinkExchan
     if (isRequested) signIn();
   }, [isRequested, signIn]);
 
+  const finishExchange = useEffectEvent(() => {
+    // A link that launches the app finds no password form beneath this screen.
+    if (hadSession && !router.canGoBack()) {
+      showToast(t("link.passwordNotSaved"), { icon: Info, tone: "warning" });
+    }
+    onLeave();
+  });
   useEffect(() => {
-    if (isSuccess) onLeave();
-  }, [isSuccess, onLeave]);
+    if (isSuccess) finishExchange();
+  }, [isSuccess]);
 
   if (hasErrorCode(error, "invalid_link") || hasErrorCode(error, "validation_failed")) {
     return (
