@@ -59,6 +59,17 @@ describe("an unfinished purchase", () => {
     expect(screen.getByText("Welcome to Pro")).toBeOnTheScreen();
   });
 
+  test("is sent while the store is unavailable", async () => {
+    const phone = await launchUnsentPurchase();
+    jest.spyOn(phone.fakes.billing, "getLatestReceipt").mockReturnValue(new Promise(() => {}));
+    await advanceTime(MINUTE_MS);
+    stubEntitlementRoutes(phone.server, phone.server.state.accounts[0].profile);
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(screen.getByText("Welcome to Pro")).toBeOnTheScreen();
+  });
+
   test("can be bought again when the rider says that it was declined", async () => {
     await launchPendingPurchase();
 

@@ -7,19 +7,21 @@ import { useServices } from "../../../services/useServices";
 import { submitReceipt } from "../api/receipts";
 import { readPurchaseField, useUnfinishedPurchase } from "../api/unfinishedPurchase";
 
-async function syncReceipts(billing: Billing, rider: RiderServices): Promise<void> {
-  const receipts = new Set([
-    await readPurchaseField(rider, "unsentReceipt"),
-    await billing.getLatestReceipt(),
-  ]);
-  for (const receipt of receipts) {
-    try {
-      if (receipt !== null) await submitReceipt(rider, receipt);
-    } catch (error) {
-      // The server refuses another account's receipt after it has applied it to that account.
-      if (!isNonRetryableError(error)) throw error;
-    }
+async function syncReceipt(rider: RiderServices, receipt: string): Promise<void> {
+  try {
+    await submitReceipt(rider, receipt);
+  } catch (error) {
+    // The server refuses another account's receipt after it has applied it to that account.
+    if (!isNonRetryableError(error)) throw error;
   }
+}
+
+/** The unsent receipt goes first, so that it does not depend on the store being available. */
+async function syncReceipts(billing: Billing, rider: RiderServices): Promise<void> {
+  const unsentReceipt = await readPurchaseField(rider, "unsentReceipt");
+  if (unsentReceipt) await syncReceipt(rider, unsentReceipt);
+  const latestReceipt = await billing.getLatestReceipt();
+  if (latestReceipt && latestReceipt !== unsentReceipt) await syncReceipt(rider, latestReceipt);
 }
 
 /** Sends the unsent receipt and the store's latest one: at launch and sign-in, after a change, and until it succeeds. */
