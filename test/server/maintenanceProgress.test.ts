@@ -171,6 +171,23 @@ describe("a service entry", () => {
   });
 });
 
+test("a renamed custom item keeps its progress since a service that preceded its creation", async () => {
+  const rider = await server.createRider({ isPro: true });
+  await uploadRide(rider, { distanceKm: 4, ageDays: 10 });
+  await uploadRide(rider, { distanceKm: 1, ageDays: 2 });
+  await addEntry(rider, 5, { kind: "Latch" });
+  const { body: item } = await server.sendRequest(rider, `POST /scooters/${rider.scooterId}/maintenance`, {
+    name: "Latch",
+    intervalKm: 500,
+  });
+
+  const { body } = await server.sendRequest(rider, `PATCH /maintenance-items/${item.id}`, {
+    name: "Stem latch",
+  });
+
+  expect(body.distanceSinceDoneKm).toBe(1);
+});
+
 describe("an edited ride", () => {
   test("counts without its excluded range", async () => {
     const rider = await server.createRider();

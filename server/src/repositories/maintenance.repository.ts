@@ -15,7 +15,9 @@ const SELECT_LATEST_ENTRY = `
     AND done_at <= statement_timestamp()
   ORDER BY done_at DESC LIMIT 1`;
 
-// greatest ignores NULL, so last_service.done_at is NULL only for an item that was never done.
+/** When the row items was last done, given its latest entry. greatest ignores NULL, so NULL means never. */
+const LAST_SERVICE_TIME = "greatest(entry.done_at, CASE WHEN was_done THEN last_done_at END)";
+
 const SELECT_ITEMS = `
   SELECT items.id, items.scooter_id AS "scooterId", items.kind, items.name,
     interval_km AS "intervalKm", interval_days AS "intervalDays",
@@ -29,10 +31,9 @@ const SELECT_ITEMS = `
   JOIN profiles ON profiles.id = scooters.owner_id
   JOIN cities ON cities.id = profiles.city_id
   LEFT JOIN LATERAL (${SELECT_LATEST_ENTRY}) AS entry ON true
-  CROSS JOIN LATERAL (SELECT greatest(entry.done_at, CASE WHEN was_done THEN last_done_at END) AS done_at) AS last_service
   CROSS JOIN LATERAL (
     SELECT coalesce(sum(distance_m), 0) / 1000 AS total_km,
-      coalesce(sum(distance_m) FILTER (WHERE started_at <= last_service.done_at), 0) / 1000 AS before_km
+      coalesce(sum(distance_m) FILTER (WHERE started_at <= ${LAST_SERVICE_TIME}), 0) / 1000 AS before_km
     FROM rides WHERE rides.scooter_id = items.scooter_id AND status = 'verified'
   ) AS distance`;
 
@@ -75,7 +76,7 @@ export async function updateMaintenanceRow(
 export async function storeLastServiceTime(db: Queryable, itemId: string): Promise<void> {
   await db.query(
     `UPDATE maintenance_items AS items
-     SET was_done = true, last_done_at = greatest(last_done_at, (SELECT done_at FROM (${SELECT_LATEST_ENTRY}) AS entry))
+     SET was_done = true, last_done_at = (SELECT ${LAST_SERVICE_TIME} FROM (${SELECT_LATEST_ENTRY}) AS entry)
      WHERE id = $1 AND EXISTS (${SELECT_LATEST_ENTRY})`,
     [itemId],
   );
