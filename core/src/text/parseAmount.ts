@@ -4,7 +4,7 @@ const AMOUNT_PATTERN = /^(\p{L}+\.|[\p{L}\p{Sc}]*)([\d\s.,'’]+)([\p{L}\p{Sc}/]
 /** The dash that stands for zero cents in "25,-". */
 const ZERO_CENTS_PATTERN = /(\d)[.,][-–—]+(?!\d)/;
 
-export interface Amount {
+interface Amount {
   value: number;
   /** In lower case and without a full stop. Empty when the text has none. */
   unit: string;

@@ -46,7 +46,7 @@ RETURNS TABLE (badge_id uuid, ride_id uuid) LANGUAGE sql STABLE AS $$
   ORDER BY badges.id, started_at, running_values.id
 $$;
 
--- The ride that earned the badge. NULL for a volt badge, which is never withdrawn.
+-- The ride that earned the badge. NULL for a volt badge, and for a stored badge that the rides no longer reach.
 ALTER TABLE profile_badges ADD COLUMN ride_id uuid REFERENCES rides ON DELETE SET NULL;
 
 UPDATE profile_badges SET ride_id = reached.ride_id
