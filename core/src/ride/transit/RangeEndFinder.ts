@@ -8,6 +8,8 @@ import type { TransitLimits } from "./transitLimits";
 export const RIDING_CONFIRMATION_SECONDS = 240;
 /** Where the recording ends sooner, this much is taken for a ride. */
 const LIKELY_RIDING_SECONDS = 120;
+/** Beyond a likely ride, a stop must outlast a red light to end the range. */
+const MAX_RED_LIGHT_SECONDS = 120;
 
 /**
  * Finds one end of a transit range from the steps that lead away from an overspeed window, in either direction. The
@@ -65,7 +67,10 @@ export class RangeEndFinder {
     const stop = (this.currentStop ??= { edgeMs, seconds: 0 });
     stop.seconds += seconds;
     if (stop.seconds < MIN_STOP_SECONDS) return;
-    for (const band of this.evidence) band.firstStopMs ??= stop.edgeMs;
-    if (stop.seconds >= LONG_STOP_SECONDS) this.endMs = stop.edgeMs;
+    for (const band of this.evidence) band.addStop(stop.edgeMs);
+    const isLikelyRiding = this.evidence.some((band) => band.seconds > LIKELY_RIDING_SECONDS);
+    if (stop.seconds >= (isLikelyRiding ? MAX_RED_LIGHT_SECONDS : LONG_STOP_SECONDS)) {
+      this.endMs = stop.edgeMs;
+    }
   }
 }

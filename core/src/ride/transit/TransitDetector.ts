@@ -4,12 +4,17 @@ import { LONG_STOP_SECONDS } from "../thresholds";
 import type { RideStep, TimeRange } from "../types";
 import { findOverspeedWindow, isDescending, isOverspeedGap, type OverspeedWindow } from "./overspeed";
 import { RangeEndFinder, RIDING_CONFIRMATION_SECONDS } from "./RangeEndFinder";
-import { getTransitLimits, type TransitLimits } from "./transitLimits";
+import { getTransitLimits, LIMIT_TOLERANCE_FACTOR, type TransitLimits } from "./transitLimits";
 
+const LONG_STOP_MS = LONG_STOP_SECONDS * SECOND_MS;
 /** A range that holds only a gap is over when it is found. The rider has this long to object. */
 const GAP_NOTICE_MS = 30_000;
 /** A noisy altitude shows a descent this much later than the speed does. */
 const DESCENT_DELAY_MS = 30_000;
+/** A burst is over this soon after its first overspeed window. */
+const MAX_BURST_MS = 15_000;
+/** A vehicle exceeds the limit again within this time of a burst. */
+const TENTATIVE_TIMEOUT_MS = 240_000;
 
 export interface TransitSettings {
   /** The scooter's. Null when it is unknown, and then nothing is transit. */
@@ -25,6 +30,8 @@ export interface TransitRange extends TimeRange {
   /** The speed and the end of the fastest overspeed window. */
   topSpeedKmh: number;
   peakAtMs: number;
+  /** True while its only overspeed is one burst just above the limit, which a scooter can produce too. */
+  isTentative: boolean;
 }
 
 /**
@@ -38,6 +45,7 @@ export class TransitDetector {
   private readonly ridingConfirmedAtMs: readonly number[];
   private stepCount = 0;
   private lastMovedAtMs = -Infinity;
+  private longStopEndedAtMs = -Infinity;
   private movingSecondsSinceWindow = 0;
   /** Follows the last range for as long as another overspeed window would join it. */
   private endFinder: RangeEndFinder | null = null;
@@ -56,24 +64,25 @@ export class TransitDetector {
       const window = findOverspeedWindow(this.steps, this.stepCount, this.limits);
       if (window) this.addWindow(window);
       else if (this.continuesLastRange(step)) this.addWindow(step);
-      else if (isOverspeedGap(step, this.limits)) this.startRange(step, step.startedAtMs);
-      else this.followLastRange(step);
-      if (!isStopStep(step)) this.lastMovedAtMs = step.endedAtMs;
+      else if (isOverspeedGap(step, this.limits)) {
+        this.startRange(step, { startedAtMs: step.startedAtMs, isTentative: false });
+      } else this.followLastRange(step);
+      if (!isStopStep(step)) this.recordMovement(step);
       this.stepCount += 1;
     }
   }
 
-  /** The ranges so far, without those in which the rider confirmed riding. */
+  /** The ranges so far, without tentative ones and those in which the rider confirmed riding. */
   listRanges(): TransitRange[] {
-    return this.ranges.filter((range) => !this.isRidingConfirmed(range));
+    return this.ranges.filter((range) => this.isProposed(range));
   }
 
   /** The range of the vehicle that the rider is in at nowMs, if any. */
   findCurrentRange(nowMs: number): TransitRange | null {
     const range = this.ranges.at(-1);
-    if (!range || this.isRidingConfirmed(range)) return null;
+    if (!range || !this.isProposed(range)) return null;
     // A standing phone can deliver no steps, so a long stop is recognized by the clock.
-    const isLongStop = nowMs - this.lastMovedAtMs >= LONG_STOP_SECONDS * SECOND_MS;
+    const isLongStop = nowMs - this.lastMovedAtMs >= LONG_STOP_MS;
     return !isLongStop && nowMs < range.endedAtMs + GAP_NOTICE_MS ? range : null;
   }
 
@@ -86,6 +95,10 @@ export class TransitDetector {
     }
   }
 
+  private isProposed(range: TransitRange): boolean {
+    return !range.isTentative && !this.isRidingConfirmed(range);
+  }
+
   private isRidingConfirmed({ startedAtMs, endedAtMs }: TimeRange): boolean {
     return this.ridingConfirmedAtMs.some((timeMs) => timeMs > startedAtMs && timeMs <= endedAtMs);
   }
@@ -94,12 +107,32 @@ export class TransitDetector {
   private continuesLastRange(step: RideStep): boolean {
     if (this.endFinder) return isOverspeedGap(step, this.limits);
     if (step.topSpeedKmh <= this.limits.overspeedKmh) return false;
-    return step.startedAtMs - (this.ranges.at(-1)?.endedAtMs ?? -Infinity) < LONG_STOP_SECONDS * SECOND_MS;
+    return step.startedAtMs - (this.ranges.at(-1)?.endedAtMs ?? -Infinity) < LONG_STOP_MS;
   }
 
-  private startRange({ endedAtMs, speedKmh }: OverspeedWindow, startedAtMs: number): TransitRange {
+  private recordMovement({ startedAtMs, endedAtMs }: RideStep): void {
+    if (startedAtMs - this.lastMovedAtMs >= LONG_STOP_MS) this.longStopEndedAtMs = startedAtMs;
+    this.lastMovedAtMs = endedAtMs;
+  }
+
+  private hasLeftLastVehicle(): boolean {
+    return this.longStopEndedAtMs >= (this.ranges.at(-1)?.endedAtMs ?? -Infinity);
+  }
+
+  private isBurst(
+    { startedAtMs, endedAtMs, speedKmh }: OverspeedWindow,
+    { foundAtMs }: TransitRange,
+  ): boolean {
+    const isBrief = endedAtMs - Math.min(startedAtMs, foundAtMs) <= MAX_BURST_MS;
+    return isBrief && speedKmh <= this.limits.overspeedKmh * LIMIT_TOLERANCE_FACTOR;
+  }
+
+  private startRange(
+    { endedAtMs, speedKmh }: OverspeedWindow,
+    fields: Pick<TransitRange, "startedAtMs" | "isTentative">,
+  ): TransitRange {
     const range = {
-      startedAtMs,
+      ...fields,
       endedAtMs,
       foundAtMs: endedAtMs,
       topSpeedKmh: speedKmh,
@@ -111,8 +144,14 @@ export class TransitDetector {
 
   private addWindow(window: OverspeedWindow): void {
     const joinedRange = this.endFinder && this.ranges.at(-1);
-    const range = joinedRange ?? this.startRange(window, this.findStartMs(window));
+    const range =
+      joinedRange ??
+      this.startRange(window, {
+        startedAtMs: this.findStartMs(window),
+        isTentative: this.hasLeftLastVehicle(),
+      });
     range.endedAtMs = Infinity;
+    range.isTentative &&= this.isBurst(window, range);
     if (window.speedKmh > range.topSpeedKmh) {
       range.topSpeedKmh = window.speedKmh;
       range.peakAtMs = window.endedAtMs;
@@ -133,12 +172,17 @@ export class TransitDetector {
     return startFinder.resolveEndMs(minTimeMs);
   }
 
+  private isDisproved(range: TransitRange, step: RideStep): boolean {
+    const ageMs = step.endedAtMs - range.foundAtMs;
+    if (ageMs <= DESCENT_DELAY_MS) return isDescending(this.steps, this.stepCount, range.topSpeedKmh);
+    return range.isTentative && ageMs >= TENTATIVE_TIMEOUT_MS;
+  }
+
   private followLastRange(step: RideStep): void {
     const { endFinder } = this;
     const range = this.ranges.at(-1);
     if (!endFinder || !range) return;
-    const isNew = step.endedAtMs - range.foundAtMs <= DESCENT_DELAY_MS;
-    if (isNew && isDescending(this.steps, this.stepCount, range.topSpeedKmh)) {
+    if (this.isDisproved(range, step)) {
       this.ranges.pop();
       this.endFinder = null;
       return;

@@ -49,6 +49,27 @@ describe("overspeed", () => {
     );
   });
 
+  test.each([
+    { seconds: 12, speedKmh: 43, expectedCount: 0 },
+    { seconds: 12, speedKmh: 45, expectedCount: 1 },
+    { seconds: 30, speedKmh: 43, expectedCount: 1 },
+  ])(
+    "one burst of $seconds s at $speedKmh km/h gives $expectedCount ranges",
+    ({ expectedCount, ...burst }) => {
+      expect(proposeForLegs(RIDE_LEG, burst, RIDE_LEG)).toHaveLength(expectedCount);
+    },
+  );
+
+  test("two bursts at 43 km/h around a stop give one range", () => {
+    const burst = { seconds: 12, speedKmh: 43 };
+    const stop = [createSlowLeg(1), createStop(20), createSlowLeg(1)];
+    expect(proposeForLegs(RIDE_LEG, burst, ...stop, burst, RIDE_LEG)).toHaveLength(1);
+  });
+
+  test("a burst at 43 km/h is a range when no long stop separates it from a bus", () => {
+    expect(proposeForLegs(...BUS, RIDE_LEG, { seconds: 12, speedKmh: 43 })).toHaveLength(2);
+  });
+
   test("a position correction is none", () => {
     expect(
       proposeForPoints(displacePoints(createStraightTrack([RIDE_LEG]), (index) => (index > 100 ? 180 : 0))),
@@ -92,6 +113,39 @@ describe("the ends of a range", () => {
   test("keep the rides of a 25 km/h scooter that does 32 km/h", () => {
     const ride = [createSlowLeg(1), { seconds: 299, speedKmh: 32 }];
     expect(proposeForLegs(...ride, createStop(20), ...BUS, createStop(20), ...ride)).toEqual([[320, 380]]);
+  });
+
+  test("keep a ride that reaches 31 km/h before a short change", () => {
+    const ride = [
+      RIDE_LEG,
+      createStop(30),
+      createSlowLeg(60),
+      { seconds: 8, speedKmh: 31 },
+      createSlowLeg(60),
+    ];
+    expect(proposeForLegs(...ride, createStop(20), ...BUS)).toEqual([[478, 538]]);
+  });
+
+  test("cover a jam with 30 s at 31 km/h", () => {
+    const jam = [createSlowLeg(60), { seconds: 30, speedKmh: 31 }, createSlowLeg(60)];
+    expect(proposeForLegs(RIDE_LEG, createStop(30), ...jam, createStop(20), ...BUS)).toEqual([[330, 560]]);
+  });
+
+  test("keep 3 min of riding between a long red light and a short change", () => {
+    expect(proposeForLegs(RIDE_LEG, createStop(100), createSlowLeg(180), createStop(20), ...BUS)).toEqual([
+      [600, 660],
+    ]);
+  });
+
+  test("reach a wait of 2 min through 3 min of slow traffic", () => {
+    expect(proposeForLegs(RIDE_LEG, createStop(120), createSlowLeg(180), createStop(20), ...BUS)).toEqual([
+      [420, 680],
+    ]);
+  });
+
+  test("do not cross a wait to join a burst in the ride before", () => {
+    const ride = [RIDE_LEG, { seconds: 12, speedKmh: 43 }, createSlowLeg(108)];
+    expect(proposeForLegs(...ride, createStop(180), ...BUS)).toEqual([[600, 660]]);
   });
 
   test("do not grow to a speed spike in the ride before", () => {

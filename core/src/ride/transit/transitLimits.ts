@@ -1,6 +1,8 @@
 const OVERSPEED_FACTOR = 1.5;
 const MIN_OVERSPEED_MARGIN_KMH = 15;
 const RIDING_FACTOR = 1.2;
+/** A dip in the road or a receiver's error takes a scooter past a limit by up to this factor. */
+export const LIMIT_TOLERANCE_FACTOR = 1.1;
 
 export interface TransitLimits {
   /** A speed that is held above this is a vehicle's. */
