@@ -1,5 +1,5 @@
 import type { RidePoint } from "../schemas/ride";
-import { getReceiverSpeedKmh, hasSamePosition } from "./interval";
+import { exceedsMaxSpeed, getReceiverSpeedKmh, hasSamePosition, measureInterval } from "./interval";
 import { JumpDetector } from "./JumpDetector";
 import { MAX_CORRECTION_M, MIN_RIDING_SPEED_KMH } from "./thresholds";
 
@@ -10,6 +10,8 @@ import { MAX_CORRECTION_M, MIN_RIDING_SPEED_KMH } from "./thresholds";
 export class FrozenPositionFilter {
   private readonly jumpDetector = new JumpDetector();
   private lastEmitted: RidePoint | null = null;
+  /** Null if repetitions preceded lastEmitted. */
+  private beforeLastEmitted: RidePoint | null = null;
   private repetitions: RidePoint[] = [];
 
   constructor(private readonly onPoint: (point: RidePoint) => void) {}
@@ -21,10 +23,11 @@ export class FrozenPositionFilter {
       return;
     }
 
+    const hasRepeated = this.repetitions.length > 0;
     // A phone at rest repeats its position too, and a short jump there is only a correction.
-    const isRiding = (getReceiverSpeedKmh(point) ?? 0) >= MIN_RIDING_SPEED_KMH;
-    if (jump && (isRiding || jump.distanceM > MAX_CORRECTION_M)) this.repetitions = [];
+    if (jump && (this.isRiding(point) || jump.distanceM > MAX_CORRECTION_M)) this.repetitions = [];
     this.flushRepetitions();
+    this.beforeLastEmitted = hasRepeated ? null : this.lastEmitted;
     this.lastEmitted = point;
     this.onPoint(point);
   }
@@ -33,5 +36,14 @@ export class FrozenPositionFilter {
     if (this.repetitions.length === 0) return;
     for (const point of this.repetitions) this.onPoint(point);
     this.repetitions = [];
+  }
+
+  /** On a receiver that reports no speed, the last interval before the repetitions decides. */
+  private isRiding(point: RidePoint): boolean {
+    const receiverKmh = getReceiverSpeedKmh(point);
+    if (receiverKmh) return receiverKmh >= MIN_RIDING_SPEED_KMH;
+    if (!this.beforeLastEmitted || !this.lastEmitted || this.lastEmitted.speedMs) return false;
+    const interval = measureInterval(this.beforeLastEmitted, this.lastEmitted);
+    return interval.speedKmh >= MIN_RIDING_SPEED_KMH && !exceedsMaxSpeed(interval);
   }
 }

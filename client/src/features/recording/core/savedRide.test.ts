@@ -83,6 +83,19 @@ describe("false positions", () => {
       expectVerifiedDistance(savePoints(points), RIDE_M, 0);
     },
   );
+
+  test.each([null, 0])("R26: a freeze of 20 s is a gap on a receiver whose speed is always %s", (speedMs) => {
+    const points = createStraightTrack([{ ...RIDE_LEG, overrides: { speedMs } }]).map(
+      (point, index, track) => (index > 100 && index <= 120 ? { ...track[100], t: point.t } : point),
+    );
+    expectVerifiedDistance(savePoints(points), RIDE_M, 0);
+  });
+
+  test("a parked phone that alternates between two repeated positions adds no distance", () => {
+    const track = createStraightTrack([RIDE_LEG, createStop(200)]);
+    const points = displacePoints(track, (index) => (index > 300 && index % 60 >= 30 ? 80 : 0));
+    expectVerifiedDistance(savePoints(points), RIDE_M, 0);
+  });
 });
 
 describe("top speed", () => {
