@@ -1,7 +1,14 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { densifyPath, offsetCoordinate, type Coordinate } from "../geo/coordinates";
-import { TRACK_ORIGIN } from "../testing/syntheticTrack";
+import { verifyRide } from "../ride/verifyRide";
+import { createExcludedRange, RIDE_LEG } from "../testing/mixedTrip";
+import {
+  createRecording,
+  createStraightTrack,
+  displacePoints,
+  TRACK_ORIGIN,
+} from "../testing/syntheticTrack";
 import { listCrossedCells } from "./cells";
 import { h3 } from "./h3";
 
@@ -34,6 +41,30 @@ test("unlocks nothing between two sections", () => {
 
 test("a section under 20 m unlocks no cell", () => {
   expect(listCrossedCells([createPathInCell(TRACK_ORIGIN, 19)])).toEqual([]);
+});
+
+describe.each([190, 10_000])("a jump of %i m in every 10 s unlocks no cell", (jumpM) => {
+  const points = displacePoints(createStraightTrack([RIDE_LEG]), (index) => Math.floor(index / 10) * jumpM);
+  const jumpRanges = Array.from({ length: 30 }, (_, index) =>
+    createExcludedRange(index * 10 + 9.25, index * 10 + 9.75),
+  );
+  const expectedCellIds = listCrossedCells([points.slice(0, 10)]);
+
+  test("inside excluded ranges", () => {
+    const { sections } = verifyRide({ ...createRecording(points), excludedRanges: jumpRanges });
+    expect(listCrossedCells(sections)).toEqual(expectedCellIds);
+  });
+
+  test("inside manual pauses", () => {
+    const { sections } = verifyRide(createRecording(points, jumpRanges));
+    expect(listCrossedCells(sections)).toEqual(expectedCellIds);
+  });
+});
+
+test("a ride of over 500 m after a jump unlocks all of its cells", () => {
+  const points = displacePoints(createStraightTrack([RIDE_LEG]), (index) => (index < 200 ? 0 : 10_000));
+  const paths = [points.slice(0, 200), points.slice(200)];
+  expect(listCrossedCells(paths)).toEqual(paths.flatMap((path) => listCrossedCells([path])));
 });
 
 test("finds the cells that H3 gives for every 10 m, anywhere on Earth", () => {

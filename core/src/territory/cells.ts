@@ -1,4 +1,5 @@
 import { densifyPath, hasMinLength, type Coordinate } from "../geo/coordinates";
+import { exceedsMaxSpeed, measureInterval } from "../ride/interval";
 import { MIN_SECTION_LENGTH_M } from "../ride/thresholds";
 import { CellLocator } from "./CellLocator";
 
@@ -6,7 +7,11 @@ export const CELL_RESOLUTION = 9;
 /** A resolution 9 cell has edges of about 200 m. */
 const SAMPLE_STEP_M = 10;
 
-type Path = readonly Coordinate[];
+/** Longer than a cell is wide, so that a series of jumps does not unlock a cell for every few metres. */
+const MIN_LENGTH_AFTER_JUMP_M = 500;
+
+/** A path without timestamps is never taken to follow a jump. */
+type Path = readonly (Coordinate & { t?: number })[];
 
 interface RouteIndex {
   pathIndex: number;
@@ -17,13 +22,23 @@ function isBefore(first: RouteIndex, second: RouteIndex): boolean {
   return (first.pathIndex - second.pathIndex || first.coordinateIndex - second.coordinateIndex) < 0;
 }
 
+function isJump(from?: Path[number], to?: Path[number]): boolean {
+  if (from?.t === undefined || to?.t === undefined) return false;
+  return exceedsMaxSpeed(measureInterval({ ...from, t: from.t }, { ...to, t: to.t }));
+}
+
+/** A manual pause, a gap or an excluded range between two paths can hide a jump from verification. */
+function canUnlockCells(paths: readonly Path[], pathIndex: number): boolean {
+  const path = paths[pathIndex] ?? [];
+  const isAfterJump = isJump(paths[pathIndex - 1]?.at(-1), path[0]);
+  return hasMinLength(path, isAfterJump ? MIN_LENGTH_AFTER_JUMP_M : MIN_SECTION_LENGTH_M);
+}
+
 /** The index after the last coordinate that unlocks a cell. A last path that is still too short is read again. */
 function getEndIndex(paths: readonly Path[]): RouteIndex {
   const lastPath = paths.at(-1) ?? [];
-  return {
-    pathIndex: Math.max(0, paths.length - 1),
-    coordinateIndex: hasMinLength(lastPath, MIN_SECTION_LENGTH_M) ? lastPath.length : 0,
-  };
+  const pathIndex = Math.max(0, paths.length - 1);
+  return { pathIndex, coordinateIndex: canUnlockCells(paths, pathIndex) ? lastPath.length : 0 };
 }
 
 /** The cells of a route that changes at its end. An update reads only the coordinates appended since the last one. */
@@ -36,9 +51,9 @@ export class CellTracker {
 
   updateCells(paths: readonly Path[]): void {
     const { pathIndex, coordinateIndex } = this.nextIndex;
-    paths
-      .slice(pathIndex)
-      .forEach((path, offset) => this.readPath(path, pathIndex + offset, offset === 0 ? coordinateIndex : 0));
+    for (let index = pathIndex; index < paths.length; index++) {
+      this.readPath(paths, index, index === pathIndex ? coordinateIndex : 0);
+    }
     this.nextIndex = getEndIndex(paths);
     this.publishCellIds();
   }
@@ -52,8 +67,9 @@ export class CellTracker {
     this.publishCellIds();
   }
 
-  private readPath(path: Path, pathIndex: number, startIndex: number): void {
-    if (!hasMinLength(path, MIN_SECTION_LENGTH_M)) return;
+  private readPath(paths: readonly Path[], pathIndex: number, startIndex: number): void {
+    const path = paths[pathIndex];
+    if (!path || !canUnlockCells(paths, pathIndex)) return;
     for (let coordinateIndex = Math.max(1, startIndex); coordinateIndex < path.length; coordinateIndex++) {
       const segment = densifyPath(path.slice(coordinateIndex - 1, coordinateIndex + 1), SAMPLE_STEP_M);
       for (const coordinate of coordinateIndex === 1 ? segment : segment.slice(1)) {
@@ -68,7 +84,7 @@ export class CellTracker {
   }
 }
 
-/** Returns each cell along paths once, in the order of the first crossing. A path under MIN_SECTION_LENGTH_M has none. */
+/** Returns each cell along paths once, in the order of the first crossing. A path that is too short has none. */
 export function listCrossedCells(paths: readonly Path[]): string[] {
   const tracker = new CellTracker();
   tracker.updateCells(paths);
