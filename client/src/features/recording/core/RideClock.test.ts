@@ -131,6 +131,16 @@ describe("late fixes", () => {
     expect(ride.storedPoints).toEqual(fixes);
   });
 
+  test("deliveries that are 30 s late before a tunnel and punctual after it shift no fix", () => {
+    const ride = new TestRide();
+    const fixes = ride.createFixes(MINUTE, MINUTE, { ...MINUTE, isGap: true }, MINUTE);
+    for (const [index, fix] of fixes.entries()) {
+      ride.timeMs = fix.t + (index >= 30 && index < 120 ? 30_000 : 0);
+      ride.deliverFixes([fix]);
+    }
+    expect(ride.storedPoints).toEqual(fixes);
+  });
+
   test("a cached fix from before Start is not stored", () => {
     const ride = new TestRide();
     ride.deliverFixes(ride.createFixes(SECOND).map((fix) => ({ ...fix, t: fix.t - 5 * MINUTE_MS })));

@@ -1,14 +1,14 @@
 import { computeDistanceM } from "@kickwatt/core/geo/coordinates";
 import { hasUsableAccuracy } from "@kickwatt/core/ride/pointFilter";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
-import { SECOND_MS } from "@kickwatt/core/units/conversions";
+import { MINUTE_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { ClockOffsets } from "../../../services/localRides/localRide";
 import { ConstantLagDetector, MAX_LATENCY_MS } from "./ConstantLagDetector";
 
 /** A larger step of the timestamps can be a change of the phone's clock. */
 const CLOCK_CHANGE_MS = 10_000;
-/** How long a lag must stay constant to be skew. Android's background jobs can be some seconds late for a while. */
-const SKEW_CONFIRMATION_MS = { possibleLateDelivery: 60_000, other: 2000 };
+/** After ride time has followed late deliveries, punctual fixes lead it by up to this much. */
+const MAX_DELIVERY_DELAY_MS = 5 * MINUTE_MS;
 /** Above this speed, two fixes that are one interval's travel apart cannot have a stop between them. */
 const MIN_CONTINUOUS_SPEED_MPS = 3;
 /** The lower bound excludes a receiver that repeats its last position in a tunnel. */
@@ -109,7 +109,7 @@ export class RideClock {
     if (lastFix && isForwardClockChange(lastFix, this.shiftFix(oldest))) {
       this.fixOffsetMs = Math.max(lastFix.t, this.storedTimeMs) + SECOND_MS - oldest.t;
       this.setNowMs(newest.t + this.fixOffsetMs, deviceNowMs);
-    } else if (leadMs > (lastFix ? CLOCK_CHANGE_MS : MAX_LATENCY_MS)) {
+    } else if (leadMs > (lastFix ? MAX_DELIVERY_DELAY_MS : MAX_LATENCY_MS)) {
       this.fixOffsetMs -= leadMs;
     } else {
       this.correctLag(newest.t + this.fixOffsetMs, deviceNowMs);
@@ -121,8 +121,7 @@ export class RideClock {
   private correctLag(fixTimeMs: number, deviceNowMs: number): void {
     const lagMs = this.lastNowMs - fixTimeMs;
     const canBeLate = lagMs <= CLOCK_CHANGE_MS && fixTimeMs > (this.lastFix?.t ?? this.storedTimeMs);
-    const confirmationMs = canBeLate ? SKEW_CONFIRMATION_MS.possibleLateDelivery : SKEW_CONFIRMATION_MS.other;
-    if (!this.lagDetector.detectSkew(fixTimeMs, lagMs, confirmationMs)) return;
+    if (!this.lagDetector.detectSkew(fixTimeMs, lagMs, canBeLate)) return;
     if (fixTimeMs > this.storedTimeMs) this.setNowMs(fixTimeMs, deviceNowMs);
     else this.fixOffsetMs += lagMs;
   }
