@@ -1,4 +1,5 @@
 import { SECOND_MS } from "../units/conversions";
+import { SlidingMedian } from "./SlidingMedian";
 import { MAX_SHORT_GAP_SECONDS } from "./thresholds";
 
 const BUCKET_MS = 10_000;
@@ -32,7 +33,7 @@ function computeSecondDifferenceM(first: Reading, middle: Reading, last: Reading
  */
 export class AltitudeNoiseEstimator {
   noiseM = INITIAL_NOISE_M;
-  private readonly differencesM: number[] = [];
+  private readonly differencesM = new SlidingMedian(MAX_DIFFERENCE_COUNT);
   private bucket: Reading[] = [];
   private means: Reading[] = [];
 
@@ -50,12 +51,10 @@ export class AltitudeNoiseEstimator {
     const [first, middle, last] = this.means;
     if (!first || !middle || !last) return;
 
-    this.differencesM.push(Math.abs(computeSecondDifferenceM(first, middle, last)));
-    if (this.differencesM.length > MAX_DIFFERENCE_COUNT) this.differencesM.shift();
-    if (this.differencesM.length < MIN_DIFFERENCE_COUNT) return;
-    const sortedDifferencesM = Float64Array.from(this.differencesM).sort();
-    const medianM = sortedDifferencesM[Math.floor(sortedDifferencesM.length / 2)] ?? this.noiseM;
+    const medianM = this.differencesM.addValue(Math.abs(computeSecondDifferenceM(first, middle, last)));
+    const differenceCount = this.differencesM.getCount();
+    if (differenceCount < MIN_DIFFERENCE_COUNT) return;
     // A counted climb stays counted, so the estimate errs upwards by about the median's standard error.
-    this.noiseM = medianM * (1 + 1 / Math.sqrt(sortedDifferencesM.length));
+    this.noiseM = medianM * (1 + 1 / Math.sqrt(differenceCount));
   }
 }
