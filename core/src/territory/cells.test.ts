@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { densifyPath, offsetCoordinate, type Coordinate } from "../geo/coordinates";
 import { verifyRide } from "../ride/verifyRide";
-import { createExcludedRange, RIDE_LEG } from "../testing/mixedTrip";
+import { createExcludedRange, createStop, RIDE_LEG } from "../testing/mixedTrip";
 import {
   createRecording,
   createStraightTrack,
@@ -59,6 +59,22 @@ describe.each([190, 10_000])("a jump of %i m in every 10 s unlocks no cell", (ju
     const { sections } = verifyRide(createRecording(points, jumpRanges));
     expect(listCrossedCells(sections)).toEqual(expectedCellIds);
   });
+});
+
+test("jumps of 190 m in every 10 s unlock no cell from the second one on", () => {
+  const points = displacePoints(createStraightTrack([RIDE_LEG]), (index) => Math.floor(index / 10) * 190);
+  const { sections } = verifyRide(createRecording(points));
+  expect(listCrossedCells(sections)).toEqual(listCrossedCells([points.slice(0, 20)]));
+});
+
+test("jumps of 190 m during a stop unlock no cell", () => {
+  const track = createStraightTrack([RIDE_LEG, createStop(200), { ...RIDE_LEG, seconds: 30 }]);
+  const points = displacePoints(
+    track,
+    (index) => Math.floor(Math.min(150, Math.max(0, index - 310)) / 10) * 190,
+  );
+  const { sections } = verifyRide(createRecording(points));
+  expect(listCrossedCells(sections)).toEqual(listCrossedCells([points.slice(0, 301)]));
 });
 
 test("a ride of over 500 m after a jump unlocks all of its cells", () => {

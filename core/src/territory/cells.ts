@@ -1,6 +1,7 @@
-import { densifyPath, hasMinLength, type Coordinate } from "../geo/coordinates";
+import { densifyPath, hasMinLength, isWithinRadius, type Coordinate } from "../geo/coordinates";
 import { exceedsMaxSpeed, measureInterval } from "../ride/interval";
-import { MIN_SECTION_LENGTH_M } from "../ride/thresholds";
+import { MAX_CORRECTION_M, MIN_SECTION_LENGTH_M } from "../ride/thresholds";
+import type { TrackPoint } from "../ride/types";
 import { CellLocator } from "./CellLocator";
 
 export const CELL_RESOLUTION = 9;
@@ -9,9 +10,11 @@ const SAMPLE_STEP_M = 10;
 
 /** Longer than a cell is wide, so that a series of jumps does not unlock a cell for every few metres. */
 const MIN_LENGTH_AFTER_JUMP_M = 500;
+/** About a minute of riding, in which a receiver corrects its position by at most MAX_CORRECTION_M. */
+const CORRECTION_WINDOW_SIZE = 60;
 
-/** A path without timestamps is never taken to follow a jump. */
-type Path = readonly (Coordinate & { t?: number })[];
+/** Jumps are recognized only in paths of track points. */
+type Path = readonly (Coordinate & Partial<TrackPoint>)[];
 
 interface RouteIndex {
   pathIndex: number;
@@ -32,6 +35,14 @@ function canUnlockCells(paths: readonly Path[], pathIndex: number): boolean {
   const path = paths[pathIndex] ?? [];
   const isAfterJump = isJump(paths[pathIndex - 1]?.at(-1), path[0]);
   return hasMinLength(path, isAfterJump ? MIN_LENGTH_AFTER_JUMP_M : MIN_SECTION_LENGTH_M);
+}
+
+/** True where a series of short jumps has carried the position farther than the counted distance explains. */
+function exceedsCountedDistance(path: Path, index: number): boolean {
+  const from = path[Math.max(0, index - CORRECTION_WINDOW_SIZE)];
+  const to = path[index];
+  if (from?.distanceM === undefined || to?.distanceM === undefined) return false;
+  return !isWithinRadius(from, to, to.distanceM - from.distanceM + MAX_CORRECTION_M);
 }
 
 /** The index after the last coordinate that unlocks a cell. A last path that is still too short is read again. */
@@ -71,6 +82,7 @@ export class CellTracker {
     const path = paths[pathIndex];
     if (!path || !canUnlockCells(paths, pathIndex)) return;
     for (let coordinateIndex = Math.max(1, startIndex); coordinateIndex < path.length; coordinateIndex++) {
+      if (exceedsCountedDistance(path, coordinateIndex)) continue;
       const segment = densifyPath(path.slice(coordinateIndex - 1, coordinateIndex + 1), SAMPLE_STEP_M);
       for (const coordinate of coordinateIndex === 1 ? segment : segment.slice(1)) {
         const cellId = this.locator.findCellId(coordinate);
