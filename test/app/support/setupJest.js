@@ -18,6 +18,9 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => false,
 }));
 
+// An iOS modal mounts LogBox, whose mount timer can update its state outside act.
+jest.mock("react-native/Libraries/LogBox/LogBoxNotificationContainer", () => () => null);
+
 // FlashList renders no rows until it has measured itself.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
