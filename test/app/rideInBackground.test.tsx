@@ -161,6 +161,39 @@ describe("the 'Recording stopped' notification", () => {
     expect(dismissSpy).toHaveBeenCalledWith(findReminder(phone)?.id);
   });
 
+  test("is due 3 minutes after location is switched on again", async () => {
+    const phone = await startHeadlessRide();
+    await phone.rideLegs(RIDING);
+    await switchLocationOff(phone);
+    jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+    phone.fakes.location.store.setState({ access: "granted" });
+    await phone.services.recorder.refreshTracking();
+    expect(findReminder(phone)?.fireAtMs).toBe(Date.now() + 3 * MINUTE_MS);
+  });
+
+  test("stays displayed through a background launch that receives no fix", async () => {
+    const phone = await startHeadlessRide();
+    await phone.rideLegs(RIDING);
+    await restartServices(phone, 5 * MINUTE_MS);
+    expect(findReminder(phone)?.fireAtMs).toBeLessThan(Date.now());
+  });
+
+  test("is postponed by the first fix of a background launch", async () => {
+    const phone = await startHeadlessRide();
+    await restartServices(phone, MINUTE_MS);
+    await phone.rideLegs({ ...RIDING, seconds: 1 });
+    expect(findReminder(phone)?.fireAtMs).toBe(Date.now() + 3 * MINUTE_MS);
+  });
+
+  test("is replaced by the location fault that a background launch finds", async () => {
+    const phone = await startHeadlessRide();
+    phone.fakes.location.store.setState({ access: "servicesOff" });
+    await restartServices(phone, MINUTE_MS / 2);
+    expect(phone.fakes.push.store.getState().reminders).toMatchObject([
+      { title: "Location is switched off" },
+    ]);
+  });
+
   test.each([
     { cause: "Finish", changeRide: (phone: TestPhone) => phone.services.recorder.finishRide() },
     { cause: "Discard", changeRide: (phone: TestPhone) => phone.services.recorder.discardRide() },

@@ -18,7 +18,7 @@ export interface SessionDependencies extends Pick<DeviceServices, "getNowMs" | "
 export class RecordingSession {
   ride: ActiveRide;
   isStorageFailing = false;
-  lastDeliveryAtMs: number;
+  lastDeliveryAtMs: number | null = null;
   readonly motionSampler = new MotionSampler();
   private unsavedPoints: RidePoint[] = [];
   private savedRowJson: string;
@@ -30,7 +30,6 @@ export class RecordingSession {
   ) {
     this.ride = new ActiveRide(row, storedPoints);
     this.savedRowJson = JSON.stringify(row);
-    this.lastDeliveryAtMs = dependencies.getNowMs();
   }
 
   /** Returns the reason if the fixes show that the ride is over. */
@@ -50,9 +49,7 @@ export class RecordingSession {
   }
 
   setManuallyPaused(isPaused: boolean): Promise<void> {
-    const nowMs = this.dependencies.getNowMs();
-    this.lastDeliveryAtMs = nowMs;
-    this.ride.setManuallyPaused(isPaused, nowMs);
+    this.ride.setManuallyPaused(isPaused, this.dependencies.getNowMs());
     return this.saveProgress();
   }
 

@@ -11,6 +11,7 @@ import type { LiveRide, RideState } from "../core/liveRide";
 import type { RecorderState, RecordingFault } from "../core/recorderState";
 import { isSpeedAlertActive, SpeedAlertTrigger } from "../core/speedAlert";
 import { getRiderLanguage, type AlertDependencies } from "./alertDependencies";
+import { removeReminder } from "./removeReminder";
 
 const REMINDER_DELAY_MS = 10 * MINUTE_MS;
 /** A phone that is carried indoors loses its fixes without pausing. */
@@ -42,8 +43,10 @@ export class RideAlerts {
       recorder.store.subscribe((state, previous) => this.reportChanges(state, previous)),
       settingsStore.subscribe(() => this.updateReminder()),
     ];
+    const { fault, autoFinishNotice } = recorder.store.getState();
     this.updateReminder();
-    this.reportAutoFinish(recorder.store.getState().autoFinishNotice);
+    this.reportFault(fault);
+    this.reportAutoFinish(autoFinishNotice);
   }
 
   stopAlerts(): void {
@@ -103,14 +106,14 @@ export class RideAlerts {
     const id = REMINDER_IDS.resumeSuggestion;
     if (isSuggested) {
       this.raiseAlert({ id, title: this.t("resumePrompt.title"), body: this.t("resumePrompt.message") });
-    } else this.cancelNotification(id);
+    } else removeReminder(this.dependencies, id);
   }
 
   private reportFault(fault: RecordingFault | null): void {
     const id = REMINDER_IDS.fault;
     if (fault) {
       this.raiseAlert({ id, title: this.t(`fault.${fault}.title`), body: this.t(`fault.${fault}.message`) });
-    } else this.cancelNotification(id);
+    } else removeReminder(this.dependencies, id);
   }
 
   private reportAutoFinish(notice: RecorderState["autoFinishNotice"]): void {
@@ -136,7 +139,7 @@ export class RideAlerts {
     this.isReminderScheduled = isNeeded;
 
     const id = REMINDER_IDS.forgottenRide;
-    if (!ride || !isNeeded) return this.cancelNotification(id);
+    if (!ride || !isNeeded) return removeReminder(this.dependencies, id);
     const delayMs = REMINDER_DELAY_MS - ride.idleSeconds * SECOND_MS;
     const hasFiredBeforeLaunch = wasScheduled === null && delayMs <= 0;
     if (hasFiredBeforeLaunch) return;
@@ -172,10 +175,5 @@ export class RideAlerts {
   private scheduleNotification(reminder: Omit<LocalReminder, "fireAtMs">, delayMs = 0): void {
     const { push, getNowMs, crashReporter } = this.dependencies;
     push.schedule({ ...reminder, fireAtMs: getNowMs() + delayMs }).catch(crashReporter.reportError);
-  }
-
-  private cancelNotification(id: string): void {
-    const { push, crashReporter } = this.dependencies;
-    Promise.all([push.cancelReminder(id), push.dismissReminder(id)]).catch(crashReporter.reportError);
   }
 }

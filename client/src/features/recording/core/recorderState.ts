@@ -9,7 +9,7 @@ export type RecordingFault = LocationFault | "storage";
 export interface RecorderState {
   ride: LiveRide | null;
   fault: RecordingFault | null;
-  /** When fixes last arrived, or the ride was started, restored or resumed. Null when no ride runs. */
+  /** When this process last received fixes for the running ride. Null before the first. */
   lastDeliveryAtMs: number | null;
   /** Stays until the rider dismisses it or starts another ride. isRestored is true when an earlier process created it. */
   autoFinishNotice: (AutoFinishNotice & { isRestored: boolean }) | null;
