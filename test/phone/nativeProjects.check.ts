@@ -108,6 +108,10 @@ describe("a build without keys", () => {
     );
   });
 
+  test("links @expo/ui on Android, because importing the iOS layouts requires its native module", () => {
+    expect(runAutolinking(CLIENT_DIRECTORY, "resolve", "android")).toContain('"packageName":"@expo/ui"');
+  });
+
   test("does not link expo-widgets on Android", () => {
     expect(runAutolinking(CLIENT_DIRECTORY, "resolve", "android")).not.toContain(
       '"packageName":"expo-widgets"',

@@ -28,7 +28,7 @@ export const GooglePolyline = memo(function GooglePolyline({
   );
 });
 
-/** Google Maps takes a dash pattern in pixels on Android, and in metres on iOS. */
+/** Google Maps takes a dash pattern in pixels on Android, and in metres on iOS. With round caps, Android draws dots. */
 export const GoogleDashedLine = memo(function GoogleDashedLine({
   coordinates,
   color,
@@ -44,6 +44,7 @@ export const GoogleDashedLine = memo(function GoogleDashedLine({
       coordinates={coordinates.map(convertCoordinate)}
       strokeColor={color}
       strokeWidth={strokeWidth}
+      lineCap="butt"
       lineDashPattern={[dashLength, dashLength]}
     />
   );

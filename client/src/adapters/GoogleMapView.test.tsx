@@ -64,6 +64,29 @@ test("passes a polygon with its holes and style", () => {
   });
 });
 
+test("mounts polygons in the order of their ids", () => {
+  const polygon = { coordinates: PATH, strokeColor: "black", strokeWidth: 1 };
+
+  renderMap({ polygons: ["red", "blue"].map((color) => ({ ...polygon, id: color, fillColor: color })) });
+
+  expect(screen.getAllByTestId("polygon").map(({ props }) => props.fillColor)).toEqual(["blue", "red"]);
+});
+
+test.each([
+  { readyEventCount: 1, isRemounted: false },
+  { readyEventCount: 2, isRemounted: true },
+])(
+  "remounts its shapes after $readyEventCount ready events: $isRemounted",
+  ({ readyEventCount, isRemounted }) => {
+    renderMap({ polylines: [{ id: "route", coordinates: PATH, colors: ["red", "red"], strokeWidth: 5 }] });
+    const polyline = screen.getByTestId("polyline");
+
+    for (let index = 0; index < readyEventCount; index++) fireEvent(screen.getByTestId("map"), "mapReady");
+
+    expect(screen.getByTestId("polyline") !== polyline).toBe(isRemounted);
+  },
+);
+
 test("passes a polyline with one colour for each coordinate", () => {
   const colors = ["#38bdf8", "#fb923c"];
 
@@ -84,6 +107,7 @@ test("passes a dashed line with a pattern in metres on iOS and in pixels on Andr
   const expectedLength = expect.closeTo(Platform.OS === "ios" ? 91.3 : 10, 1);
   expect(screen.getByTestId("polyline").props).toMatchObject({
     strokeColor: "#94a3b8",
+    lineCap: "butt",
     lineDashPattern: [expectedLength, expectedLength],
   });
 });

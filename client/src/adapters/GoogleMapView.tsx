@@ -1,4 +1,5 @@
 import { computeDistanceM } from "@kickwatt/core/geo/coordinates";
+import { sort } from "d3-array";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import MapView, {
@@ -37,6 +38,29 @@ const GooglePolygon = memo(function GooglePolygon({
   );
 });
 
+function GoogleShapes({
+  polygons = [],
+  dashedLines = [],
+  polylines = [],
+  metresPerPoint,
+}: Pick<MapViewProps, "polygons" | "dashedLines" | "polylines"> & { metresPerPoint: number }) {
+  // iOS discards the native shape of a polygon that React moves among its siblings.
+  const sortedPolygons = sort(polygons, ({ id }) => id);
+  return (
+    <>
+      {sortedPolygons.map(({ id, ...polygon }) => (
+        <GooglePolygon key={id} {...polygon} />
+      ))}
+      {dashedLines.map(({ id, ...line }) => (
+        <GoogleDashedLine key={id} {...line} metresPerPoint={metresPerPoint} />
+      ))}
+      {polylines.map(({ id, ...polyline }) => (
+        <GooglePolyline key={id} {...polyline} />
+      ))}
+    </>
+  );
+}
+
 function createMapStyle(colors: Palette): MapStyleElement[] {
   return [
     { elementType: "geometry", stylers: [{ color: mixColors(colors.background, colors.track, 0.25) }] },
@@ -58,9 +82,9 @@ export function GoogleMapView({
   initialRegion,
   targetRegion,
   bottomInset = 0,
-  polylines = [],
-  dashedLines = [],
-  polygons = [],
+  polylines,
+  dashedLines,
+  polygons,
   markers = [],
   isInteractive = false,
   onRegionChange,
@@ -68,8 +92,11 @@ export function GoogleMapView({
   const { colors } = useTheme();
   const mapStyle = useMemo(() => createMapStyle(colors), [colors]);
   const mapRef = useRef<MapView>(null);
+  const [readyEventCount, setReadyEventCount] = useState(0);
   // Android has no native map to pad or move until onMapReady.
-  const [isReady, setIsReady] = useState(false);
+  const isReady = readyEventCount > 0;
+  // On a return to the screen, Android repeats onMapReady and redraws each shape with the props of its mount.
+  const reattachmentCount = Math.max(0, readyEventCount - 1);
   const [visibleRegion, setVisibleRegion] = useState(initialRegion);
   // Every map is about as wide as the window.
   const metresPerPoint = computeRegionWidthM(visibleRegion) / useWindowDimensions().width;
@@ -97,7 +124,7 @@ export function GoogleMapView({
       customMapStyle={mapStyle}
       initialRegion={convertRegion(initialRegion)}
       mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyEventCount((count) => count + 1)}
       onRegionChangeComplete={reportRegion}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -105,15 +132,13 @@ export function GoogleMapView({
       pitchEnabled={false}
       toolbarEnabled={false}
     >
-      {polygons.map(({ id, ...polygon }) => (
-        <GooglePolygon key={id} {...polygon} />
-      ))}
-      {dashedLines.map(({ id, ...line }) => (
-        <GoogleDashedLine key={id} {...line} metresPerPoint={metresPerPoint} />
-      ))}
-      {polylines.map(({ id, ...polyline }) => (
-        <GooglePolyline key={id} {...polyline} />
-      ))}
+      <GoogleShapes
+        key={reattachmentCount}
+        polygons={polygons}
+        dashedLines={dashedLines}
+        polylines={polylines}
+        metresPerPoint={metresPerPoint}
+      />
       {markers.map(({ id, coordinate, title, fillColor, strokeColor }) => (
         <Marker key={id} coordinate={convertCoordinate(coordinate)} title={title} anchor={{ x: 0.5, y: 0.5 }}>
           <View

@@ -20,7 +20,7 @@ export interface MapDashedLine {
 }
 
 export interface MapPolygon {
-  /** Must change with the geometry: on iOS, Google Maps redraws a polygon only when its vertex count changes. */
+  /** Must change with the geometry: on iOS, Google Maps redraws a hole only when its vertex count changes. */
   id: string;
   coordinates: Coordinate[];
   holes?: Coordinate[][];
