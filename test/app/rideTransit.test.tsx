@@ -30,6 +30,11 @@ describe("on a bus", () => {
     expect(screen.getByLabelText("Top speed: 18.0 km/h")).toBeOnTheScreen();
   });
 
+  test("'I'm riding' is a 64 pt target", async () => {
+    await boardBus();
+    expect(screen.getByRole("button", { name: "I'm riding" })).toHaveStyle({ minHeight: 64, minWidth: 64 });
+  });
+
   test("'I'm riding' counts the part, also after a restart", async () => {
     const phone = await boardBus();
     await pressButton("I'm riding");

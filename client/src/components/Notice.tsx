@@ -4,6 +4,7 @@ import { getTintedColors } from "../theme/colors";
 import type { ColorToken } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 import { AppText } from "./AppText";
+import type { ButtonProps } from "./Button";
 import { TouchTarget } from "./TouchTarget";
 
 interface NoticeProps {
@@ -11,7 +12,7 @@ interface NoticeProps {
   tone: ColorToken;
   message: string;
   title?: string;
-  action?: { label: string; onPress: () => void };
+  action?: Pick<ButtonProps, "label" | "onPress" | "size">;
   className?: string;
 }
 
@@ -32,8 +33,8 @@ export function Notice({ icon: Icon, tone, message, title, action, className = "
         </AppText>
       </View>
       {action && (
-        <TouchTarget accessibilityLabel={action.label} onPress={action.onPress}>
-          <View className="rounded-full border border-outline bg-background px-3 py-1">
+        <TouchTarget accessibilityLabel={action.label} onPress={action.onPress} size={action.size}>
+          <View className="items-center rounded-full border border-outline bg-background px-3 py-1">
             <AppText variant="label" color="onSurface">
               {action.label}
             </AppText>

@@ -37,7 +37,7 @@ export function ExcludedPartsNotice({ preview, result, onReview }: ExcludedParts
       tone="info"
       title={t(`${textKey}.title`, { distance })}
       message={t(`${textKey}.message`)}
-      action={{ label: t("review.open"), onPress: onReview }}
+      action={{ label: t("review.open"), onPress: onReview, size: "large" }}
     />
   );
 }
@@ -58,7 +58,7 @@ export function WalkNotice({ walk, isTrimmed, onChange }: WalkNoticeProps) {
       tone="info"
       title={t(`${textKey}.title`, { distance: formatShortDistanceLabel(walk.distanceM) })}
       message={t(`${textKey}.message`)}
-      action={{ label: t(`${textKey}.action`), onPress: () => onChange(!isTrimmed) }}
+      action={{ label: t(`${textKey}.action`), onPress: () => onChange(!isTrimmed), size: "large" }}
     />
   );
 }

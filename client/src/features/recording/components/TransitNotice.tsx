@@ -33,7 +33,7 @@ export function TransitNotice() {
       tone="info"
       title={t("title")}
       message={t("message")}
-      action={isLocked ? undefined : { label: t("confirmRiding"), onPress: confirmRiding }}
+      action={isLocked ? undefined : { label: t("confirmRiding"), onPress: confirmRiding, size: "large" }}
     />
   );
 }
