@@ -5,7 +5,7 @@ import { writeStoredSession } from "@kickwatt/client/src/features/auth/storedSes
 import type { Profile } from "@kickwatt/core/schemas/profile";
 import { createStraightTrack, TRACK_ORIGIN, type TrackLeg } from "@kickwatt/core/testing/syntheticTrack";
 import { createFakes } from "@kickwatt/dev/fakes/createFakes";
-import { act, cleanup } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { InMemoryServer } from "../../inMemoryServer/InMemoryServer";
 import { advanceTime } from "./interactions";
@@ -29,6 +29,7 @@ export class TestPhone {
   readonly fakes = createFakes();
   readonly database = openSqlJsDatabase();
   private runningServices: AppServices | null = null;
+  private renderedApp: { unmount: () => void } | null = null;
   private position = TRACK_ORIGIN;
 
   get services() {
@@ -67,7 +68,7 @@ export class TestPhone {
   async launchApp(initialUrl = "/") {
     await this.startServices();
     const { services } = this;
-    renderRouter(ROUTE_DIRECTORY, {
+    this.renderedApp = renderRouter(ROUTE_DIRECTORY, {
       initialUrl,
       wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
     });
@@ -77,7 +78,8 @@ export class TestPhone {
   /** Process death: timers and subscriptions end, and nothing more is written. */
   killApp() {
     if (this.services.session.store.getState().status === "signedIn") this.rider.stopServices();
-    cleanup();
+    // cleanup() would leave an asynchronous act() scope open, which overlaps that of the next launch.
+    this.renderedApp?.unmount();
     // Clearing the timers also resets the fake clock.
     const nowMs = Date.now();
     jest.clearAllTimers();
