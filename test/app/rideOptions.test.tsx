@@ -60,10 +60,13 @@ test("the speed alert says that it is silent without haptics and tones", async (
   expect(screen.getByText("Only shows on the screen, because Haptics and Tones are off")).toBeOnTheScreen();
 });
 
-test("says that a stopped recording cannot be reported without notifications", async () => {
-  const phone = await launchSignedInApp();
-  phone.fakes.push.store.setState({ promptAnswer: "denied" });
-  await startRide();
-  await pressButton("Ride options");
-  expect(await screen.findByText(/can't warn you if recording stops/)).toBeOnTheScreen();
-});
+test.each(["denied", "undetermined"] as const)(
+  "warns that notifications are off when the prompt leaves them %s",
+  async (promptAnswer) => {
+    const phone = await launchSignedInApp();
+    phone.fakes.push.store.setState({ promptAnswer });
+    await startRide();
+    await pressButton("Ride options");
+    expect(await screen.findByText(/can't warn you if recording stops/)).toBeOnTheScreen();
+  },
+);

@@ -30,7 +30,9 @@ export function RideOptionsSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet title={t("options")} onClose={onClose}>
-      {permission === "denied" && <Notice icon={BellOff} tone="warning" message={t("notificationsOff")} />}
+      {permission && permission !== "granted" && (
+        <Notice icon={BellOff} tone="warning" message={t("notificationsOff")} />
+      )}
       <RideScooterChoice />
       <View className="gap-1 border-t border-outline pt-2">
         <SwitchRow
