@@ -162,7 +162,7 @@ describe("Edit ride", () => {
     await pressButton(/^Save/);
 
     expect(phone.server.listRequests("PATCH /rides/:id").map(({ body }) => body)).toEqual([
-      { title: "To work" },
+      { title: "To work", editedAt: expect.any(String) },
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { listCachedRides } from "@kickwatt/client/src/features/rides/api/rideCache";
 import { act, screen } from "@testing-library/react-native";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
 import { createErrorResponse } from "../inMemoryServer/state";
@@ -52,6 +53,18 @@ test("an edit is sent after a restart", async () => {
   expect(getServerRide().title).toBe("To work");
 });
 
+test("an edit that was made offline is sent with the time at which it was made", async () => {
+  const { phone, editRide } = await launchWithRide();
+  await setOnline(phone, false);
+  const editedAt = new Date().toISOString();
+  await editRide({ title: "To work" });
+  await advanceTime(10_000);
+
+  await setOnline(phone, true);
+
+  expect(phone.server.listRequests("PATCH /rides/:id").at(-1).body).toEqual({ title: "To work", editedAt });
+});
+
 test("a refused edit leaves the verdict and the edits before and after it", async () => {
   const { phone, rideId, editRide, getLocalRide } = await launchWithRide();
   await setOnline(phone, false);
@@ -101,6 +114,18 @@ test("an edit of a ride that another phone deleted deletes it here", async () =>
   await advanceTime(0);
 
   expect(await getLocalRide()).toBeNull();
+});
+
+test("an edit of a ride that another phone deleted removes it from a list that cannot be refreshed", async () => {
+  const { phone, rideId, editRide } = await launchWithRide();
+  phone.server.state.rides.delete(rideId);
+  phone.server.state.deletedRideIds.add(rideId);
+  phone.server.overrideRoute("GET /rides", simulateTimeout);
+
+  await editRide({ title: "To work" });
+  await advanceTime(1000);
+
+  expect(listCachedRides(phone.rider.queryClient)).toEqual([]);
 });
 
 test("the list keeps a confirmed edit when it cannot be refreshed", async () => {

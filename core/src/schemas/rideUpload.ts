@@ -34,6 +34,10 @@ export const updateRideRequestSchema = z
   .partial();
 export type UpdateRideRequest = z.infer<typeof updateRideRequestSchema>;
 
+/** editedAt is when the rider made the edit, which can be long before it is sent. It defaults to now. */
+export const editRideRequestSchema = updateRideRequestSchema.extend({ editedAt: timestampSchema.optional() });
+export type EditRideRequest = z.infer<typeof editRideRequestSchema>;
+
 export const createRideRequestSchema = updateRideRequestSchema
   .extend({
     id: idSchema,

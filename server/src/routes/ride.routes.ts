@@ -4,7 +4,7 @@ import { pageQuerySchema } from "@kickwatt/core/schemas/common";
 import {
   createRideRequestSchema,
   pointBatchRequestSchema,
-  updateRideRequestSchema,
+  editRideRequestSchema,
 } from "@kickwatt/core/schemas/rideUpload";
 import type { Response, Router } from "express";
 import type { Dependencies } from "../composition/dependencies";
@@ -48,7 +48,7 @@ export function addRideRoutes(router: Router, dependencies: Dependencies): void 
   router.patch("/rides/:id", async (request, response) => {
     const viewer = getViewer(request);
     const rideId = parseIdParam(request);
-    await editRide(dependencies, viewer, rideId, parseInput(updateRideRequestSchema, request.body));
+    await editRide(dependencies, viewer, rideId, parseInput(editRideRequestSchema, request.body));
     response.json(await getRide(dependencies, viewer, rideId));
   });
 

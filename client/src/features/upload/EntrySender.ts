@@ -5,7 +5,7 @@ import { summarizeServerRide } from "../../services/localRides/localRide";
 import type { LocalRideRepository } from "../../services/localRides/LocalRideRepository";
 import type { EntryProgress, QueueEntry } from "./core/queueEntry";
 import { getPollDelayMs } from "./core/retrySchedule";
-import { applyRideEdit, type RideEdit } from "./core/rideEdit";
+import { applyRideEdit, type QueuedRideEdit } from "./core/rideEdit";
 import { createServerRide, findServerRide, updateServerRide, uploadRide } from "./uploadRide";
 
 /** If the server lost confirmed batches, as after a restore, no verdict comes until they are sent again. */
@@ -48,8 +48,12 @@ export class EntrySender {
   /** A refused edit leaves nothing to revert, because only a confirmed edit is written to the ride. */
   async storeRefusal({ rideId, action }: QueueEntry, error: ResponseError): Promise<void> {
     const { localRides, profileId, listener } = this.dependencies;
-    if (hasErrorCode(error, "ride_deleted")) await localRides.deleteRide(profileId, rideId);
-    else if (action === "upload") await localRides.markRideRejected(rideId, error.code);
+    if (hasErrorCode(error, "ride_deleted")) {
+      await localRides.deleteRide(profileId, rideId);
+      listener.onServerRideDeleted(rideId);
+    } else if (action === "upload") {
+      await localRides.markRideRejected(rideId, error.code);
+    }
     if (action === "edit") listener.onEditRefused(rideId, error);
   }
 
@@ -88,7 +92,7 @@ export class EntrySender {
     });
   }
 
-  private async sendEdit(rideId: string, edit: RideEdit): Promise<void> {
+  private async sendEdit(rideId: string, edit: QueuedRideEdit): Promise<void> {
     const { localRides, profileId, listener } = this.dependencies;
     const serverRide = await this.updateOrCreateServerRide(rideId, edit);
     if (!serverRide) return listener.onServerRideDeleted(rideId);
@@ -106,16 +110,16 @@ export class EntrySender {
   }
 
   /** Returns null when neither the server nor this phone holds the ride. */
-  private async updateOrCreateServerRide(rideId: string, { changes }: RideEdit): Promise<Ride | null> {
+  private async updateOrCreateServerRide(rideId: string, edit: QueuedRideEdit): Promise<Ride | null> {
     const { api, localRides, profileId } = this.dependencies;
-    const ride = await updateServerRide(api, rideId, changes);
+    const ride = await updateServerRide(api, rideId, edit);
     if (ride) return ride;
 
     const recording = await localRides.findRecording(profileId, rideId);
     if (!recording) return null;
-    await createServerRide(api, { ...recording, ...changes });
+    await createServerRide(api, { ...recording, ...edit.changes });
     // An earlier POST that timed out can have arrived meanwhile. The server then ignored the fields of this one.
-    return updateServerRide(api, rideId, changes);
+    return updateServerRide(api, rideId, edit);
   }
 
   private async sendDeletion(rideId: string): Promise<void> {

@@ -73,7 +73,8 @@ export class UploadQueue {
 
   /** Resolves once edit is stored. Screens display it on top of the ride until the server has answered. */
   async enqueueRideEdit(rideId: string, edit: RideEdit): Promise<void> {
-    await this.store.setState(({ entries }) => ({ entries: insertEditEntry(entries, rideId, edit) }));
+    const queuedEdit = { ...edit, editedAtMs: Date.now() };
+    await this.store.setState(({ entries }) => ({ entries: insertEditEntry(entries, rideId, queuedEdit) }));
     this.dismissEditRefusal(rideId);
     this.retryNow();
   }
@@ -151,7 +152,8 @@ export class UploadQueue {
     if (this.isStopped) return;
     if (isNonRetryableError(error)) {
       await this.sender.storeRefusal(entry, error);
-      if (entry.action === "edit") {
+      // A deleted ride has no report in which the rider could dismiss its refusal.
+      if (entry.action === "edit" && error.code !== "ride_deleted") {
         const refusal = { rideId: entry.rideId, errorCode: error.code };
         this.store.setState(({ editRefusals }) => ({ editRefusals: [refusal, ...editRefusals] }));
       }

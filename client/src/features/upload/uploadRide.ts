@@ -5,9 +5,10 @@ import {
 } from "@kickwatt/core/ride/rideTransfer";
 import type { RideRecording } from "@kickwatt/core/ride/verifyRide";
 import { rideSchema, type Ride } from "@kickwatt/core/schemas/ride";
-import { pointBatchResponseSchema, type UpdateRideRequest } from "@kickwatt/core/schemas/rideUpload";
+import { pointBatchResponseSchema, type EditRideRequest } from "@kickwatt/core/schemas/rideUpload";
 import { hasErrorCode, type ApiClient } from "../../api/ApiClient";
 import type { EditableRideFields } from "../../services/localRides/localRide";
+import type { QueuedRideEdit } from "./core/rideEdit";
 
 type UploadedRecording = RideRecording & Partial<EditableRideFields> & { id: string; scooterId: string };
 
@@ -30,11 +31,13 @@ export function findServerRide(api: ApiClient, rideId: string): Promise<Ride | n
 export function updateServerRide(
   api: ApiClient,
   rideId: string,
-  { excludedRanges, ...changes }: Partial<EditableRideFields>,
+  { changes: { excludedRanges, ...changes }, editedAtMs }: QueuedRideEdit,
 ): Promise<Ride | null> {
-  const body: UpdateRideRequest = excludedRanges
-    ? { ...changes, excludedRanges: formatExcludedRanges(excludedRanges) }
-    : changes;
+  const body: EditRideRequest = {
+    ...changes,
+    ...(excludedRanges && { excludedRanges: formatExcludedRanges(excludedRanges) }),
+    editedAt: new Date(editedAtMs).toISOString(),
+  };
   return api
     .sendRequest(rideSchema, { method: "PATCH", path: `/rides/${rideId}`, body })
     .catch(convertNotFoundToNull);

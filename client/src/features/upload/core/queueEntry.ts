@@ -1,6 +1,7 @@
-import type { RideEdit } from "./rideEdit";
+import type { QueuedRideEdit } from "./rideEdit";
 
-type QueuedRequest = { action: "upload" | "delete"; edit?: undefined } | { action: "edit"; edit: RideEdit };
+type QueuedRequest =
+  { action: "upload" | "delete"; edit?: undefined } | { action: "edit"; edit: QueuedRideEdit };
 
 export interface EntryProgress {
   /** Null when only a reconnect, the foreground or a sign-in triggers the next attempt. */
@@ -25,7 +26,7 @@ export function isSameRequest(first: QueueEntry, second: QueueEntry): boolean {
 }
 
 /** An edit follows the ride's earlier edits and precedes its upload, so that a ride hidden offline is never visible. */
-export function insertEditEntry(entries: QueueEntry[], rideId: string, edit: RideEdit): QueueEntry[] {
+export function insertEditEntry(entries: QueueEntry[], rideId: string, edit: QueuedRideEdit): QueueEntry[] {
   const isUploadOfRide = (entry: QueueEntry) => entry.rideId === rideId && entry.action === "upload";
   return [
     ...entries.filter((entry) => !isUploadOfRide(entry)),

@@ -7,6 +7,11 @@ export interface RideEdit {
   measurement?: Pick<RideSummary, "metrics" | "trimmedPolyline">;
 }
 
+export interface QueuedRideEdit extends RideEdit {
+  /** The server keeps a field that another phone edited after this time. */
+  editedAtMs: number;
+}
+
 export function requiresVerification({ excludedRanges, scooterId }: RideEdit["changes"]): boolean {
   return excludedRanges !== undefined || scooterId !== undefined;
 }
