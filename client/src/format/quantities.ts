@@ -84,7 +84,7 @@ export function createQuantityFormatters(units: Units, language: string) {
 
   /** "600 m", "9.4 km", "300 ft", "0.55 mi" or "5.8 mi". */
   function formatShortDistanceLabel(distanceM: number): string {
-    const distance = Number(convertDistance(distanceM, units).toFixed(2));
+    const distance = Math.round(convertDistance(distanceM, units) * 100) / 100;
     if (distance >= 1) return joinQuantity(formatDistance(distanceM));
     if (units === "km") return `${Math.round(distanceM / 10) * 10} m`;
     if (distance >= 0.1) return joinQuantity(formatDistance(distanceM, 2));

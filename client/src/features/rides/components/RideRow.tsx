@@ -9,6 +9,7 @@ import { PressableCard } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
 import { Figure } from "../../../components/Figure";
 import { RouteThumbnail } from "../../../components/map/RouteThumbnail";
+import { preventLineBreaks } from "../../../format/preventLineBreaks";
 import { formatDurationLabel, joinQuantity } from "../../../format/quantities";
 import { useFormatters } from "../../../services/useFormatters";
 import { useRideTitleFormatter } from "../../../services/useRideTitleFormatter";
@@ -19,8 +20,6 @@ import type { OwnRide } from "../hooks/useRideLookup";
 import { useRideScooterNames } from "../hooks/useRideScooterNames";
 import { IconCaption } from "./IconCaption";
 import { UploadStatusChip } from "./UploadStatusChip";
-
-const NO_BREAK_SPACE = "\u00a0";
 
 interface RideRowProps extends OwnRide {
   /** Leaves out the title, the scooter and the hexagons. */
@@ -40,7 +39,7 @@ export function RideRow({ ride, serverRide, isCompact = false }: RideRowProps) {
   const startLabel = formatDayAndTime(ride.startedAtMs);
   const durationLabel = ride.isUploadingFromOtherDevice
     ? t("uploadingElsewhere.title")
-    : formatDurationLabel(ride.metrics.movingSeconds).replaceAll(" ", NO_BREAK_SPACE);
+    : preventLineBreaks(formatDurationLabel(ride.metrics.movingSeconds));
   const spokenLabels = [
     joinQuantity(distance),
     title,
