@@ -3,7 +3,7 @@ import type { ExpoConfig } from "expo/config";
 type Plugins = NonNullable<ExpoConfig["plugins"]>;
 
 const APP_ID = "app.kickwatt";
-const VERSION = "1.1.0";
+const VERSION = "1.2.0";
 const BACKGROUND_COLOR = "#0f172a";
 const WIDGET = { name: "StartRide", description: "Start a ride and see this week’s distance." };
 
