@@ -31,7 +31,6 @@ export class LiveMeasurement {
   private readonly cells = new CellTracker();
   private boundariesMs: number[] = [];
   private countedStepCount = 0;
-  private routeRevision = 0;
 
   constructor(settings: TransitSettings, manualPauses: readonly ManualPause[] = []) {
     this.engine = new RideEngine(manualPauses);
@@ -71,7 +70,6 @@ export class LiveMeasurement {
       },
       crossedCellIds: this.cells.cellIds,
       sections,
-      routeRevision: this.routeRevision,
     };
   }
 
@@ -89,6 +87,5 @@ export class LiveMeasurement {
     this.countedStepCount = findFirstMatchIndex(steps, (step) => step.endedAtMs > timeMs);
     this.track.removeAfter(timeMs);
     this.cells.truncateCells(this.track.sections);
-    this.routeRevision += 1;
   }
 }

@@ -37,7 +37,6 @@ export interface LiveRide extends RideMetrics {
   transit: LiveTransit | null;
   /** The latest accurate fix, also in a pause. */
   position: Coordinate | null;
-  /** The counted route. It is mutated in place, and only appended to while routeRevision stays the same. */
+  /** The counted route. It is mutated in place: appended to, and shortened when transit is found. */
   sections: readonly TrackSection[];
-  routeRevision: number;
 }
