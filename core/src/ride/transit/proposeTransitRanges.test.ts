@@ -194,14 +194,14 @@ describe("a gap of over 1 km", () => {
     expect(proposeForLegs(RIDE_LEG, { ...UNDERGROUND, seconds: 300, speedKmh: 29 }, RIDE_LEG)).toEqual([]);
   });
 
-  test("120 of them give 100 ranges", () => {
+  test("120 of them give 99 ranges, which leaves one for the trailing walk", () => {
     expect(
       proposeForLegs(
         ...Array(120)
           .fill([createSlowLeg(10), UNDERGROUND])
           .flat(),
       ),
-    ).toHaveLength(100);
+    ).toHaveLength(99);
   });
 });
 

@@ -3,13 +3,16 @@ import { mergeRanges, overlapsAnyRange } from "../timeRanges";
 import type { ExcludedRange, RecordingAnalysis, TimeRange } from "../types";
 import { TransitDetector, type TransitSettings } from "./TransitDetector";
 
+/** The Finish sheet can add one more range, for the trailing walk. */
+const MAX_TRANSIT_RANGE_COUNT = MAX_EXCLUDED_RANGE_COUNT - 1;
+
 function mergeAsTransit(ranges: readonly TimeRange[]): ExcludedRange[] {
   return mergeRanges(ranges.map((range) => ({ ...range, reason: "transit" })));
 }
 
 /** Joins the ranges that are closest to each other until the server accepts their number. */
 function limitRangeCount(ranges: ExcludedRange[]): ExcludedRange[] {
-  const excessCount = ranges.length - MAX_EXCLUDED_RANGE_COUNT;
+  const excessCount = ranges.length - MAX_TRANSIT_RANGE_COUNT;
   if (excessCount <= 0) return ranges;
   const getDurationMs = (range: TimeRange) => range.endedAtMs - range.startedAtMs;
   const intervals = ranges
