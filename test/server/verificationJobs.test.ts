@@ -1,20 +1,21 @@
 import { randomUUID } from "node:crypto";
 import { createRideRequest } from "@kickwatt/core/ride/rideTransfer";
 import { insertMissingPoints } from "@kickwatt/server/repositories/pointBatch.repository";
-import { requeueStalledRides } from "@kickwatt/server/services/verification.service";
-import { expect, test } from "vitest";
+import { requeueStalledRides, verifyUploadedRide } from "@kickwatt/server/services/verification.service";
+import { expect, onTestFinished, test } from "vitest";
 import { createSteadyRecording } from "../support/createSteadyRecording";
 import { startTestServer } from "./support/startTestServer";
 
 const server = await startTestServer({ variables: { LOG_LEVEL: "silent" } });
 
 /** A completely uploaded ride without a job. */
-async function prepareRide() {
+async function prepareRide({ hasPoints = true } = {}) {
   const rider = await server.createRider();
   const recording = createSteadyRecording();
   const id = randomUUID();
   await server.sendRequest(rider, "POST /rides", createRideRequest(id, rider.scooterId, recording));
-  await insertMissingPoints(server.dependencies.pool, id, { startIndex: 0, points: [...recording.points] });
+  const points = hasPoints ? [...recording.points] : [];
+  await insertMissingPoints(server.dependencies.pool, id, { startIndex: 0, points });
   await server.queryRows("UPDATE rides SET upload_completed_at = now() WHERE id = $1", [id]);
   return { rider, id };
 }
@@ -46,6 +47,16 @@ test("gives a verdict to a ride whose job was lost", async () => {
   await expect
     .poll(async () => (await server.sendRequest(rider, `GET /rides/${id}`)).body.status)
     .toBe("verified");
+});
+
+test("fails instead of rejecting a ride whose points an interrupted migration left uncompressed", async () => {
+  const { id } = await prepareRide({ hasPoints: false });
+  await server.queryRows("CREATE TABLE uncompressed_ride_points ()");
+  onTestFinished(async () => {
+    await server.queryRows("DROP TABLE uncompressed_ride_points");
+  });
+
+  await expect(verifyUploadedRide(server.dependencies, id)).rejects.toThrow("run npm run migrate");
 });
 
 test.each([

@@ -2,8 +2,8 @@ import { MAX_BATCH_POINT_COUNT } from "@kickwatt/core/ride/thresholds";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import type { PointBatchRequest } from "@kickwatt/core/schemas/rideUpload";
 import type { Pool, PoolClient } from "pg";
-import { insertMissingPoints } from "../repositories/pointBatch.repository";
-import { acquireAdvisoryLock, queryExists, queryRows, runTransaction } from "./database";
+import { hasUncompressedPoints, insertMissingPoints } from "../repositories/pointBatch.repository";
+import { acquireAdvisoryLock, queryRows, runTransaction } from "./database";
 
 type PointRow = RidePoint & { rideId: string; pointIndex: number };
 type RideBatch = PointBatchRequest & { rideId: string };
@@ -45,11 +45,7 @@ async function* groupIntoBatches(rows: AsyncIterable<PointRow>): AsyncGenerator<
 export function compressStoredPoints(pool: Pool): Promise<void> {
   return runTransaction(pool, async (client) => {
     await acquireAdvisoryLock(client, "point_compression");
-    if (
-      !(await queryExists(client, "SELECT WHERE to_regclass('uncompressed_ride_points') IS NOT NULL", []))
-    ) {
-      return;
-    }
+    if (!(await hasUncompressedPoints(client))) return;
 
     // With a setting of 0 or less, PostgreSQL rounds the floats that it sends.
     await client.query("SET LOCAL extra_float_digits = 1");

@@ -1,6 +1,6 @@
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import type { PointBatchRequest } from "@kickwatt/core/schemas/rideUpload";
-import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import { queryExists, queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
 import { compressPoints, decompressPoints } from "../recordings/pointCodec";
 
 /** Stores the points of a batch whose indexes the ride lacks. The caller excludes other writers of the ride. */
@@ -32,6 +32,11 @@ export async function countPoints(db: Queryable, rideId: string): Promise<number
   return (await queryRow<{ count: number }>(db, sql, [rideId])).count;
 }
 
+/** True from the SQL migrations of an upgrade until compressStoredPoints has finished. */
+export function hasUncompressedPoints(db: Queryable): Promise<boolean> {
+  return queryExists(db, "SELECT WHERE to_regclass('uncompressed_ride_points') IS NOT NULL", []);
+}
+
 /** In index order. */
 export async function findCompressedBatches(db: Queryable, rideId: string): Promise<Buffer[]> {
   const batches = await queryRows<{ compressedPoints: Buffer }>(
@@ -39,6 +44,10 @@ export async function findCompressedBatches(db: Queryable, rideId: string): Prom
     `SELECT compressed_points AS "compressedPoints" FROM ride_point_batches WHERE ride_id = $1 ORDER BY start_index`,
     [rideId],
   );
+  // Without its points, the ride would be rejected as too_few_points.
+  if (batches.length === 0 && (await hasUncompressedPoints(db))) {
+    throw new Error(`The points of ride ${rideId} are not compressed yet: run npm run migrate`);
+  }
   return batches.map((batch) => batch.compressedPoints);
 }
 
