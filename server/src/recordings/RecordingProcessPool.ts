@@ -19,6 +19,7 @@ export class RecordingProcessPool {
   });
   /** One task for each rider, so that a process is left for the others. */
   private readonly riderSemaphore = new KeyedSemaphore(1);
+  private isStopped = false;
 
   constructor(private readonly pool: Pool) {}
 
@@ -33,12 +34,15 @@ export class RecordingProcessPool {
         ride,
         compressedBatches: await findCompressedBatches(this.pool, ride.id),
       };
+      // workerpool would start a new child process, which keeps its parent from exiting.
+      if (this.isStopped) throw new Error(`Cannot run ${task.name} for ride ${ride.id} after stopProcesses`);
       return await this.processes.exec(task.name, [recording, ...parameters]);
     });
   }
 
-  /** Waits for the running tasks. */
+  /** Waits for the running tasks. The waiting ones, as of a request that its client aborted, are rejected. */
   async stopProcesses(): Promise<void> {
+    this.isStopped = true;
     await this.processes.terminate();
   }
 }
