@@ -1,5 +1,6 @@
-import { once } from "node:events";
-
-export async function waitForShutdownSignal(): Promise<void> {
-  await Promise.race([once(process, "SIGTERM"), once(process, "SIGINT")]);
+/** The listeners stay, because a signal to the process group arrives twice: npm forwards its own copy. */
+export function waitForShutdownSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => resolve());
+  });
 }
