@@ -16,6 +16,9 @@ import { formatVoltsMarkup } from "../core/activityMessages";
 import type { ActivityRow } from "../core/activityRows";
 import { ActivityEntry, LEADING_SIZE } from "./ActivityEntry";
 
+/** The average width of a bold character. A handle has no space at which it could wrap. */
+const HANDLE_CHARACTER_WIDTH = 9;
+
 interface VoltsEntryProps {
   item: VoltsItem;
   hasVoltBack: boolean;
@@ -72,6 +75,7 @@ function FollowEntry({ item: { kind, id, handle, followState, occurredAt } }: { 
   return (
     <ActivityEntry
       markup={`<b>${handle}</b>`}
+      minSentenceWidth={handle.length * HANDLE_CHARACTER_WIDTH}
       detail={t(`${kind}.detail`)}
       occurredAt={occurredAt}
       leading={<Avatar handle={handle} />}
