@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { createTestRide } from "../inMemoryServer/fixtures";
 import { simulateTimeout } from "../inMemoryServer/InMemoryServer";
 import { createResponse } from "../inMemoryServer/state";
+import { waitForPoll } from "./support/activityFixtures";
 import { advanceTime, pressButton, pressControl } from "./support/interactions";
 import { storeLocalRide } from "./support/storedRides";
 import { TestPhone } from "./support/TestPhone";
@@ -111,6 +112,21 @@ describe("the week card", () => {
 
     expect(screen).toHavePathname("/rides");
   });
+});
+
+test("a badge from another phone's ride updates the scooter's distance", async () => {
+  const { phone } = await createPhone();
+  const readUntil = new Date(0).toISOString();
+  phone.server.stubResponse("GET /activity/unread", { readUntil, events: [] });
+  await phone.launchApp();
+  await waitForPoll();
+  phone.server.state.scooters[0].totalDistanceKm = 25.4;
+  const badgeEvent = { kind: "badge", occurredAt: new Date().toISOString() };
+  phone.server.stubResponse("GET /activity/unread", { readUntil, events: [badgeEvent] });
+
+  await waitForPoll();
+
+  expect(await screen.findByText("Max G30 · 25.4 km")).toBeOnTheScreen();
 });
 
 describe("a return to Home", () => {

@@ -16,8 +16,10 @@ import { useAnnouncementToast } from "./useAnnouncementToast";
 const POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 function invalidateAffectedQueries(queryClient: QueryClient, events: ActivityEvent[]): void {
-  // An accepted request changes what most responses hold.
-  if (events.some((event) => event.kind === "followAccepted")) return void queryClient.invalidateQueries();
+  // An accepted request changes most responses, and so does the ride behind a badge, which another phone may have sent.
+  if (events.some(({ kind }) => kind === "followAccepted" || kind === "badge")) {
+    return void queryClient.invalidateQueries();
+  }
 
   const rideIds = new Set(events.flatMap((event) => (event.kind === "volt" ? event.rideId : [])));
   const keysOfRides = [...rideIds].flatMap((rideId) => [rideKeys.detail(rideId), voltKeys.givers(rideId)]);
