@@ -13,7 +13,7 @@ declare module "i18next" {
 }
 
 /** The first of the phone's preferred languages that the app has. */
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
     LANGUAGES.filter((language) => language === languageCode),
   );

@@ -11,7 +11,6 @@ export const rideHighlightsSchema = z.object({
   /** The consecutive days with a ride that this ride completes. 1 unless it is the first ride of its day. */
   streakDayCount: z.int(),
 });
-export type RideHighlights = z.infer<typeof rideHighlightsSchema>;
 
 const reachedRankSchema = z.object({
   rank: z.int(),

@@ -2,7 +2,7 @@ import { h3 } from "./h3";
 
 const FINEST_RESOLUTION = 15;
 
-export interface CellGroup {
+interface CellGroup {
   ancestorId: string;
   cellIds: string[];
 }

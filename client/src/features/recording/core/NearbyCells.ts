@@ -7,7 +7,7 @@ import { h3 } from "@kickwatt/core/territory/h3";
 /** 127 cells, which reach about 1.7 km and so cover the corners of the map. */
 const RING_COUNT = 6;
 
-export interface NearbyCell extends CellShape {
+interface NearbyCell extends CellShape {
   state: CellState;
 }
 

@@ -10,6 +10,7 @@ import { RideStatsCard } from "./RideStatsCard";
 import { RouteCard } from "./RouteCard";
 import { SplitsCard } from "./SplitsCard";
 import { StopsCaption } from "./StopsCaption";
+import { TrailingWalkNotice } from "./TrailingWalkNotice";
 import { UnrankedNotices } from "./UnrankedNotices";
 import { UploadStatusNotice } from "./UploadStatusNotice";
 import { WeatherAttribution } from "./WeatherAttribution";
@@ -33,6 +34,7 @@ export function RideOverview(ownRide: OwnRide) {
         {isError && <ClimbCaption elevGainM={ride.metrics.elevGainM} />}
       </RideStatsCard>
       {track && <ExcludedPartsNotice {...ownRide} parts={track.excludedParts} />}
+      {track && <TrailingWalkNotice {...ownRide} track={track} />}
       {track && <GapNotices gaps={track.gaps} />}
       <UnrankedNotices {...ownRide} />
       {serverRide?.status === "verified" && (

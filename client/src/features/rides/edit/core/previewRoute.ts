@@ -26,7 +26,7 @@ interface SimplifiedPath<Point> {
   simplifiedPoints: Point[];
 }
 
-export interface PreviewRoute {
+interface PreviewRoute {
   recording: SimplifiedPath<MeasuredFix>;
   sections: SimplifiedPath<TrackPoint>[];
   gaps: RouteGap[];

@@ -19,7 +19,7 @@ export function listChanges(
   };
 }
 
-export type DraftError = "tooShort" | "tooFast" | "tooManyRanges";
+type DraftError = "tooShort" | "tooFast" | "tooManyRanges";
 
 /** Why new ranges that measure as result cannot be saved: the ride would be rejected, or the server would refuse them. */
 export function findDraftError({ rejectReason, excludedParts }: RideResult): DraftError | null {

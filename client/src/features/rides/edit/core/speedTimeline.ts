@@ -7,7 +7,7 @@ import { max, median } from "d3-array";
 const MAX_SCALE_KMH = 70;
 const MIN_SCALE_KMH = 10;
 
-export interface TimelineBar {
+interface TimelineBar {
   middleTimeMs: number;
   /** From 0 to 1. */
   heightFraction: number;
