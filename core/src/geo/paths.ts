@@ -6,7 +6,10 @@ import { projectCoordinate, type Coordinate } from "./coordinates";
 export function simplifyPath<Point extends Coordinate>(path: readonly Point[], toleranceM: number): Point[] {
   const origin = path[0];
   if (!origin) return [];
-  const vertices = path.map((point) => ({ ...projectCoordinate(origin, point), point }));
+  const vertices = path.map((point) => {
+    const { x, y } = projectCoordinate(origin, point);
+    return { x, y, point };
+  });
   const retainedVertices = new Set(simplify(vertices, toleranceM));
   return vertices.filter((vertex) => retainedVertices.has(vertex)).map((vertex) => vertex.point);
 }

@@ -1,4 +1,13 @@
-import { DatabaseError, Pool, TypeOverrides, types, type PoolClient, type QueryResultRow } from "pg";
+import { hash } from "node:crypto";
+import {
+  DatabaseError,
+  Pool,
+  TypeOverrides,
+  types,
+  type PoolClient,
+  type QueryResult,
+  type QueryResultRow,
+} from "pg";
 import type { Logger } from "pino";
 
 /** A pool, or one client inside a transaction. */
@@ -55,13 +64,34 @@ export async function acquireAdvisoryLock(
   client: PoolClient,
   lockName: "account_deletion" | "point_compression" | "shared_counts",
 ): Promise<void> {
-  await client.query("SELECT pg_advisory_xact_lock(hashtext($1))", [lockName]);
+  await executeStatement(client, "SELECT pg_advisory_xact_lock(hashtext($1))", [lockName]);
+}
+
+/**
+ * Runs sql as a prepared statement, because planning takes as long as running most of this server's queries. A
+ * connection keeps each distinct sql until it closes, so data belongs in values and never in sql.
+ */
+export function executeStatement<Row extends QueryResultRow>(
+  db: Queryable,
+  sql: string,
+  values: unknown[] = [],
+): Promise<QueryResult<Row>> {
+  return db.query<Row>({ name: hash("sha1", sql), text: sql, values });
 }
 
 export async function queryRows<Row extends QueryResultRow>(
   db: Queryable,
   sql: string,
   values: unknown[] = [],
+): Promise<Row[]> {
+  return (await executeStatement<Row>(db, sql, values)).rows;
+}
+
+/** Plans sql for these values. A prepared plan would also serve a null cursor, so it could not seek to a later page. */
+export async function queryPageRows<Row extends QueryResultRow>(
+  db: Queryable,
+  sql: string,
+  values: unknown[],
 ): Promise<Row[]> {
   return (await db.query<Row>(sql, values)).rows;
 }

@@ -1,5 +1,5 @@
 import type { PoolClient } from "pg";
-import { queryOptionalRow, queryRow, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, queryRow, type Queryable } from "../db/database";
 
 interface Credentials {
   id: string;
@@ -31,18 +31,21 @@ export async function updatePasswordHash(
   accountId: string,
   passwordHash: string,
 ): Promise<void> {
-  await db.query("UPDATE accounts SET password_hash = $2 WHERE id = $1", [accountId, passwordHash]);
+  await executeStatement(db, "UPDATE accounts SET password_hash = $2 WHERE id = $1", [
+    accountId,
+    passwordHash,
+  ]);
 }
 
 /** Deletes the rider's leaderboard entries and shared cells, and appends the changes to the counts that riders share. */
 export async function withdrawRider(client: PoolClient, profileId: string): Promise<void> {
-  await client.query("SELECT withdraw_rider($1)", [profileId]);
+  await executeStatement(client, "SELECT withdraw_rider($1)", [profileId]);
 }
 
 /** The two sign-in tables are keyed by email. Every other record of the rider cascades from the account. */
 export async function deleteAccountRecords(client: PoolClient, accountId: string): Promise<void> {
   const matchesEmail = "email = (SELECT email FROM accounts WHERE id = $1)";
-  await client.query(`DELETE FROM sign_in_challenges WHERE ${matchesEmail}`, [accountId]);
-  await client.query(`DELETE FROM sign_in_code_failures WHERE ${matchesEmail}`, [accountId]);
-  await client.query("DELETE FROM accounts WHERE id = $1", [accountId]);
+  await executeStatement(client, `DELETE FROM sign_in_challenges WHERE ${matchesEmail}`, [accountId]);
+  await executeStatement(client, `DELETE FROM sign_in_code_failures WHERE ${matchesEmail}`, [accountId]);
+  await executeStatement(client, "DELETE FROM accounts WHERE id = $1", [accountId]);
 }

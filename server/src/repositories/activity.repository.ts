@@ -8,7 +8,7 @@ import {
   type FollowItem,
   type VoltsItem,
 } from "@kickwatt/core/schemas/activity";
-import { queryRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryPageRows, queryRow, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { buildFollowState, buildLatestRideId } from "./visibility.sql";
 
@@ -127,7 +127,7 @@ export function findActivityItems(
       ORDER BY occurred_at DESC, id DESC LIMIT $4
     )`,
   );
-  return queryRows(
+  return queryPageRows(
     db,
     `SELECT fields || jsonb_build_object('id', id, 'occurredAt', ${OCCURRED_AT_TEXT}) AS item,
        ${buildLatestRideId("items.giver_id")} AS "latestRideId"
@@ -169,7 +169,8 @@ export async function getReadUntil(db: Queryable, profileId: string): Promise<st
 
 /** The marker moves neither backwards nor into the future. */
 export async function advanceReadMarker(db: Queryable, profileId: string, readUntil: Date): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO activity_read_markers AS marker (profile_id, read_until) VALUES ($1, least($2, now()))
      ON CONFLICT (profile_id) DO UPDATE SET read_until = greatest(marker.read_until, excluded.read_until)`,
     [profileId, readUntil],
@@ -186,7 +187,8 @@ export async function insertVoltNotification(
   db: Queryable,
   { rideId, ownerId, giverId }: NewVolt,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     "INSERT INTO volt_notifications (ride_id, owner_id, giver_id) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING",
     [rideId, ownerId, giverId],
   );

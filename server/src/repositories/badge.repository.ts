@@ -6,7 +6,7 @@ import {
   type BadgeCode,
   type EarnedBadge,
 } from "@kickwatt/core/schemas/badge";
-import { queryRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryRow, queryRows, type Queryable } from "../db/database";
 
 // The SQL fragments below bind the rider's profile id to $1.
 
@@ -69,7 +69,8 @@ export async function insertReachedBadges(
 ): Promise<void> {
   const valueCases = codes.map((code) => `WHEN '${code}' THEN (${AWARD_VALUE_QUERIES[code]})`);
   // MATERIALIZED filters first, so CASE runs no query for a code whose tiers are all earned.
-  await db.query(
+  await executeStatement(
+    db,
     `WITH unearned_badges AS MATERIALIZED (
        SELECT * FROM badges WHERE id NOT IN (SELECT badge_id FROM profile_badges WHERE profile_id = $1)
      )
@@ -82,7 +83,8 @@ export async function insertReachedBadges(
 
 /** Leaves the rider exactly the ride badges that the verified rides reach. A badge that stays keeps earned_at. */
 export async function rebuildRideBadges(db: Queryable, profileId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH reached AS (
        SELECT * FROM list_reached_ride_badges($1)
      ), withdrawn AS (
@@ -128,7 +130,8 @@ export async function updateCelebratedBadges(
   profileId: string,
   celebratedUntil: Date,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     "UPDATE profile_badges SET is_celebrated = true WHERE profile_id = $1 AND earned_at <= $2 AND NOT is_celebrated",
     [profileId, celebratedUntil],
   );

@@ -1,5 +1,5 @@
 import type { City } from "@kickwatt/core/schemas/city";
-import { queryExists, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryExists, queryRows, type Queryable } from "../db/database";
 
 const CITY_COLUMNS = `id, name, region, country_code AS "countryCode", time_zone AS "timeZone"`;
 const NAME_WEIGHT = "CASE WHEN is_primary THEN 30 ELSE 1 END";
@@ -10,7 +10,8 @@ export function hasCityCentres(db: Queryable): Promise<boolean> {
 
 /** An existing city gets only its centre. The first of a row's space-separated search_keys is that of its name. */
 export async function upsertCities(db: Queryable, seedRows: Record<string, string>[]): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH seed AS (
        SELECT * FROM json_to_recordset($1) AS seed (
          id integer, name text, region text, country_code text, time_zone text, population integer,
@@ -26,7 +27,7 @@ export async function upsertCities(db: Queryable, seedRows: Record<string, strin
      ON CONFLICT DO NOTHING`,
     [JSON.stringify(seedRows)],
   );
-  await db.query("ANALYZE cities, city_search_keys");
+  await executeStatement(db, "ANALYZE cities, city_search_keys");
 }
 
 /** Orders the matches of any of searchKeys by population, weighted up for a whole name and for the city's main name. */

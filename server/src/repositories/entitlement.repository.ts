@@ -1,6 +1,6 @@
 import type { Entitlement } from "@kickwatt/core/schemas/entitlement";
 import type { PoolClient } from "pg";
-import { queryRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryRow, queryRows, type Queryable } from "../db/database";
 import type { VerifiedPurchase } from "../ports/PurchaseVerifier";
 
 /** Orders the entitlements by how long they give Pro. Expired ones follow, the latest first. */
@@ -45,7 +45,8 @@ export async function claimSubscription(
   ownerId: string,
   { subscriptionId, profileId, issuedAt }: VerifiedPurchase,
 ): Promise<boolean> {
-  const { rowCount } = await client.query(
+  const { rowCount } = await executeStatement(
+    client,
     `INSERT INTO store_subscriptions AS subscription (id, profile_id, receipt_issued_at) VALUES ($1, $2, $3)
      ON CONFLICT (id) DO UPDATE SET profile_id = $2, receipt_issued_at = $3
      WHERE subscription.receipt_issued_at <= $3 AND (subscription.profile_id = $2 OR $4)`,
@@ -60,8 +61,9 @@ export async function replaceSubscriptionEntitlement(
   profileId: string,
   { subscriptionId, productId, state, expiresAt }: VerifiedPurchase,
 ): Promise<void> {
-  await client.query("DELETE FROM entitlements WHERE subscription_id = $1", [subscriptionId]);
-  await client.query(
+  await executeStatement(client, "DELETE FROM entitlements WHERE subscription_id = $1", [subscriptionId]);
+  await executeStatement(
+    client,
     `INSERT INTO entitlements (profile_id, product_id, state, expires_at, subscription_id)
      VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (profile_id, product_id) DO UPDATE SET state = $3, expires_at = $4, subscription_id = $5

@@ -1,4 +1,4 @@
-import { queryRows, type Queryable } from "../db/database";
+import { queryPageRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { CAN_VIEW_PROFILE, HISTORY_START, IS_SHARED_RIDE } from "./visibility.sql";
 
@@ -19,7 +19,7 @@ const SELECT_FOLLOWEE_RIDES = `
  * so the query reads one index entry for every followee, and checks visibility and reads more for those riders alone.
  */
 export function findFeedKeysets(db: Queryable, { viewerId, after, limit }: FeedQuery): Promise<TimeKeyset[]> {
-  return queryRows(
+  return queryPageRows(
     db,
     `WITH next_rides AS (
        SELECT followee_id, ride.started_at, ride.id

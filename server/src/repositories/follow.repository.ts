@@ -1,5 +1,5 @@
 import type { FollowFilter, FollowListItem, FollowResponse } from "@kickwatt/core/schemas/follow";
-import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, queryPageRows, queryRow, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { HAS_BLOCKED_VIEWER, IS_BLOCKED_BY_VIEWER, RIDER_SUMMARY_COLUMNS } from "./visibility.sql";
 
@@ -13,7 +13,8 @@ export interface FollowKey {
  * A blocked rider's request is "ignored": pending to its sender, and absent to the blocker.
  */
 export async function insertFollow(db: Queryable, { followerId, followeeId }: FollowKey): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO follows (follower_id, followee_id, state)
      SELECT $1::uuid, owner.id, CASE
        WHEN ${HAS_BLOCKED_VIEWER} THEN 'ignored' WHEN owner.visibility = 'public' THEN 'accepted' ELSE 'pending'
@@ -34,7 +35,8 @@ export async function acceptRequests(
   db: Queryable,
   { followeeId, followerId }: FollowerSelection,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE follows SET state = 'accepted', was_requested = true, created_at = statement_timestamp()
      WHERE ${IS_SELECTED} AND state = 'pending'`,
     [followeeId, followerId],
@@ -46,7 +48,8 @@ export async function revertUntrustedFollows(
   db: Queryable,
   { followeeId, followerId }: FollowerSelection,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE follows SET state = 'pending', was_requested = false
      WHERE ${IS_SELECTED} AND state = 'accepted' AND NOT is_approved
        AND (SELECT visibility FROM profiles WHERE id = $1) <> 'public'
@@ -72,7 +75,10 @@ export function approveFollow(
 }
 
 export async function deleteFollow(db: Queryable, { followerId, followeeId }: FollowKey): Promise<void> {
-  await db.query("DELETE FROM follows WHERE follower_id = $1 AND followee_id = $2", [followerId, followeeId]);
+  await executeStatement(db, "DELETE FROM follows WHERE follower_id = $1 AND followee_id = $2", [
+    followerId,
+    followeeId,
+  ]);
 }
 
 export async function deleteRequest(
@@ -81,7 +87,7 @@ export async function deleteRequest(
   state: "pending" | "ignored",
 ): Promise<void> {
   const sql = "DELETE FROM follows WHERE follower_id = $1 AND followee_id = $2 AND state = $3";
-  await db.query(sql, [followerId, followeeId, state]);
+  await executeStatement(db, sql, [followerId, followeeId, state]);
 }
 
 const DIRECTION_COLUMNS = {
@@ -103,7 +109,7 @@ export function findFollows(
   { direction, state, after, limit }: FollowFilter & { after: TimeKeyset | null; limit: number },
 ): Promise<FollowListItem[]> {
   const { riderColumn } = DIRECTION_COLUMNS[direction];
-  return queryRows(
+  return queryPageRows(
     db,
     `SELECT ${RIDER_SUMMARY_COLUMNS}, listed.created_at AS "createdAt", listed.is_approved AS "isApproved"
      FROM follows AS listed JOIN profiles AS owner ON owner.id = listed.${riderColumn}

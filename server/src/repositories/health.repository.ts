@@ -1,5 +1,5 @@
-import type { Queryable } from "../db/database";
+import { executeStatement, type Queryable } from "../db/database";
 
 export async function pingDatabase(db: Queryable): Promise<void> {
-  await db.query("SELECT 1");
+  await executeStatement(db, "SELECT 1");
 }

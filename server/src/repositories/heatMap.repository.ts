@@ -5,7 +5,7 @@ import {
   type CellRange,
   type HeatParent,
 } from "@kickwatt/core/territory/heatMap";
-import { queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryRows, type Queryable } from "../db/database";
 
 /** Moves heat_cell_changes into heat_cells. Returns the cells whose rider count changed. */
 export async function applyHeatCellChanges(db: Queryable): Promise<string[]> {
@@ -18,13 +18,14 @@ export async function applyHeatCellChanges(db: Queryable): Promise<string[]> {
      RETURNING cell_id AS "cellId", rider_count AS "riderCount"`,
   );
   const emptyCellIds = cells.filter((cell) => cell.riderCount === 0).map((cell) => cell.cellId);
-  await db.query("DELETE FROM heat_cells WHERE cell_id = ANY($1)", [emptyCellIds]);
+  await executeStatement(db, "DELETE FROM heat_cells WHERE cell_id = ANY($1)", [emptyCellIds]);
   return cells.map((cell) => cell.cellId);
 }
 
 /** Gives each parent the highest rider count among its descendants. */
 export async function refreshHeatParents(db: Queryable, parents: HeatParent[]): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH counts AS (
        SELECT "cellId" AS parent_id,
          (SELECT max(rider_count) FROM heat_cells WHERE cell_id BETWEEN "firstCellId" AND "lastCellId") AS max_count

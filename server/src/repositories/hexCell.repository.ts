@@ -1,4 +1,4 @@
-import { queryRow, type Queryable } from "../db/database";
+import { executeStatement, queryRow, type Queryable } from "../db/database";
 import type { RideCells } from "../recordings/recordingTasks";
 import type { RideUpload } from "./rideUpload.repository";
 
@@ -17,7 +17,8 @@ const SELECT_CELL_CHANGES = `
     ARRAY(SELECT cell_id FROM changes WHERE other_ride_id IS NULL) AS "territoryCellIds"`;
 
 export async function upsertRideCells(db: Queryable, rideId: string, cells: RideCells): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO ride_cells (ride_id, cell_ids, shared_cell_ids) VALUES ($1, $2, $3)
      ON CONFLICT (ride_id) DO UPDATE SET cell_ids = $2, shared_cell_ids = $3`,
     [rideId, cells.cellIds, cells.sharedCellIds],
@@ -67,7 +68,8 @@ export function releaseCells(db: Queryable, ride: RideUpload, keptCellIds: strin
 
 /** Recounts the cells that each of these rides unlocked, and adds the difference to their owner's total. */
 export async function updateCellCounts(db: Queryable, ownerId: string, rideIds: string[]): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH counts AS (
        SELECT id, new_cell_count AS previous_count, (SELECT count(*) FROM hex_cells WHERE first_ride_id = rides.id)
        FROM rides WHERE id = ANY($2)
@@ -89,7 +91,8 @@ export async function rebuildTerritoryRegions(
 ): Promise<void> {
   if (cellIds.length === 0) return;
   // Ids are hexadecimal, so all that start with region sort below region || 'g'.
-  await db.query(
+  await executeStatement(
+    db,
     `WITH regions AS (
        SELECT region, (
          SELECT to_json(array_agg(cell_id ORDER BY cell_id)) FROM hex_cells

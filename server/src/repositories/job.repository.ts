@@ -1,4 +1,4 @@
-import { queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryRows, type Queryable } from "../db/database";
 
 /** With graphile-worker's backoff, the last attempt comes about three days after the first. */
 const MAX_ATTEMPT_COUNT = 20;
@@ -16,7 +16,8 @@ export async function enqueueRideJob(
   rideId: string,
   { priority = 0, maxAttemptCount = MAX_ATTEMPT_COUNT }: JobOptions = {},
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     "SELECT FROM graphile_worker.add_job($1, $2, job_key => $3, priority => $4, max_attempts => $5)",
     [taskName, { rideId }, `${taskName}:${rideId}`, priority, maxAttemptCount],
   );

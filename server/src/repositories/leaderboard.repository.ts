@@ -5,7 +5,7 @@ import type {
   LeaderboardPage,
   LeaderboardScope,
 } from "@kickwatt/core/schemas/leaderboard";
-import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { queryOptionalRow, queryPageRows, type Queryable } from "../db/database";
 import { BY_LAST_USE } from "./scooter.repository";
 import { buildIsBlockedByViewer } from "./visibility.sql";
 
@@ -97,7 +97,7 @@ export function findEntries(
 ): Promise<LeaderboardEntry[]> {
   // The entries above the page are counted once, and those within its value range once for each distinct value.
   // With a join to profiles inside page, the planner reads every profile for a medium-sized board.
-  return queryRows(
+  return queryPageRows(
     db,
     `WITH ${createBoardCte(metric)}, page AS (
        SELECT profile_id, value FROM board

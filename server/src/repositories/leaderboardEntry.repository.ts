@@ -1,4 +1,4 @@
-import { queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryRows, type Queryable } from "../db/database";
 
 const BOARD_COLUMNS = "period, period_key, scope, scope_key";
 const VALUE_COLUMNS = "new_cell_count, ride_count, distance_m, top_speed_kmh";
@@ -57,18 +57,20 @@ export async function rebuildEntries(
   const missingBoards = await queryRows(db, WRITE_CHANGED_ENTRIES, [profileIds, periodKeys]);
   if (missingBoards.length === 0) return;
   // The fixed order keeps concurrent inserts from deadlocking.
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO leaderboards (${BOARD_COLUMNS})
      SELECT ${BOARD_COLUMNS} FROM json_populate_recordset(NULL::leaderboards, $1) ORDER BY ${BOARD_COLUMNS}
      ON CONFLICT DO NOTHING`,
     [JSON.stringify(missingBoards)],
   );
-  await db.query(WRITE_CHANGED_ENTRIES, [profileIds, periodKeys]);
+  await executeStatement(db, WRITE_CHANGED_ENTRIES, [profileIds, periodKeys]);
 }
 
 /** Moves leaderboard_entry_changes into the stored histograms. The changes of a purged board are dropped. */
 export async function applyEntryChanges(db: Queryable): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH changes AS (DELETE FROM leaderboard_entry_changes RETURNING *)
      INSERT INTO leaderboard_bucket_totals AS bucket (leaderboard_id, metric, upper_bound, entry_count, ride_count, value_sum)
      SELECT leaderboard_id, metric, upper_bound, sum(sign), sum(sign * ride_count), sum(sign * value)
@@ -90,10 +92,10 @@ export async function findObsoleteLeaderboardIds(db: Queryable): Promise<number[
 }
 
 export async function deleteLeaderboardEntries(db: Queryable, leaderboardId: number): Promise<void> {
-  await db.query("DELETE FROM leaderboard_entries WHERE leaderboard_id = $1", [leaderboardId]);
+  await executeStatement(db, "DELETE FROM leaderboard_entries WHERE leaderboard_id = $1", [leaderboardId]);
 }
 
 /** Cascades to the board's histograms. */
 export async function deleteLeaderboard(db: Queryable, leaderboardId: number): Promise<void> {
-  await db.query("DELETE FROM leaderboards WHERE id = $1", [leaderboardId]);
+  await executeStatement(db, "DELETE FROM leaderboards WHERE id = $1", [leaderboardId]);
 }

@@ -4,7 +4,7 @@ import type {
   MaintenanceItem,
   MaintenanceItemRequest,
 } from "@kickwatt/core/schemas/maintenance";
-import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, queryRows, type Queryable } from "../db/database";
 
 export type MaintenanceRow = Omit<MaintenanceItem, "isDue">;
 
@@ -55,7 +55,8 @@ export async function insertMaintenanceRow(
   scooterId: string,
   { id = randomUUID(), ...item }: CreateCustomItemRequest & Pick<MaintenanceItem, "kind">,
 ): Promise<string | null> {
-  const { rowCount } = await db.query(
+  const { rowCount } = await executeStatement(
+    db,
     `INSERT INTO maintenance_items (id, scooter_id, kind, name, interval_km, interval_days)
      VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (id) DO NOTHING`,
     [id, scooterId, item.kind, item.name, item.intervalKm, item.intervalDays],
@@ -69,12 +70,13 @@ export async function updateMaintenanceRow(
   { name, intervalKm, intervalDays }: MaintenanceItemRequest,
 ): Promise<void> {
   const sql = "UPDATE maintenance_items SET name = $2, interval_km = $3, interval_days = $4 WHERE id = $1";
-  await db.query(sql, [itemId, name, intervalKm, intervalDays]);
+  await executeStatement(db, sql, [itemId, name, intervalKm, intervalDays]);
 }
 
 /** Copies the time of the item's latest service entry onto the item. */
 export async function storeLastServiceTime(db: Queryable, itemId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE maintenance_items AS items
      SET was_done = true, last_done_at = (SELECT ${LAST_SERVICE_TIME} FROM (${SELECT_LATEST_ENTRY}) AS entry)
      WHERE id = $1 AND EXISTS (${SELECT_LATEST_ENTRY})`,
@@ -83,9 +85,9 @@ export async function storeLastServiceTime(db: Queryable, itemId: string): Promi
 }
 
 export async function deleteMaintenanceRow(db: Queryable, itemId: string): Promise<void> {
-  await db.query("DELETE FROM maintenance_items WHERE id = $1", [itemId]);
+  await executeStatement(db, "DELETE FROM maintenance_items WHERE id = $1", [itemId]);
 }
 
 export async function deleteMaintenanceRowsByScooter(db: Queryable, scooterId: string): Promise<void> {
-  await db.query("DELETE FROM maintenance_items WHERE scooter_id = $1", [scooterId]);
+  await executeStatement(db, "DELETE FROM maintenance_items WHERE scooter_id = $1", [scooterId]);
 }

@@ -1,6 +1,13 @@
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import type { PointBatchRequest } from "@kickwatt/core/schemas/rideUpload";
-import { queryExists, queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import {
+  executeStatement,
+  queryExists,
+  queryOptionalRow,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from "../db/database";
 import { compressPoints, decompressPoints } from "../recordings/pointCodec";
 
 /** Stores the points of a batch whose indexes the ride lacks. The caller excludes other writers of the ride. */
@@ -20,7 +27,8 @@ export async function insertMissingPoints(
   );
   for (const { startIndex, endIndex } of missingRanges) {
     const points = batch.points.slice(startIndex - batch.startIndex, endIndex - batch.startIndex);
-    await db.query(
+    await executeStatement(
+      db,
       "INSERT INTO ride_point_batches (ride_id, start_index, point_count, compressed_points) VALUES ($1, $2, $3, $4)",
       [rideId, startIndex, points.length, await compressPoints(points)],
     );

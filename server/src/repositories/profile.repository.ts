@@ -1,6 +1,6 @@
 import type { CreateProfileRequest, Profile, UpdateProfileRequest } from "@kickwatt/core/schemas/profile";
 import type { PoolClient } from "pg";
-import { queryExists, queryOptionalRow, type Queryable } from "../db/database";
+import { executeStatement, queryExists, queryOptionalRow, type Queryable } from "../db/database";
 import { decodeEmail } from "../mail/emailAddress";
 
 export async function findProfile(db: Queryable, profileId: string): Promise<Profile | null> {
@@ -24,7 +24,7 @@ export async function insertProfile(
   accountId: string,
   { handle, cityId, units }: CreateProfileRequest,
 ): Promise<void> {
-  await db.query("INSERT INTO profiles (id, handle, city_id, units) VALUES ($1, $2, $3, $4)", [
+  await executeStatement(db, "INSERT INTO profiles (id, handle, city_id, units) VALUES ($1, $2, $3, $4)", [
     accountId,
     handle,
     cityId,
@@ -37,7 +37,8 @@ export async function updateProfileFields(
   profileId: string,
   changes: UpdateProfileRequest,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE profiles SET handle = coalesce($2, handle), city_id = coalesce($3, city_id),
        units = coalesce($4, units), visibility = coalesce($5, visibility)
      WHERE id = $1`,
@@ -51,5 +52,5 @@ export function isHandleTakenByOther(db: Queryable, handle: string, profileId: s
 
 /** Serializes the transactions that change one rider's data. Foreign key checks on the row are not blocked. */
 export async function lockProfile(client: PoolClient, profileId: string): Promise<void> {
-  await client.query("SELECT FROM profiles WHERE id = $1 FOR NO KEY UPDATE", [profileId]);
+  await executeStatement(client, "SELECT FROM profiles WHERE id = $1 FOR NO KEY UPDATE", [profileId]);
 }

@@ -1,5 +1,5 @@
 import type { ReachedRank } from "@kickwatt/core/schemas/highlight";
-import { queryOptionalRow, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, type Queryable } from "../db/database";
 import { createBoardCte, createHigherCountSql } from "./leaderboard.repository";
 
 /**
@@ -15,7 +15,8 @@ export async function updateReachedRank(db: Queryable, rideId: string): Promise<
     [rideId],
   );
   // The entries above previous_value include the owner's, so their count is already a rank.
-  await db.query(
+  await executeStatement(
+    db,
     `WITH ${createBoardCte("distance")}, own AS (
        SELECT value, (value::numeric - distance_m)::double precision AS previous_value
        FROM rides JOIN board ON profile_id = owner_id WHERE id = $1 AND unranked_reason IS NULL

@@ -1,5 +1,5 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
-import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { queryOptionalRow, queryPageRows, queryRows, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { RIDE_HIGHLIGHTS } from "./highlight.repository";
 import { buildIsBlockedByViewer, CAN_VIEW_RIDE, CAN_VIEW_ROUTE, HISTORY_START } from "./visibility.sql";
@@ -74,7 +74,7 @@ export function findVisibleRidesByOwner(
   db: Queryable,
   { viewerId, ownerId, after, limit }: RideListQuery,
 ): Promise<Ride[]> {
-  return queryRows(
+  return queryPageRows(
     db,
     `${SELECT_VISIBLE_RIDES} AND rides.owner_id = $2
        AND (started_at >= ${HISTORY_START} OR status = 'uploading')

@@ -1,4 +1,4 @@
-import { queryOptionalRow, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, type Queryable } from "../db/database";
 
 /** When the rider last edited each field of a ride, in epoch milliseconds, by the field's name in the API. */
 export type FieldEditTimes = Record<string, number>;
@@ -17,5 +17,8 @@ export async function updateFieldEditTimes(
   rideId: string,
   editTimes: FieldEditTimes,
 ): Promise<void> {
-  await db.query("UPDATE rides SET field_edit_times = $2 WHERE id = $1", [rideId, JSON.stringify(editTimes)]);
+  await executeStatement(db, "UPDATE rides SET field_edit_times = $2 WHERE id = $1", [
+    rideId,
+    JSON.stringify(editTimes),
+  ]);
 }

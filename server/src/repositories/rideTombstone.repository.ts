@@ -1,4 +1,4 @@
-import { queryOptionalRow, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, type Queryable } from "../db/database";
 
 /** "deleted" by its owner, or "expired" as an upload that never completed. */
 type TombstoneReason = "deleted" | "expired";
@@ -9,7 +9,8 @@ export async function upsertRideTombstone(
   rideId: string,
   reason: TombstoneReason,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO deleted_rides (owner_id, ride_id, reason) VALUES ($1, $2, $3)
      ON CONFLICT (owner_id, ride_id) DO UPDATE SET reason = $3`,
     [ownerId, rideId, reason],
@@ -26,5 +27,8 @@ export async function findTombstoneReason(
 }
 
 export async function deleteRideTombstone(db: Queryable, ownerId: string, rideId: string): Promise<void> {
-  await db.query("DELETE FROM deleted_rides WHERE owner_id = $1 AND ride_id = $2", [ownerId, rideId]);
+  await executeStatement(db, "DELETE FROM deleted_rides WHERE owner_id = $1 AND ride_id = $2", [
+    ownerId,
+    rideId,
+  ]);
 }

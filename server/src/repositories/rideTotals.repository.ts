@@ -1,8 +1,9 @@
-import type { Queryable } from "../db/database";
+import { executeStatement, type Queryable } from "../db/database";
 
 /** Adds a verified ride to its owner's totals. Not idempotent. */
 export async function addRideToTotals(db: Queryable, rideId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO ride_totals AS totals (owner_id, ride_count, distance_m, longest_ride_m, elev_gain_m)
      SELECT owner_id, 1, distance_m, distance_m, elev_gain_m FROM rides WHERE id = $1
      ON CONFLICT (owner_id) DO UPDATE SET
@@ -15,6 +16,10 @@ export async function addRideToTotals(db: Queryable, rideId: string): Promise<vo
 }
 
 export async function rebuildRideTotals(db: Queryable, ownerId: string): Promise<void> {
-  await db.query("DELETE FROM ride_totals WHERE owner_id = $1", [ownerId]);
-  await db.query("INSERT INTO ride_totals SELECT * FROM computed_ride_totals WHERE owner_id = $1", [ownerId]);
+  await executeStatement(db, "DELETE FROM ride_totals WHERE owner_id = $1", [ownerId]);
+  await executeStatement(
+    db,
+    "INSERT INTO ride_totals SELECT * FROM computed_ride_totals WHERE owner_id = $1",
+    [ownerId],
+  );
 }

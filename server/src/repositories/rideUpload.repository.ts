@@ -1,6 +1,6 @@
 import type { Ride } from "@kickwatt/core/schemas/ride";
 import type { CreateRideRequest } from "@kickwatt/core/schemas/rideUpload";
-import { queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, queryRows, type Queryable } from "../db/database";
 
 /** A ride's metadata as the phone sent it, with its edits. */
 export interface RideUpload extends Required<CreateRideRequest> {
@@ -15,7 +15,8 @@ export async function insertRideUpload(
   ownerId: string,
   ride: CreateRideRequest,
 ): Promise<boolean> {
-  const { rowCount } = await db.query(
+  const { rowCount } = await executeStatement(
+    db,
     `INSERT INTO rides (id, owner_id, scooter_id, started_at, ended_at, point_count, manual_pauses,
        excluded_ranges, title, is_hidden_from_others)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10) ON CONFLICT (id) DO NOTHING`,
@@ -49,7 +50,8 @@ export function findRideUpload(db: Queryable, rideId: string): Promise<RideUploa
 
 /** A ride with a verdict takes the model of its new scooter. */
 export async function updateEditableFields(db: Queryable, ride: RideUpload): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE rides SET scooter_id = $2, excluded_ranges = $3, title = $4, is_hidden_from_others = $5,
        model_id = CASE
          WHEN scooter_id = $2 OR status = 'uploading' THEN model_id ELSE (SELECT model_id FROM scooters WHERE id = $2)
@@ -71,7 +73,8 @@ export async function findScooterNickname(db: Queryable, scooterId: string): Pro
 
 /** A ride whose season has closed by now stays off that season's boards. */
 export async function markUploadComplete(db: Queryable, rideId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     "UPDATE rides SET upload_completed_at = now(), missed_season_id = find_closed_season_id(started_at, now()) WHERE id = $1",
     [rideId],
   );
@@ -91,5 +94,5 @@ export function findIncompleteUploads(
 
 /** Cascades to the ride's points, splits, cells and volts. */
 export async function deleteRideRow(db: Queryable, rideId: string): Promise<void> {
-  await db.query("DELETE FROM rides WHERE id = $1", [rideId]);
+  await executeStatement(db, "DELETE FROM rides WHERE id = $1", [rideId]);
 }

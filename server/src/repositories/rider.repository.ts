@@ -6,7 +6,7 @@ import {
   type SuggestedRider,
 } from "@kickwatt/core/schemas/rider";
 import type { PoolClient } from "pg";
-import { queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryExists, queryOptionalRow, queryRows, type Queryable } from "../db/database";
 import { CAN_VIEW_PROFILE, IS_BLOCKED, IS_BLOCKED_BY_VIEWER, RIDER_SUMMARY_COLUMNS } from "./visibility.sql";
 
 /**
@@ -18,7 +18,8 @@ export async function lockProfilePair(
   firstId: string,
   secondId: string,
 ): Promise<boolean> {
-  const { rowCount } = await client.query(
+  const { rowCount } = await executeStatement(
+    client,
     "SELECT FROM profiles WHERE id IN ($1, $2) ORDER BY id FOR NO KEY UPDATE",
     [firstId, secondId],
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { CreateScooterRequest, Scooter } from "@kickwatt/core/schemas/scooter";
-import { queryExists, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryExists, queryRows, type Queryable } from "../db/database";
 
 /** An ORDER BY list over scooters that puts the one with the latest verified ride first. */
 export const BY_LAST_USE = `
@@ -46,7 +46,8 @@ export async function insertScooter(
   ownerId: string,
   { id = randomUUID(), modelId, nickname, odometerStartKm }: CreateScooterRequest,
 ): Promise<string | null> {
-  const { rowCount } = await db.query(
+  const { rowCount } = await executeStatement(
+    db,
     `INSERT INTO scooters (id, owner_id, model_id, nickname, odometer_start_km) VALUES ($1, $2, $3, $4, $5)
      ON CONFLICT (id) DO NOTHING`,
     [id, ownerId, modelId, nickname, odometerStartKm],
@@ -60,7 +61,8 @@ export function isScooterOwner(db: Queryable, scooterId: string, ownerId: string
 }
 
 export async function updateScooterRow(db: Queryable, scooter: Scooter): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE scooters SET model_id = $2, nickname = $3, odometer_start_km = $4, warranty_end = $5, nfc_tag_id = $6,
        raised_max_speed_kmh = (SELECT $7::float8 FROM scooter_models WHERE id = $2 AND rated_top_speed_kmh < $7)
      WHERE id = $1`,
@@ -77,14 +79,16 @@ export async function updateScooterRow(db: Queryable, scooter: Scooter): Promise
 }
 
 export async function clearNfcTagId(db: Queryable, ownerId: string, nfcTagId: string): Promise<void> {
-  await db.query("UPDATE scooters SET nfc_tag_id = NULL WHERE owner_id = $1 AND nfc_tag_id = $2", [
-    ownerId,
-    nfcTagId,
-  ]);
+  await executeStatement(
+    db,
+    "UPDATE scooters SET nfc_tag_id = NULL WHERE owner_id = $1 AND nfc_tag_id = $2",
+    [ownerId, nfcTagId],
+  );
 }
 
 export async function markScooterRemoved(db: Queryable, scooterId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     "UPDATE scooters SET removed_at = now(), warranty_end = NULL, nfc_tag_id = NULL WHERE id = $1 AND removed_at IS NULL",
     [scooterId],
   );

@@ -1,5 +1,5 @@
 import type { PoolClient } from "pg";
-import { queryOptionalRow, queryRows } from "../db/database";
+import { executeStatement, queryOptionalRow, queryRows } from "../db/database";
 
 interface SeasonRebuild {
   seasonId: string;
@@ -30,12 +30,12 @@ export async function updateSeasonRebuild(
   client: PoolClient,
   { seasonId, lastProfileId }: SeasonRebuild,
 ): Promise<void> {
-  await client.query("UPDATE season_rebuilds SET last_profile_id = $2 WHERE season_id = $1", [
+  await executeStatement(client, "UPDATE season_rebuilds SET last_profile_id = $2 WHERE season_id = $1", [
     seasonId,
     lastProfileId,
   ]);
 }
 
 export async function deleteSeasonRebuild(client: PoolClient, seasonId: string): Promise<void> {
-  await client.query("DELETE FROM season_rebuilds WHERE season_id = $1", [seasonId]);
+  await executeStatement(client, "DELETE FROM season_rebuilds WHERE season_id = $1", [seasonId]);
 }

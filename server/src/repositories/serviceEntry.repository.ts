@@ -5,7 +5,14 @@ import type {
   ServiceEntry,
   ServiceEntryRequest,
 } from "@kickwatt/core/schemas/serviceEntry";
-import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import {
+  executeStatement,
+  queryOptionalRow,
+  queryPageRows,
+  queryRow,
+  queryRows,
+  type Queryable,
+} from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 
 const ENTRY_COLUMNS = `id, scooter_id AS "scooterId", date, kind, note, cost_cents AS "costCents", currency,
@@ -22,7 +29,7 @@ export function findServiceEntries(
   db: Queryable,
   { scooterId, after, limit }: ServiceLogQuery,
 ): Promise<ServiceEntry[]> {
-  return queryRows(
+  return queryPageRows(
     db,
     `SELECT ${ENTRY_COLUMNS} FROM service_entries
      WHERE scooter_id = $1 AND ($2::date IS NULL OR (date, created_at, id) < ($2, $3::timestamptz, $4::uuid))
@@ -61,7 +68,8 @@ export async function updateServiceTime(
   scooterId: string,
   { date, kind }: Pick<ServiceEntry, "date" | "kind">,
 ): Promise<boolean> {
-  const { rowCount } = await db.query(
+  const { rowCount } = await executeStatement(
+    db,
     `UPDATE service_entries SET done_at = now() WHERE id = (
        SELECT id FROM service_entries WHERE scooter_id = $1 AND date = $2 AND lower(kind) = lower($3)
        ORDER BY done_at DESC LIMIT 1
@@ -101,9 +109,9 @@ export function updateServiceEntryRow(
 }
 
 export async function deleteServiceEntryRow(db: Queryable, entryId: string): Promise<void> {
-  await db.query("DELETE FROM service_entries WHERE id = $1", [entryId]);
+  await executeStatement(db, "DELETE FROM service_entries WHERE id = $1", [entryId]);
 }
 
 export async function deleteServiceEntriesByScooter(db: Queryable, scooterId: string): Promise<void> {
-  await db.query("DELETE FROM service_entries WHERE scooter_id = $1", [scooterId]);
+  await executeStatement(db, "DELETE FROM service_entries WHERE scooter_id = $1", [scooterId]);
 }

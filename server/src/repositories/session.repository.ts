@@ -1,5 +1,5 @@
 import { SIGN_IN_LIFETIME_MINUTES } from "@kickwatt/core/schemas/auth";
-import { queryOptionalRow, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, type Queryable } from "../db/database";
 
 export type SignInMethod = "email" | "password";
 
@@ -20,7 +20,7 @@ export async function insertSession(
   accountId: string,
   method: SignInMethod,
 ): Promise<void> {
-  await db.query("INSERT INTO sessions (token_hash, account_id, method) VALUES ($1, $2, $3)", [
+  await executeStatement(db, "INSERT INTO sessions (token_hash, account_id, method) VALUES ($1, $2, $3)", [
     tokenHash,
     accountId,
     method,
@@ -40,13 +40,16 @@ export function findViewer(db: Queryable, tokenHash: Buffer): Promise<Viewer | n
 }
 
 export async function deleteSession(db: Queryable, tokenHash: Buffer): Promise<void> {
-  await db.query("DELETE FROM sessions WHERE token_hash = $1", [tokenHash]);
+  await executeStatement(db, "DELETE FROM sessions WHERE token_hash = $1", [tokenHash]);
 }
 
 export async function deleteOtherSessions(db: Queryable, { id, sessionTokenHash }: Viewer): Promise<void> {
-  await db.query("DELETE FROM sessions WHERE account_id = $1 AND token_hash <> $2", [id, sessionTokenHash]);
+  await executeStatement(db, "DELETE FROM sessions WHERE account_id = $1 AND token_hash <> $2", [
+    id,
+    sessionTokenHash,
+  ]);
 }
 
 export async function deleteExpiredSessions(db: Queryable): Promise<void> {
-  await db.query("DELETE FROM sessions WHERE expires_at <= now()");
+  await executeStatement(db, "DELETE FROM sessions WHERE expires_at <= now()");
 }

@@ -1,5 +1,5 @@
 import type { Visibility } from "@kickwatt/core/schemas/profile";
-import type { Queryable } from "../db/database";
+import { executeStatement, type Queryable } from "../db/database";
 
 // A rider's part of the heat map: the cells of the trimmed routes of the rides that are not hidden.
 
@@ -16,7 +16,8 @@ function createHeatChangeSql(sign: 1 | -1): string {
 
 /** Counts a ride as it is stored now. */
 export async function addSharedCells(db: Queryable, rideId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH counted_cells AS (
        INSERT INTO shared_cells (owner_id, cell_id, ride_count) SELECT *, 1 FROM (${SELECT_RIDE_CELLS}) AS crossed_cells
        ON CONFLICT (owner_id, cell_id) DO UPDATE SET ride_count = shared_cells.ride_count + 1
@@ -30,7 +31,8 @@ export async function addSharedCells(db: Queryable, rideId: string): Promise<voi
 
 /** The inverse of addSharedCells. Call it before the ride's cells or its hidden flag change. */
 export async function removeSharedCells(db: Queryable, rideId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `WITH crossed_cells AS (${SELECT_RIDE_CELLS}), decremented_cells AS (
        UPDATE shared_cells SET ride_count = ride_count - 1
        WHERE (owner_id, cell_id) IN (SELECT * FROM crossed_cells) AND ride_count > 1
@@ -49,7 +51,8 @@ export async function applyVisibilityToHeatMap(
   ownerId: string,
   visibility: Visibility,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO heat_cell_changes (sign, cell_ids)
      SELECT CASE WHEN $2 THEN -1 ELSE 1 END, ARRAY(SELECT cell_id FROM shared_cells WHERE owner_id = $1)
      FROM profiles WHERE id = $1 AND (visibility = 'private') <> $2`,

@@ -1,5 +1,5 @@
 import { SIGN_IN_LIFETIME_MINUTES, type LinkAccount } from "@kickwatt/core/schemas/auth";
-import { queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryOptionalRow, queryRow, queryRows, type Queryable } from "../db/database";
 
 interface SignInChallenge {
   tokenHash: Buffer;
@@ -11,7 +11,8 @@ export async function insertChallenge(
   db: Queryable,
   { tokenHash, codeHash, email }: SignInChallenge,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `INSERT INTO sign_in_challenges (token_hash, code_hash, email, expires_at)
      VALUES ($1, $2, $3, now() + make_interval(mins => $4))`,
     [tokenHash, codeHash, email, SIGN_IN_LIFETIME_MINUTES],
@@ -44,7 +45,8 @@ export function lockUnexpiredChallenges(
 
 /** Ends every link and code of the account. It locks the rows in the order of lockUnexpiredChallenges. */
 export async function deleteChallenges(db: Queryable, accountId: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `DELETE FROM sign_in_challenges WHERE token_hash IN (
        SELECT token_hash FROM sign_in_challenges
        WHERE email = (SELECT email FROM accounts WHERE id = $1) AND expires_at > now()
@@ -65,14 +67,15 @@ export async function countDailyCodeFailures(db: Queryable, email: string): Prom
 
 /** A wrong code uses an attempt of every challenge for the email, since it was compared with each. */
 export async function recordCodeFailure(db: Queryable, email: string): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     "UPDATE sign_in_challenges SET failed_attempt_count = failed_attempt_count + 1 WHERE email = $1",
     [email],
   );
-  await db.query("INSERT INTO sign_in_code_failures (email) VALUES ($1)", [email]);
+  await executeStatement(db, "INSERT INTO sign_in_code_failures (email) VALUES ($1)", [email]);
 }
 
 export async function deleteExpiredChallenges(db: Queryable): Promise<void> {
-  await db.query("DELETE FROM sign_in_challenges WHERE expires_at <= now()");
-  await db.query("DELETE FROM sign_in_code_failures WHERE failed_at <= now() - interval '1 day'");
+  await executeStatement(db, "DELETE FROM sign_in_challenges WHERE expires_at <= now()");
+  await executeStatement(db, "DELETE FROM sign_in_code_failures WHERE failed_at <= now() - interval '1 day'");
 }

@@ -1,7 +1,7 @@
 import { MAX_RIDE_DURATION_MS } from "@kickwatt/core/ride/thresholds";
 import type { TimeRange } from "@kickwatt/core/ride/types";
 import type { Ride, Split } from "@kickwatt/core/schemas/ride";
-import { queryExists, queryRow, type Queryable } from "../db/database";
+import { executeStatement, queryExists, queryRow, type Queryable } from "../db/database";
 import type { RideMeasurement } from "../recordings/recordingTasks";
 import type { RideUpload } from "./rideUpload.repository";
 
@@ -52,11 +52,11 @@ export function getRideSpeeds(db: Queryable, rideId: string): Promise<RideSpeeds
 export type RankingFlags = Pick<Ride, "isTopSpeedRanked" | "unrankedReason">;
 
 export async function updateRankingFlags(db: Queryable, rideId: string, flags: RankingFlags): Promise<void> {
-  await db.query("UPDATE rides SET is_top_speed_ranked = $2, unranked_reason = $3 WHERE id = $1", [
-    rideId,
-    flags.isTopSpeedRanked,
-    flags.unrankedReason,
-  ]);
+  await executeStatement(
+    db,
+    "UPDATE rides SET is_top_speed_ranked = $2, unranked_reason = $3 WHERE id = $1",
+    [rideId, flags.isTopSpeedRanked, flags.unrankedReason],
+  );
 }
 
 /** The first verdict also copies the rider's city and the scooter's model onto the ride. A later one keeps them. */
@@ -65,7 +65,8 @@ export async function updateVerdict(
   rideId: string,
   { metrics, ...verdict }: RideMeasurement & RankingFlags,
 ): Promise<void> {
-  await db.query(
+  await executeStatement(
+    db,
     `UPDATE rides SET status = $2, reject_reason = $3, is_top_speed_ranked = $4, unranked_reason = $5,
        trimmed_polyline = $6, counted_time = $7,
        distance_m = $8, moving_seconds = $9, top_speed_kmh = $10, avg_speed_kmh = $11, elev_gain_m = $12,
@@ -92,8 +93,9 @@ export async function updateVerdict(
 }
 
 export async function replaceSplits(db: Queryable, rideId: string, splits: Split[]): Promise<void> {
-  await db.query("DELETE FROM splits WHERE ride_id = $1", [rideId]);
-  await db.query(
+  await executeStatement(db, "DELETE FROM splits WHERE ride_id = $1", [rideId]);
+  await executeStatement(
+    db,
     `INSERT INTO splits (ride_id, unit, index, distance_m, seconds, avg_speed_kmh)
      SELECT $1, * FROM json_to_recordset($2)
        AS splits (unit text, index integer, "distanceM" float8, seconds integer, "avgSpeedKmh" float8)`,

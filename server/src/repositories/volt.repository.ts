@@ -1,12 +1,13 @@
 import { voltBackRideSchema, type VoltBackRide, type VoltGiver } from "@kickwatt/core/schemas/volt";
-import { queryRow, queryRows, type Queryable } from "../db/database";
+import { executeStatement, queryPageRows, queryRow, type Queryable } from "../db/database";
 import type { TimeKeyset } from "../http/pagination";
 import { findVisibleRidesByIds } from "./ride.repository";
 import { buildFollowState, buildIsBlockedByViewer, buildLatestRideId } from "./visibility.sql";
 
 /** Returns false when the volt exists already. */
 export async function insertVolt(db: Queryable, rideId: string, giverId: string): Promise<boolean> {
-  const { rowCount } = await db.query(
+  const { rowCount } = await executeStatement(
+    db,
     "INSERT INTO volts (ride_id, profile_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
     [rideId, giverId],
   );
@@ -14,7 +15,7 @@ export async function insertVolt(db: Queryable, rideId: string, giverId: string)
 }
 
 export async function deleteVolt(db: Queryable, rideId: string, giverId: string): Promise<void> {
-  await db.query("DELETE FROM volts WHERE ride_id = $1 AND profile_id = $2", [rideId, giverId]);
+  await executeStatement(db, "DELETE FROM volts WHERE ride_id = $1 AND profile_id = $2", [rideId, giverId]);
 }
 
 export async function countVolts(db: Queryable, rideId: string): Promise<number> {
@@ -39,7 +40,7 @@ export function findVoltGivers(
   db: Queryable,
   { viewerId, rideId, after, limit }: VoltGiverQuery,
 ): Promise<VoltGiverRow[]> {
-  return queryRows(
+  return queryPageRows(
     db,
     `SELECT giver.id, giver.handle, volts.created_at AS "givenAt", ${buildFollowState("giver.id")} AS "followState",
        ${buildLatestRideId("giver.id")} AS "latestRideId"
