@@ -4,7 +4,8 @@ import { queryOptionalRow, type Queryable } from "../db/database";
 const SELECT_TERRITORY = `
   SELECT owner.cell_count AS "cellCount", ranks.*,
     (
-      SELECT concat('[', string_agg(btrim(cell_ids::text, '[]'), ',' ORDER BY region), ']')::json
+      -- Joins the regions' arrays as text: ["a"] and ["b"] give ["a","b"].
+      SELECT replace(coalesce(string_agg(cell_ids::text, '' ORDER BY region), '[]'), '][', ',')::json
       FROM territories WHERE owner_id = $1
     ) AS "cellIds",
     ARRAY(
