@@ -25,7 +25,9 @@ export function RiderRow({ rider: { id, handle }, subtitle, children }: PropsWit
       >
         <Avatar handle={handle} size={44} />
         <View className="flex-1">
-          <AppText variant="strong">{handle}</AppText>
+          <AppText variant="strong" numberOfLines={1}>
+            {handle}
+          </AppText>
           {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         </View>
       </Pressable>

@@ -8,11 +8,12 @@ const SIZES = { top: 72, lineHeight: 184, twoDigits: 152, threeDigits: 118, unit
 
 /** The number at the centre of the gauge. scale is that of the gauge. */
 export function SpeedReadout({ scale }: { scale: number }) {
-  const { text, hasThreeDigits, unit, accessibilityLabel } = useSpeedReadout();
+  const { text, hasThreeDigits, unit, plainTone, accessibilityLabel } = useSpeedReadout();
   const fontSize = hasThreeDigits ? SIZES.threeDigits : SIZES.twoDigits;
   return (
     <View accessible aria-label={accessibilityLabel} className="absolute inset-0">
       <AppText
+        color={plainTone}
         allowFontScaling={false}
         className="absolute inset-x-0 text-center"
         style={{
