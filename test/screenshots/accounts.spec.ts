@@ -1,4 +1,5 @@
 import { test, type Page } from "@playwright/test";
+import { changeEntitlement } from "../browser/support/changeEntitlement";
 import {
   clickButton,
   createUniqueHandle,
@@ -68,7 +69,7 @@ test("a deletion without a response", async ({ page }) => {
 
 test("a subscription beside a grant", async ({ page }) => {
   await signInAs(page, "alex");
-  await page.evaluate(() => kickwattDev.fakes.billing.changeEntitlement("active"));
+  await changeEntitlement(page, "active");
   await openRoute(page, "/settings/subscription");
   await getVisibleText(page, /^Pro is also on us/).waitFor();
   await captureScreen(page, "subscription-with-grant");

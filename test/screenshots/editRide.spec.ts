@@ -6,6 +6,7 @@ import { SeededRandom } from "@kickwatt/dev/simulator/SeededRandom";
 import { BERLIN_CENTRE, SimulatedScooter } from "@kickwatt/dev/simulator/SimulatedScooter";
 import { simulateRecording } from "@kickwatt/dev/simulator/simulateRecording";
 import { test } from "@playwright/test";
+import { changeEntitlement } from "../browser/support/changeEntitlement";
 import { clickButton, createUniqueHandle, getVisibleText, setOnline } from "../browser/support/preview";
 import { startDrag } from "../browser/support/startDrag";
 import { openReport, signInAsNewRider } from "../browser/support/storeRide";
@@ -34,6 +35,7 @@ function simulateMixedTrip() {
 
 test("a mixed trip and its edit", async ({ page }) => {
   await signInAsNewRider(page);
+  await changeEntitlement(page, "active");
   await openReport(page, simulateMixedTrip());
   await captureScreen(page, "report-mixed-trip");
 

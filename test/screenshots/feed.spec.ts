@@ -59,7 +59,8 @@ test("feed offline", async ({ page }) => {
 
 test("a friend's ride", async ({ page }) => {
   await openFeed(page, "alex");
-  await getFirstButton(page, /^Ride by/).click();
+  // camille does not follow back, so her rides have no route.
+  await getFirstButton(page, /^Ride by (?!camille)/).click();
   await getVisibleText(page, "Average").waitFor();
   await captureScreen(page, "friend-ride");
 });

@@ -1,5 +1,6 @@
 import { test, type Page } from "@playwright/test";
 import moment from "moment";
+import { changeEntitlement } from "../browser/support/changeEntitlement";
 import {
   clickButton,
   createUniqueHandle,
@@ -23,14 +24,6 @@ async function openScooterPage(page: Page, nickname: string) {
 async function pickDate(page: Page, dayOffset: number) {
   await page.getByLabel("YYYY-MM-DD").fill(moment().add(dayOffset, "days").format("YYYY-MM-DD"));
   await clickButton(page, "Done");
-}
-
-async function changeEntitlement(page: Page, state: "active" | "expired") {
-  await page.evaluate((state) => kickwattDev.fakes.billing.changeEntitlement(state), state);
-  await page.waitForFunction(
-    (isPro) => kickwattDev.services.session.store.getState().rider.profileStore.getState().isPro === isPro,
-    state === "active",
-  );
 }
 
 test("garage", async ({ page }) => {

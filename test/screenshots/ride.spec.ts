@@ -1,6 +1,7 @@
 import { TEST_LOGIN_HANDLES } from "@kickwatt/dev/demo/testLogins";
 import { SCENARIOS, type ScenarioStep } from "@kickwatt/dev/simulator/scenarios";
 import { test, type Page } from "@playwright/test";
+import { changeEntitlement } from "../browser/support/changeEntitlement";
 import {
   clickButton,
   createUniqueHandle,
@@ -87,6 +88,7 @@ test("ride on a bus", async ({ page }) => {
 
 test("finishing a mixed trip", async ({ page }) => {
   await signInAs(page, createUniqueHandle());
+  await changeEntitlement(page, "active");
   await startRide(page);
   await skipSteps(page, ...SCENARIOS["Whole bus trip"], ...SCENARIOS["Forgotten Finish, walk"]);
   await clickButton(page, "Finish");

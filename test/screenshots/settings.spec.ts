@@ -1,5 +1,6 @@
 import { TEST_LOGIN_PASSWORD } from "@kickwatt/dev/demo/testLogins";
 import { test } from "@playwright/test";
+import { changeEntitlement } from "../browser/support/changeEntitlement";
 import {
   clickButton,
   createUniqueHandle,
@@ -79,7 +80,7 @@ test("forgotten password", async ({ page }) => {
 
 test("account deletion", async ({ page }) => {
   await signInAs(page, createUniqueHandle());
-  await page.evaluate(() => kickwattDev.fakes.billing.changeEntitlement("active"));
+  await changeEntitlement(page, "active");
   await openRoute(page, "/settings/delete-account");
   await getVisibleText(page, /doesn't cancel your Pro subscription/).waitFor();
   await captureScreen(page, "delete-account");
