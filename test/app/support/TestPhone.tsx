@@ -97,11 +97,13 @@ export class TestPhone {
     const points = createStraightTrack(legs, { startedAtMs: Date.now(), origin: this.position }).slice(1);
     await act(async () => {
       for (const point of points) {
-        await jest.advanceTimersByTimeAsync(point.t - Date.now());
+        // The asynchronous variant would let React render the Ride screen for each fix, which takes most of the time.
+        jest.advanceTimersByTime(point.t - Date.now());
         if (point.accelMag !== null) this.fakes.motion.readings.emitEvent(point.accelMag);
         await this.fakes.location.emitFixes([point]);
         this.position = point;
       }
+      await jest.advanceTimersByTimeAsync(0);
     });
   }
 }
