@@ -8,6 +8,7 @@ import type { ManualPause } from "@kickwatt/core/ride/types";
 import type { RidePoint } from "@kickwatt/core/schemas/ride";
 import { HOUR_MS, SECOND_MS } from "@kickwatt/core/units/conversions";
 import type { RunningRide } from "../../../services/localRides/localRide";
+import { FixAligner } from "./FixAligner";
 import type { AutoFinishReason, LiveRide, LiveTransit, RideState } from "./liveRide";
 import { PausedMovementDetector } from "./PausedMovementDetector";
 import { RideClock } from "./RideClock";
@@ -20,6 +21,7 @@ const DISPLAY_HISTORY_MS = 30_000;
 /** The running ride in memory. Replaying the stored points restores all of its metrics. */
 export class ActiveRide {
   private readonly clock: RideClock;
+  private readonly fixAligner: FixAligner;
   private readonly points: RidePoint[];
   private measurement: LiveMeasurement;
   private readonly speedometer = new Speedometer();
@@ -33,7 +35,6 @@ export class ActiveRide {
     private ride: RunningRide,
     storedPoints: readonly RidePoint[] = [],
   ) {
-    this.clock = new RideClock(ride.startedAtMs, ride);
     this.measurement = new LiveMeasurement(this.getTransitSettings());
     this.points = [...storedPoints];
     this.lastPointTimeMs = storedPoints.at(-1)?.t ?? ride.startedAtMs - 1;
@@ -41,8 +42,9 @@ export class ActiveRide {
       this.startManualPause(startedAtMs);
       if (endedAtMs !== null) this.endManualPause(endedAtMs);
     }
-    this.clock.markStoredTime(this.lastPointTimeMs);
     this.measurement.addPoints(storedPoints);
+    this.clock = new RideClock(ride.clockOffsetMs, Math.max(this.lastPointTimeMs, this.getLastActionMs()));
+    this.fixAligner = new FixAligner(this.clock, ride.fixOffsetMs, storedPoints.at(-1) ?? null);
 
     const displayStartMs = (this.measurement.findLastMovedAtMs() ?? -Infinity) - DISPLAY_HISTORY_MS;
     for (const point of storedPoints.filter(({ t }) => t >= displayStartMs)) this.displayFix(point);
@@ -50,7 +52,12 @@ export class ActiveRide {
 
   /** The row from which the constructor restores this ride. */
   getRow(): RunningRide {
-    return { ...this.ride, ...this.clock.getOffsets(), manualPauses: this.manualPauses };
+    return {
+      ...this.ride,
+      fixOffsetMs: this.fixAligner.getOffsetMs(),
+      clockOffsetMs: this.clock.getOffsetMs(),
+      manualPauses: this.manualPauses,
+    };
   }
 
   /** Measures one batch and returns the points to store. It stops at the first fix before which the ride was over. */
@@ -59,7 +66,8 @@ export class ActiveRide {
     deviceNowMs: number,
   ): { points: RidePoint[]; finishReason: AutoFinishReason | null } {
     const points: RidePoint[] = [];
-    for (const fix of this.clock.alignFixes(fixes, deviceNowMs)) {
+    this.advanceClock(deviceNowMs);
+    for (const fix of this.fixAligner.alignFixes(fixes, deviceNowMs, this.getLastActionMs())) {
       if (fix.t <= this.lastPointTimeMs) continue;
       const finishReason = this.getFinishReasonAt(fix.t);
       if (finishReason) return { points, finishReason };
@@ -80,7 +88,7 @@ export class ActiveRide {
 
   /** Updates the readout and the chip, but no metric. addFixes receives the same fix later. */
   addDisplayFix(fix: RidePoint, deviceNowMs: number): void {
-    const alignedFix = this.clock.alignImmediateFix(fix, deviceNowMs);
+    const alignedFix = this.fixAligner.alignImmediateFix(fix, deviceNowMs);
     if (alignedFix) this.displayFix(alignedFix);
   }
 
@@ -162,7 +170,6 @@ export class ActiveRide {
 
   private appendPoint(point: RidePoint): void {
     this.points.push(point);
-    this.clock.markStoredTime(point.t);
     this.lastPointTimeMs = point.t;
   }
 
@@ -183,7 +190,6 @@ export class ActiveRide {
     );
     if (this.measurement.findCurrentTransit(startedAtMs)) this.pausedMovement.dismissSuggestion();
     this.measurement.addManualPause(startedAtMs);
-    this.clock.markStoredTime(startedAtMs);
   }
 
   private endManualPause(endedAtMs: number): void {
@@ -193,12 +199,17 @@ export class ActiveRide {
     }));
     this.pausedMovement = null;
     this.speedometer.resetAutoPause(endedAtMs);
-    this.clock.markStoredTime(endedAtMs);
   }
 
   private findOpenPause(): ManualPause | null {
     const lastPause = this.manualPauses.at(-1);
     return lastPause?.endedAtMs === null ? lastPause : null;
+  }
+
+  /** The ride time of the latest Pause or Resume, or else of Start. */
+  private getLastActionMs(): number {
+    const lastPause = this.manualPauses.at(-1);
+    return lastPause?.endedAtMs ?? lastPause?.startedAtMs ?? this.ride.startedAtMs;
   }
 
   private getActivity(
@@ -209,8 +220,7 @@ export class ActiveRide {
     if (openPause) return { state: "manualPause", idleSinceMs: openPause.startedAtMs };
     const stoppedAtMs = this.speedometer.getStoppedAtMs(nowMs, isAccelerometerAtRest);
     if (stoppedAtMs !== null) return { state: "autoPaused", idleSinceMs: stoppedAtMs };
-    const resumedAtMs = this.manualPauses.at(-1)?.endedAtMs ?? this.ride.startedAtMs;
-    return { state: "recording", idleSinceMs: Math.max(this.lastPointTimeMs, resumedAtMs) };
+    return { state: "recording", idleSinceMs: Math.max(this.lastPointTimeMs, this.getLastActionMs()) };
   }
 
   /** A receiver at a standstill reports noise of 1 or 2 km/h. */

@@ -51,10 +51,20 @@ export class TestRide {
   /** Delivers one batch, no earlier than its last fix. */
   deliverFixes(fixes: RidePoint[]): void {
     this.timeMs = Math.max(this.timeMs, fixes.at(-1)?.t ?? 0);
-    const stampedFixes = fixes.map((fix) => ({ ...fix, t: fix.t + this.clockErrors.fixMs }));
-    for (const point of this.activeRide.addFixes(stampedFixes, this.getDeviceNowMs()).points) {
+    this.deliverStampedFixes(fixes.map((fix) => ({ ...fix, t: fix.t + this.clockErrors.fixMs })));
+  }
+
+  /** Delivers one batch now, with its timestamps as they are. */
+  deliverStampedFixes(fixes: RidePoint[]): void {
+    for (const point of this.activeRide.addFixes(fixes, this.getDeviceNowMs()).points) {
       this.storedPoints.push(point);
     }
+  }
+
+  /** Delivers one fix to the readout without delay, as Android's foreground watcher does. */
+  displayFix(fix: RidePoint): void {
+    this.timeMs = Math.max(this.timeMs, fix.t);
+    this.activeRide.addDisplayFix({ ...fix, t: fix.t + this.clockErrors.fixMs }, this.getDeviceNowMs());
   }
 
   rideLegs(...legs: TrackLeg[]): void {

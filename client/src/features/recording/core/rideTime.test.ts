@@ -1,5 +1,6 @@
 import type { TrackLeg } from "@kickwatt/core/testing/syntheticTrack";
 import { HOUR_MS, MINUTE_MS } from "@kickwatt/core/units/conversions";
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { ActiveRide } from "./ActiveRide";
 import { TestRide, type ClockErrors } from "./testing/TestRide";
@@ -8,6 +9,7 @@ const MINUTE: TrackLeg = { seconds: 60, speedKmh: 18 };
 const SECOND: TrackLeg = { seconds: 1, speedKmh: 18 };
 /** 120 fixes span 119 intervals of 5 m. */
 const TWO_MINUTE_METRICS = { elapsedSeconds: 120, distanceM: 595, movingSeconds: 119, speedKmh: 18 };
+const NO_ERRORS: ClockErrors = { deviceMs: 0, fixMs: 0 };
 const SET_BACK: ClockErrors = { deviceMs: -MINUTE_MS, fixMs: -MINUTE_MS };
 
 function createRideWithClockChange(clockErrors: ClockErrors): TestRide {
@@ -46,13 +48,13 @@ describe("a change of the phone's clock", () => {
     expect(ride.verifyUpload()).toMatchObject({ rejectReason: null, metrics: { distanceM: 595 } });
   });
 
-  test("inside one batch changes no metric", () => {
-    const ride = createRideWithClockChange({ deviceMs: -HOUR_MS, fixMs: 0 });
+  test.each([-HOUR_MS, HOUR_MS])("by %d ms inside one batch changes no metric", (changeMs) => {
+    const ride = createRideWithClockChange({ deviceMs: changeMs, fixMs: 0 });
     const fixes = ride
       .createFixes(MINUTE)
-      .map((fix, index) => (index < 55 ? fix : { ...fix, t: fix.t - HOUR_MS }));
+      .map((fix, index) => (index < 55 ? fix : { ...fix, t: fix.t + changeMs }));
     ride.timeMs += MINUTE_MS;
-    ride.deliverFixes(fixes);
+    ride.deliverStampedFixes(fixes);
     expect(ride.getSnapshot()).toMatchObject(TWO_MINUTE_METRICS);
   });
 
@@ -65,6 +67,24 @@ describe("a change of the phone's clock", () => {
     ride.setPaused(false);
     ride.rideLegs(MINUTE);
     expect(ride.storedPoints).toHaveLength(60);
+  });
+
+  test("during a manual pause without fixes loses only the first two fixes after Resume", () => {
+    const ride = createRideWithClockChange(NO_ERRORS);
+    ride.setPaused(true);
+    ride.clockErrors = { deviceMs: 30 * MINUTE_MS, fixMs: 0 };
+    ride.setPaused(false);
+    ride.rideLegs(MINUTE);
+    expect(ride.storedPoints.length).toBeGreaterThanOrEqual(118);
+  });
+
+  test("does not freeze the position when the foreground watcher delivers first", () => {
+    const ride = createRideWithClockChange({ deviceMs: 2 * HOUR_MS, fixMs: 2 * HOUR_MS });
+    for (const fix of ride.createFixes(MINUTE)) {
+      ride.displayFix(fix);
+      ride.deliverFixes([fix]);
+    }
+    expect(ride.getSnapshot().position).toEqual(ride.storedPoints.at(-1));
   });
 });
 
@@ -85,6 +105,29 @@ describe.each([-2 * HOUR_MS, -5000, 5000, 2 * HOUR_MS])(
       expect(createSkewedRide().storedPoints.length).toBeGreaterThanOrEqual(58);
     });
 
+    test("shows the speed within 3 s of a first fix that comes 20 s after Start", () => {
+      const ride = new TestRide({ deviceMs, fixMs: 0 });
+      ride.timeMs += 20_000;
+      ride.rideLegs({ ...SECOND, seconds: 3 });
+      expect(ride.getSnapshot().speedKmh).toBe(18);
+    });
+
+    test("keeps the moving time when the network corrects it mid-ride", () => {
+      const ride = createSkewedRide();
+      const { movingSeconds } = ride.getSnapshot();
+      ride.clockErrors = NO_ERRORS;
+      ride.rideLegs(MINUTE);
+      expect(ride.getSnapshot().movingSeconds).toBe(movingSeconds + 60);
+    });
+
+    test("keeps the moving time after an inaccurate fix that carries the phone's time", () => {
+      const ride = createSkewedRide();
+      const { movingSeconds } = ride.getSnapshot();
+      ride.deliverStampedFixes([{ ...ride.storedPoints.at(-1), t: ride.getDeviceNowMs(), accuracyM: 500 }]);
+      ride.rideLegs(MINUTE);
+      expect(ride.getSnapshot().movingSeconds).toBe(movingSeconds + 60);
+    });
+
     test("keeps the elapsed time through process death", () => {
       const ride = createSkewedRide();
       const restoredRide = new ActiveRide(ride.activeRide.getRow(), ride.storedPoints);
@@ -94,7 +137,7 @@ describe.each([-2 * HOUR_MS, -5000, 5000, 2 * HOUR_MS])(
 );
 
 test("a snapshot changes neither the row nor a later snapshot", () => {
-  const ride = createRideWithClockChange({ deviceMs: 0, fixMs: 0 });
+  const ride = createRideWithClockChange(NO_ERRORS);
   ride.activeRide.createSnapshot(ride.timeMs + HOUR_MS, false);
   expect({ ...ride.getSnapshot(), ...ride.activeRide.getRow() }).toMatchObject({
     elapsedSeconds: 60,
@@ -121,13 +164,56 @@ describe("late fixes", () => {
     expect(recordWithDelays(getDelayMs).verifyUpload()).toEqual(recordWithDelays(() => 0).verifyUpload());
   });
 
-  test("deliveries that stay 20 s late and then catch up shift no fix", () => {
+  test("no sequence of delays of up to 50 s shifts or loses a fix", () => {
+    const delayArbitrary = fc.record({
+      delayMs: fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 50_000 })),
+      fixCount: fc.integer({ min: 1, max: 40 }),
+    });
+    const property = fc.property(fc.array(delayArbitrary, { minLength: 1 }), (delays) => {
+      const delaysMs = delays.flatMap(({ delayMs, fixCount }) => Array(fixCount).fill(delayMs));
+      const ride = new TestRide();
+      const fixes = ride.createFixes({ ...SECOND, seconds: delaysMs.length });
+      for (const [index, fix] of fixes.entries()) {
+        ride.timeMs = Math.max(ride.timeMs, fix.t + delaysMs[index]);
+        ride.deliverFixes([fix]);
+      }
+      expect(ride.storedPoints).toEqual(fixes);
+    });
+    fc.assert(property, { seed: 39, numRuns: 100 });
+  });
+
+  /** Pauses for the second minute. The foreground watcher runs only in the second of each tap. */
+  function recordPausedRide(delaySeconds: number): TestRide {
     const ride = new TestRide();
     const fixes = ride.createFixes(MINUTE, MINUTE, MINUTE);
     for (const [index, fix] of fixes.entries()) {
-      ride.timeMs = Math.max(ride.timeMs, fix.t + (index >= 30 && index < 120 ? 20_000 : 0));
-      ride.deliverFixes([fix]);
+      ride.timeMs = fix.t;
+      if (index === 60 || index === 120) {
+        ride.displayFix(fix);
+        ride.setPaused(index === 60);
+      }
+      if (index >= delaySeconds) ride.deliverFixes([fixes[index - delaySeconds]]);
     }
+    ride.deliverFixes(fixes.slice(fixes.length - delaySeconds));
+    return ride;
+  }
+
+  test.each([5, 20])(
+    "deliveries %d s late across a manual pause give the figures of punctual ones",
+    (delay) => {
+      expect(recordPausedRide(delay).verifyUpload()).toEqual(recordPausedRide(0).verifyUpload());
+    },
+  );
+
+  test("a redelivered batch of an out-and-back route is no change of the clock", () => {
+    const ride = new TestRide();
+    const outboundFixes = ride.createFixes(MINUTE);
+    const fixes = [
+      ...outboundFixes,
+      ...outboundFixes.map((fix, index) => ({ ...outboundFixes.at(-1 - index), t: fix.t + MINUTE_MS })),
+    ];
+    ride.deliverFixes(fixes);
+    ride.deliverFixes(fixes);
     expect(ride.storedPoints).toEqual(fixes);
   });
 
