@@ -6,6 +6,7 @@ import { listSavedRides } from "./support/headlessRide";
 import { advanceTime, pressButton } from "./support/interactions";
 import { BUS_LEG, SCOOTER_LEG, WAIT, WALK } from "./support/mixedTrips";
 import { launchRunningRide, openFinishSheet, simulateDowntime } from "./support/rideControls";
+import { setOnline } from "./support/storedRides";
 
 const RIDING = { seconds: 41, speedKmh: 18 };
 const STOP = { seconds: 40, speedKmh: 0 };
@@ -169,6 +170,25 @@ describe("a ride that finished itself", () => {
     const phone = await relaunchAnHourAfter(RIDING);
     await pressButton("Close");
     await phone.restartApp();
+    expect(screen.queryByText("Your ride finished itself")).toBeNull();
+  });
+
+  test("is no longer reported once it is deleted, also offline", async () => {
+    const phone = await relaunchAnHourAfter(RIDING);
+    const [ride] = await listSavedRides(phone);
+    await setOnline(phone, false);
+    await act(() => phone.rider.uploadQueue.enqueueRideDeletion(ride.id));
+    expect(screen.queryByText("Your ride finished itself")).toBeNull();
+  });
+
+  test("is no longer reported once another phone has deleted it", async () => {
+    const phone = await relaunchAnHourAfter(RIDING);
+    const [ride] = await listSavedRides(phone);
+    await advanceTime(20_000);
+    phone.server.state.rides.delete(ride.id);
+    phone.server.state.deletedRideIds.add(ride.id);
+    await act(() => phone.rider.queryClient.invalidateQueries());
+    await advanceTime(1000);
     expect(screen.queryByText("Your ride finished itself")).toBeNull();
   });
 

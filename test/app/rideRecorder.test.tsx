@@ -184,6 +184,15 @@ describe("a forgotten ride", () => {
     expect(listReminders(phone)).toMatchObject([{ title: "Your ride finished itself" }]);
   });
 
+  test("loses its notification when it is deleted", async () => {
+    const phone = await startHeadlessRide();
+    await phone.rideLegs(RIDING);
+    await skipHour();
+    const [ride] = await listSavedRides(phone);
+    await phone.rider.uploadQueue.enqueueRideDeletion(ride.id);
+    expect(listReminders(phone)).toEqual([]);
+  });
+
   test("is not notified again at the next launch", async () => {
     const phone = await startHeadlessRide();
     await phone.rideLegs(RIDING);

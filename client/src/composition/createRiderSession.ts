@@ -36,7 +36,7 @@ export async function createRiderSession(
   const settingsStore = await loadProfileStore(profileId, "settings", DEFAULT_SETTINGS);
   const profileStore = createStore(() => profile);
   const responseCache = new ResponseCache(database, profileId);
-  const listener = createUploadListener(queryClient);
+  const listener = createUploadListener(queryClient, recorder);
   const uploadQueue = await UploadQueue.startQueue({ profileId, api, localRides, crashReporter, listener });
   // A volt changes a profile's total and can earn a badge.
   const affectedQueryKeys = [riderKeys.profiles, achievementKeys.all, activityKeys.all];

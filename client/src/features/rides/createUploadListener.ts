@@ -4,14 +4,18 @@ import { t } from "i18next";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { getErrorMessage } from "../../api/errorMessages";
 import { showToast } from "../../components/showToast";
+import type { RideRecorder } from "../recording/RideRecorder";
 import type { UploadListener } from "../upload/EntrySender";
 import { removeRideFromCachedList, replaceCachedRide, replaceRideInCachedList } from "./api/rideCache";
 import { localRideKeys, rideKeys } from "./api/rideKeys";
 
-/** Applies the upload queue's changes to the query cache. */
-export function createUploadListener(queryClient: QueryClient): UploadListener {
+/** Applies the upload queue's changes to the query cache and to the notice of a ride that finished itself. */
+export function createUploadListener(queryClient: QueryClient, recorder: RideRecorder): UploadListener {
   return {
     onLocalRidesChanged: () => queryClient.invalidateQueries({ queryKey: localRideKeys.all }),
+    onLocalRideDeleted: (rideId) => {
+      if (recorder.store.getState().autoFinishNotice?.rideId === rideId) recorder.dismissAutoFinishNotice();
+    },
     onServerRideEdited: async (ride) => {
       // A response that is in flight can predate the edit.
       await queryClient.cancelQueries({ queryKey: rideKeys.list });

@@ -15,6 +15,7 @@ const POLLS_PER_RESEND = 20;
 export interface UploadListener {
   /** Resolves once the app has read the local rides again. */
   onLocalRidesChanged(): Promise<void>;
+  onLocalRideDeleted(rideId: string): void;
   onServerRideEdited(ride: Ride): Promise<void>;
   onServerRideDeleted(rideId: string): void;
   onEditRefused(rideId: string, error: ResponseError): void;
@@ -47,14 +48,20 @@ export class EntrySender {
 
   /** A refused edit leaves nothing to revert, because only a confirmed edit is written to the ride. */
   async storeRefusal({ rideId, action }: QueueEntry, error: ResponseError): Promise<void> {
-    const { localRides, profileId, listener } = this.dependencies;
+    const { localRides, listener } = this.dependencies;
     if (hasErrorCode(error, "ride_deleted")) {
-      await localRides.deleteRide(profileId, rideId);
+      await this.deleteLocalRide(rideId);
       listener.onServerRideDeleted(rideId);
     } else if (action === "upload") {
       await localRides.markRideRejected(rideId, error.code);
     }
     if (action === "edit") listener.onEditRefused(rideId, error);
+  }
+
+  async deleteLocalRide(rideId: string): Promise<void> {
+    const { localRides, profileId, listener } = this.dependencies;
+    await localRides.deleteRide(profileId, rideId);
+    listener.onLocalRideDeleted(rideId);
   }
 
   private async sendUpload(entry: QueueEntry): Promise<boolean> {
@@ -123,9 +130,9 @@ export class EntrySender {
   }
 
   private async sendDeletion(rideId: string): Promise<void> {
-    const { api, localRides, profileId, listener } = this.dependencies;
+    const { api, listener } = this.dependencies;
     // Repeated here in case the process ended between storing the entry and deleting the ride.
-    await localRides.deleteRide(profileId, rideId);
+    await this.deleteLocalRide(rideId);
     await api.sendRequest(emptyResponseSchema, { method: "DELETE", path: `/rides/${rideId}` });
     listener.onServerRideDeleted(rideId);
   }

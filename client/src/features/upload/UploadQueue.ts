@@ -87,12 +87,11 @@ export class UploadQueue {
 
   /** Deletes a ride from the phone now and from the server when it can. It replaces the ride's upload and edits. */
   async enqueueRideDeletion(rideId: string): Promise<void> {
-    const { localRides, profileId, listener } = this.dependencies;
     const otherEntries = this.store.getState().entries.filter((entry) => entry.rideId !== rideId);
     await this.store.setState({ entries: [...otherEntries, createQueueEntry(rideId, { action: "delete" })] });
     this.dismissEditRefusal(rideId);
-    await localRides.deleteRide(profileId, rideId);
-    void listener.onLocalRidesChanged();
+    await this.sender.deleteLocalRide(rideId);
+    void this.dependencies.listener.onLocalRidesChanged();
     this.scheduleRun();
   }
 

@@ -117,8 +117,9 @@ export class RideAlerts {
   }
 
   private reportAutoFinish(notice: RecorderState["autoFinishNotice"]): void {
+    if (!notice) return removeReminder(this.dependencies, REMINDER_IDS.autoFinished);
     if (
-      notice?.profileId !== this.dependencies.profileId ||
+      notice.profileId !== this.dependencies.profileId ||
       notice.isRestored ||
       this.isForgottenRideMuted()
     ) {
