@@ -99,6 +99,16 @@ test("finishing a mixed trip", async ({ page }) => {
   await captureScreen(page, "ride-finish-review");
 });
 
+test("saving a ride with its final walk", async ({ page }) => {
+  await signInAs(page, createUniqueHandle());
+  await startRide(page);
+  await skipSteps(page, ...FIRST_MINUTES, ...SCENARIOS["Forgotten Finish, walk"]);
+  await clickButton(page, "Finish");
+  await clickButton(page, "Save ride");
+  await getVisibleText(page, "Verified").waitFor();
+  await captureScreen(page, "report-final-walk");
+});
+
 test("finishing a ride that is all transit", async ({ page }) => {
   await signInAs(page, createUniqueHandle());
   await startRide(page);
