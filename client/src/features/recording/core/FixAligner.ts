@@ -32,8 +32,8 @@ export class FixAligner {
 
   /** Returns one batch in ride time, sorted. The clock stays at or after lastActionMs: Start, Pause or Resume. */
   alignFixes(fixes: RidePoint[], deviceNowMs: number, lastActionMs: number): RidePoint[] {
-    const lastFix = fixes.at(-1);
-    if (lastFix) this.correctLag(lastFix, deviceNowMs, lastActionMs);
+    const lastUsableFix = fixes.filter(hasUsableAccuracy).at(-1);
+    if (lastUsableFix) this.correctLag(lastUsableFix, deviceNowMs, lastActionMs);
     const alignedFixes: RidePoint[] = [];
     for (const fix of fixes) {
       this.correctClockChange(fix, deviceNowMs, lastActionMs);

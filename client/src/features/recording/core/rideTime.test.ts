@@ -227,6 +227,17 @@ describe("late fixes", () => {
     expect(ride.storedPoints).toEqual(fixes);
   });
 
+  test("late inaccurate fixes before the first accurate one shift no fix", () => {
+    const ride = new TestRide();
+    for (const fix of ride.createFixes({ ...SECOND, seconds: 10, overrides: { accuracyM: 500 } })) {
+      ride.timeMs = fix.t + 5000;
+      ride.deliverFixes([fix]);
+    }
+    const fixes = ride.createFixes(MINUTE);
+    for (const fix of fixes) ride.deliverFixes([fix]);
+    expect(ride.storedPoints).toEqual(fixes);
+  });
+
   test("a cached fix from before Start is not stored", () => {
     const ride = new TestRide();
     ride.deliverFixes(ride.createFixes(SECOND).map((fix) => ({ ...fix, t: fix.t - 5 * MINUTE_MS })));
